@@ -1,0 +1,78 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import type { Position } from '../types/geometry';
+import type { MapViewProps } from './map';
+
+export type Unsubscribe = () => void;
+
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface LocationFix {
+  position: Position;
+  accuracyM: number | null;
+  timestampMs: number;
+}
+
+export interface LocationGateway {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Requires the permission. Calls `onError` when the device cannot determine a position. */
+  watchPosition(onFix: (fix: LocationFix) => void, onError: () => void): Unsubscribe;
+}
+
+export interface NetworkGateway {
+  fetch(request: Request): Promise<Response>;
+  /** Calls `onChange` with the current state, then with every change. */
+  watchConnection(onChange: (isConnected: boolean) => void): Unsubscribe;
+}
+
+/** Text files in one private, durable directory. A write is not atomic. */
+export interface FileStore {
+  listFileNames(): Promise<string[]>;
+  readText(fileName: string): Promise<string>;
+  writeText(fileName: string, text: string): Promise<void>;
+  deleteFile(fileName: string): Promise<void>;
+}
+
+export type HapticFeedback = 'success' | 'warning' | 'error';
+
+export interface HapticsGateway {
+  playFeedback(feedback: HapticFeedback): void;
+}
+
+export interface SystemGateway {
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+  /** While subscribed, Android's back button calls `onPress` instead of its default action. */
+  interceptBackButton(onPress: () => void): Unsubscribe;
+  hideSplashScreen(): void;
+}
+
+/** Opens when mounted. The caller unmounts it after `onConfirm` or `onCancel`. */
+export interface DateTimePickerProps {
+  title: string;
+  value: Date;
+  minimumDate: Date;
+  maximumDate: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+/** Fills its parent with the platform's translucent material. */
+export interface GlassBackdropProps {
+  borderRadiusPx: number;
+}
+
+/** Everything that needs a native module. Each entry point passes its own set to <App>. */
+export interface PlatformAdapters {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  GlassBackdrop: ComponentType<GlassBackdropProps>;
+  MapView: ComponentType<MapViewProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+  fileStore: FileStore;
+  haptics: HapticsGateway;
+  location: LocationGateway;
+  network: NetworkGateway;
+  system: SystemGateway;
+}

@@ -1,0 +1,11 @@
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type Country = Schemas['Country'];
+export type PublishedLimit = Schemas['PublishedLimit'];
+export type Restriction = Schemas['Restriction'];
+export type Volume = Schemas['Volume'];
+export type Zone = Schemas['Zone'];
+export type ZoneContact = Schemas['ZoneContact'];
+export type ZoneDelta = Schemas['ZoneDelta'];

@@ -1,0 +1,2 @@
+class FeedError(Exception):
+    """The whole document is unusable, so none of its zones may be applied."""

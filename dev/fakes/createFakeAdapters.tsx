@@ -1,0 +1,45 @@
+import type { FileStore, NetworkGateway, PlatformAdapters } from '../../src/platform/adapters';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakeMap, type FakeMap } from './fakeMap';
+import { createMemoryFileStore } from './memoryFileStore';
+import { createSimulatedDevice, type DeviceState, type SimulatedDevice } from './simulatedDevice';
+import { createSimulatedGateways } from './simulatedGateways';
+import { SimulatedSafeAreaProvider } from './SimulatedSafeAreaProvider';
+
+const MAP_WIDTH_PX = 390;
+
+interface FakeAdapterOptions {
+  /** Receives the app's requests while the device is online. By default every request fails. */
+  fetch?: NetworkGateway['fetch'];
+  deviceState?: Partial<DeviceState>;
+  /** Pass the file store of an earlier set of adapters to simulate a restart. */
+  fileStore?: FileStore;
+}
+
+interface FakeAdapters {
+  adapters: PlatformAdapters;
+  device: SimulatedDevice;
+  map: FakeMap;
+}
+
+async function rejectRequest(request: Request): Promise<Response> {
+  throw new TypeError(`Network request failed: url=${request.url}, no fetch option was given`);
+}
+
+export function createFakeAdapters({
+  fetch = rejectRequest,
+  deviceState,
+  fileStore = createMemoryFileStore(),
+}: FakeAdapterOptions = {}): FakeAdapters {
+  const device = createSimulatedDevice(deviceState);
+  const map = createFakeMap(MAP_WIDTH_PX);
+  const adapters: PlatformAdapters = {
+    DateTimePicker: FakeDateTimePicker,
+    GlassBackdrop: () => null,
+    MapView: map.MapView,
+    SafeAreaProvider: SimulatedSafeAreaProvider,
+    fileStore,
+    ...createSimulatedGateways(device, fetch),
+  };
+  return { adapters, device, map };
+}

@@ -1,0 +1,67 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { HapticFeedback, PermissionStatus, Unsubscribe } from '../../src/platform/adapters';
+import type { Position } from '../../src/types/geometry';
+
+export interface DeviceState {
+  /** Null when the device cannot determine a position. */
+  position: Position | null;
+  locationPermission: PermissionStatus;
+  isOnline: boolean;
+  /** Applied to `Date` by the browser preview. Jest tests use fake timers instead. */
+  clockOffsetMs: number;
+}
+
+export type DeviceEvent =
+  | { type: 'haptic'; feedback: HapticFeedback }
+  | { type: 'openUrl'; url: string }
+  | { type: 'openAppSettings' };
+
+/** The state behind the simulated gateways, controlled by tests and by the preview's panel. */
+export interface SimulatedDevice {
+  getState(): DeviceState;
+  setState(changes: Partial<DeviceState>): void;
+  /** The app's calls to the haptics and system gateways, oldest first. */
+  getEvents(): DeviceEvent[];
+  recordEvent(event: DeviceEvent): void;
+  /** Calls `listener` after every state change and every recorded event. */
+  subscribe(listener: (state: DeviceState, previousState: DeviceState) => void): Unsubscribe;
+  addBackButtonHandler(handler: () => void): Unsubscribe;
+  /** Calls only the most recently added handler, as Android does. Returns false without one. */
+  pressBackButton(): boolean;
+}
+
+export const DEFAULT_POSITION: Position = [6.095, 49.645];
+
+const DEFAULT_DEVICE_STATE: DeviceState = {
+  position: DEFAULT_POSITION,
+  locationPermission: 'granted',
+  isOnline: true,
+  clockOffsetMs: 0,
+};
+
+export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): SimulatedDevice {
+  const store = createStore<{ state: DeviceState; events: DeviceEvent[] }>(() => ({
+    state: { ...DEFAULT_DEVICE_STATE, ...initialState },
+    events: [],
+  }));
+  const backButtonHandlers = new Set<() => void>();
+
+  return {
+    getState: () => store.getState().state,
+    setState: (changes) => store.setState(({ state }) => ({ state: { ...state, ...changes } })),
+    getEvents: () => store.getState().events,
+    recordEvent: (event) => store.setState(({ events }) => ({ events: [...events, event] })),
+    subscribe: (listener) =>
+      store.subscribe((current, previous) => listener(current.state, previous.state)),
+    addBackButtonHandler(handler) {
+      backButtonHandlers.add(handler);
+      return () => backButtonHandlers.delete(handler);
+    },
+    pressBackButton() {
+      const handler = [...backButtonHandlers].at(-1);
+      handler?.();
+      return handler !== undefined;
+    },
+  };
+}

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import type { Command } from './commands';
 import { REPOSITORY_ROOT } from './paths';
 import { ScriptError } from './script';
 
@@ -14,4 +15,8 @@ export function getPythonPath(): string {
     throw new ScriptError(`No virtual environment at server/.venv. Run: ${INSTALL_COMMAND}`);
   }
   return pythonPath;
+}
+
+export function createPythonCommand(moduleName: string, args: string[]): Command {
+  return { name: moduleName, executable: getPythonPath(), args: ['-m', moduleName, ...args] };
 }

@@ -1,0 +1,44 @@
+import { networkInterfaces } from 'node:os';
+
+import appConfig from '../../app.config';
+import { createMetroService } from './expo';
+import { PHONE_ROOT } from './paths';
+import { assertPortAvailable, getPort } from './ports';
+import { runScript, ScriptError } from './script';
+import { assertDatabaseReachable, createServerService } from './server';
+import { runServices } from './services';
+
+const ALL_INTERFACES_HOST = '0.0.0.0';
+
+function findLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
+  if (!lanInterface) {
+    throw new ScriptError(
+      "No local network address. Join the phone's network or set REACT_NATIVE_PACKAGER_HOSTNAME.",
+    );
+  }
+  return lanInterface.address;
+}
+
+runScript(async () => {
+  assertDatabaseReachable();
+  await assertPortAvailable('CLEARWAY_API_PORT');
+  await assertPortAvailable('CLEARWAY_PREVIEW_PORT');
+
+  // Expo CLI reads this variable too, so Metro and the API are announced at the same address.
+  process.env.REACT_NATIVE_PACKAGER_HOSTNAME ||= findLanAddress();
+  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
+  const apiPort = getPort('CLEARWAY_API_PORT');
+  const metroPort = getPort('CLEARWAY_PREVIEW_PORT');
+  const apiUrl = `http://${host}:${apiPort}`;
+  const metroArgs = ['--lan', '--dev-client', '--scheme', appConfig.scheme];
+  await runServices(
+    [
+      createServerService(ALL_INTERFACES_HOST, apiPort),
+      createMetroService({ root: PHONE_ROOT, apiUrl }, metroPort, metroArgs),
+    ],
+    `Open http://${host}:${metroPort} in the development build. Its API is at ${apiUrl}`,
+  );
+});

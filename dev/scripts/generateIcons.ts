@@ -3,17 +3,17 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { applyOpacity, COLORS } from '../../src/constants/theme';
+import { COLORS } from '../../src/constants/theme';
 import { findChromiumPath } from './chromium';
 import { REPOSITORY_ROOT } from './paths';
 import { runScript } from './script';
 
 const ASSETS_DIRECTORY = path.join(REPOSITORY_ROOT, 'assets');
 const IMAGE_SIZE_PX = 1024;
-const GLOW = `radial-gradient(at top, ${applyOpacity('backgroundGlow', 0.4)}, transparent 75%)`;
+const ICON_BACKGROUND = `linear-gradient(${COLORS.surfaceRaised}, ${COLORS.backgroundDeep})`;
 
 const IMAGES = [
-  { fileName: 'icon.png', logoSizePx: 740, background: `${GLOW}, ${COLORS.background}` },
+  { fileName: 'icon.png', logoSizePx: 740, background: ICON_BACKGROUND },
   // Android may crop an adaptive icon to a circle of 61% of its width.
   { fileName: 'adaptive-icon.png', logoSizePx: 500, background: 'transparent' },
   { fileName: 'splash.png', logoSizePx: IMAGE_SIZE_PX, background: 'transparent' },

@@ -1,0 +1,77 @@
+// The server repeats this check in server/clearway/checks/airspace.py. Both implementations run
+// the cases in server/tests/checks/airspace_cases.json.
+import type { Restriction } from '../../types/api';
+import type { Ring } from '../../types/geometry';
+import { type Area, isAreaInsidePolygon } from '../geometry/area';
+import { isZoneActive, type TimeWindow } from './activity';
+import type { Airspace } from './airspace';
+import { overlapsHeightBand } from './heightBand';
+import { findZoneMatches, type ZoneMatch } from './zoneMatch';
+
+export type { ZoneMatch };
+export type Verdict = 'allowed' | 'approvalRequired' | 'prohibited';
+export type Category = 'open' | 'specific' | 'certified';
+export type UnavailableReason = 'noZoneData' | 'outsideCoverage';
+
+export interface Flight extends TimeWindow {
+  area: Area;
+  maxHeightM: number;
+  category?: Category;
+}
+
+/** Exactly one of `verdict` and `unavailableReason` is set. */
+export interface CheckResult {
+  verdict: Verdict | null;
+  unavailableReason: UnavailableReason | null;
+  /** The zones that count, strictest first. Also listed without a verdict. */
+  matches: ZoneMatch[];
+  atsCoordination: boolean;
+  needsClearance: boolean;
+}
+
+const VERDICT_BY_RESTRICTION: Record<Restriction, Verdict> = {
+  prohibited: 'prohibited',
+  approvalRequired: 'approvalRequired',
+  conditional: 'approvalRequired',
+  info: 'allowed',
+};
+
+/** Planar geometry does not wrap, so an area across the antimeridian or a pole is never covered. */
+const WORLD_RING: Ring = [
+  [-180, -90],
+  [180, -90],
+  [180, 90],
+  [-180, 90],
+  [-180, -90],
+];
+
+export function checkAirspace(airspace: Airspace, flight: Flight): CheckResult {
+  const { area, maxHeightM, category } = flight;
+  const matches = findZoneMatches(
+    airspace,
+    area,
+    (zone, volume) => overlapsHeightBand(volume, maxHeightM) && isZoneActive(zone, flight),
+  );
+  const unavailableReason = findUnavailableReason(airspace, area);
+  return {
+    verdict: unavailableReason === null ? getVerdict(matches) : null,
+    unavailableReason,
+    matches,
+    atsCoordination: matches.some(({ zone }) => zone.atsCoordination),
+    needsClearance:
+      category === 'specific' ||
+      category === 'certified' ||
+      matches.some(({ zone }) => zone.heliportClearance),
+  };
+}
+
+function getVerdict([strictestMatch]: ZoneMatch[]): Verdict {
+  return strictestMatch ? VERDICT_BY_RESTRICTION[strictestMatch.zone.restriction] : 'allowed';
+}
+
+function findUnavailableReason(airspace: Airspace, area: Area): UnavailableReason | null {
+  if (!airspace.hasZoneData) return 'noZoneData';
+  const coveragePolygons = airspace.coverage?.coordinates ?? [[WORLD_RING]];
+  const isCovered = coveragePolygons.some((rings) => isAreaInsidePolygon(area, rings));
+  return isCovered ? null : 'outsideCoverage';
+}

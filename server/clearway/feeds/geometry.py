@@ -1,0 +1,113 @@
+"""Builds valid polygons from published circles and rings."""
+
+import math
+
+import shapely
+from pyproj import Geod
+
+from clearway.feeds.errors import RecordError
+from clearway.feeds.records import Circle
+from clearway.geojson import Polygon, Ring
+
+COORDINATE_DECIMALS = 6
+GRID_SIZE_DEG = 10**-COORDINATE_DECIMALS
+COLLAPSED_RING_BUFFER_DEG = 10 * GRID_SIZE_DEG
+
+# A circle's polygon lies between CIRCLE_MARGIN_M and CIRCLE_MAX_EXCESS_M outside the circle. The
+# margin absorbs coordinate rounding, and the curvature of an edge that is straight in degrees.
+CIRCLE_MARGIN_M = 0.5
+CIRCLE_MAX_EXCESS_M = 1.9
+CIRCLE_MIN_VERTEX_COUNT = 48
+CIRCLE_MAX_RADIUS_M = 1_000_000
+
+WGS84 = Geod(ellps="WGS84")
+
+
+def build_polygons(projection: Circle | list[list[Ring]]) -> list[Polygon]:
+    """Return one or more valid polygons with rounded coordinates."""
+    ring_lists = (
+        [[_build_circle_ring(projection)]] if isinstance(projection, Circle) else projection
+    )
+    return [
+        _convert_to_geojson(polygon)
+        for rings in ring_lists
+        for polygon in _build_valid_polygons(rings)
+    ]
+
+
+def _build_circle_ring(circle: Circle) -> Ring:
+    """Return the ring of a geodesic polygon that circumscribes `circle`."""
+    if circle.radius_m > CIRCLE_MAX_RADIUS_M:
+        raise RecordError(f"radius_m={circle.radius_m} exceeds max_radius_m={CIRCLE_MAX_RADIUS_M}")
+    edge_distance_m = circle.radius_m + CIRCLE_MARGIN_M
+    max_half_angle = math.acos(edge_distance_m / (circle.radius_m + CIRCLE_MAX_EXCESS_M))
+    vertex_count = max(CIRCLE_MIN_VERTEX_COUNT, math.ceil(math.pi / max_half_angle))
+    vertex_distance_m = edge_distance_m / math.cos(math.pi / vertex_count)
+    longitudes, latitudes, _ = WGS84.fwd(
+        lons=[circle.center[0]] * vertex_count,
+        lats=[circle.center[1]] * vertex_count,
+        az=[360 * index / vertex_count for index in range(vertex_count)],
+        dist=[vertex_distance_m] * vertex_count,
+    )
+    if max(longitudes) - min(longitudes) > 180:
+        raise RecordError(
+            f"circle with center={circle.center} and radius_m={circle.radius_m} "
+            "crosses the antimeridian or a pole"
+        )
+    return list(zip(longitudes, latitudes, strict=True))
+
+
+def _build_valid_polygons(rings: list[Ring]) -> list[shapely.Polygon]:
+    # Rounding can make a valid ring touch itself, so it comes before the validity test.
+    exterior, *holes = (shapely.linearrings(ring) for ring in rings)
+    polygon = shapely.transform(
+        shapely.Polygon(exterior, holes), lambda positions: positions.round(COORDINATE_DECIMALS)
+    )
+    if polygon.is_valid:
+        return [shapely.remove_repeated_points(polygon)]
+    return list(_repair_polygon(polygon).geoms)
+
+
+def _repair_polygon(polygon: shapely.Polygon) -> shapely.MultiPolygon:
+    """Subtract each ring that lies within the preceding ones, and add every other ring."""
+    area = shapely.MultiPolygon()
+    for ring in shapely.get_rings(polygon):
+        ring_area = _fill_ring(ring)
+        operation = shapely.difference if _is_hole(ring_area, area) else shapely.union
+        area = _extract_polygons(operation(area, ring_area, grid_size=GRID_SIZE_DEG))
+    if area.is_empty:
+        # A publisher's rounding can reduce a small zone to a point or a line, which still counts.
+        outline = polygon.convex_hull.buffer(COLLAPSED_RING_BUFFER_DEG, quad_segs=1)
+        return _extract_polygons(shapely.set_precision(outline, GRID_SIZE_DEG))
+    return area
+
+
+def _fill_ring(ring: shapely.LinearRing) -> shapely.MultiPolygon:
+    """Return every face that `ring` encloses.
+
+    `make_valid` would drop a face that the ring encloses twice, and `buffer(0)` a reversed one.
+    """
+    edges = shapely.union_all([ring], grid_size=GRID_SIZE_DEG)
+    faces = shapely.get_parts(shapely.polygonize(shapely.get_parts(edges)))
+    return _extract_polygons(shapely.union_all(faces, grid_size=GRID_SIZE_DEG))
+
+
+def _is_hole(ring_area: shapely.Geometry, area: shapely.Geometry) -> bool:
+    """Return whether `ring_area` is a proper part of `area`, within the rounding error."""
+    is_inside = area.buffer(2 * GRID_SIZE_DEG).covers(ring_area)
+    return bool(is_inside and not ring_area.covers(area))
+
+
+def _extract_polygons(geometry: shapely.Geometry) -> shapely.MultiPolygon:
+    """Drop the lines and points to which snapping reduces a sliver."""
+    parts = shapely.get_parts(geometry)
+    return shapely.MultiPolygon([part for part in parts if isinstance(part, shapely.Polygon)])
+
+
+def _convert_to_geojson(polygon: shapely.Polygon) -> Polygon:
+    # The canonical form keeps the content hash independent of winding and of the first vertex.
+    canonical_polygon = shapely.orient_polygons(shapely.normalize(polygon))
+    rings = [canonical_polygon.exterior, *canonical_polygon.interiors]
+    return Polygon(
+        type="Polygon", coordinates=[shapely.get_coordinates(ring).tolist() for ring in rings]
+    )

@@ -1,0 +1,64 @@
+"""Derives heights above ground from published limits, erring toward the zone counting."""
+
+from typing import NamedTuple
+
+from clearway.feeds.config import TerrainConfig
+from clearway.feeds.errors import FeedError
+from clearway.zones.enums import HeightReference, HeightUnit
+from clearway.zones.schemas import PublishedLimit
+
+METRES_PER_UNIT = {HeightUnit.METRES: 1.0, HeightUnit.FEET: 0.3048}
+GROUND_LEVEL = PublishedLimit(value=0, unit=HeightUnit.METRES, reference=HeightReference.GROUND)
+
+# From this range on, the highest summit would put the floors over the lowlands on the ground.
+MAX_ELEVATION_RANGE_M = 500
+# No flight is higher, so a floor that is this far above the highest summit affects no verdict.
+UNREACHABLE_FLOOR_M = 120
+
+
+class HeightBand(NamedTuple):
+    lower_m: float
+    upper_m: float | None
+
+
+def derive_height_band(
+    lower: PublishedLimit, upper: PublishedLimit | None, terrain: TerrainConfig
+) -> HeightBand:
+    """Return the band above ground. Contradictory limits give the lower one and no ceiling."""
+    if upper is None:
+        return HeightBand(_derive_floor_m(lower, terrain), None)
+    is_same_reference = lower.reference is upper.reference
+    floor = min(lower, upper, key=_convert_to_metres) if is_same_reference else lower
+    lower_m = _derive_floor_m(floor, terrain)
+    upper_m = _derive_height_m(upper, terrain.min_elevation_m)
+    return HeightBand(lower_m, upper_m if upper_m > lower_m else None)
+
+
+def _derive_floor_m(floor: PublishedLimit, terrain: TerrainConfig) -> float:
+    # Publishers write 0 above sea level for the surface, also where some land is below sea level.
+    if floor.value <= 0 or _derive_height_m(floor, terrain.min_elevation_m) <= 0:
+        return 0
+    floor_m = max(0, _derive_height_m(floor, terrain.max_elevation_m))
+    if floor.reference is HeightReference.SEA_LEVEL and floor_m < UNREACHABLE_FLOOR_M:
+        _require_small_elevation_range(floor, terrain)
+    return floor_m
+
+
+def _require_small_elevation_range(floor: PublishedLimit, terrain: TerrainConfig) -> None:
+    if terrain.max_elevation_m - terrain.min_elevation_m >= MAX_ELEVATION_RANGE_M:
+        raise FeedError(
+            f"a floor of {floor.value:g} {floor.unit} above sea level needs an elevation range "
+            f"under {MAX_ELEVATION_RANGE_M} m, but terrain has "
+            f"min_elevation_m={terrain.min_elevation_m:g} and "
+            f"max_elevation_m={terrain.max_elevation_m:g}"
+        )
+
+
+def _derive_height_m(limit: PublishedLimit, elevation_m: float) -> float:
+    ground_m = elevation_m if limit.reference is HeightReference.SEA_LEVEL else 0
+    # Four decimals hold a whole number of feet exactly and remove only floating-point error.
+    return round(_convert_to_metres(limit) - ground_m, 4)
+
+
+def _convert_to_metres(limit: PublishedLimit) -> float:
+    return limit.value * METRES_PER_UNIT[limit.unit]

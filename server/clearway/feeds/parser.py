@@ -1,0 +1,53 @@
+"""Parses a feed document: a format's reader, then the mapping rules, then normalization."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from clearway.feeds.config import FeedConfig, TerrainConfig
+from clearway.feeds.ed269.reader import read_ed269_records
+from clearway.feeds.errors import FeedError, RecordError
+from clearway.feeds.keys import assign_keys
+from clearway.feeds.mapping_rules import find_matching_rules
+from clearway.feeds.normalization import normalize_record
+from clearway.feeds.records import UnreadableRecord
+from clearway.feeds.results import ParsedFeed, RejectedRecord
+
+READERS_BY_FORMAT = {"ed269": read_ed269_records}
+
+
+def parse_feed(
+    content: bytes, *, feed: FeedConfig, terrain: TerrainConfig, time_zone: ZoneInfo, now: datetime
+) -> ParsedFeed:
+    """Return the zones of `content`, including expired ones.
+
+    Raises FeedError if the document is unreadable, if it has only rejected records, or if
+    `terrain` is too coarse for one of its floors.
+    """
+    records = READERS_BY_FORMAT[feed.format](content)
+    result = ParsedFeed(zones=[], rejected_records=[], dropped_source_ids=[])
+    for index, (record, key) in enumerate(zip(records, assign_keys(records), strict=True)):
+        if isinstance(record, UnreadableRecord):
+            result.rejected_records.append(RejectedRecord(index, record.source_id, record.reason))
+            continue
+        rules = find_matching_rules(record, feed.rules)
+        if any(rule.drop for rule in rules):
+            result.dropped_source_ids.append(record.source_id)
+            continue
+        try:
+            zone = normalize_record(
+                record, key=key, matching_rules=rules, terrain=terrain, time_zone=time_zone, now=now
+            )
+        except RecordError as error:
+            result.rejected_records.append(RejectedRecord(index, record.source_id, str(error)))
+        except FeedError as error:
+            raise FeedError(f"feed={feed.id!r} source_id={record.source_id!r}: {error}") from error
+        else:
+            result.zones.append(zone)
+
+    # An error report in JSON, or a changed format, must not pass for an up-to-date feed.
+    if records and len(result.rejected_records) == len(records):
+        raise FeedError(
+            f"every record is rejected (record_count={len(records)}); "
+            f"the first: {result.rejected_records[0].reason}"
+        )
+    return result

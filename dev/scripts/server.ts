@@ -6,7 +6,8 @@ import { createPythonCommand, getPythonPath } from './python';
 import { ScriptError } from './script';
 import type { Service } from './services';
 
-export const SERVER_READINESS_PATH = '/dev/ready';
+/** The development server accepts no connection before its first ingestion has ended. */
+export const SERVER_READINESS_PATH = '/country';
 
 export function assertDatabaseReachable(): void {
   const result = spawnSync(getPythonPath(), ['-m', 'dev.server.check_database'], {

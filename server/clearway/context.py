@@ -1,0 +1,50 @@
+"""The objects that live as long as a worker."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, FastAPI
+from fastapi.requests import HTTPConnection
+
+from clearway.checks.cache import AirspaceCache
+from clearway.country.config import CountryConfig, load_country_config
+from clearway.database import Database
+from clearway.gateways import Gateways
+from clearway.settings import Settings
+from clearway.zones.cache import ResetResponseCache
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    gateways: Gateways
+    country_config: CountryConfig
+    database: Database
+    airspace_cache: AirspaceCache
+    reset_response_cache: ResetResponseCache
+
+
+def create_context(settings: Settings, gateways: Gateways) -> AppContext:
+    country_config = load_country_config(settings.country_config_path)
+    database = Database(settings.database_url)
+    return AppContext(
+        settings=settings,
+        gateways=gateways,
+        country_config=country_config,
+        database=database,
+        airspace_cache=AirspaceCache(database, country_config.country.coverage),
+        reset_response_cache=ResetResponseCache(database),
+    )
+
+
+def get_app_context(app: FastAPI) -> AppContext:
+    context: AppContext = app.state.context
+    return context
+
+
+# FastAPI would run a synchronous dependency in its thread pool.
+async def _get_connection_context(connection: HTTPConnection) -> AppContext:
+    return get_app_context(connection.app)
+
+
+ContextDependency = Annotated[AppContext, Depends(_get_connection_context)]

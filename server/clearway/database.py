@@ -1,0 +1,69 @@
+"""PostgreSQL connections, sessions and advisory locks."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import URL, ColumnElement, Connection, NullPool, create_engine, func, make_url
+from sqlalchemy.exc import ArgumentError, DBAPIError
+from sqlalchemy.ext.asyncio import create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.errors import StartupError
+
+CONNECT_TIMEOUT_S = 5
+
+
+class Database:
+    """A worker's connection pool. It connects on first use."""
+
+    def __init__(self, database_url: str) -> None:
+        self._engine = create_async_engine(
+            parse_database_url(database_url), pool_pre_ping=True, hide_parameters=True
+        )
+        self._snapshot_engine = self._engine.execution_options(
+            isolation_level="REPEATABLE READ", postgresql_readonly=True
+        )
+
+    def create_session(self) -> AsyncSession:
+        return AsyncSession(self._engine, expire_on_commit=False)
+
+    def create_snapshot_session(self) -> AsyncSession:
+        """Return a read-only session whose queries all see the same committed state."""
+        return AsyncSession(self._snapshot_engine)
+
+    async def close_connections(self) -> None:
+        await self._engine.dispose()
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Convert a plain `postgresql://` URL into SQLAlchemy's URL for psycopg."""
+    if not database_url.startswith(("postgresql://", "postgres://")):
+        raise ValueError("URL must start with postgresql://")
+    try:
+        url = make_url(database_url)
+    except (ArgumentError, ValueError) as error:
+        raise ValueError(
+            "URL must have the form postgresql://USER:PASSWORD@HOST:PORT/NAME"
+        ) from error
+    query = {"connect_timeout": str(CONNECT_TIMEOUT_S), **url.query}
+    return url.set(drivername="postgresql+psycopg", query=query)
+
+
+@contextmanager
+def open_blocking_connection(database_url: str) -> Iterator[Connection]:
+    """Open an unpooled connection, for work that precedes the event loop."""
+    engine = create_engine(parse_database_url(database_url), poolclass=NullPool)
+    try:
+        connection = engine.connect()
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise StartupError(
+            f"Cannot connect to the database ({reason}). "
+            "Start PostgreSQL, create the database or correct DATABASE_URL."
+        ) from error
+    with connection:
+        yield connection
+
+
+def get_advisory_lock_key(lock_name: str) -> ColumnElement[int]:
+    return func.hashtextextended(lock_name, 0)

@@ -1,0 +1,72 @@
+"""Exception classes and the API's error body."""
+
+from collections.abc import Sequence
+from enum import StrEnum
+from http import HTTPStatus
+
+from pydantic import Field, ValidationError
+
+from clearway.schemas import ApiModel
+
+
+class ErrorCode(StrEnum):
+    VALIDATION_FAILED = "validationFailed"
+    NOT_FOUND = "notFound"
+    METHOD_NOT_ALLOWED = "methodNotAllowed"
+    BODY_TOO_LARGE = "bodyTooLarge"
+    INTERNAL_ERROR = "internalError"
+    DATABASE_UNAVAILABLE = "databaseUnavailable"
+
+
+HTTP_STATUS_BY_ERROR_CODE = {
+    ErrorCode.VALIDATION_FAILED: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
+    ErrorCode.BODY_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
+    ErrorCode.DATABASE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
+}
+
+
+class FieldError(ApiModel):
+    field: str = Field(description="Dotted path such as `area.radiusM`; `body` for the whole body.")
+    code: str = Field(description="The violated constraint, such as `lessThanEqual`.")
+    detail: str
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    detail: str = Field(description="Technical English. Clients translate `code` instead.")
+    field_errors: list[FieldError] = Field(
+        default_factory=list, exclude_if=lambda field_errors: not field_errors
+    )
+
+
+class DomainError(Exception):
+    """A refused request. The API returns it as an `ErrorResponse`."""
+
+    def __init__(
+        self, code: ErrorCode, detail: str, field_errors: Sequence[FieldError] = ()
+    ) -> None:
+        super().__init__(detail)
+        self.code = code
+        self.detail = detail
+        self.field_errors = list(field_errors)
+
+
+class InvalidFieldsError(DomainError):
+    def __init__(self, *field_errors: FieldError) -> None:
+        detail = "; ".join(f"{error.field}: {error.detail}" for error in field_errors)
+        super().__init__(ErrorCode.VALIDATION_FAILED, detail, field_errors)
+
+
+class StartupError(Exception):
+    """A missing prerequisite. The message is one line that says what to do."""
+
+
+def format_validation_error(error: ValidationError) -> str:
+    """Return one line with the path and the message of each error, without the input values."""
+    return "; ".join(
+        f"{'.'.join(map(str, details['loc']))}: {details['msg'].removeprefix('Value error, ')}"
+        for details in error.errors()
+    )

@@ -1,0 +1,70 @@
+"""The difference between a feed's stored zones and its latest document. No database access."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+
+from clearway.feeds.errors import FeedError
+from clearway.feeds.results import ParsedFeed, ParsedZone
+from clearway.zones.models import ZoneRow
+
+# Intervals reach 120 days ahead and a flight starts at most 90 days ahead. Rewriting them weekly
+# keeps a margin for feed outages without sending every scheduled zone to clients each day.
+INTERVAL_REFRESH_PERIOD = timedelta(days=7)
+
+
+@dataclass(frozen=True)
+class ZoneChanges:
+    changed_zones: list[ParsedZone] = field(default_factory=list)
+    """Zones that are new or have a different content hash."""
+    refreshed_zones: list[ParsedZone] = field(default_factory=list)
+    """Unchanged zones whose stored inactive intervals are due for replacement."""
+    removed_keys: list[str] = field(default_factory=list)
+
+    @property
+    def is_empty(self) -> bool:
+        return not (self.changed_zones or self.refreshed_zones or self.removed_keys)
+
+
+def compute_changes(
+    stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed, now: datetime
+) -> ZoneChanges:
+    """Raise `FeedError` if `parsed_feed` must not replace `stored_rows`."""
+    _require_usable_record(stored_rows, parsed_feed, now)
+    rows_by_key = {row.key: row for row in stored_rows}
+    changed_zones = []
+    refreshed_zones = []
+    for zone in parsed_feed.zones:
+        row = rows_by_key.get(zone.key)
+        if row is None or row.content_hash != zone.content_hash:
+            changed_zones.append(zone)
+        elif _needs_interval_refresh(row, zone, now):
+            refreshed_zones.append(zone)
+    return ZoneChanges(changed_zones, refreshed_zones, _find_removed_keys(stored_rows, parsed_feed))
+
+
+def _require_usable_record(
+    stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed, now: datetime
+) -> None:
+    if parsed_feed.zones:
+        return
+    # A feed of temporary zones is legitimately empty once all of them have ended.
+    unexpired_count = sum(row.valid_to is None or row.valid_to > now for row in stored_rows)
+    if unexpired_count:
+        raise FeedError(f"document has no zone and would remove unexpired_count={unexpired_count}")
+
+
+def _needs_interval_refresh(row: ZoneRow, zone: ParsedZone, now: datetime) -> bool:
+    is_due = now - row.intervals_expanded_at >= INTERVAL_REFRESH_PERIOD
+    return is_due and bool(zone.content.inactive_intervals)
+
+
+def _find_removed_keys(stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed) -> list[str]:
+    parsed_keys = {zone.key for zone in parsed_feed.zones}
+    missing_rows = [row for row in stored_rows if row.key not in parsed_keys]
+    rejected_source_ids = {record.source_id for record in parsed_feed.rejected_records}
+    if None in rejected_source_ids:
+        # A rejected record without an identifier could be any zone that no rule dropped.
+        dropped_source_ids = set(parsed_feed.dropped_source_ids)
+        missing_rows = [row for row in missing_rows if row.source_id in dropped_source_ids]
+    return [row.key for row in missing_rows if row.source_id not in rejected_source_ids]

@@ -1,0 +1,84 @@
+"""Queries on one feed's zones. The caller holds the feed's `FeedStatus` row lock and commits."""
+
+import asyncio
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import defer
+from sqlmodel import col, not_, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.feeds.results import ParsedZone
+from clearway.ingestion.changes import ZoneChanges
+from clearway.zones.enums import Restriction
+from clearway.zones.models import ZoneRow
+from clearway.zones.revisions import create_revision
+
+
+async def list_zone_rows(session: AsyncSession, feed_id: str) -> Sequence[ZoneRow]:
+    """Return the feed's current zones without their `content_json`."""
+    result = await session.exec(
+        select(ZoneRow)
+        .where(ZoneRow.feed_id == feed_id, not_(col(ZoneRow.is_removed)))
+        .options(defer(ZoneRow.content_json, raiseload=True))  # type: ignore[arg-type]
+        .execution_options(populate_existing=True)
+    )
+    return result.all()
+
+
+async def publish_changes(
+    session: AsyncSession, feed_id: str, changes: ZoneChanges, now: datetime
+) -> None:
+    """Write `changes` as one new revision. Empty `changes` keep the current revision."""
+    if changes.is_empty:
+        return
+    revision = (await create_revision(session)).number
+
+    async def upsert_zones(zones: list[ParsedZone], preserved_columns: set[str]) -> None:
+        rows = await asyncio.to_thread(_encode_zones, zones, feed_id, revision, now)
+        await _upsert_rows(session, rows, preserved_columns)
+
+    await upsert_zones(changes.changed_zones, preserved_columns={"id"})
+    await upsert_zones(changes.refreshed_zones, preserved_columns={"id", "updated_at"})
+    await session.exec(
+        update(ZoneRow)
+        .where(col(ZoneRow.feed_id) == feed_id, col(ZoneRow.key).in_(changes.removed_keys))
+        .values(is_removed=True, revision=revision, updated_at=now)
+    )
+
+
+def _encode_zones(
+    zones: list[ParsedZone], feed_id: str, revision: int, now: datetime
+) -> list[dict[str, Any]]:
+    return [
+        ZoneRow(
+            feed_id=feed_id,
+            key=zone.key,
+            revision=revision,
+            content_json=zone.content.model_dump_json(),
+            content_hash=zone.content_hash,
+            updated_at=now,
+            intervals_expanded_at=now,
+            source_id=zone.content.source_id,
+            is_restricting=zone.content.restriction is not Restriction.INFO,
+            valid_to=zone.content.valid_to,
+        ).model_dump()
+        for zone in zones
+    ]
+
+
+async def _upsert_rows(
+    session: AsyncSession, rows: list[dict[str, Any]], preserved_columns: set[str]
+) -> None:
+    if not rows:
+        return
+    statement = insert(ZoneRow)
+    new_values = {
+        column.name: column for column in statement.excluded if column.name not in preserved_columns
+    }
+    await session.exec(
+        statement.on_conflict_do_update(index_elements=["feed_id", "key"], set_=new_values),
+        params=rows,
+    )

@@ -1,0 +1,57 @@
+"""Periodic jobs. Every worker schedules them, and an advisory lock selects the one that runs."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from functools import partial
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.triggers.interval import IntervalTrigger
+from sqlmodel import func, select
+
+from clearway.context import AppContext
+from clearway.database import Database, get_advisory_lock_key
+from clearway.ingestion.service import ingest_feeds
+
+# Intervals count from a fixed time, so all workers contend for a job's lock at the same moment.
+SCHEDULE_EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
+
+
+@dataclass(frozen=True)
+class Job:
+    """`action` must be idempotent: a host whose clock lags can repeat a finished run."""
+
+    name: str
+    interval_s: int
+    action: Callable[[], Awaitable[object]]
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    """Return a scheduler that runs each job when it starts and then on the job's interval."""
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job in _list_jobs(context):
+        run_job = partial(run_job_exclusively, context.database, job)
+        trigger = IntervalTrigger(seconds=job.interval_s, start_date=SCHEDULE_EPOCH)
+        scheduler.add_job(run_job, name=job.name)
+        scheduler.add_job(run_job, trigger, name=job.name)
+    return scheduler
+
+
+async def run_job_exclusively(database: Database, job: Job) -> None:
+    """Run `job` unless another worker is running it."""
+    lock_key = get_advisory_lock_key(f"job:{job.name}")
+    async with database.create_session() as session:
+        if await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            await job.action()
+
+
+def _list_jobs(context: AppContext) -> list[Job]:
+    return [
+        Job(
+            name="ingest_feeds",
+            interval_s=context.settings.ingestion_interval_s,
+            action=partial(
+                ingest_feeds, context.database, context.country_config, context.gateways.clock
+            ),
+        )
+    ]

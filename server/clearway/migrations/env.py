@@ -1,0 +1,25 @@
+"""Alembic's entry point. Import each module that defines tables here."""
+
+from alembic import context
+from sqlalchemy import Connection
+from sqlmodel import SQLModel
+
+import clearway.zones.models  # noqa: F401
+from clearway.database import open_blocking_connection
+from clearway.settings import DatabaseSettings, load_settings
+
+
+def run_alembic_command(connection: Connection) -> None:
+    context.configure(
+        connection=connection, target_metadata=SQLModel.metadata, user_module_prefix="sqlmodel."
+    )
+    with context.begin_transaction():
+        context.run_migrations()
+
+
+# runner.py passes a connection; the `alembic` command line does not.
+if "connection" in context.config.attributes:
+    run_alembic_command(context.config.attributes["connection"])
+else:
+    with open_blocking_connection(load_settings(DatabaseSettings).database_url) as connection:
+        run_alembic_command(connection)

@@ -1,0 +1,34 @@
+"""The zone revision counter and its cursors."""
+
+from uuid import UUID
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.zones.models import ZoneRevision, ZoneRevisionCounter
+
+
+async def get_current_revision(session: AsyncSession) -> ZoneRevision:
+    result = await session.exec(select(ZoneRevision).join(ZoneRevisionCounter))
+    return result.one()
+
+
+async def find_revision(session: AsyncSession, cursor: str) -> ZoneRevision | None:
+    """Return None if `cursor` is malformed or is not in this database's history."""
+    try:
+        parsed_cursor = UUID(cursor)
+    except ValueError:
+        return None
+    result = await session.exec(select(ZoneRevision).where(ZoneRevision.cursor == parsed_cursor))
+    return result.one_or_none()
+
+
+async def create_revision(session: AsyncSession) -> ZoneRevision:
+    """Increment the counter, which stays locked until the transaction of `session` ends."""
+    result = await session.exec(select(ZoneRevisionCounter).with_for_update())
+    counter = result.one()
+    revision = ZoneRevision(number=counter.revision + 1)
+    session.add(revision)
+    await session.flush()
+    counter.revision = revision.number
+    return revision

@@ -1,0 +1,32 @@
+import asyncio
+import gzip
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Query, Response
+
+from clearway.context import ContextDependency
+from clearway.zones.schemas import ZoneDelta
+from clearway.zones.service import find_delta
+
+router = APIRouter(tags=["zones"])
+
+
+@router.get("/zones", response_model=ZoneDelta)
+async def list_zones(
+    context: ContextDependency,
+    since: Annotated[str | None, Query(description="The previous response's `cursor`.")] = None,
+    accept_encoding: Annotated[str, Header(include_in_schema=False)] = "",
+) -> ZoneDelta | Response:
+    """Return the changes after `since`, or every zone if `since` is absent or unknown."""
+    now = context.gateways.clock.now()
+    if since is not None:
+        async with context.database.create_snapshot_session() as session:
+            delta = await find_delta(session, since=since, now=now)
+        if delta is not None:
+            return delta
+
+    body = await context.reset_response_cache.get_compressed_body(now)
+    if "gzip" in accept_encoding:
+        headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
+        return Response(body, headers=headers, media_type="application/json")
+    return Response(await asyncio.to_thread(gzip.decompress, body), media_type="application/json")

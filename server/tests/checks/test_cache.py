@@ -1,0 +1,48 @@
+from datetime import timedelta
+
+import pytest
+
+from clearway.context import get_app_context
+from tests.support.clock import NOW
+from tests.support.factories import create_record, format_feed_table
+
+ONE_SECOND_LATER = NOW + timedelta(seconds=1)
+
+
+@pytest.fixture
+def cache(app):
+    return get_app_context(app).airspace_cache
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_rebuild"), [(0.9, False), (1, True), (-60, True)])
+async def test_new_revision_is_loaded_once_snapshot_expires(
+    cache, ingest_records, elapsed_s, expected_rebuild
+):
+    await ingest_records(create_record("A"))
+    initial_snapshot = await cache.get_snapshot(NOW)
+    await ingest_records(create_record("B"))
+
+    snapshot = await cache.get_snapshot(NOW + timedelta(seconds=elapsed_s))
+
+    assert (snapshot.airspace is not initial_snapshot.airspace) is expected_rebuild
+
+
+async def test_unchanged_revision_updates_only_freshness(cache, ingest_records, clock):
+    await ingest_records(create_record())
+    initial_snapshot = await cache.get_snapshot(NOW)
+    clock.advance_time(timedelta(seconds=1))
+    await ingest_records(create_record())
+
+    snapshot = await cache.get_snapshot(ONE_SECOND_LATER)
+
+    assert snapshot.airspace is initial_snapshot.airspace
+    assert snapshot.freshness.data_as_of == ONE_SECOND_LATER
+
+
+async def test_added_feed_without_data_invalidates_airspace(cache, ingest_records, run_ingestion):
+    await ingest_records(create_record())
+    await cache.get_snapshot(NOW)
+
+    await run_ingestion(format_feed_table("main"), format_feed_table("missing"))
+
+    assert (await cache.get_snapshot(ONE_SECOND_LATER)).airspace.has_zone_data is False

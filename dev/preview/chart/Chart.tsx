@@ -1,0 +1,69 @@
+import {
+  GridLayer,
+  layerGroup,
+  type Coords,
+  type DoneCallback,
+  type Map as LeafletMap,
+} from 'leaflet';
+import { useEffect, useState } from 'react';
+
+import { loadChartData, type ChartData } from './chartData';
+import { drawTile } from './drawTile';
+import type { ChartPalette } from './palettes';
+import { createTile, TILE_SIZE_PX } from './tile';
+import { createTownLabels } from './townLabels';
+
+class ChartTileLayer extends GridLayer {
+  constructor(
+    private readonly chart: ChartData,
+    private readonly palette: ChartPalette,
+  ) {
+    super({ tileSize: TILE_SIZE_PX, updateWhenIdle: false, updateWhenZooming: false });
+  }
+
+  protected override createTile(coords: Coords, done: DoneCallback): HTMLElement {
+    const tile = createTile(coords);
+    const { canvas } = tile.context;
+    // One task per tile keeps the app responsive and skips tiles that have left the viewport.
+    setTimeout(() => {
+      if (!canvas.isConnected) return;
+      drawTile(tile, this.chart, this.palette);
+      done(undefined, canvas);
+    });
+    return canvas;
+  }
+}
+
+interface ChartProps {
+  map: LeafletMap;
+  palette: ChartPalette;
+}
+
+/** The base map. Coasts, borders and towns are real; roads, streets and fields are generated. */
+export function Chart({ map, palette }: ChartProps) {
+  const [chart, setChart] = useState<ChartData | null>(null);
+
+  useEffect(() => {
+    void loadChartData().then(setChart);
+  }, []);
+
+  useEffect(() => {
+    if (chart === null) return;
+    const tileLayer = new ChartTileLayer(chart, palette).addTo(map);
+    const labelLayer = layerGroup().addTo(map);
+    const updateLabels = () => {
+      labelLayer.clearLayers();
+      for (const label of createTownLabels(map, chart, palette.label)) label.addTo(labelLayer);
+    };
+
+    updateLabels();
+    map.on('moveend', updateLabels);
+    return () => {
+      map.off('moveend', updateLabels);
+      labelLayer.remove();
+      tileLayer.remove();
+    };
+  }, [map, chart, palette]);
+
+  return null;
+}

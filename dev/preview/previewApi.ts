@@ -1,0 +1,23 @@
+/** The contract between the preview and its controllers: the device panel and Playwright. */
+import type { Bounds, Position } from '../../src/types/geometry';
+import type { SimulatedDevice } from '../fakes/simulatedDevice';
+
+/** The localStorage key of a JSON `Partial<DeviceState>`, read once when the page loads. */
+export const DEVICE_STORAGE_KEY = 'clearway-preview-device';
+
+export interface PreviewApi {
+  getDeviceState: SimulatedDevice['getState'];
+  setDeviceState: SimulatedDevice['setState'];
+  getDeviceEvents: SimulatedDevice['getEvents'];
+  subscribeToDevice: SimulatedDevice['subscribe'];
+  /** Returns the coordinates, in the app's viewport, at which the main map shows `position`. */
+  projectPosition(position: Position): { x: number; y: number };
+  /** Moves the main map without animation. */
+  showBounds(bounds: Bounds): void;
+}
+
+declare global {
+  interface Window {
+    clearwayPreview: PreviewApi;
+  }
+}

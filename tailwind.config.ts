@@ -1,7 +1,8 @@
+// @ts-expect-error The preset's declaration file is empty.
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
-import { COLORS, FONT_FAMILIES, RADII_PX } from './src/constants/theme';
+import { COLORS, FONT_FAMILIES, OPACITIES, RADII_PX } from './src/constants/theme';
 
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
@@ -11,6 +12,7 @@ export default {
     colors: { ...COLORS, transparent: 'transparent' },
     fontFamily: FONT_FAMILIES,
     extend: {
+      opacity: { tint: `${OPACITIES.tint}`, tintBorder: `${OPACITIES.tintBorder}` },
       borderRadius: Object.fromEntries(
         Object.entries(RADII_PX).map(([name, radiusPx]) => [name, `${radiusPx}px`]),
       ),

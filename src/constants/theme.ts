@@ -35,8 +35,7 @@ export const FONT_FAMILIES = {
 
 export const RADII_PX = { badge: 6, input: 12, button: 14, card: 16, sheet: 24 } as const;
 
-export const TINT_FILL_OPACITY = 0.12;
-export const TINT_BORDER_OPACITY = 0.33;
+export const OPACITIES = { tint: 0.12, tintBorder: 0.33 } as const;
 
 /** Returns the token's colour as #RRGGBBAA. */
 export function applyOpacity(colorName: ColorName, opacity: number): string {

@@ -1,0 +1,70 @@
+import { clsx } from 'clsx';
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { useAdapters } from '../../platform/AdaptersContext';
+import { useCardClasses } from './Card';
+import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
+
+interface DateTimeFieldProps {
+  label: string;
+  valueMs: number;
+  minimumMs: number;
+  maximumMs: number;
+  onChange: (valueMs: number) => void;
+}
+
+/** Shows a time on a segment display and opens the platform's picker. */
+export function DateTimeField({
+  label,
+  valueMs,
+  minimumMs,
+  maximumMs,
+  onChange,
+}: DateTimeFieldProps): ReactElement {
+  const { DateTimePicker } = useAdapters();
+  const { formatTime, formatTimeZone, formatWeekdayDate } = useFormatters();
+  const cardClasses = useCardClasses();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const caption = `${label} · ${formatWeekdayDate(valueMs)}`;
+
+  function handleConfirm(value: Date): void {
+    setIsPickerOpen(false);
+    onChange(value.getTime());
+  }
+
+  return (
+    <View className="flex-1 justify-end gap-1.5">
+      <Text aria-hidden variant="label" color="textTertiary">
+        {caption}
+      </Text>
+      <Pressable
+        role="button"
+        aria-label={`${caption}, ${formatTime(valueMs)}`}
+        onPress={() => setIsPickerOpen(true)}
+        className={clsx(
+          'min-h-12 flex-row flex-wrap content-center items-center justify-between rounded-input px-3 active:opacity-70',
+          cardClasses,
+        )}
+      >
+        <Text variant="segment" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatTime(valueMs)}
+        </Text>
+        <Text variant="label" color="textTertiary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatTimeZone(valueMs)}
+        </Text>
+      </Pressable>
+      {isPickerOpen && (
+        <DateTimePicker
+          title={label}
+          value={new Date(valueMs)}
+          minimumDate={new Date(minimumMs)}
+          maximumDate={new Date(maximumMs)}
+          onConfirm={handleConfirm}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

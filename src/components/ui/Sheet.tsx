@@ -1,0 +1,114 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useMemo,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { applyOpacity, COLORS, RADII_PX } from '../../constants/theme';
+import { IsOnSurfaceContext } from './Card';
+import { useScreenInsets } from './useScreenInsets';
+
+const COLLAPSED_INDEX = 0;
+const EXPANDED_INDEX = 1;
+const COLLAPSED_CONTENT_HEIGHT_PX = 130;
+const EXPANDED_WINDOW_SHARE = 0.7;
+const FOOTER_HEIGHT_PX = 64;
+
+/** Horizontal drags are left to the sliders inside the sheet. */
+const DRAG_THRESHOLD_PX: [number, number] = [-8, 8];
+
+const styles = StyleSheet.create({
+  background: {
+    backgroundColor: COLORS.surface,
+    borderColor: COLORS.border,
+    borderRadius: RADII_PX.sheet,
+    borderWidth: 1,
+  },
+  handle: { backgroundColor: applyOpacity('textTertiary', 0.45), height: 5, width: 38 },
+});
+
+export function useSheetHeights(): { collapsedPx: number; expandedPx: number } {
+  const { height } = useWindowDimensions();
+  const { bottomPx } = useScreenInsets();
+
+  return {
+    collapsedPx: COLLAPSED_CONTENT_HEIGHT_PX + FOOTER_HEIGHT_PX + bottomPx,
+    expandedPx: Math.round(height * EXPANDED_WINDOW_SHARE),
+  };
+}
+
+// BottomSheet takes its footer as a component type and remounts it when that type changes.
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
+  const { bottomPx } = useScreenInsets();
+
+  return (
+    <BottomSheetFooter {...footerProps}>
+      <View className="mx-px bg-surface px-[19px] pt-3" style={{ paddingBottom: bottomPx }}>
+        {use(FooterContext)}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
+interface SheetProps extends PropsWithChildren {
+  footer: ReactNode;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+  onClose: () => void;
+}
+
+/** A draggable, non-modal sheet with scrolling content and a fixed footer. */
+export function Sheet({
+  footer,
+  isExpanded,
+  onExpandedChange,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const { bottomPx } = useScreenInsets();
+  const { collapsedPx, expandedPx } = useSheetHeights();
+  const snapPoints = useMemo(() => [collapsedPx, expandedPx], [collapsedPx, expandedPx]);
+
+  function handleSnap(index: number): void {
+    if (index >= COLLAPSED_INDEX) onExpandedChange(index === EXPANDED_INDEX);
+  }
+
+  return (
+    <FooterContext value={footer}>
+      <BottomSheet
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={isExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        activeOffsetY={DRAG_THRESHOLD_PX}
+        failOffsetX={DRAG_THRESHOLD_PX}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        footerComponent={SheetFooter}
+        onChange={handleSnap}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView>
+          <View className="gap-3 px-5" style={{ paddingBottom: FOOTER_HEIGHT_PX + bottomPx + 12 }}>
+            <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterContext>
+  );
+}

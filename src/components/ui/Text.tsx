@@ -1,0 +1,51 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { COLORS, type ColorName } from '../../constants/theme';
+
+const VARIANT_CLASSES = {
+  screenTitle: 'font-title text-[30px] leading-[38px]',
+  sheetTitle: 'font-title text-[26px] leading-[32px]',
+  cardTitle: 'font-title text-[24px] leading-[30px]',
+  navigationTitle: 'font-title text-[20px] leading-[26px]',
+  button: 'font-bodyBold text-[16px] leading-[20px]',
+  body: 'font-body text-[15px] leading-[21px]',
+  bodyStrong: 'font-bodySemibold text-[15px] leading-[20px]',
+  control: 'font-bodySemibold text-[14px] leading-[18px]',
+  caption: 'font-body text-[13px] leading-[18px]',
+  tabLabel: 'font-bodySemibold text-[11px] leading-[14px]',
+  data: 'font-data text-[12px] leading-[16px]',
+  dataStrong: 'font-dataBold text-[12px] leading-[16px]',
+  dataValue: 'font-dataBold text-[14px] leading-[18px]',
+  axis: 'font-data text-[11px] leading-[14px]',
+  label: 'font-dataBold text-[11px] uppercase leading-[16px] tracking-[0.9px]',
+  badge: 'font-dataBold text-[11px] uppercase leading-[14px]',
+  segment: 'font-segment text-[20px] leading-[26px]',
+} as const;
+
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+
+/** For text in a control or a diagram of fixed size. Sentences scale to 200%. */
+export const COMPACT_MAX_FONT_SCALE = 1.2;
+
+interface TextProps extends Omit<NativeTextProps, 'style'> {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  className,
+  ...textProps
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      className={clsx(VARIANT_CLASSES[variant], className)}
+      style={{ color: COLORS[color] }}
+      maxFontSizeMultiplier={variant.endsWith('Title') ? 1.4 : 2}
+      {...textProps}
+    />
+  );
+}

@@ -15,7 +15,6 @@ function createMetroConfig(projectRoot) {
 
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.ts'),
     // NativeWind defaults to 14 on a phone, while browsers use 16.
     inlineRem: 16,
     disableTypeScriptGeneration: true,

@@ -1,0 +1,3 @@
+import rootConfig from '../../tailwind.config';
+
+export default { ...rootConfig, content: ['../../src/**/*.{ts,tsx}'] };

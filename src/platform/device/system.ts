@@ -1,0 +1,22 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { BackHandler, Linking } from 'react-native';
+
+import type { SystemGateway } from '../adapters';
+
+/** Call before the first render. The splash screen then stays until `hideSplashScreen`. */
+export function createSystemGateway(): SystemGateway {
+  void SplashScreen.preventAutoHideAsync();
+
+  return {
+    openUrl: (url) => Linking.openURL(url),
+    openAppSettings: () => Linking.openSettings(),
+    interceptBackButton(onPress) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onPress();
+        return true;
+      });
+      return () => subscription.remove();
+    },
+    hideSplashScreen: () => SplashScreen.hide(),
+  };
+}

@@ -1,5 +1,5 @@
 import type { Zone } from '../../types/api';
-import { memoizeByIdentity } from './memoize';
+import { memoizeByIdentity } from '../geometry/memoize';
 
 /** The half-open interval [startMs, endMs). */
 export interface TimeWindow {

@@ -3,8 +3,8 @@ import Flatbush from 'flatbush';
 import type { Country, Volume, Zone } from '../../types/api';
 import type { Bounds } from '../../types/geometry';
 import { mergeBounds } from '../geometry/bounds';
+import { memoizeByIdentity } from '../geometry/memoize';
 import { getPolygonBounds } from '../geometry/polygon';
-import { memoizeByIdentity } from './memoize';
 
 interface AirspaceData {
   zones: Zone[];
@@ -19,9 +19,9 @@ export interface Airspace extends AirspaceData {
   spatialIndex: Flatbush | null;
 }
 
-export const getVolumeBounds = memoizeByIdentity((volume: Volume): Bounds =>
-  getPolygonBounds(volume.geometry.coordinates),
-);
+export function getVolumeBounds(volume: Volume): Bounds {
+  return getPolygonBounds(volume.geometry.coordinates);
+}
 
 export const getZoneBounds = memoizeByIdentity((zone: Zone): Bounds =>
   mergeBounds(zone.volumes.map(getVolumeBounds)),

@@ -1,17 +1,14 @@
 // The server repeats this check in server/clearway/checks/airspace.py. Both implementations run
 // the cases in server/tests/checks/airspace_cases.json.
-import type { Restriction } from '../../types/api';
+import type { Area, Category, Restriction, UnavailableReason, Verdict } from '../../types/api';
 import type { Ring } from '../../types/geometry';
-import { type Area, isAreaInsidePolygon } from '../geometry/area';
+import { createShape, isShapeInsidePolygon } from '../geometry/shape';
 import { isZoneActive, type TimeWindow } from './activity';
 import type { Airspace } from './airspace';
 import { overlapsHeightBand } from './heightBand';
 import { findZoneMatches, type ZoneMatch } from './zoneMatch';
 
 export type { ZoneMatch };
-export type Verdict = 'allowed' | 'approvalRequired' | 'prohibited';
-export type Category = 'open' | 'specific' | 'certified';
-export type UnavailableReason = 'noZoneData' | 'outsideCoverage';
 
 export interface Flight extends TimeWindow {
   area: Area;
@@ -71,7 +68,8 @@ function getVerdict([strictestMatch]: ZoneMatch[]): Verdict {
 
 function findUnavailableReason(airspace: Airspace, area: Area): UnavailableReason | null {
   if (!airspace.hasZoneData) return 'noZoneData';
+  const shape = createShape(area);
   const coveragePolygons = airspace.coverage?.coordinates ?? [[WORLD_RING]];
-  const isCovered = coveragePolygons.some((rings) => isAreaInsidePolygon(area, rings));
+  const isCovered = coveragePolygons.some((rings) => isShapeInsidePolygon(shape, rings));
   return isCovered ? null : 'outsideCoverage';
 }

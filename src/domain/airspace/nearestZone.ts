@@ -1,5 +1,5 @@
 import type { Position } from '../../types/geometry';
-import { intersectsBounds } from '../geometry/bounds';
+import { getBoundsCenter, intersectsBounds } from '../geometry/bounds';
 import { getCircleBounds } from '../geometry/circle';
 import { createRuler } from '../geometry/distance';
 import { getEdgeDistanceM } from '../geometry/edge';
@@ -23,12 +23,18 @@ export function findNearestZoneDistanceM(
   let searchBounds = getCircleBounds(position, SEARCH_RADIUS_M);
   let nearestDistanceM: number | null = null;
 
-  const volumes = findZonesInBounds(airspace, searchBounds)
+  const candidates = findZonesInBounds(airspace, searchBounds)
     .filter((zone) => zone.restriction !== 'info' && isZoneActive(zone, flight))
     .flatMap((zone) => zone.volumes)
-    .filter((volume) => overlapsHeightBand(volume, flight.maxHeightM));
+    .filter((volume) => overlapsHeightBand(volume, flight.maxHeightM))
+    .map((volume) => ({
+      volume,
+      centerDistanceM: ruler.distance(position, getBoundsCenter(getVolumeBounds(volume))),
+    }))
+    // A near volume narrows `searchBounds`, which then excludes most of the others.
+    .sort((a, b) => a.centerDistanceM - b.centerDistanceM);
 
-  for (const volume of volumes) {
+  for (const { volume } of candidates) {
     if (!intersectsBounds(searchBounds, getVolumeBounds(volume))) continue;
     const rings = volume.geometry.coordinates;
     if (isPositionInPolygon(position, rings)) return 0;

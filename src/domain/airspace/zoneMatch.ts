@@ -1,6 +1,6 @@
-import type { Restriction, Volume, Zone } from '../../types/api';
-import { type Area, getAreaBounds, intersectsPolygon } from '../geometry/area';
+import type { Area, Restriction, Volume, Zone } from '../../types/api';
 import { intersectsBounds } from '../geometry/bounds';
+import { createShape, intersectsPolygon } from '../geometry/shape';
 import { type Airspace, findZonesInBounds, getVolumeBounds } from './airspace';
 
 export interface ZoneMatch {
@@ -22,15 +22,15 @@ export function findZoneMatches(
   area: Area,
   isCandidate: (zone: Zone, volume: Volume) => boolean,
 ): ZoneMatch[] {
-  const areaBounds = getAreaBounds(area);
-  return findZonesInBounds(airspace, areaBounds)
+  const shape = createShape(area);
+  return findZonesInBounds(airspace, shape.bounds)
     .map((zone) => ({
       zone,
       volumes: zone.volumes.filter(
         (volume) =>
-          intersectsBounds(areaBounds, getVolumeBounds(volume)) &&
+          intersectsBounds(shape.bounds, getVolumeBounds(volume)) &&
           isCandidate(zone, volume) &&
-          intersectsPolygon(area, volume.geometry.coordinates),
+          intersectsPolygon(shape, volume.geometry.coordinates),
       ),
     }))
     .filter(({ volumes }) => volumes.length > 0)

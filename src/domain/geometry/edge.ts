@@ -1,12 +1,16 @@
 import type CheapRuler from 'cheap-ruler';
 
-import type { Position } from '../../types/geometry';
+import type { Bounds, Position } from '../../types/geometry';
 import { getPositionsBounds, intersectsBounds } from './bounds';
 
 /** A straight line in longitude and latitude (RFC 7946, section 3.1.1). */
 export interface Edge {
   start: Position;
   end: Position;
+}
+
+export function getEdgeBounds({ start, end }: Edge): Bounds {
+  return getPositionsBounds([start, end]);
 }
 
 /** 1 when `position` is left of the line from `start` to `end`, -1 when right, 0 when on it. */
@@ -22,7 +26,7 @@ export function intersectsEdge(a: Edge, b: Edge): boolean {
     getOrientation(a.start, a.end, b.start) * getOrientation(a.start, a.end, b.end) <= 0 &&
     getOrientation(b.start, b.end, a.start) * getOrientation(b.start, b.end, a.end) <= 0 &&
     // Collinear edges pass both orientation tests even when they are disjoint.
-    intersectsBounds(getPositionsBounds([a.start, a.end]), getPositionsBounds([b.start, b.end]))
+    intersectsBounds(getEdgeBounds(a), getEdgeBounds(b))
   );
 }
 

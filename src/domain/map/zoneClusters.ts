@@ -1,22 +1,18 @@
 import Supercluster from 'supercluster';
 
-import type { Zone } from '../../types/api';
 import type { Bounds, Position } from '../../types/geometry';
-import { getBoundsCenter, mergeBounds } from '../geometry/bounds';
+import { type Airspace, getVolumeBounds } from '../airspace/airspace';
+import { clipBounds, getBoundsCenter, intersectsBounds, mergeBounds } from '../geometry/bounds';
+import type { Camera } from './camera';
+import { getMapZones, type MapZone } from './mapZone';
 import { getZoneLayer, STRICTNESS_BY_LAYER, type ZoneLayer } from './zoneLayer';
-import { getDegreesPerPixel, getScreenExtentDeg, TILE_SIZE_PX } from './zoom';
+import { getDegreesPerPixel, getScreenExtentDeg, memoizeByZoom, TILE_SIZE_PX } from './zoom';
 
-/** At least 45 px on screen between two zoom levels, so that touch targets do not overlap. */
+/** At least 45 px on screen between two zoom levels, which is more than a touch target. */
 const CLUSTER_RADIUS_PX = 64;
+/** Without a JIT, Supercluster takes a noticeable part of a frame for more points than this. */
+const MAX_UNCACHED_ZONE_COUNT = 200;
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
-
-/** Represents a zone, or one part of it, that is not drawn as a polygon. */
-export interface ZonePoint {
-  zone: Zone;
-  layer: ZoneLayer;
-  position: Position;
-  bounds: Bounds;
-}
 
 export interface ZoneCluster {
   key: string;
@@ -28,21 +24,55 @@ export interface ZoneCluster {
   bounds: Bounds;
 }
 
-/** Returns one point for `zone`, or one for each part when they span more than a cluster does. */
-export function createZonePoints(zone: Zone, partBounds: Bounds[], zoom: number): ZonePoint[] {
-  const zoneBounds = mergeBounds(partBounds);
-  const isCompact = getScreenExtentDeg(zoneBounds) < CLUSTER_RADIUS_PX * getDegreesPerPixel(zoom);
-  return (isCompact ? [zoneBounds] : partBounds).map((bounds) => ({
-    zone,
-    layer: getZoneLayer(zone),
-    position: getBoundsCenter(bounds),
-    bounds,
-  }));
+/** A zone, or one volume of it. */
+interface ZonePoint {
+  mapZone: MapZone;
+  layer: ZoneLayer;
+  position: Position;
+  bounds: Bounds;
 }
 
-/** Merges the non-empty `groups` whose centroids are within CLUSTER_RADIUS_PX of each other. */
-export function mergeNearbyGroups(groups: ZonePoint[][], zoom: number): ZonePoint[][] {
-  const clusterIndex = new Supercluster<{ points: ZonePoint[] }, object>({
+/** Never empty. */
+type PointGroup = ZonePoint[];
+
+const getAirspaceGroups = memoizeByZoom((airspace: Airspace, zoom: number): PointGroup[] =>
+  mergeNearbyGroups(createSinglePointGroups(getMapZones(airspace), zoom), zoom),
+);
+
+export function clusterZones(
+  airspace: Airspace,
+  mapZones: MapZone[],
+  camera: Camera,
+): ZoneCluster[] {
+  const { zoom, screenBounds, cullingBounds } = camera;
+  const candidateGroups =
+    mapZones.length > MAX_UNCACHED_ZONE_COUNT
+      ? getAirspaceGroups(airspace, zoom)
+      : createSinglePointGroups(mapZones, zoom);
+  const includedZones = new Set(mapZones);
+  const isPointIncluded = ({ mapZone, bounds }: ZonePoint) =>
+    includedZones.has(mapZone) && intersectsBounds(bounds, cullingBounds);
+  const groups = candidateGroups
+    .map((points) => points.filter(isPointIncluded))
+    .filter((points) => points.length > 0);
+  return mergeNearbyGroups(groups, zoom).map((points) => createZoneCluster(points, screenBounds));
+}
+
+/** A zone has one point, or one for each volume when they span more than a cluster does. */
+function createSinglePointGroups(mapZones: MapZone[], zoom: number): PointGroup[] {
+  const clusterRadiusDeg = CLUSTER_RADIUS_PX * getDegreesPerPixel(zoom);
+  return mapZones.flatMap((mapZone) => {
+    const layer = getZoneLayer(mapZone.zone);
+    const isCompact = getScreenExtentDeg(mapZone.bounds) < clusterRadiusDeg;
+    const boundsList = isCompact ? [mapZone.bounds] : mapZone.zone.volumes.map(getVolumeBounds);
+    return boundsList.map((bounds) => [
+      { mapZone, layer, position: getBoundsCenter(bounds), bounds },
+    ]);
+  });
+}
+
+function mergeNearbyGroups(groups: PointGroup[], zoom: number): PointGroup[] {
+  const clusterIndex = new Supercluster<{ points: PointGroup }, object>({
     minZoom: zoom,
     maxZoom: zoom,
     radius: CLUSTER_RADIUS_PX,
@@ -54,33 +84,40 @@ export function mergeNearbyGroups(groups: ZonePoint[][], zoom: number): ZonePoin
       properties: { points },
     })),
   );
-  return clusterIndex
-    .getClusters(WORLD_BOUNDS, zoom)
-    .map(({ properties }) =>
-      'cluster_id' in properties
-        ? clusterIndex
-            .getLeaves(properties.cluster_id, Infinity)
-            .flatMap((leaf) => leaf.properties.points)
-        : properties.points,
-    );
+  return clusterIndex.getClusters(WORLD_BOUNDS, zoom).map(({ properties }) => {
+    if (!('cluster_id' in properties)) return properties.points;
+    const leaves = clusterIndex.getLeaves(properties.cluster_id, Infinity);
+    return leaves.flatMap((leaf) => leaf.properties.points);
+  });
 }
 
-export function createZoneCluster(points: ZonePoint[]): ZoneCluster {
-  const position = getCentroid(points);
-  const zoneCount = new Set(points.map(({ zone }) => zone)).size;
-  const { layer } = points.reduce((strictest, point) =>
-    STRICTNESS_BY_LAYER[point.layer] > STRICTNESS_BY_LAYER[strictest.layer] ? point : strictest,
+function createZoneCluster(points: PointGroup, screenBounds: Bounds): ZoneCluster {
+  const centroid = getCentroid(points);
+  const zoneCount = new Set(points.map(({ mapZone }) => mapZone)).size;
+  const layer = [...new Set(points.map((point) => point.layer))].reduce((a, b) =>
+    STRICTNESS_BY_LAYER[a] > STRICTNESS_BY_LAYER[b] ? a : b,
   );
   return {
-    key: `${position.join(',')}:${layer}:${zoneCount}`,
-    position,
+    key: `${centroid.join(',')}:${layer}:${zoneCount}`,
+    position: getMarkerPosition(points, centroid, screenBounds),
     zoneCount,
     layer,
     bounds: mergeBounds(points.map(({ bounds }) => bounds)),
   };
 }
 
-function getCentroid(points: ZonePoint[]): Position {
+/** Returns `centroid`, unless it is off screen while some of the zones are on screen. */
+function getMarkerPosition(points: PointGroup, centroid: Position, screenBounds: Bounds): Position {
+  if (intersectsBounds([...centroid, ...centroid], screenBounds)) return centroid;
+
+  const onScreenBounds = points
+    .map(({ bounds }) => bounds)
+    .filter((bounds) => intersectsBounds(bounds, screenBounds));
+  if (onScreenBounds.length === 0) return centroid;
+  return getBoundsCenter(clipBounds(mergeBounds(onScreenBounds), screenBounds));
+}
+
+function getCentroid(points: PointGroup): Position {
   let longitudeSum = 0;
   let latitudeSum = 0;
   for (const { position } of points) {

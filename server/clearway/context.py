@@ -11,7 +11,7 @@ from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.gateways import Gateways
 from clearway.settings import Settings
-from clearway.zones.cache import ResetResponseCache
+from clearway.zones.cache import ResetResponseCache, ZoneCache
 
 
 @dataclass(frozen=True)
@@ -27,13 +27,14 @@ class AppContext:
 def create_context(settings: Settings, gateways: Gateways) -> AppContext:
     country_config = load_country_config(settings.country_config_path)
     database = Database(settings.database_url)
+    zone_cache = ZoneCache(database)
     return AppContext(
         settings=settings,
         gateways=gateways,
         country_config=country_config,
         database=database,
-        airspace_cache=AirspaceCache(database, country_config.country.coverage),
-        reset_response_cache=ResetResponseCache(database),
+        airspace_cache=AirspaceCache(zone_cache, country_config.country.coverage),
+        reset_response_cache=ResetResponseCache(zone_cache),
     )
 
 

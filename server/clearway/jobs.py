@@ -1,6 +1,8 @@
 """Periodic jobs. Every worker schedules them, and an advisory lock selects the one that runs."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import partial
@@ -40,9 +42,11 @@ def create_scheduler(context: AppContext) -> AsyncIOScheduler:
 async def run_job_exclusively(database: Database, job: Job) -> None:
     """Run `job` unless another worker is running it."""
     lock_key = get_advisory_lock_key(f"job:{job.name}")
-    async with database.create_session() as session:
-        if await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
-            await job.action()
+    # APScheduler cancels a running job at shutdown and would log that as a failure.
+    with suppress(asyncio.CancelledError):
+        async with database.create_session() as session:
+            if await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+                await job.action()
 
 
 def _list_jobs(context: AppContext) -> list[Job]:

@@ -39,5 +39,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         raise StartupError(
-            f"{format_validation_error(error)}. Set it in the environment."
+            f"Set or correct these environment variables: {format_validation_error(error)}"
         ) from error

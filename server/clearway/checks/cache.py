@@ -1,14 +1,11 @@
 import asyncio
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from clearway.checks.airspace import Airspace
-from clearway.database import Database
 from clearway.geojson import MultiPolygon
-from clearway.zones.freshness import Freshness, get_freshness
-from clearway.zones.revisions import get_current_revision
-from clearway.zones.service import list_zones
+from clearway.zones.cache import ZoneCache
+from clearway.zones.freshness import Freshness
 
 MAX_SNAPSHOT_AGE = timedelta(seconds=1)
 
@@ -16,7 +13,7 @@ MAX_SNAPSHOT_AGE = timedelta(seconds=1)
 @dataclass(frozen=True)
 class AirspaceSnapshot:
     airspace: Airspace
-    cursor: UUID
+    cursor: str
     freshness: Freshness
     read_at: datetime
 
@@ -24,8 +21,8 @@ class AirspaceSnapshot:
 class AirspaceCache:
     """A worker's `Airspace`, compared with the database at most once per MAX_SNAPSHOT_AGE."""
 
-    def __init__(self, database: Database, coverage: MultiPolygon) -> None:
-        self._database = database
+    def __init__(self, zone_cache: ZoneCache, coverage: MultiPolygon) -> None:
+        self._zone_cache = zone_cache
         self._coverage = coverage
         self._lock = asyncio.Lock()
         self._snapshot: AirspaceSnapshot | None = None
@@ -38,17 +35,15 @@ class AirspaceCache:
             return self._snapshot
 
     async def _read_snapshot(self, now: datetime) -> AirspaceSnapshot:
-        async with self._database.create_snapshot_session() as session:
-            cursor = (await get_current_revision(session)).cursor
-            freshness = await get_freshness(session, now)
-            has_zone_data = freshness.data_as_of is not None
-            airspace = self._find_cached_airspace(cursor, has_zone_data)
-            if airspace is None:
-                zones = await list_zones(session)
-                airspace = await asyncio.to_thread(Airspace, zones, self._coverage, has_zone_data)
-        return AirspaceSnapshot(airspace, cursor, freshness, read_at=now)
+        delta = await self._zone_cache.get_reset_delta(now)
+        has_zone_data = delta.data_as_of is not None
+        airspace = self._find_cached_airspace(delta.cursor, has_zone_data)
+        if airspace is None:
+            airspace = await asyncio.to_thread(Airspace, delta.zones, self._coverage, has_zone_data)
+        freshness = Freshness(delta.data_as_of, delta.has_expired_feed)
+        return AirspaceSnapshot(airspace, delta.cursor, freshness, read_at=now)
 
-    def _find_cached_airspace(self, cursor: UUID, has_zone_data: bool) -> Airspace | None:
+    def _find_cached_airspace(self, cursor: str, has_zone_data: bool) -> Airspace | None:
         if self._snapshot is None or self._snapshot.cursor != cursor:
             return None
         airspace = self._snapshot.airspace

@@ -13,8 +13,10 @@ async def get_current_revision(session: AsyncSession) -> ZoneRevision:
     return result.one()
 
 
-async def find_revision(session: AsyncSession, cursor: str) -> ZoneRevision | None:
-    """Return None if `cursor` is malformed or is not in this database's history."""
+async def find_revision(session: AsyncSession, cursor: str | None) -> ZoneRevision | None:
+    """Return None if `cursor` is absent, is malformed or is not in this database's history."""
+    if cursor is None:
+        return None
     try:
         parsed_cursor = UUID(cursor)
     except ValueError:

@@ -5,8 +5,9 @@ from typing import Annotated
 from fastapi import APIRouter, Header, Query, Response
 
 from clearway.context import ContextDependency
+from clearway.zones.revisions import find_revision
 from clearway.zones.schemas import ZoneDelta
-from clearway.zones.service import find_delta
+from clearway.zones.service import get_delta
 
 router = APIRouter(tags=["zones"])
 
@@ -19,11 +20,10 @@ async def list_zones(
 ) -> ZoneDelta | Response:
     """Return the changes after `since`, or every zone if `since` is absent or unknown."""
     now = context.gateways.clock.now()
-    if since is not None:
-        async with context.database.create_snapshot_session() as session:
-            delta = await find_delta(session, since=since, now=now)
-        if delta is not None:
-            return delta
+    async with context.database.create_snapshot_session() as session:
+        base_revision = await find_revision(session, since)
+        if base_revision is not None:
+            return await get_delta(session, base_revision=base_revision, now=now)
 
     body = await context.reset_response_cache.get_compressed_body(now)
     if "gzip" in accept_encoding:

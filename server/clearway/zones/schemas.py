@@ -75,7 +75,7 @@ class ZoneDelta(ApiModel):
     removed_ids: list[UUID]
     data_as_of: AwareDatetime | None = Field(
         description="The oldest last successful ingestion among the feeds; "
-        "null until every feed has had one."
+        "null until every feed has had one, and while no feed has a zone."
     )
     has_expired_feed: bool = Field(
         description="True when over 80% of a geozone feed's restricting zones have expired."

@@ -5,7 +5,7 @@ import pytest
 from clearway.checks.limits import MAX_FLIGHT_DURATION, MAX_START_LEAD_TIME
 from tests.support.clock import NOW
 from tests.support.factories import create_invalid_record, create_record, format_feed_table
-from tests.support.responses import list_source_ids
+from tests.support.responses import get_zone, list_source_ids
 
 DAILY_SCHEDULE = [{"day": ["ANY"], "startTime": "08:00Z", "endTime": "16:00Z"}]
 SCHEDULED_RECORD = create_record(
@@ -42,7 +42,7 @@ async def test_rejected_record_keeps_previous_version(
 
     await ingest_records(create_record("A"), create_invalid_record(rejected_identifier))
 
-    assert (await fetch_delta())["zones"][1] == previous_version
+    assert get_zone(await fetch_delta(), "B") == previous_version
 
 
 async def test_rejected_record_keeps_previous_version_among_repeated_identifiers(

@@ -9,15 +9,14 @@ from clearway.country.config import load_country_config
 from clearway.ingestion.service import ingest_feeds
 from tests.support.clock import NOW
 from tests.support.factories import (
+    TWO_FEED_TABLES,
     create_invalid_record,
     create_record,
     encode_feed,
     format_feed_table,
     write_country_config,
 )
-from tests.support.responses import list_source_ids
-
-TWO_FEED_TABLES = (format_feed_table("first"), format_feed_table("second"))
+from tests.support.responses import get_zone, list_source_ids
 
 
 async def test_feed_is_ingested_from_url(feed_server, run_ingestion, fetch_delta):
@@ -61,8 +60,7 @@ async def test_exception_after_zone_writes_rolls_back_only_that_feed(
     compute_feed_expiry = Mock(side_effect=[RuntimeError, None])
     monkeypatch.setattr("clearway.ingestion.service.compute_feed_expiry", compute_feed_expiry)
 
-    with capture_logs():
-        await run_ingestion(*TWO_FEED_TABLES)
+    await run_ingestion(*TWO_FEED_TABLES)
 
     assert list_source_ids(await fetch_delta()) == ["B"]
 
@@ -97,7 +95,7 @@ async def test_unconfigured_feed_loses_its_zones(write_feed, run_ingestion, fetc
     await run_ingestion(format_feed_table("first"))
 
     delta = await fetch_delta(since=initial_delta["cursor"])
-    assert delta["removedIds"] == [initial_delta["zones"][1]["id"]]
+    assert delta["removedIds"] == [get_zone(initial_delta, "B")["id"]]
 
 
 async def test_unconfigured_feed_does_not_affect_data_as_of(write_feed, run_ingestion, fetch_delta):

@@ -84,6 +84,9 @@ source = "{source or f"{feed_id}.json"}"
 """
 
 
+TWO_FEED_TABLES = (format_feed_table("first"), format_feed_table("second"))
+
+
 def write_country_config(directory, *feed_tables, country_toml=COUNTRY_TOML):
     """Write a configuration, by default with the one feed `main` in main.json."""
     (directory / "coverage.geojson").write_text(json.dumps(create_square(ZONE_CENTER, 1)))

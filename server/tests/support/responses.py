@@ -1,5 +1,10 @@
 def list_source_ids(body):
-    return [zone["sourceId"] for zone in body["zones"]]
+    return sorted(zone["sourceId"] for zone in body["zones"])
+
+
+def get_zone(body, source_id):
+    [zone] = [zone for zone in body["zones"] if zone["sourceId"] == source_id]
+    return zone
 
 
 def list_field_errors(response):

@@ -1,14 +1,33 @@
 import asyncio
 from datetime import timedelta
 
-from clearway.zones.cache import ResetResponseCache
+from clearway.zones.cache import ResetResponseCache, ZoneCache
 from tests.support.clock import NOW
 from tests.support.factories import create_record
 from tests.support.responses import list_source_ids
 
 
+async def test_new_revision_reuses_unchanged_zone(database, ingest_records):
+    cache = ZoneCache(database)
+    await ingest_records(create_record("A"))
+    [initial_zone] = (await cache.get_reset_delta(NOW)).zones
+
+    await ingest_records(create_record("A"), create_record("B"))
+
+    assert (await cache.get_reset_delta(NOW)).zones[0] is initial_zone
+
+
+async def test_zone_added_and_removed_between_requests_is_omitted(ingest_records, fetch_delta):
+    await fetch_delta()
+
+    await ingest_records(create_record("A"))
+    await ingest_records(create_record("B"))
+
+    assert list_source_ids(await fetch_delta()) == ["B"]
+
+
 async def test_concurrent_requests_share_one_body(database):
-    cache = ResetResponseCache(database)
+    cache = ResetResponseCache(ZoneCache(database))
 
     bodies = await asyncio.gather(cache.get_compressed_body(NOW), cache.get_compressed_body(NOW))
 

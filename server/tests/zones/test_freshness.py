@@ -4,11 +4,10 @@ import pytest
 
 from clearway.zones.freshness import Freshness, compute_feed_expiry
 from tests.support.clock import NOW
-from tests.support.factories import create_record, format_feed_table
+from tests.support.factories import TWO_FEED_TABLES, create_record
 
 YESTERDAY = NOW - timedelta(days=1)
 TOMORROW = NOW + timedelta(days=1)
-TWO_FEED_TABLES = (format_feed_table("first"), format_feed_table("second"))
 
 
 @pytest.mark.parametrize(

@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.factories import create_record, format_feed_table
 from tests.support.postgres import reset_tables
-from tests.support.responses import list_source_ids
+from tests.support.responses import get_zone, list_source_ids
 
 
 async def test_request_without_cursor_returns_every_zone(ingest_records, fetch_delta):
@@ -50,7 +50,7 @@ async def test_delta_lists_id_of_removed_zone(ingest_records, fetch_delta):
     delta = await fetch_delta(since=initial_delta["cursor"])
 
     assert delta["zones"] == []
-    assert delta["removedIds"] == [initial_delta["zones"][1]["id"]]
+    assert delta["removedIds"] == [get_zone(initial_delta, "B")["id"]]
 
 
 async def test_delta_omits_removal_that_precedes_cursor(ingest_records, fetch_delta):
@@ -69,7 +69,7 @@ async def test_republished_zone_replaces_its_tombstone(ingest_records, fetch_del
 
     delta = await fetch_delta(since=initial_delta["cursor"])
 
-    assert delta["zones"][0]["id"] == initial_delta["zones"][1]["id"]
+    assert get_zone(delta, "B")["id"] == get_zone(initial_delta, "B")["id"]
     assert delta["removedIds"] == []
 
 

@@ -12,7 +12,8 @@ export function findChromiumPath(): string {
     throw new ScriptError(`CLEARWAY_CHROMIUM_PATH=${configuredPath} does not exist.`);
   }
 
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));

@@ -3,16 +3,14 @@ import { createPythonCommand } from './python';
 import { runScript } from './script';
 import { assertDatabaseReachable } from './server';
 
-const TEST_DIRECTORIES = ['server/tests', 'dev/server/tests'];
+// The server's own configuration knows nothing of dev/, so its test paths are extended here.
+const PYTEST_ARGS = [
+  '--config-file=server/pyproject.toml',
+  '--rootdir=.',
+  '--override-ini=testpaths=server/tests dev/server/tests',
+];
 
 runScript(async () => {
   assertDatabaseReachable();
-  await runCommand(
-    createPythonCommand('pytest', [
-      '--config-file',
-      'server/pyproject.toml',
-      ...TEST_DIRECTORIES,
-      ...process.argv.slice(2),
-    ]),
-  );
+  await runCommand(createPythonCommand('pytest', [...PYTEST_ARGS, ...process.argv.slice(2)]));
 });

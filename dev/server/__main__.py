@@ -13,7 +13,7 @@ from clearway.gateways.clock import SystemClock
 from clearway.logs import configure_logging
 from clearway.migrations.runner import run_migrations
 from clearway.settings import Settings, load_settings
-from dev.server.app import create_dev_app
+from dev.server.app import allow_loopback_origins, create_dev_app
 from dev.server.clock import AdjustableClock
 from dev.server.database import (
     create_database_if_missing,
@@ -30,9 +30,7 @@ cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 def serve_api(
     host: str = "127.0.0.1",
     port: int = 8000,
-    data_directory: Annotated[Path, typer.Option(help="Receives the sample country.")] = Path(
-        "dev/.data"
-    ),
+    data_directory: Path = Path("dev/.data"),
     fresh_database: Annotated[
         str | None,
         typer.Option(help="Drop, create and use this database on the server of DATABASE_URL."),
@@ -54,7 +52,7 @@ def serve_api(
         os.environ["CLEARWAY_COUNTRY_CONFIG"] = str(config_path)
 
     app = create_dev_app(load_settings(Settings), clock)
-    uvicorn.run(app, host=host, port=port, log_level="warning")
+    uvicorn.run(allow_loopback_origins(app), host=host, port=port, log_level="warning")
 
 
 def main() -> None:

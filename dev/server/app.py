@@ -29,9 +29,13 @@ class IngestionResponse(ApiModel):
     failed_feed_ids: list[str]
 
 
-def create_dev_app(settings: Settings, clock: AdjustableClock) -> ASGIApp:
+def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
     app = create_app(settings, Gateways(clock=clock))
     app.include_router(_create_dev_router(clock))
+    return app
+
+
+def allow_loopback_origins(app: ASGIApp) -> ASGIApp:
     # With add_middleware, a 500 would lack CORS headers and look like a network failure.
     return CORSMiddleware(
         app,

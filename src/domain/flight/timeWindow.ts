@@ -1,0 +1,45 @@
+import { addHours, startOfHour } from 'date-fns';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { MAX_FLIGHT_DURATION_MS, MAX_START_LEAD_TIME_MS } from '../../constants/limits';
+import type { TimeWindow } from '../airspace/activity';
+
+/** The user's choice. A null `startMs` means now, and moves with the clock. */
+export interface TimeSelection {
+  startMs: number | null;
+  durationMs: number;
+}
+
+export type TimeWindowError = 'startInPast' | 'startTooFarAhead' | 'endNotAfterStart' | 'tooLong';
+
+export const DEFAULT_TIME_SELECTION: TimeSelection = {
+  startMs: null,
+  durationMs: millisecondsInHour,
+};
+
+/** A chosen start that has passed becomes now. */
+export function resolveTimeWindow(selection: TimeSelection, nowMs: number): TimeWindow {
+  const startMs = Math.max(selection.startMs ?? nowMs, nowMs);
+  return { startMs, endMs: startMs + selection.durationMs };
+}
+
+export function findTimeWindowError(
+  { startMs, endMs }: TimeWindow,
+  nowMs: number,
+): TimeWindowError | null {
+  if (startMs < nowMs) return 'startInPast';
+  if (startMs - nowMs > MAX_START_LEAD_TIME_MS) return 'startTooFarAhead';
+  if (endMs <= startMs) return 'endNotAfterStart';
+  if (endMs - startMs > MAX_FLIGHT_DURATION_MS) return 'tooLong';
+  return null;
+}
+
+/** The rest of the clock hour that contains `fromMs`, then the 23 full hours after it. */
+export function listHourWindows(fromMs: number): TimeWindow[] {
+  const firstHour = startOfHour(fromMs);
+
+  return Array.from({ length: 24 }, (_, index) => ({
+    startMs: Math.max(addHours(firstHour, index).getTime(), fromMs),
+    endMs: addHours(firstHour, index + 1).getTime(),
+  }));
+}

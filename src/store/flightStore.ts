@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+
+import { MAX_HEIGHT_M } from '../constants/limits';
+import type { AreaDraft } from '../domain/flight/areaDraft';
+import { DEFAULT_TIME_SELECTION, type TimeSelection } from '../domain/flight/timeWindow';
+
+/** The flight that the user is considering. The map's filters and the quick check share it. */
+interface FlightState {
+  /** Null unless a quick check is open. */
+  areaDraft: AreaDraft | null;
+  maxHeightM: number;
+  timeSelection: TimeSelection;
+}
+
+export const useFlightStore = create<FlightState>(() => ({
+  areaDraft: null,
+  maxHeightM: MAX_HEIGHT_M,
+  timeSelection: DEFAULT_TIME_SELECTION,
+}));
+
+export function setAreaDraft(areaDraft: AreaDraft | null): void {
+  useFlightStore.setState({ areaDraft });
+}
+
+export function updateAreaDraft(applyEdit: (draft: AreaDraft) => AreaDraft): void {
+  useFlightStore.setState(({ areaDraft }) => ({ areaDraft: areaDraft && applyEdit(areaDraft) }));
+}
+
+export function setMaxHeight(maxHeightM: number): void {
+  useFlightStore.setState({ maxHeightM });
+}
+
+export function setTimeSelection(timeSelection: TimeSelection): void {
+  useFlightStore.setState({ timeSelection });
+}

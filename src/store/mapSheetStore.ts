@@ -1,0 +1,102 @@
+import { create } from 'zustand';
+
+import { getZoneBounds } from '../domain/airspace/airspace';
+import type { ZoneMatch } from '../domain/airspace/check';
+import { type AreaShape, createAreaDraft, validateAreaDraft } from '../domain/flight/areaDraft';
+import { getAreaBounds } from '../domain/geometry/area';
+import { getBoundsCenter, getPositionsBounds, intersectsBounds } from '../domain/geometry/bounds';
+import type { Position } from '../types/geometry';
+import { showBounds, useCameraStore } from './cameraStore';
+import { setAreaDraft, updateAreaDraft, useFlightStore } from './flightStore';
+import { useLocationStore } from './locationStore';
+
+const DEFAULT_RADIUS_M = 100;
+
+/** The camera shows a circle with this much of its surroundings. */
+const CIRCLE_MARGIN_M = 250;
+
+export type MapSheet =
+  | { type: 'quickCheck' }
+  | { type: 'zoneList'; position: Position; matches: ZoneMatch[] }
+  | { type: 'zoneDetail'; match: ZoneMatch };
+
+interface MapSheetState {
+  /** The last sheet is visible; going back reveals the one before it. */
+  sheets: MapSheet[];
+  isExpanded: boolean;
+}
+
+export const useMapSheetStore = create<MapSheetState>(() => ({ sheets: [], isExpanded: true }));
+
+function showCircle(center: Position, radiusM: number): void {
+  showBounds(getAreaBounds({ type: 'Circle', center, radiusM: radiusM + CIRCLE_MARGIN_M }));
+}
+
+function showAreaDraft(): void {
+  const { areaDraft } = useFlightStore.getState();
+  const area = areaDraft && validateAreaDraft(areaDraft).area;
+  if (area?.type === 'Circle') showCircle(area.center, area.radiusM);
+  if (area?.type === 'Polygon') showBounds(getAreaBounds(area));
+}
+
+/** Moves the camera to the area, position or zone that the visible sheet is about. */
+export function showSheetSubject(): void {
+  const sheet = useMapSheetStore.getState().sheets.at(-1);
+  if (sheet?.type === 'quickCheck') showAreaDraft();
+  if (sheet?.type === 'zoneList') showCircle(sheet.position, DEFAULT_RADIUS_M);
+  if (sheet?.type === 'zoneDetail') showBounds(getZoneBounds(sheet.match.zone));
+}
+
+function setSheets(sheets: MapSheet[], isExpanded = true): void {
+  useMapSheetStore.setState({ sheets, isExpanded });
+  if (!sheets.some((sheet) => sheet.type === 'quickCheck')) setAreaDraft(null);
+  showSheetSubject();
+}
+
+export function pushSheet(sheet: MapSheet): void {
+  setSheets([...useMapSheetStore.getState().sheets, sheet]);
+}
+
+export function popSheet(): void {
+  setSheets(useMapSheetStore.getState().sheets.slice(0, -1));
+}
+
+export function openSheet(sheet: MapSheet): void {
+  setSheets([sheet]);
+}
+
+export function closeSheets(): void {
+  setSheets([]);
+}
+
+export function setSheetExpanded(isExpanded: boolean): void {
+  if (isExpanded === useMapSheetStore.getState().isExpanded) return;
+  useMapSheetStore.setState({ isExpanded });
+  if (isExpanded) showSheetSubject();
+}
+
+/** A polygon starts with the sheet collapsed, which leaves room to draw. */
+export function openQuickCheck(
+  center: Position,
+  { shape = 'circle', radiusM = DEFAULT_RADIUS_M }: { shape?: AreaShape; radiusM?: number } = {},
+): void {
+  setAreaDraft(createAreaDraft(shape, center, radiusM));
+  setSheets([{ type: 'quickCheck' }], shape === 'circle');
+}
+
+/** Checks the user's position if the map shows it, and otherwise the center of the map. */
+export function openQuickCheckInView(): void {
+  const { viewport } = useCameraStore.getState();
+  if (viewport === null) return;
+  const { fix } = useLocationStore.getState();
+  const isUserInView = fix && intersectsBounds(viewport.bounds, getPositionsBounds([fix.position]));
+  openQuickCheck(isUserInView ? fix.position : getBoundsCenter(viewport.bounds));
+}
+
+export function changeAreaShape(shape: AreaShape): void {
+  useMapSheetStore.setState({ isExpanded: shape === 'circle' });
+  // Until the polygon has an outline, the camera stays on the circle that it replaces.
+  showAreaDraft();
+  updateAreaDraft((draft) => ({ ...draft, shape }));
+  showAreaDraft();
+}

@@ -1,0 +1,12 @@
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+jest.mock('../../global.css', () => ({}));
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('./bottomSheetMock'));
+
+// Jest has no layout, and FlashList renders no row into a list of zero height.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual<typeof import('react-native')>('react-native').FlatList,
+}));

@@ -1,0 +1,70 @@
+import '../global.css';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ToastHost } from './components/ui/ToastHost';
+import { FONT_ASSETS } from './constants/fonts';
+import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
+import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
+import { useLocationTracking } from './hooks/useLocation';
+import { ServicesContext } from './hooks/useServices';
+import { useStoredData } from './hooks/useStoredData';
+import { i18n } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { PlatformAdapters } from './platform/adapters';
+import { AdaptersContext, useAdapters } from './platform/AdaptersContext';
+import { createServices } from './services/services';
+
+function RunningApp(): ReactElement {
+  const { system } = useAdapters();
+  useDeviceStatusTracking();
+  useLocationTracking();
+  useAirspaceSyncQuery({ isScheduler: true });
+
+  return (
+    <>
+      <StatusBar style="light" />
+      <RootNavigator onReady={() => system.hideSplashScreen()} />
+      <ToastHost />
+    </>
+  );
+}
+
+/** Leaves the splash screen up until the fonts and the saved data are loaded. */
+function StartupGate(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isStoredDataLoaded = useStoredData();
+
+  return isStoredDataLoaded && (areFontsLoaded || fontError) ? <RunningApp /> : null;
+}
+
+interface AppProps {
+  adapters: PlatformAdapters;
+  apiBaseUrl: string;
+}
+
+export function App({ adapters, apiBaseUrl }: AppProps): ReactElement {
+  const [services] = useState(() => createServices(adapters, apiBaseUrl));
+  const { SafeAreaProvider } = adapters;
+
+  return (
+    <AdaptersContext value={adapters}>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={services.queryClient}>
+          <I18nextProvider i18n={i18n}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider>
+                <StartupGate />
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { type AreaDraft, undoVertexEdit } from '../../domain/flight/areaDraft';
+import { updateAreaDraft } from '../../store/flightStore';
+import { changeAreaShape } from '../../store/mapSheetStore';
+import { IconButton } from '../ui/IconButton';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+export function AreaTools({ areaDraft }: { areaDraft: AreaDraft }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row items-center gap-2">
+      {areaDraft.shape === 'polygon' && (
+        <IconButton
+          icon="arrow-undo"
+          accessibilityLabel={t('check.undo')}
+          isDisabled={areaDraft.undoStack.length === 0}
+          onPress={() => updateAreaDraft(undoVertexEdit)}
+        />
+      )}
+      <SegmentedControl
+        accessibilityLabel={t('check.shape')}
+        options={[
+          { value: 'circle', label: t('check.shapes.circle') },
+          { value: 'polygon', label: t('check.shapes.polygon') },
+        ]}
+        value={areaDraft.shape}
+        onChange={changeAreaShape}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CheckResult } from '../../domain/airspace/check';
+import { Badge } from '../ui/Badge';
+import { StatusCard } from '../ui/StatusCard';
+import { RequirementBadges } from '../zones/RequirementBadges';
+import { OutdatedWarning } from './OutdatedWarning';
+import { VERDICT_STYLES } from './verdictStyles';
+
+export function VerdictCard({ result }: { result: CheckResult }): ReactElement {
+  const { t } = useTranslation();
+  const { verdict, unavailableReason, atsCoordination, needsClearance } = result;
+
+  if (verdict === null) {
+    return (
+      <StatusCard
+        {...VERDICT_STYLES.unavailable}
+        title={t('check.verdicts.unavailable')}
+        message={t(`check.unavailableReasons.${unavailableReason ?? 'noZoneData'}`)}
+      />
+    );
+  }
+  return (
+    <StatusCard
+      {...VERDICT_STYLES[verdict]}
+      title={t(`check.verdicts.${verdict}`)}
+      message={t(`check.advice.${verdict}`)}
+    >
+      {/* Never empty: a change of height would move the sliders under the user's finger. */}
+      <View className="flex-row flex-wrap gap-1.5">
+        {!atsCoordination && <Badge label={t('check.noAtsCoordination')} />}
+        <RequirementBadges atsCoordination={atsCoordination} needsClearance={needsClearance} />
+      </View>
+      <OutdatedWarning />
+    </StatusCard>
+  );
+}

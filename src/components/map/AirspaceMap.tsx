@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useZoneScene } from '../../hooks/useZoneScene';
+import { useAdapters } from '../../platform/AdaptersContext';
+import type { MapMarker } from '../../platform/map';
+import { getSurroundingBounds, setViewport } from '../../store/cameraStore';
+import { useFlightStore } from '../../store/flightStore';
+import { useLocationStore } from '../../store/locationStore';
+import { useMapSettingsStore } from '../../store/mapSettingsStore';
+import type { Country } from '../../types/api';
+import { createAreaShapes } from './areaShapes';
+import { handleMapLongPress, handleMapPress } from './mapGestures';
+import { UserPositionDot } from './markerContents';
+import { useCoveredMapHeightPx, useInitialCentering, useMapCamera } from './useMapCamera';
+import { useZoneShapes } from './useZoneShapes';
+import { Z_INDEXES } from './zIndexes';
+
+export function AirspaceMap({ country }: { country: Country }): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useAdapters();
+  const mapRef = useMapCamera();
+  const coveredHeightPx = useCoveredMapHeightPx();
+  const mapStyle = useMapSettingsStore((state) => state.mapStyle);
+  const userPosition = useLocationStore((state) => state.fix?.position);
+  const areaDraft = useFlightStore((state) => state.areaDraft);
+  const scene = useZoneScene();
+  const zoneShapes = useZoneShapes(scene);
+  useInitialCentering();
+
+  const areaShapes = createAreaShapes(areaDraft, t);
+  const markers: MapMarker[] = [...zoneShapes.markers, ...areaShapes.markers];
+  if (userPosition) {
+    markers.push({
+      key: 'user-position',
+      position: userPosition,
+      content: <UserPositionDot />,
+      accessibilityLabel: t('map.userPosition'),
+      zIndex: Z_INDEXES.userPosition,
+    });
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      accessibilityLabel={t('map.label', { country: country.name })}
+      initialBounds={getSurroundingBounds(country.capital.position)}
+      mapStyle={mapStyle}
+      polygons={[...zoneShapes.polygons, ...areaShapes.polygons]}
+      polylines={areaShapes.polylines}
+      markers={markers}
+      attributionOffsetPx={coveredHeightPx}
+      onPress={(position) => handleMapPress(scene, position)}
+      onLongPress={handleMapLongPress}
+      onViewportChange={setViewport}
+    />
+  );
+}

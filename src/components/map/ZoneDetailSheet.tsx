@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ZoneMatch } from '../../domain/airspace/check';
+import { useAirspaceStore } from '../../store/airspaceStore';
+import { popSheet } from '../../store/mapSheetStore';
+import { OutdatedWarning } from '../check/OutdatedWarning';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ZoneDetail } from '../zones/ZoneDetail';
+import { MapSheetFrame } from './MapSheetFrame';
+
+interface ZoneDetailSheetProps {
+  match: ZoneMatch;
+  onPlanFlight: () => void;
+}
+
+export function ZoneDetailSheet({ match, onPlanFlight }: ZoneDetailSheetProps): ReactElement {
+  const { t } = useTranslation();
+  // A sync may change or remove the zone while its sheet is open.
+  const zone = useAirspaceStore((state) => state.airspace.zonesById.get(match.zone.id));
+
+  if (zone === undefined) {
+    return (
+      <MapSheetFrame
+        footer={<Button variant="secondary" label={t('common.done')} onPress={popSheet} />}
+      >
+        <EmptyState
+          icon="remove-circle-outline"
+          title={t('zone.withdrawn.title')}
+          message={t('zone.withdrawn.message', { name: match.zone.name })}
+        />
+      </MapSheetFrame>
+    );
+  }
+  return (
+    <MapSheetFrame
+      footer={<Button icon="paper-plane" label={t('zone.planHere')} onPress={onPlanFlight} />}
+    >
+      <OutdatedWarning />
+      <ZoneDetail match={zone === match.zone ? match : { zone, volumes: zone.volumes }} />
+    </MapSheetFrame>
+  );
+}

@@ -1,0 +1,58 @@
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+
+import { usePositionCheck } from '../../hooks/usePositionCheck';
+import type { MapHandle } from '../../platform/map';
+import { getSurroundingBounds, showBounds, useCameraStore } from '../../store/cameraStore';
+import { useMapSheetStore } from '../../store/mapSheetStore';
+import type { Bounds } from '../../types/geometry';
+import { useSheetHeights } from '../ui/Sheet';
+import { useScreenInsets } from '../ui/useScreenInsets';
+
+const TOP_CONTROLS_HEIGHT_PX = 44;
+const POSITION_CARD_HEIGHT_PX = 76;
+const MARGIN_PX = 12;
+const SIDE_MARGIN_PX = 32;
+
+/** The height at the bottom of the map that a sheet, or the tab bar and position card, cover. */
+export function useCoveredMapHeightPx(): number {
+  const { sheets, isExpanded } = useMapSheetStore();
+  const { collapsedPx, expandedPx } = useSheetHeights();
+  const { aboveTabBarPx } = useScreenInsets();
+
+  if (sheets.length === 0) return aboveTabBarPx + POSITION_CARD_HEIGHT_PX;
+  return isExpanded ? expandedPx : collapsedPx;
+}
+
+/** Fits each camera target into the uncovered part of the map that receives the returned ref. */
+export function useMapCamera(): RefObject<MapHandle | null> {
+  const mapRef = useRef<MapHandle>(null);
+  const target = useCameraStore((state) => state.target);
+  const coveredHeightPx = useCoveredMapHeightPx();
+  const { topPx } = useScreenInsets();
+
+  const fitBounds = useEffectEvent((bounds: Bounds) => {
+    mapRef.current?.fitBounds(bounds, {
+      top: topPx + TOP_CONTROLS_HEIGHT_PX + MARGIN_PX,
+      right: SIDE_MARGIN_PX,
+      bottom: coveredHeightPx + MARGIN_PX,
+      left: SIDE_MARGIN_PX,
+    });
+  });
+
+  useEffect(() => {
+    if (target !== null) fitBounds(target.bounds);
+  }, [target]);
+
+  return mapRef;
+}
+
+/** Moves from the capital to the user's first fix inside the country, unless a target was set. */
+export function useInitialCentering(): void {
+  const positionCheck = usePositionCheck();
+
+  useEffect(() => {
+    if (positionCheck === null || useCameraStore.getState().target !== null) return;
+    if (positionCheck.result.unavailableReason === 'outsideCoverage') return;
+    showBounds(getSurroundingBounds(positionCheck.center));
+  }, [positionCheck]);
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { getZoneActivity } from '../../domain/airspace/activity';
+import type { HeightBand } from '../../domain/zones/heightBand';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { PublishedLimit, Volume, Zone } from '../../types/api';
+
+interface ZoneTexts {
+  /** "GND", "120 m" or "UNL" */
+  formatLimit: (heightM: number | null) => string;
+  /** "GND – 120 m" */
+  formatBand: (band: HeightBand) => string;
+  /** "1,500 ft above sea level – 2,500 ft above sea level" */
+  formatPublishedBand: (volume: Volume) => string;
+  /** "Active until 21:00" */
+  formatActivity: (zone: Zone, atMs: number, nowMs: number) => string;
+}
+
+export function useZoneTexts(): ZoneTexts {
+  const { t } = useTranslation();
+  const { formatHeight, formatInstant } = useFormatters();
+
+  function formatLimit(heightM: number | null): string {
+    if (heightM === null) return t('zone.height.unlimitedShort');
+    return heightM <= 0 ? t('zone.height.groundShort') : formatHeight(heightM);
+  }
+
+  function formatPublishedLimit(limit: PublishedLimit | null): string {
+    if (limit === null) return t('zone.height.unlimited');
+    if (limit.value === 0 && limit.reference === 'ground') return t('zone.height.ground');
+    const height = t(`common.units.${limit.unit}`, { value: limit.value });
+    return t(`zone.height.references.${limit.reference}`, { height });
+  }
+
+  function formatActivity(zone: Zone, atMs: number, nowMs: number): string {
+    const { isActive, nextChangeMs } = getZoneActivity(zone, atMs);
+    if (nextChangeMs === null)
+      return isActive ? t('zone.activity.always') : t('zone.activity.ended');
+    const time = formatInstant(nextChangeMs, nowMs);
+    return isActive ? t('zone.activity.until', { time }) : t('zone.activity.from', { time });
+  }
+
+  return {
+    formatLimit,
+    formatBand: ({ lowerM, upperM }) => `${formatLimit(lowerM)}–${formatLimit(upperM)}`,
+    formatPublishedBand: ({ publishedLower, publishedUpper }) =>
+      `${formatPublishedLimit(publishedLower)} – ${formatPublishedLimit(publishedUpper)}`,
+    formatActivity,
+  };
+}

@@ -1,0 +1,76 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar, type TabIcons } from '../components/navigation/TabBar';
+import { TabBarCenterButton } from '../components/navigation/TabBarCenterButton';
+import { Logo } from '../components/ui/Logo';
+import { LogbookScreen } from '../screens/flight-log/LogbookScreen';
+import { MapScreen } from '../screens/map/MapScreen';
+import { PlanListScreen } from '../screens/plans/PlanListScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { openQuickCheckInView, useMapSheetStore } from '../store/mapSheetStore';
+import type { TabParamList } from '../types/navigation';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS: Record<keyof TabParamList, TabIcons> = {
+  Map: { selected: 'map', unselected: 'map-outline' },
+  Plans: { selected: 'paper-plane', unselected: 'paper-plane-outline' },
+  Logbook: { selected: 'book', unselected: 'book-outline' },
+  Profile: { selected: 'person', unselected: 'person-outline' },
+};
+
+function MainTabBar(tabBarProps: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { state, navigation } = tabBarProps;
+  const isSheetOpen = useMapSheetStore(({ sheets }) => sheets.length > 0);
+
+  function startQuickCheck(): void {
+    navigation.navigate('Map');
+    openQuickCheckInView();
+  }
+
+  if (isSheetOpen && state.routes[state.index]?.name === 'Map') return null;
+  return (
+    <TabBar
+      {...tabBarProps}
+      iconsByRouteName={TAB_ICONS}
+      centerButton={
+        <TabBarCenterButton accessibilityLabel={t('check.title')} onPress={startQuickCheck}>
+          <Logo color="background" sizePx={28} />
+        </TabBarCenterButton>
+      }
+    />
+  );
+}
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator
+      // A detached native map loses its camera and ignores camera commands.
+      detachInactiveScreens={false}
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <MainTabBar {...tabBarProps} />}
+    >
+      <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map.label') }} />
+      <Tab.Screen
+        name="Plans"
+        component={PlanListScreen}
+        options={{ title: t('tabs.plans.label') }}
+      />
+      <Tab.Screen
+        name="Logbook"
+        component={LogbookScreen}
+        options={{ title: t('tabs.logbook.label') }}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: t('tabs.profile.label') }}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,81 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildZone } from '../../../dev/fakes/zoneFactory';
+import { advanceClock, launchApp, TEST_NOW } from '../../../dev/testing/launchApp';
+import { createZoneServer } from '../../../dev/testing/zoneServer';
+import { getSurroundingBounds } from '../../store/cameraStore';
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
+
+test('centres on the first fix and stays there when the user moves', async () => {
+  const { device, map } = await launchApp({
+    ...createZoneServer(),
+    deviceState: { position: [6, 49.9] },
+  });
+
+  act(() => device.setState({ position: [6.1, 49.8] }));
+
+  expect(map.fitBoundsCalls).toMatchObject([{ bounds: getSurroundingBounds([6, 49.9]) }]);
+});
+
+test('stays on the capital when the permission is denied', async () => {
+  const server = createZoneServer();
+
+  const { map } = await launchApp({ ...server, deviceState: { locationPermission: 'denied' } });
+
+  expect(map.getProps().initialBounds).toEqual(
+    getSurroundingBounds(server.country.capital.position),
+  );
+  expect(map.fitBoundsCalls).toEqual([]);
+});
+
+test('stays on the capital when the user is abroad', async () => {
+  const { map } = await launchApp({
+    ...createZoneServer(),
+    deviceState: { position: [2.35, 48.85] },
+  });
+
+  expect(map.fitBoundsCalls).toEqual([]);
+});
+
+test('a denied permission links to Settings', async () => {
+  const { device } = await launchApp({
+    ...createZoneServer(),
+    deviceState: { locationPermission: 'denied' },
+  });
+
+  fireEvent.press(screen.getByText('Location is off'));
+
+  expect(device.getEvents()).toEqual([{ type: 'openAppSettings' }]);
+});
+
+test('asks for the permission only when the user taps the card', async () => {
+  await launchApp({ ...createZoneServer(), deviceState: { locationPermission: 'undetermined' } });
+
+  fireEvent.press(screen.getByText('Can you fly here?'));
+  await advanceClock();
+
+  expect(screen.getByText('Allowed where you are')).toBeOnTheScreen();
+});
+
+test('names the distance to the nearest zone', async () => {
+  await launchApp({ ...createZoneServer([buildZone()]), deviceState: { position: [6.1, 49.61] } });
+
+  expect(screen.getByText('Up to 120 m · nearest zone 1.4 km')).toBeOnTheScreen();
+});
+
+test('the verdict follows the user into a zone', async () => {
+  const { device } = await launchApp(createZoneServer([buildZone({ restriction: 'prohibited' })]));
+
+  act(() => device.setState({ position: [6.13, 49.61] }));
+
+  expect(screen.getByText('Prohibited where you are')).toBeOnTheScreen();
+});
+
+test('a lost position withdraws the verdict', async () => {
+  const { device } = await launchApp(createZoneServer());
+
+  act(() => device.setState({ position: null }));
+
+  expect(screen.getByText('Can’t find you')).toBeOnTheScreen();
+});

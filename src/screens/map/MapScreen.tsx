@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AirspaceMap } from '../../components/map/AirspaceMap';
+import { FirstDownload } from '../../components/map/FirstDownload';
+import { MapOverlay } from '../../components/map/MapOverlay';
+import { MapSheetSwitch } from '../../components/map/MapSheetSwitch';
+import { ScreenBackground } from '../../components/ui/ScreenBackground';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useAirspaceStore } from '../../store/airspaceStore';
+import { useMapSheetStore } from '../../store/mapSheetStore';
+
+export function MapScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const country = useAirspaceStore((state) => state.data?.country);
+  const sheet = useMapSheetStore((state) => state.sheets.at(-1));
+
+  if (country === undefined) {
+    return (
+      <ScreenBackground>
+        <FirstDownload />
+      </ScreenBackground>
+    );
+  }
+  return (
+    <View className="flex-1 overflow-hidden bg-background">
+      <AirspaceMap country={country} />
+      {sheet ? (
+        <MapSheetSwitch
+          sheet={sheet}
+          onPlanFlight={() => navigation.navigate('Tabs', { screen: 'Plans' })}
+        />
+      ) : (
+        <MapOverlay country={country} onOpenSearch={() => navigation.navigate('Search')} />
+      )}
+    </View>
+  );
+}

@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
 import type { PropsWithChildren } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 const MIN_NOTCHED_HEIGHT_PX = 740;
 const NOTCHED_INSETS: EdgeInsets = { top: 50, right: 0, bottom: 34, left: 0 };

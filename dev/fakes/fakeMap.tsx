@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import type { ComponentType } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { EdgePadding, MapViewProps } from '../../src/platform/map';

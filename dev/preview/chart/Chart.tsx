@@ -1,13 +1,13 @@
 import {
-  GridLayer,
-  layerGroup,
   type Coords,
   type DoneCallback,
+  GridLayer,
+  layerGroup,
   type Map as LeafletMap,
 } from 'leaflet';
 import { useEffect, useState } from 'react';
 
-import { loadChartData, type ChartData } from './chartData';
+import { type ChartData, loadChartData } from './chartData';
 import { drawTile } from './drawTile';
 import type { ChartPalette } from './palettes';
 import { createTile, TILE_SIZE_PX } from './tile';

@@ -4,7 +4,7 @@ import { CRS, latLng } from 'leaflet';
 import { feature, mesh } from 'topojson-client';
 
 import { CHART_FILE_NAME, type ChartFile, type TownRow } from './chartFile';
-import { expandBox, getBoundingBox, type Box, type Point } from './planarGeometry';
+import { type Box, expandBox, getBoundingBox, type Point } from './planarGeometry';
 
 const MIN_CITY_POPULATION = 20_000;
 const MIN_TOWN_POPULATION = 1_200;

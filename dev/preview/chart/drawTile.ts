@@ -6,7 +6,7 @@ import type { ChartPalette, RoadClass } from './palettes';
 import { subdivideLand } from './parcels';
 import type { Point } from './planarGeometry';
 import { findRoads } from './roads';
-import { fillPolygon, strokeLine, TILE_SIZE_PX, type Tile } from './tile';
+import { fillPolygon, strokeLine, type Tile, TILE_SIZE_PX } from './tile';
 
 const MIN_HIGHWAY_ZOOM = 5;
 const MIN_ROAD_ZOOM = 8;

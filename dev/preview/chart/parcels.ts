@@ -7,15 +7,15 @@ import { Delaunay } from 'd3-delaunay';
 import type { SpatialIndex, Town } from './chartData';
 import { displacePoint, hashIntegers, sampleNoise } from './noise';
 import {
+  type Box,
   doBoxesIntersect,
   expandBox,
   getBoundingBox,
   getDistance,
   interpolatePoint,
   listEdges,
-  sampleSegment,
-  type Box,
   type Point,
+  sampleSegment,
 } from './planarGeometry';
 
 const CELL_SPACING_M = 2_600;

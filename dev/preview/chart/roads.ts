@@ -2,14 +2,14 @@
 import type { SpatialIndex, Town } from './chartData';
 import { displacePoint } from './noise';
 import {
+  type Box,
   doBoxesIntersect,
   expandBox,
   getBoundingBox,
   getDistance,
   interpolatePoint,
-  sampleSegment,
-  type Box,
   type Point,
+  sampleSegment,
 } from './planarGeometry';
 
 const NEIGHBOR_COUNT = 10;
@@ -45,12 +45,10 @@ function createRoadsFromTown(town: Town, towns: SpatialIndex<Town>, maxLengthM: 
     return neighbor.center[0] > town.center[0] && lengthM <= maxLengthM && !hasTownBetween;
   }
 
-  return neighbors
-    .filter(isLinked)
-    .map((neighbor) => ({
-      line: createCurve(town.center, neighbor.center),
-      population: Math.sqrt(town.population * neighbor.population),
-    }));
+  return neighbors.filter(isLinked).map((neighbor) => ({
+    line: createCurve(town.center, neighbor.center),
+    population: Math.sqrt(town.population * neighbor.population),
+  }));
 }
 
 /** Returns every road between `towns` that can cross `box`. */

@@ -1,4 +1,4 @@
-import { CRS, point as leafletPoint, type Coords } from 'leaflet';
+import { type Coords, CRS, point as leafletPoint } from 'leaflet';
 
 import type { Box, Point } from './planarGeometry';
 
@@ -25,7 +25,8 @@ export function createTile({ x: column, y: row, z: zoom }: Coords): Tile {
   const pixelRatio = Math.min(MAX_PIXEL_RATIO, window.devicePixelRatio * OVERSAMPLING_FACTOR);
   const canvas = document.createElement('canvas');
   canvas.width = canvas.height = Math.round(TILE_SIZE_PX * pixelRatio);
-  const context = canvas.getContext('2d')!;
+  // This option selects CPU rendering, which is faster than a headless browser's emulated GPU.
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
   context.lineJoin = 'bevel';
   context.scale(canvas.width / TILE_SIZE_PX, canvas.height / TILE_SIZE_PX);
 

@@ -1,5 +1,5 @@
-import { bounds, CRS, divIcon, marker, point as leafletPoint } from 'leaflet';
 import type { Bounds, Map as LeafletMap, Marker } from 'leaflet';
+import { bounds, CRS, divIcon, marker, point as leafletPoint } from 'leaflet';
 
 import type { ChartData, Town } from './chartData';
 

@@ -1,8 +1,8 @@
-import { divIcon, marker as createLeafletMarker, type Map as LeafletMap } from 'leaflet';
+import { divIcon, type Map as LeafletMap, marker as createLeafletMarker } from 'leaflet';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-import { MARKER_SIZE_PX, type MapMarker } from '../../../src/platform/map';
+import { type MapMarker, MARKER_SIZE_PX } from '../../../src/platform/map';
 import { convertToLatLng, convertToPosition } from './coordinates';
 
 /** Leaflet adds a marker's y coordinate in pixels to its z-index, so the step must exceed it. */

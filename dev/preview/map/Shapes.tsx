@@ -1,4 +1,4 @@
-import { polygon, polyline, type Map as LeafletMap, type Path } from 'leaflet';
+import { type Map as LeafletMap, type Path, polygon, polyline } from 'leaflet';
 import { useEffect } from 'react';
 
 import type { MapPolygon, MapPolyline } from '../../../src/platform/map';

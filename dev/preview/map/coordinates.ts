@@ -1,4 +1,4 @@
-import { latLng, latLngBounds, type LatLng, type LatLngBounds } from 'leaflet';
+import { type LatLng, latLng, type LatLngBounds, latLngBounds } from 'leaflet';
 
 import type { Bounds, Position } from '../../../src/types/geometry';
 

@@ -1,5 +1,5 @@
-import { Map as LeafletMap, type LatLngExpression, type MapOptions, type Point } from 'leaflet';
-import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { type LatLngExpression, Map as LeafletMap, type MapOptions, type Point } from 'leaflet';
+import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 
 import type { Bounds } from '../../../src/types/geometry';
 import { convertToLatLngBounds } from './coordinates';

@@ -1,7 +1,7 @@
 import { milliseconds, millisecondsToSeconds } from 'date-fns';
 import { useEffect, useState } from 'react';
 
-import { OptionButtons, type Option } from './OptionButtons';
+import { type Option, OptionButtons } from './OptionButtons';
 
 const CLOCK_OFFSET_OPTIONS: Option<number>[] = [
   { label: 'Real time', value: 0 },

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import type { PermissionStatus } from '../../../src/platform/adapters';
 import type { PreviewApi } from '../previewApi';
 import { ClockControl } from './ClockControl';
-import { OptionButtons, type Option } from './OptionButtons';
+import { type Option, OptionButtons } from './OptionButtons';
 import { PositionControl } from './PositionControl';
 
 const PERMISSION_OPTIONS: Option<PermissionStatus>[] = [

@@ -2,7 +2,7 @@ import type { FormEvent } from 'react';
 
 import type { Position } from '../../../src/types/geometry';
 import { DEFAULT_POSITION } from '../../fakes/simulatedDevice';
-import { OptionButtons, type Option } from './OptionButtons';
+import { type Option, OptionButtons } from './OptionButtons';
 
 const POSITION_OPTIONS: Option<Position | null>[] = [
   { label: 'Bambësch', value: DEFAULT_POSITION },

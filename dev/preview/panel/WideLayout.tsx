@@ -1,7 +1,7 @@
 import './panel.css';
 
 import { useFonts } from 'expo-font';
-import { useState, type SyntheticEvent } from 'react';
+import { type SyntheticEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { FONT_ASSETS } from '../../../src/constants/fonts';

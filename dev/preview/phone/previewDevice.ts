@@ -11,6 +11,16 @@ function installClockOffset(getOffsetMs: () => number): void {
   });
 }
 
+/** react-native-web derives AppState from the visibility of the document. */
+function simulateBackgroundAndResume(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  setTimeout(() => {
+    Reflect.deleteProperty(document, 'visibilityState');
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}
+
 /** Restores the simulated device from localStorage and connects it to this window. */
 export function startPreviewDevice(): SimulatedDevice {
   const device = createSimulatedDevice(
@@ -23,11 +33,10 @@ export function startPreviewDevice(): SimulatedDevice {
     localStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(state));
 
     // On a phone these change in Settings, after which the app returns to the foreground.
-    // react-native-web derives AppState from this event.
     const hasSettingChanged =
       state.locationPermission !== previousState.locationPermission ||
       state.clockOffsetMs !== previousState.clockOffsetMs;
-    if (hasSettingChanged) document.dispatchEvent(new Event('visibilitychange'));
+    if (hasSettingChanged) simulateBackgroundAndResume();
   });
   return device;
 }

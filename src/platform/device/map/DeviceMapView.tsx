@@ -105,6 +105,7 @@ export function DeviceMapView({
         showsMyLocationButton={false}
         showsPointsOfInterests={false}
         toolbarEnabled={false}
+        zoomControlEnabled={false}
         onMapReady={() => setIsMapCreated(true)}
         onRegionChangeComplete={() => void reportViewport()}
         onPress={handlePress}

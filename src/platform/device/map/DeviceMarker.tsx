@@ -1,6 +1,6 @@
 import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Marker, type MarkerDragEvent } from 'react-native-maps';
+import { Marker, type MarkerDragStartEndEvent } from 'react-native-maps';
 
 import type { Position } from '../../../types/geometry';
 import { type MapMarker, MARKER_SIZE_PX } from '../../map';
@@ -25,11 +25,11 @@ export function DeviceMarker({ marker, onMapPress }: DeviceMarkerProps): ReactEl
     else if (!onDrag) onMapPress(position);
   }
 
-  function handleDrag(event: MarkerDragEvent): void {
+  function handleDrag(event: MarkerDragStartEndEvent): void {
     onDrag?.(convertToPosition(event.nativeEvent.coordinate));
   }
 
-  function handleDragEnd(event: MarkerDragEvent): void {
+  function handleDragEnd(event: MarkerDragStartEndEvent): void {
     handleDrag(event);
     setDragStartPosition(null);
   }

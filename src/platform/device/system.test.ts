@@ -1,0 +1,52 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { BackHandler, Linking } from 'react-native';
+
+import { createSystemGateway } from './system';
+
+jest.mock('expo-splash-screen');
+
+const removeListener = jest.fn();
+const addBackListener = jest.fn();
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation(addBackListener);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  addBackListener.mockReturnValue({ remove: removeListener });
+});
+
+test('prevents the splash screen from hiding automatically', () => {
+  createSystemGateway();
+
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
+});
+
+test('hides the splash screen on request', () => {
+  createSystemGateway().hideSplashScreen();
+
+  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+test('rejects when no app handles the URL', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('No handler'));
+
+  await expect(createSystemGateway().openUrl('tel:+3520000')).rejects.toThrow('No handler');
+});
+
+test('calls the handler instead of the default back action', () => {
+  const onPress = jest.fn();
+  createSystemGateway().interceptBackButton(onPress);
+  const [, pressBackButton] = addBackListener.mock.lastCall;
+
+  const isHandled = pressBackButton();
+
+  expect(isHandled).toBe(true);
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('removes the back button listener on unsubscribe', () => {
+  const unsubscribe = createSystemGateway().interceptBackButton(jest.fn());
+
+  unsubscribe();
+
+  expect(removeListener).toHaveBeenCalledTimes(1);
+});

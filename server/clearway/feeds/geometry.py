@@ -17,10 +17,12 @@ COLLAPSED_RING_BUFFER_DEG = 10 * GRID_SIZE_DEG
 # margin absorbs coordinate rounding, and the curvature of an edge that is straight in degrees.
 CIRCLE_MARGIN_M = 0.5
 CIRCLE_MAX_EXCESS_M = 1.9
+CIRCLE_MAX_EDGE_LENGTH_M = 1000
 CIRCLE_MIN_VERTEX_COUNT = 48
 CIRCLE_MAX_RADIUS_M = 1_000_000
 
 WGS84 = Geod(ellps="WGS84")
+WGS84_BOUNDS = shapely.box(-180, -90, 180, 90)
 
 
 def build_polygons(projection: Circle | list[list[Ring]]) -> list[Polygon]:
@@ -41,7 +43,11 @@ def _build_circle_ring(circle: Circle) -> Ring:
         raise RecordError(f"radius_m={circle.radius_m} exceeds max_radius_m={CIRCLE_MAX_RADIUS_M}")
     edge_distance_m = circle.radius_m + CIRCLE_MARGIN_M
     max_half_angle = math.acos(edge_distance_m / (circle.radius_m + CIRCLE_MAX_EXCESS_M))
-    vertex_count = max(CIRCLE_MIN_VERTEX_COUNT, math.ceil(math.pi / max_half_angle))
+    vertex_count = max(
+        CIRCLE_MIN_VERTEX_COUNT,
+        math.ceil(math.pi / max_half_angle),
+        math.ceil(math.tau * circle.radius_m / CIRCLE_MAX_EDGE_LENGTH_M),
+    )
     vertex_distance_m = edge_distance_m / math.cos(math.pi / vertex_count)
     longitudes, latitudes, _ = WGS84.fwd(
         lons=[circle.center[0]] * vertex_count,
@@ -78,7 +84,7 @@ def _repair_polygon(polygon: shapely.Polygon) -> shapely.MultiPolygon:
     if area.is_empty:
         # A publisher's rounding can reduce a small zone to a point or a line, which still counts.
         outline = polygon.convex_hull.buffer(COLLAPSED_RING_BUFFER_DEG, quad_segs=1)
-        return _extract_polygons(shapely.set_precision(outline, GRID_SIZE_DEG))
+        return _extract_polygons(outline.intersection(WGS84_BOUNDS, grid_size=GRID_SIZE_DEG))
     return area
 
 

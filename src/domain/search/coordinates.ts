@@ -15,7 +15,7 @@ interface Angle {
 /** Each pattern captures the text of two angles. The first match applies. */
 const PAIR_PATTERNS = [
   // 49.61N 6.13E
-  /^(\d[^A-Z]*[NSEW])[ ,;/-]*(\d[^A-Z]*[NSEW])$/,
+  /^(\d[^A-Z]*[NSEW])(?: - |[ ,;/]*)(\d[^A-Z]*[NSEW])$/,
   // N49.61 E6.13
   /^([NSEW][^A-Z]+?)[ ,;/]*([NSEW][^A-Z]+)$/,
   // 49,61 -6,13

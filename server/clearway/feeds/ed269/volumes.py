@@ -5,7 +5,6 @@ from typing import Annotated, Literal
 from pydantic import AliasChoices, BeforeValidator, Discriminator, Field, Tag, field_validator
 
 from clearway.feeds.ed269.fields import Code, Ed269Model, Number, read_code
-from clearway.feeds.heights import METRES_PER_UNIT
 from clearway.feeds.records import Circle, SourceVolume
 from clearway.geojson import Latitude, Longitude, Ring
 from clearway.zones.enums import HeightReference, HeightUnit
@@ -102,7 +101,7 @@ def convert_volume(volume: AirspaceVolume) -> SourceVolume:
     if upper and (upper.value == 0 or upper.value >= MIN_UNLIMITED_CEILING):
         upper = None
     return SourceVolume(
-        projection=_convert_projection(volume.horizontal_projection, unit),
+        projection=_convert_projection(volume.horizontal_projection),
         lower=_convert_limit(volume.lower_limit, unit, lower_reference),
         upper=upper,
     )
@@ -118,11 +117,11 @@ def _convert_limit(
     return PublishedLimit(value=value, unit=unit, reference=REFERENCES_BY_CODE[reference])
 
 
-def _convert_projection(
-    projection: HorizontalProjection, unit: HeightUnit
-) -> Circle | list[list[Ring]]:
+def _convert_projection(projection: HorizontalProjection) -> Circle | list[list[Ring]]:
     if isinstance(projection, CircleProjection):
-        return Circle(projection.center, projection.radius * METRES_PER_UNIT[unit])
+        # Publishers disagree on whether uomDimensions applies to the radius. Metres give the
+        # larger circle, which contains the zone under both readings.
+        return Circle(projection.center, projection.radius)
     if isinstance(projection, PolygonProjection):
         return [projection.coordinates]
     return projection.coordinates

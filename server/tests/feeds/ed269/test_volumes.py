@@ -35,7 +35,7 @@ def test_polygon_variants_give_the_same_volume(change):
 @pytest.mark.parametrize(
     "volume",
     [
-        pytest.param(create_volume(CIRCLE | {"radius": 1000}, uomDimensions="ft"), id="feet"),
+        pytest.param(create_volume(CIRCLE, uomDimensions="ft"), id="limits in feet"),
         pytest.param(create_volume(CIRCLE | {"radius": "304.8"}), id="string radius"),
         pytest.param(
             create_volume({"type": "Point", "coordinates": [6, 50, 0], "radius": 304.8}), id="point"

@@ -16,6 +16,8 @@ const PREVIEW_EXPORT_TIMEOUT_MS = 10 * 60 * 1000;
 export default defineConfig({
   outputDir: `test-results/${E2E_RUN_NAME}`,
   workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

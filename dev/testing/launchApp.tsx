@@ -1,4 +1,4 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import type { StoreApi } from 'zustand';
 
 import { App } from '../../src/App';
@@ -28,7 +28,7 @@ export async function advanceClock(durationMs = SETTLE_DURATION_MS): Promise<voi
 export async function launchApp(
   options: Parameters<typeof createFakeAdapters>[0],
 ): Promise<ReturnType<typeof createFakeAdapters>> {
-  cleanup();
+  await cleanupAsync();
   resetStore(useAirspaceStore);
   resetStore(useCameraStore);
   resetStore(useFlightStore);

@@ -18,6 +18,8 @@ export interface Formatters {
   formatTimeRange: (startMs: number, endMs: number, nowMs: number) => string;
   /** "1 h 30 min" */
   formatDuration: (durationMs: number) => string;
+  /** "1,500.5" */
+  formatNumber: (value: number) => string;
   /** "1,500 m" */
   formatHeight: (heightM: number) => string;
   /** "300 m", "1.4 km" */
@@ -74,6 +76,10 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     return t('common.units.hours', { hours });
   }
 
+  function formatNumber(value: number): string {
+    return t('common.number', { value: Number(value.toFixed(1)) });
+  }
+
   function formatHeight(heightM: number): string {
     return t('common.units.m', { value: Number(heightM.toFixed(1)) });
   }
@@ -97,6 +103,7 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     formatInstant,
     formatTimeRange,
     formatDuration,
+    formatNumber,
     formatHeight,
     formatDistance,
     formatPosition,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_RADIUS_M } from '../../constants/limits';
 import { type AreaDraft, clearVertices } from '../../domain/flight/areaDraft';
 import { RADIUS_STEPS_M } from '../../domain/flight/radiusSteps';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -12,8 +11,8 @@ import { Chip } from '../ui/Chip';
 import { LabelledValue } from '../ui/LabelledValue';
 import { SliderField } from '../ui/SliderField';
 
-function setRadiusStep(stepIndex: number): void {
-  updateAreaDraft((draft) => ({ ...draft, radiusM: RADIUS_STEPS_M[stepIndex] ?? MAX_RADIUS_M }));
+function setRadius(radiusM: number): void {
+  updateAreaDraft((draft) => ({ ...draft, radiusM }));
 }
 
 /** The radius slider of a circle, or the vertex count of a polygon. */
@@ -39,10 +38,9 @@ export function AreaSizeControl({ areaDraft }: { areaDraft: AreaDraft }): ReactE
     <SliderField
       label={t('check.radius')}
       valueText={formatDistance(areaDraft.radiusM)}
-      value={RADIUS_STEPS_M.indexOf(areaDraft.radiusM)}
-      minimumValue={0}
-      maximumValue={RADIUS_STEPS_M.length - 1}
-      onChange={setRadiusStep}
+      value={areaDraft.radiusM}
+      steps={RADIUS_STEPS_M}
+      onChange={setRadius}
       onSlidingComplete={showSheetSubject}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_HEIGHT_M, MIN_HEIGHT_M } from '../../constants/limits';
+import { HEIGHT_STEPS_M } from '../../domain/flight/heightSteps';
 import { useFormatters } from '../../i18n/useFormatters';
 import { SliderField } from '../ui/SliderField';
 
@@ -19,8 +19,7 @@ export function HeightSlider({ heightM, onChange }: HeightSliderProps): ReactEle
       label={t('check.maxHeight')}
       valueText={formatHeight(heightM)}
       value={heightM}
-      minimumValue={MIN_HEIGHT_M}
-      maximumValue={MAX_HEIGHT_M}
+      steps={HEIGHT_STEPS_M}
       onChange={onChange}
     />
   );

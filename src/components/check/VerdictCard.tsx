@@ -28,12 +28,12 @@ export function VerdictCard({ result }: { result: CheckResult }): ReactElement {
       title={t(`check.verdicts.${verdict}`)}
       message={t(`check.advice.${verdict}`)}
     >
+      <OutdatedWarning />
       {/* Never empty: a change of height would move the sliders under the user's finger. */}
       <View className="flex-row flex-wrap gap-1.5">
         {!atsCoordination && <Badge label={t('check.noAtsCoordination')} />}
         <RequirementBadges atsCoordination={atsCoordination} needsClearance={needsClearance} />
       </View>
-      <OutdatedWarning />
     </StatusCard>
   );
 }

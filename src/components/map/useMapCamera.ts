@@ -9,7 +9,7 @@ import { useSheetHeights } from '../ui/Sheet';
 import { useScreenInsets } from '../ui/useScreenInsets';
 
 const TOP_CONTROLS_HEIGHT_PX = 44;
-const POSITION_CARD_HEIGHT_PX = 76;
+const POSITION_CARD_HEIGHT_PX = 92;
 const MARGIN_PX = 12;
 const SIDE_MARGIN_PX = 32;
 

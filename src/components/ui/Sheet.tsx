@@ -19,7 +19,7 @@ import { useScreenInsets } from './useScreenInsets';
 
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
-const COLLAPSED_CONTENT_HEIGHT_PX = 130;
+const COLLAPSED_CONTENT_HEIGHT_PX = 145;
 const EXPANDED_WINDOW_SHARE = 0.7;
 const FOOTER_HEIGHT_PX = 64;
 
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     borderRadius: RADII_PX.sheet,
     borderWidth: 1,
+    marginHorizontal: -1,
   },
   handle: { backgroundColor: applyOpacity('textTertiary', 0.45), height: 5, width: 38 },
 });
@@ -54,7 +55,10 @@ function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
 
   return (
     <BottomSheetFooter {...footerProps}>
-      <View className="mx-px bg-surface px-[19px] pt-3" style={{ paddingBottom: bottomPx }}>
+      <View
+        className="border-t border-border/60 bg-surface px-5 pt-3"
+        style={{ paddingBottom: bottomPx }}
+      >
         {use(FooterContext)}
       </View>
     </BottomSheetFooter>

@@ -11,18 +11,19 @@ interface SliderFieldProps {
   label: string;
   valueText: string;
   value: number;
-  minimumValue: number;
-  maximumValue: number;
+  /** The values that the slider stops at, in ascending order and evenly spaced on the track. */
+  steps: number[];
   onChange: (value: number) => void;
   onSlidingComplete?: () => void;
 }
 
-/** A labelled slider over whole numbers. */
 export function SliderField({
   label,
   valueText,
+  value,
+  steps,
   onChange,
-  ...sliderProps
+  onSlidingComplete,
 }: SliderFieldProps): ReactElement {
   return (
     <View>
@@ -30,6 +31,8 @@ export function SliderField({
       <Slider
         aria-label={label}
         aria-valuetext={valueText}
+        value={steps.findIndex((step) => step >= value)}
+        maximumValue={steps.length - 1}
         step={1}
         tapToSeek
         thumbSize={22}
@@ -37,8 +40,8 @@ export function SliderField({
         minimumTrackTintColor={COLORS.accent}
         maximumTrackTintColor={COLORS.border}
         style={SLIDER_STYLE}
-        onValueChange={onChange}
-        {...sliderProps}
+        onValueChange={(stepIndex) => onChange(steps[Math.round(stepIndex)] ?? value)}
+        onSlidingComplete={onSlidingComplete}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import type { PublishedLimit, Volume, Zone } from '../../types/api';
 interface ZoneTexts {
   /** "GND", "120 m" or "UNL" */
   formatLimit: (heightM: number | null) => string;
-  /** "GND – 120 m" */
+  /** "GND–120 m" or "50–120 m" */
   formatBand: (band: HeightBand) => string;
   /** "1,500 ft above sea level – 2,500 ft above sea level" */
   formatPublishedBand: (volume: Volume) => string;
@@ -18,11 +18,16 @@ interface ZoneTexts {
 
 export function useZoneTexts(): ZoneTexts {
   const { t } = useTranslation();
-  const { formatHeight, formatInstant } = useFormatters();
+  const { formatHeight, formatInstant, formatNumber } = useFormatters();
 
   function formatLimit(heightM: number | null): string {
     if (heightM === null) return t('zone.height.unlimitedShort');
     return heightM <= 0 ? t('zone.height.groundShort') : formatHeight(heightM);
+  }
+
+  function formatBand({ lowerM, upperM }: HeightBand): string {
+    const sharesUnit = lowerM > 0 && upperM !== null;
+    return `${sharesUnit ? formatNumber(lowerM) : formatLimit(lowerM)}–${formatLimit(upperM)}`;
   }
 
   function formatPublishedLimit(limit: PublishedLimit | null): string {
@@ -42,7 +47,7 @@ export function useZoneTexts(): ZoneTexts {
 
   return {
     formatLimit,
-    formatBand: ({ lowerM, upperM }) => `${formatLimit(lowerM)}–${formatLimit(upperM)}`,
+    formatBand,
     formatPublishedBand: ({ publishedLower, publishedUpper }) =>
       `${formatPublishedLimit(publishedLower)} – ${formatPublishedLimit(publishedUpper)}`,
     formatActivity,

@@ -70,7 +70,7 @@ test('a cold start offline answers from the cache', async () => {
     deviceState: { isOnline: false, position: INSIDE_ZONE },
   });
 
-  expect(screen.getByText('Prohibited where you are')).toBeOnTheScreen();
+  expect(screen.getByText('Prohibited here')).toBeOnTheScreen();
 });
 
 test('a first launch offline explains that it needs one connection', async () => {
@@ -100,7 +100,7 @@ test('reconnecting syncs at once', async () => {
   act(() => device.setState({ isOnline: true }));
   await advanceClock();
 
-  expect(screen.getByText('Prohibited where you are')).toBeOnTheScreen();
+  expect(screen.getByText('Prohibited here')).toBeOnTheScreen();
 });
 
 test('marks sample data', async () => {

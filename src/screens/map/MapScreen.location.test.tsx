@@ -69,7 +69,7 @@ test('the verdict follows the user into a zone', async () => {
 
   act(() => device.setState({ position: [6.13, 49.61] }));
 
-  expect(screen.getByText('Prohibited where you are')).toBeOnTheScreen();
+  expect(screen.getByText('Prohibited here')).toBeOnTheScreen();
 });
 
 test('a lost position withdraws the verdict', async () => {

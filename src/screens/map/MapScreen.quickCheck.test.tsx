@@ -9,6 +9,8 @@ import type { Position } from '../../types/geometry';
 
 const INSIDE_ZONE: Position = [6.13, 49.61];
 const WEST_OF_ZONE_700_M: Position = [6.11, 49.61];
+const STEP_INDEX_50_M = 13;
+const STEP_INDEX_1_KM = 14;
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -69,7 +71,7 @@ test('gives no verdict outside the coverage', async () => {
 test('the verdict follows the height slider', async () => {
   await openCheck([buildZone({ volumes: [buildVolume({ lowerM: 50 })] })], INSIDE_ZONE);
 
-  fireEvent(screen.getByLabelText('Max height'), 'valueChange', 50);
+  fireEvent(screen.getByLabelText('Max height'), 'valueChange', STEP_INDEX_50_M);
 
   expect(screen.getByRole('heading', { name: 'Allowed' })).toBeOnTheScreen();
 });
@@ -77,7 +79,7 @@ test('the verdict follows the height slider', async () => {
 test('the verdict follows the radius slider', async () => {
   await openCheck([buildZone()], WEST_OF_ZONE_700_M);
 
-  fireEvent(screen.getByLabelText('Radius'), 'valueChange', 14);
+  fireEvent(screen.getByLabelText('Radius'), 'valueChange', STEP_INDEX_1_KM);
 
   expect(screen.getByText('1 km')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Prohibited' })).toBeOnTheScreen();
@@ -89,9 +91,9 @@ test('plays one haptic for each change of verdict', async () => {
     INSIDE_ZONE,
   );
 
-  fireEvent(screen.getByLabelText('Max height'), 'valueChange', 80);
-  fireEvent(screen.getByLabelText('Max height'), 'valueChange', 40);
-  fireEvent(screen.getByLabelText('Max height'), 'valueChange', 30);
+  fireEvent(screen.getByLabelText('Max height'), 'valueChange', STEP_INDEX_50_M + 1);
+  fireEvent(screen.getByLabelText('Max height'), 'valueChange', STEP_INDEX_50_M);
+  fireEvent(screen.getByLabelText('Max height'), 'valueChange', STEP_INDEX_50_M - 1);
 
   expect(device.getEvents()).toEqual([
     { type: 'haptic', feedback: 'error' },

@@ -106,7 +106,7 @@ test('a zone above the height filter loses its fill', async () => {
   );
 
   fireEvent.press(screen.getByRole('button', { name: 'Height filter: 120 m' }));
-  fireEvent(screen.getByLabelText('Max height'), 'valueChange', 40);
+  fireEvent(screen.getByLabelText('Max height'), 'valueChange', 0);
 
   expect(map.getProps().polygons).toMatchObject([{ fillColor: null }]);
 });

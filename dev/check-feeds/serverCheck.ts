@@ -6,7 +6,7 @@ import { getPythonPath } from '../scripts/python';
 import type { FeedCase, Outcome } from './feedCase';
 
 /** The output of server_check.py. */
-export interface ServerReport {
+interface ServerReport {
   now: string;
   zones: Zone[];
   skippedRecords: { recordIndex: number; sourceId: string | null; reason: string }[];

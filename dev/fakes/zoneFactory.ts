@@ -7,7 +7,7 @@ const DEFAULT_COVERAGE_BOUNDS: Bounds = [5.7, 49.4, 6.6, 50.2];
 
 let zoneCount = 0;
 
-export function buildRectangleRing([west, south, east, north]: Bounds): Ring {
+function buildRectangleRing([west, south, east, north]: Bounds): Ring {
   return [
     [west, south],
     [east, south],

@@ -7,7 +7,7 @@ export interface TimeWindow {
   endMs: number;
 }
 
-export interface ZoneActivity {
+interface ZoneActivity {
   isActive: boolean;
   /** When `isActive` next changes; null if it never does. */
   nextChangeMs: number | null;

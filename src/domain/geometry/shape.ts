@@ -13,7 +13,7 @@ import {
 } from './polygon';
 
 /** An area, prepared for tests against many polygons. */
-export interface Shape {
+interface Shape {
   bounds: Bounds;
   /** Whether the shape, including its interior, intersects an edge of `rings`. */
   intersectsBoundary(rings: readonly Ring[]): boolean;

@@ -11,7 +11,7 @@ const MIN_RING_LENGTH = 4;
 const MAX_OUTLINE_VERTEX_COUNT = 5_000;
 
 /** A footprint simplified for display. It must never decide a verdict or a hit test. */
-export interface Outline {
+interface Outline {
   key: string;
   rings: Ring[];
   vertexCount: number;

@@ -15,7 +15,7 @@ import { getDegreesPerPixel } from './zoom';
 
 const MIN_POLYGON_SIZE_PX = 8;
 
-export interface ZonePolygon {
+interface ZonePolygon {
   key: string;
   zoneId: string;
   layer: ZoneLayer;

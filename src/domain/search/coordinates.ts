@@ -1,6 +1,6 @@
 import type { Position } from '../../types/geometry';
 
-export type ParsedCoordinates =
+type ParsedCoordinates =
   { status: 'valid'; position: Position } | { status: 'outOfRange' } | { status: 'notCoordinates' };
 
 interface Angle {

@@ -28,11 +28,9 @@ function startService(command: Command, shutdown: AbortController): void {
   const child = spawnCommand(command);
   shutdown.signal.addEventListener('abort', () => child.kill());
   child.on('exit', () => {
-    // In a terminal, Expo reads Ctrl-C as a key press and exits with code 0.
-    if (!shutdown.signal.aborted && child.exitCode !== 0) {
-      console.error(describeExit(command, child));
-      process.exitCode = 1;
-    }
+    if (shutdown.signal.aborted) return;
+    console.error(describeExit(command, child));
+    process.exitCode = 1;
     shutdown.abort();
   });
 }

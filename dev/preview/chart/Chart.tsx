@@ -11,7 +11,7 @@ import { type ChartData, loadChartData } from './chartData';
 import { drawTile } from './drawTile';
 import type { ChartPalette } from './palettes';
 import { createTile, TILE_SIZE_PX } from './tile';
-import { createTownLabels } from './townLabels';
+import { createTownLabels, LABEL_PANE } from './townLabels';
 
 class ChartTileLayer extends GridLayer {
   constructor(
@@ -37,10 +37,11 @@ class ChartTileLayer extends GridLayer {
 interface ChartProps {
   map: LeafletMap;
   palette: ChartPalette;
+  attributionOffsetPx: number;
 }
 
 /** The base map. Coasts, borders and towns are real; roads, streets and fields are generated. */
-export function Chart({ map, palette }: ChartProps) {
+export function Chart({ map, palette, attributionOffsetPx }: ChartProps) {
   const [chart, setChart] = useState<ChartData | null>(null);
 
   useEffect(() => {
@@ -50,10 +51,19 @@ export function Chart({ map, palette }: ChartProps) {
   useEffect(() => {
     if (chart === null) return;
     const tileLayer = new ChartTileLayer(chart, palette).addTo(map);
+    return () => {
+      tileLayer.remove();
+    };
+  }, [map, chart, palette]);
+
+  useEffect(() => {
+    if (chart === null) return;
+    const labelPane = map.createPane(LABEL_PANE);
     const labelLayer = layerGroup().addTo(map);
     const updateLabels = () => {
       labelLayer.clearLayers();
-      for (const label of createTownLabels(map, chart, palette.label)) label.addTo(labelLayer);
+      const labels = createTownLabels(map, chart, palette.label, attributionOffsetPx);
+      for (const label of labels) label.addTo(labelLayer);
     };
 
     updateLabels();
@@ -61,9 +71,9 @@ export function Chart({ map, palette }: ChartProps) {
     return () => {
       map.off('moveend', updateLabels);
       labelLayer.remove();
-      tileLayer.remove();
+      labelPane.remove();
     };
-  }, [map, chart, palette]);
+  }, [map, chart, palette, attributionOffsetPx]);
 
   return null;
 }

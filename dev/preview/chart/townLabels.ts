@@ -3,9 +3,12 @@ import { bounds, CRS, divIcon, marker, point as leafletPoint } from 'leaflet';
 
 import type { ChartData, Town } from './chartData';
 
+export const LABEL_PANE = 'labels';
+
 const CHARACTER_WIDTH_EM = 0.6;
 const LABEL_MARGIN_PX = 24;
 const STATUS_BAR_CLEARANCE_PX = 60;
+const ATTRIBUTION_CLEARANCE_PX = 42;
 /** Bounds the collision tests at country zoom, where the viewport holds thousands of towns. */
 const MAX_CANDIDATE_COUNT = 70;
 
@@ -25,11 +28,19 @@ function createLabelElement(town: Town, color: string): HTMLElement {
 }
 
 /** Labels the towns in the viewport, most populous first, skipping those that would collide. */
-export function createTownLabels(map: LeafletMap, chart: ChartData, color: string): Marker[] {
+export function createTownLabels(
+  map: LeafletMap,
+  chart: ChartData,
+  color: string,
+  attributionOffsetPx: number,
+): Marker[] {
   const southWest = CRS.EPSG3857.project(map.getBounds().getSouthWest());
   const northEast = CRS.EPSG3857.project(map.getBounds().getNorthEast());
   const towns = chart.towns.findIntersecting([southWest.x, southWest.y, northEast.x, northEast.y]);
-  const viewportBox = bounds([0, STATUS_BAR_CLEARANCE_PX], map.getSize());
+  const uncoveredBox = bounds(
+    [0, STATUS_BAR_CLEARANCE_PX],
+    map.getSize().subtract([0, attributionOffsetPx + ATTRIBUTION_CLEARANCE_PX]),
+  );
 
   const occupiedBoxes: Bounds[] = [];
   const labels: Marker[] = [];
@@ -42,13 +53,13 @@ export function createTownLabels(map: LeafletMap, chart: ChartData, color: strin
     const paddedHalfSize = halfSize.add([LABEL_MARGIN_PX / 2, LABEL_MARGIN_PX]);
     const textBox = bounds(center.subtract(halfSize), center.add(halfSize));
     const paddedBox = bounds(center.subtract(paddedHalfSize), center.add(paddedHalfSize));
-    if (!viewportBox.contains(textBox)) continue;
+    if (!uncoveredBox.contains(textBox)) continue;
     if (occupiedBoxes.some((box) => box.overlaps(paddedBox))) continue;
 
     occupiedBoxes.push(paddedBox);
     const html = createLabelElement(town, color);
     const icon = divIcon({ html, className: 'town-label', iconSize: [0, 0] });
-    labels.push(marker(latLng, { icon, pane: 'shadowPane', interactive: false, keyboard: false }));
+    labels.push(marker(latLng, { icon, pane: LABEL_PANE, interactive: false, keyboard: false }));
   }
   return labels;
 }

@@ -92,7 +92,7 @@ export function LeafletMapView({
       </p>
       {map !== null && (
         <>
-          <Chart map={map} palette={palette} />
+          <Chart map={map} palette={palette} attributionOffsetPx={attributionOffsetPx} />
           {polygons.map((polygon) => (
             <PolygonShape key={polygon.key} map={map} shape={polygon} />
           ))}

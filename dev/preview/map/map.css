@@ -25,9 +25,15 @@
   justify-content: center;
 }
 
+/* Between Leaflet's tile pane and its overlay pane, which holds the zones. */
+.map-view .leaflet-labels-pane {
+  z-index: 300;
+}
+
+/* Below the town centre, where zones and clusters often are. */
 .town-label span {
   position: absolute;
-  transform: translate(-50%, -50%);
+  transform: translate(-50%, 11px);
   font-family: var(--font-bodySemibold), sans-serif;
   white-space: nowrap;
   text-shadow:

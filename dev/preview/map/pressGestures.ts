@@ -21,8 +21,8 @@ export function watchPressGestures(
   function scheduleLongPress(event: PointerEvent): void {
     cancelLongPress();
     isLongPress = false;
-    const isOnMarker = (event.target as Element).closest('.leaflet-interactive') !== null;
-    if (!event.isPrimary || event.button !== 0 || isOnMarker) return;
+    const isMarkerDrag = (event.target as Element).closest('.leaflet-marker-draggable') !== null;
+    if (!event.isPrimary || event.button !== 0 || isMarkerDrag) return;
 
     timeoutId = window.setTimeout(() => {
       isLongPress = true;
@@ -30,14 +30,19 @@ export function watchPressGestures(
     }, LONG_PRESS_DURATION_MS);
   }
 
+  function suppressClickAfterLongPress(event: MouseEvent): void {
+    if (isLongPress) event.stopPropagation();
+  }
+
   function handleClick(event: LeafletMouseEvent): void {
-    if (!isLongPress) onPress(convertToPosition(event.latlng));
+    onPress(convertToPosition(event.latlng));
   }
 
   const abortController = new AbortController();
   const options = { signal: abortController.signal, capture: true };
   const mapHandlers = { click: handleClick, dragstart: cancelLongPress };
   map.getContainer().addEventListener('pointerdown', scheduleLongPress, options);
+  map.getContainer().addEventListener('click', suppressClickAfterLongPress, options);
   map.getContainer().addEventListener('contextmenu', (event) => event.preventDefault(), options);
   window.addEventListener('pointerup', cancelLongPress, options);
   window.addEventListener('pointercancel', cancelLongPress, options);

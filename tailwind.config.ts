@@ -11,6 +11,7 @@ export default {
   theme: {
     colors: { ...COLORS, transparent: 'transparent' },
     fontFamily: FONT_FAMILIES,
+    screens: { narrow: { max: '359px' } },
     extend: {
       opacity: { tint: `${OPACITIES.tint}`, tintBorder: `${OPACITIES.tintBorder}` },
       borderRadius: Object.fromEntries(

@@ -8,3 +8,9 @@ html {
 * {
   scrollbar-width: none;
 }
+
+/* A mobile browser widens its viewport to fit anything that overflows. */
+#root {
+  overflow: clip;
+  position: relative;
+}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { useAdapters } from '../platform/AdaptersContext';
 import {
@@ -9,11 +9,14 @@ import {
 } from '../store/locationStore';
 import { useIsInForeground } from './useDeviceStatus';
 
+const MAX_FIX_AGE_MS = 60_000;
+
 /** Keeps the location store current while the app is in the foreground. Never prompts. */
 export function useLocationTracking(): void {
   const { location } = useAdapters();
   const isInForeground = useIsInForeground();
   const permission = useLocationStore((state) => state.permission);
+  const [watchCount, restartWatch] = useReducer((count: number) => count + 1, 0);
 
   // The user may have changed the permission in the system's settings.
   useEffect(() => {
@@ -22,13 +25,23 @@ export function useLocationTracking(): void {
 
   useEffect(() => {
     if (!isInForeground || permission !== 'granted') return;
-    const stopWatching = location.watchPosition(setLocationFix, reportLocationFailure);
+    let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+    const stopWatching = location.watchPosition((fix) => {
+      // A watch can begin with an old cached fix, and can stop reporting without an error.
+      const remainingMs = fix.timestampMs + MAX_FIX_AGE_MS - Date.now();
+      if (remainingMs <= 0) return;
+      setLocationFix(fix);
+      clearTimeout(expiryTimer);
+      expiryTimer = setTimeout(restartWatch, remainingMs);
+    }, reportLocationFailure);
+
     return () => {
+      clearTimeout(expiryTimer);
       stopWatching();
       // A verdict for the last position would be wrong once the user has moved.
       setLocationFix(null);
     };
-  }, [isInForeground, location, permission]);
+  }, [isInForeground, location, permission, watchCount]);
 }
 
 /** Returns a function that shows the system's location prompt. */

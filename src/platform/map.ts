@@ -36,6 +36,7 @@ export interface MapMarker {
   onPress?: () => void;
   /** Makes the marker draggable. Called during the drag and at its end. */
   onDrag?: (position: Position) => void;
+  onDragEnd?: () => void;
 }
 
 export const MARKER_SIZE_PX = 44;

@@ -12,12 +12,12 @@ import { useLocationStore } from './locationStore';
 
 const DEFAULT_RADIUS_M = 100;
 
-/** The camera shows a circle with this much of its surroundings. */
-const CIRCLE_MARGIN_M = 250;
+/** With a wider margin, the two drag handles of the default circle would overlap. */
+const CIRCLE_MARGIN_M = 100;
 
 export type MapSheet =
   | { type: 'quickCheck' }
-  | { type: 'zoneList'; position: Position; matches: ZoneMatch[] }
+  | { type: 'zoneList'; position: Position; toleranceM: number }
   | { type: 'zoneDetail'; match: ZoneMatch };
 
 interface MapSheetState {

@@ -9,7 +9,7 @@ import { convertToLatLng, convertToPosition } from './coordinates';
 const Z_INDEX_STEP = 10_000;
 
 export function PortalMarker({ map, marker }: { map: LeafletMap; marker: MapMarker }) {
-  const { position, content, accessibilityLabel, zIndex, onPress, onDrag } = marker;
+  const { position, content, accessibilityLabel, zIndex, onPress, onDrag, onDragEnd } = marker;
   const isDraggable = onDrag !== undefined;
   const isInteractive = isDraggable || onPress !== undefined;
   const [container] = useState(() => document.createElement('div'));
@@ -30,6 +30,7 @@ export function PortalMarker({ map, marker }: { map: LeafletMap; marker: MapMark
     [container, isDraggable, isInteractive],
   );
   const reportPress = useEffectEvent(() => onPress?.());
+  const reportDragEnd = useEffectEvent(() => onDragEnd?.());
   const reportDrag = useEffectEvent(() => onDrag?.(convertToPosition(leafletMarker.getLatLng())));
 
   // During a drag the pointer determines the position, and `position` lags behind it.
@@ -48,6 +49,7 @@ export function PortalMarker({ map, marker }: { map: LeafletMap; marker: MapMark
       drag: () => reportDrag(),
       dragend() {
         reportDrag();
+        reportDragEnd();
         setIsDragging(false);
       },
     };

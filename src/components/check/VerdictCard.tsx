@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CheckResult } from '../../domain/airspace/check';
+import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
+import { useTimeWindow } from '../../hooks/useTimeWindow';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useFlightStore } from '../../store/flightStore';
 import { Badge } from '../ui/Badge';
 import { StatusCard } from '../ui/StatusCard';
 import { RequirementBadges } from '../zones/RequirementBadges';
@@ -11,6 +15,10 @@ import { VERDICT_STYLES } from './verdictStyles';
 
 export function VerdictCard({ result }: { result: CheckResult }): ReactElement {
   const { t } = useTranslation();
+  const { formatHeight, formatTimeRange } = useFormatters();
+  const maxHeightM = useFlightStore((state) => state.maxHeightM);
+  const { startMs, endMs } = useTimeWindow();
+  const nowMs = useCurrentMinuteMs();
   const { verdict, unavailableReason, atsCoordination, needsClearance } = result;
 
   if (verdict === null) {
@@ -26,7 +34,10 @@ export function VerdictCard({ result }: { result: CheckResult }): ReactElement {
     <StatusCard
       {...VERDICT_STYLES[verdict]}
       title={t(`check.verdicts.${verdict}`)}
-      message={t(`check.advice.${verdict}`)}
+      message={t(`check.advice.${verdict}`, {
+        height: formatHeight(maxHeightM),
+        time: formatTimeRange(startMs, endMs, nowMs),
+      })}
     >
       <OutdatedWarning />
       {/* Never empty: a change of height would move the sliders under the user's finger. */}

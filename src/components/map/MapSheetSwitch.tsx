@@ -21,7 +21,7 @@ export function MapSheetSwitch({ sheet, onPlanFlight }: MapSheetSwitchProps): Re
     case 'quickCheck':
       return quickCheck && <QuickCheckSheet quickCheck={quickCheck} onPlanFlight={onPlanFlight} />;
     case 'zoneList':
-      return <ZoneListSheet position={sheet.position} matches={sheet.matches} />;
+      return <ZoneListSheet position={sheet.position} toleranceM={sheet.toleranceM} />;
     case 'zoneDetail':
       return (
         <ZoneDetailSheet

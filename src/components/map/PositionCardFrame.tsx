@@ -28,7 +28,7 @@ export function PositionCardFrame({
       disabled={!action}
       onPress={action?.onPress}
       className={clsx(
-        'min-h-[72px] flex-row items-center gap-3 rounded-card px-3.5 py-3 active:bg-surfaceRaised',
+        'min-h-[72px] flex-row items-center gap-3 rounded-card px-3.5 py-3 narrow:gap-2 narrow:px-2.5 active:bg-surfaceRaised',
         FLOATING_CLASSES,
       )}
     >

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ZoneMatch } from '../../domain/airspace/check';
+import { findZonesAtPosition } from '../../domain/map/hitTest';
+import { useZoneScene } from '../../hooks/useZoneScene';
 import { useFormatters } from '../../i18n/useFormatters';
 import { openQuickCheck } from '../../store/mapSheetStore';
 import type { Position } from '../../types/geometry';
+import { OutdatedWarning } from '../check/OutdatedWarning';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ZoneMatchList } from '../zones/ZoneMatchList';
@@ -13,12 +15,13 @@ import { MapSheetFrame } from './MapSheetFrame';
 
 interface ZoneListSheetProps {
   position: Position;
-  matches: ZoneMatch[];
+  toleranceM: number;
 }
 
-export function ZoneListSheet({ position, matches }: ZoneListSheetProps): ReactElement {
+export function ZoneListSheet({ position, toleranceM }: ZoneListSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatPosition } = useFormatters();
+  const matches = findZonesAtPosition(useZoneScene(), position, toleranceM);
 
   return (
     <MapSheetFrame
@@ -32,13 +35,14 @@ export function ZoneListSheet({ position, matches }: ZoneListSheetProps): ReactE
     >
       <View className="gap-1">
         <Text role="heading" variant="sheetTitle">
-          {t('zone.zonesHere', { zoneCount: matches.length })}
+          {t('zone.zonesHere', { count: matches.length })}
         </Text>
         <Text selectable variant="data" color="textSecondary">
           {formatPosition(position)}
         </Text>
       </View>
-      <ZoneMatchList matches={matches} />
+      <OutdatedWarning />
+      {matches.length > 0 && <ZoneMatchList matches={matches} />}
     </MapSheetFrame>
   );
 }

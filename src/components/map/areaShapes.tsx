@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import { applyOpacity, COLORS } from '../../constants/theme';
-import { type AreaDraft, moveVertex, validateAreaDraft } from '../../domain/flight/areaDraft';
+import {
+  type AreaDraft,
+  endDrag,
+  moveVertex,
+  validateAreaDraft,
+} from '../../domain/flight/areaDraft';
 import { roundUpToRadiusStep } from '../../domain/flight/radiusSteps';
 import { createCircleRing } from '../../domain/geometry/circle';
 import { getDestination, getDistanceM } from '../../domain/geometry/distance';
@@ -65,6 +70,7 @@ function createPolygonShapes(draft: AreaDraft, t: TFunction): MapShapes {
     accessibilityLabel: t('check.handles.corner', { number: index + 1 }),
     zIndex: Z_INDEXES.dragHandle,
     onDrag: (target: Position) => updateAreaDraft((current) => moveVertex(current, index, target)),
+    onDragEnd: () => updateAreaDraft(endDrag),
   }));
 
   const { area } = validateAreaDraft(draft);

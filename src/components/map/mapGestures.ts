@@ -30,12 +30,13 @@ function editAreaAt(position: Position): void {
 
 function selectZonesAt(scene: ZoneScene, position: Position): void {
   const { viewport } = useCameraStore.getState();
-  const matches = findZonesAtPosition(scene, position, viewport ? getTapToleranceM(viewport) : 0);
+  const toleranceM = viewport ? getTapToleranceM(viewport) : 0;
+  const matches = findZonesAtPosition(scene, position, toleranceM);
   const [firstMatch] = matches;
 
   if (firstMatch === undefined) closeSheets();
   else if (matches.length === 1) openSheet({ type: 'zoneDetail', match: firstMatch });
-  else openSheet({ type: 'zoneList', position, matches });
+  else openSheet({ type: 'zoneList', position, toleranceM });
 }
 
 /** A gesture never discards an open quick check: it edits the area, or returns to it. */

@@ -34,7 +34,7 @@ export function useZoneShapes(scene: ZoneScene): { polygons: MapPolygon[]; marke
         key,
         rings,
         strokeColor: applyOpacity(layer, isApplicable ? 1 : 0.7),
-        strokeWidthPx: zoneId === selectedZoneId ? 2.5 : 1.25,
+        strokeWidthPx: zoneId === selectedZoneId ? 2 : 1.25,
         fillColor: isApplicable ? applyOpacity(layer, FILL_OPACITIES[layer]) : null,
         zIndex: Z_INDEXES[layer],
       })),

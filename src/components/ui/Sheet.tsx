@@ -38,11 +38,11 @@ const styles = StyleSheet.create({
 });
 
 export function useSheetHeights(): { collapsedPx: number; expandedPx: number } {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { bottomPx } = useScreenInsets();
 
   return {
-    collapsedPx: COLLAPSED_CONTENT_HEIGHT_PX + FOOTER_HEIGHT_PX + bottomPx,
+    collapsedPx: COLLAPSED_CONTENT_HEIGHT_PX * Math.min(fontScale, 2) + FOOTER_HEIGHT_PX + bottomPx,
     expandedPx: Math.round(height * EXPANDED_WINDOW_SHARE),
   };
 }

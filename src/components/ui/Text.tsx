@@ -7,8 +7,8 @@ import { COLORS, type ColorName } from '../../constants/theme';
 const VARIANT_CLASSES = {
   screenTitle: 'font-title text-[30px] leading-[38px]',
   sheetTitle: 'font-title text-[26px] leading-[32px]',
-  cardTitle: 'font-title text-[24px] leading-[30px]',
-  navigationTitle: 'font-title text-[20px] leading-[26px]',
+  cardTitle: 'font-title text-[24px] leading-[30px] narrow:text-[20px] narrow:leading-[26px]',
+  navigationTitle: 'font-title text-[20px] leading-[26px] narrow:text-[16px] narrow:leading-[22px]',
   button: 'font-bodyBold text-[16px] leading-[20px]',
   body: 'font-body text-[15px] leading-[21px]',
   bodyStrong: 'font-bodySemibold text-[15px] leading-[20px]',

@@ -24,7 +24,8 @@ export function ZoneContactCard({ contact }: { contact: ZoneContact }): ReactEle
   const { formatDuration } = useFormatters();
   const { system } = useAdapters();
   const { name, service, purpose, leadTimeMinutes } = contact;
-  const contactName = [...new Set([name, service])].filter(Boolean).join(' · ');
+  const isServiceInName = name?.includes(service ?? '');
+  const contactName = isServiceInName ? name : [name, service].filter(Boolean).join(' · ');
 
   function openChannel(url: string, text: string): void {
     system.openUrl(url).catch(() => showErrorToast(t('zone.contact.openFailed'), text));

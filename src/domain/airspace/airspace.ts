@@ -6,14 +6,14 @@ import { mergeBounds } from '../geometry/bounds';
 import { memoizeByIdentity } from '../geometry/memoize';
 import { getPolygonBounds } from '../geometry/polygon';
 
-interface AirspaceData {
+interface AirspaceInput {
   zones: Zone[];
   /** Null means no coverage limit. */
   coverage: Country['coverage'] | null;
   hasZoneData: boolean;
 }
 
-export interface Airspace extends AirspaceData {
+export interface Airspace extends AirspaceInput {
   zonesById: Map<string, Zone>;
   /** The bounds of `zones`. Null without zones, because a Flatbush index cannot be empty. */
   spatialIndex: Flatbush | null;
@@ -27,7 +27,7 @@ export const getZoneBounds = memoizeByIdentity((zone: Zone): Bounds =>
   mergeBounds(zone.volumes.map(getVolumeBounds)),
 );
 
-export function createAirspace({ zones, coverage, hasZoneData }: AirspaceData): Airspace {
+export function createAirspace({ zones, coverage, hasZoneData }: AirspaceInput): Airspace {
   return {
     zones,
     coverage,

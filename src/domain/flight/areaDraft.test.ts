@@ -3,6 +3,7 @@ import {
   addVertex,
   clearVertices,
   createAreaDraft,
+  endDrag,
   moveVertex,
   undoVertexEdit,
   validateAreaDraft,
@@ -39,6 +40,12 @@ test('one undo reverts a whole drag', () => {
   const draggedDraft = moveVertex(moveVertex(TRIANGLE, 2, [6.1, 49.62]), 2, [6.1, 49.63]);
 
   expect(undoVertexEdit(draggedDraft).vertices).toEqual(TRIANGLE.vertices);
+});
+
+test('a second drag is its own step to undo', () => {
+  const draggedDraft = endDrag(moveVertex(TRIANGLE, 2, [6.1, 49.62]));
+
+  expect(undoVertexEdit(moveVertex(draggedDraft, 2, [6.1, 49.63]))).toEqual(draggedDraft);
 });
 
 test('undo restores cleared vertices', () => {

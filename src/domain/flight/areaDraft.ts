@@ -13,19 +13,19 @@ export interface AreaDraft {
   vertices: Position[];
   /** The values of `vertices` before each edit, oldest first. */
   undoStack: Position[][];
-  /** Consecutive moves of this vertex are one drag, and one step to undo. */
-  lastMovedVertexIndex: number | null;
+  /** The moves of one drag are one step to undo. */
+  isDragging: boolean;
 }
 
 export type AreaValidation = { area: Area; error: null } | { area: null; error: PolygonError };
 
 export function createAreaDraft(shape: AreaShape, center: Position, radiusM: number): AreaDraft {
-  return { shape, center, radiusM, vertices: [], undoStack: [], lastMovedVertexIndex: null };
+  return { shape, center, radiusM, vertices: [], undoStack: [], isDragging: false };
 }
 
 function replaceVertices(draft: AreaDraft, vertices: Position[]): AreaDraft {
   const undoStack = [...draft.undoStack, draft.vertices];
-  return { ...draft, vertices, undoStack, lastMovedVertexIndex: null };
+  return { ...draft, vertices, undoStack, isDragging: false };
 }
 
 /** Accepts one vertex past the limit, so that the validation can tell the user about it. */
@@ -38,8 +38,12 @@ export function moveVertex(draft: AreaDraft, vertexIndex: number, position: Posi
   const vertices = draft.vertices.map((vertex, index) =>
     index === vertexIndex ? position : vertex,
   );
-  if (draft.lastMovedVertexIndex === vertexIndex) return { ...draft, vertices };
-  return { ...replaceVertices(draft, vertices), lastMovedVertexIndex: vertexIndex };
+  if (draft.isDragging) return { ...draft, vertices };
+  return { ...replaceVertices(draft, vertices), isDragging: true };
+}
+
+export function endDrag(draft: AreaDraft): AreaDraft {
+  return { ...draft, isDragging: false };
 }
 
 export function clearVertices(draft: AreaDraft): AreaDraft {
@@ -51,7 +55,7 @@ export function undoVertexEdit(draft: AreaDraft): AreaDraft {
     ...draft,
     vertices: draft.undoStack.at(-1) ?? draft.vertices,
     undoStack: draft.undoStack.slice(0, -1),
-    lastMovedVertexIndex: null,
+    isDragging: false,
   };
 }
 

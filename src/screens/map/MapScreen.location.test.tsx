@@ -72,6 +72,15 @@ test('the verdict follows the user into a zone', async () => {
   expect(screen.getByText('Prohibited here')).toBeOnTheScreen();
 });
 
+test('a fix that is not renewed within a minute withdraws the verdict', async () => {
+  const { adapters } = await launchApp(createZoneServer());
+  jest.spyOn(adapters.location, 'watchPosition').mockReturnValue(jest.fn());
+
+  await advanceClock(61_000);
+
+  expect(screen.getByText('Finding you…')).toBeOnTheScreen();
+});
+
 test('a lost position withdraws the verdict', async () => {
   const { device } = await launchApp(createZoneServer());
 

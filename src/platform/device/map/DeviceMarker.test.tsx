@@ -85,3 +85,15 @@ describe('when the position changes during a drag', () => {
     expect(screen.root).toHaveProp('coordinate', { latitude: 49.7, longitude: 6.2 });
   });
 });
+
+test('returns to its position after a drag that did not change it', () => {
+  const setCoordinates = jest.fn();
+  render(createMarkerElement({ onDrag: jest.fn() }), {
+    createNodeMock: () => ({ setCoordinates }),
+  });
+
+  fireEvent(screen.root, 'dragStart');
+  fireEvent(screen.root, 'dragEnd', DRAG_EVENT);
+
+  expect(setCoordinates).toHaveBeenCalledWith({ latitude: 49.6, longitude: 6.1 });
+});

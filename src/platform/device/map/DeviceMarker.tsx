@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Marker, type MarkerDragStartEndEvent } from 'react-native-maps';
 
@@ -15,10 +15,17 @@ interface DeviceMarkerProps {
 }
 
 export function DeviceMarker({ marker, onMapPress }: DeviceMarkerProps): ReactElement {
-  const { position, content, accessibilityLabel, zIndex, onPress, onDrag } = marker;
+  const { position, content, accessibilityLabel, zIndex, onPress, onDrag, onDragEnd } = marker;
   const markerRef = useRef<ComponentRef<typeof Marker>>(null);
   // During a drag `position` lags behind the finger, so passing it on would pull the marker back.
   const [dragStartPosition, setDragStartPosition] = useState<Position | null>(null);
+  const wasDraggedRef = useRef(false);
+
+  // A drag that leaves `position` unchanged would leave the native marker where it was dropped.
+  useEffect(() => {
+    if (wasDraggedRef.current) markerRef.current?.setCoordinates(convertToLatLng(position));
+    wasDraggedRef.current = false;
+  });
 
   function handlePress(): void {
     if (onPress) onPress();
@@ -31,6 +38,8 @@ export function DeviceMarker({ marker, onMapPress }: DeviceMarkerProps): ReactEl
 
   function handleDragEnd(event: MarkerDragStartEndEvent): void {
     handleDrag(event);
+    onDragEnd?.();
+    wasDraggedRef.current = true;
     setDragStartPosition(null);
   }
 

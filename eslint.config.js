@@ -72,7 +72,7 @@ const RESTRICTED_PROPERTIES = [
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
 const TEXT_PROP =
-  'JSXAttribute[name.name=/(description|hint|label|message|placeholder|text|title)$/i]';
+  'JSXAttribute[name.name=/(^hint|accessibilityHint|description|label|message|placeholder|text|title)$/i]';
 const TEXT_EXPRESSION = `:matches(JSXElement, JSXFragment, ${TEXT_PROP}) > JSXExpressionContainer`;
 const TEXT_LITERAL = 'Literal[value=/[a-z]/i]';
 

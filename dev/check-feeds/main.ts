@@ -3,6 +3,7 @@ import { runScript, ScriptError } from '../scripts/script';
 import { findCaseFiles } from './caseFiles';
 import { findMismatches, runAppCheck } from './feedCase';
 import { runServerCheck } from './serverCheck';
+import { describeSkippedRecords } from './skippedRecord';
 import { reportSummary } from './summary';
 
 /** Returns the failure messages of each skipped record and each case; none means that it passed. */
@@ -10,12 +11,12 @@ function checkCaseFile(casesPath: string): string[][] {
   const report = runServerCheck(casesPath);
   if ('error' in report) return [[report.error]];
 
+  const { failures, notices } = describeSkippedRecords(report.skippedRecords);
+  for (const notice of notices) console.log(`  EXPIRED ${notice}`);
+
   const airspace = createAirspace({ zones: report.zones, coverage: null, hasZoneData: true });
   return [
-    // The parser keeps expired records, so no record is skipped for having expired.
-    ...report.skippedRecords.map(({ recordIndex, sourceId, reason }) => [
-      `skipped recordIndex=${recordIndex} sourceId=${sourceId}: ${reason}`,
-    ]),
+    ...failures.map((failure) => [failure]),
     ...report.results.map(({ feedCase, serverOutcome }) =>
       Object.entries({ server: serverOutcome, app: runAppCheck(airspace, feedCase) }).flatMap(
         ([implementation, outcome]) =>

@@ -4,12 +4,13 @@ import path from 'node:path';
 import type { Zone } from '../../src/types/api';
 import { getPythonPath } from '../scripts/python';
 import type { FeedCase, Outcome } from './feedCase';
+import type { SkippedRecord } from './skippedRecord';
 
 /** The output of server_check.py. */
 interface ServerReport {
   now: string;
   zones: Zone[];
-  skippedRecords: { recordIndex: number; sourceId: string | null; reason: string }[];
+  skippedRecords: SkippedRecord[];
   results: { feedCase: FeedCase; serverOutcome: Outcome }[];
 }
 

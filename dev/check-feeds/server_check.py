@@ -52,6 +52,7 @@ class SkippedRecord(ApiModel):
     record_index: int
     source_id: str | None
     reason: str
+    is_expired: bool
 
 
 class ServerReport(ApiModel):

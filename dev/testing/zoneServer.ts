@@ -21,7 +21,7 @@ export function createZoneServer(
       zones,
       removedIds: [],
       dataAsOf: new Date().toISOString(),
-      hasExpiredFeed: false,
+      feedDefect: null,
       ...deltaOverrides,
     },
     status: 200,

@@ -27,9 +27,9 @@ async function syncAirspace({ api, airspaceCache, queryClient }: Services): Prom
     fetchZoneDelta(api, currentData?.cursor, setDownloadedByteCount),
   ]);
 
-  const { cursor, dataAsOf, hasExpiredFeed } = delta;
+  const { cursor, dataAsOf, feedDefect } = delta;
   const zones = applyZoneDelta(currentData?.zones ?? [], delta);
-  const data = { country, zones, cursor, dataAsOf, hasExpiredFeed };
+  const data = { country, zones, cursor, dataAsOf, feedDefect };
   setAirspaceData(data);
   airspaceCache.saveData(data).catch(showStorageErrorToast);
   return cursor;
@@ -54,7 +54,7 @@ export function useFreshness(): Freshness {
 
   return getFreshness({
     dataAsOf: data?.dataAsOf ?? null,
-    hasExpiredFeed: data?.hasExpiredFeed ?? false,
+    feedDefect: data?.feedDefect ?? null,
     isConnected: useIsConnected(),
     // `isError` is reset while a retry runs; these timestamps are not.
     hasSyncFailed: errorUpdatedAt > dataUpdatedAt,

@@ -40,7 +40,7 @@ class AirspaceCache:
         airspace = self._find_cached_airspace(delta.cursor, has_zone_data)
         if airspace is None:
             airspace = await asyncio.to_thread(Airspace, delta.zones, self._coverage, has_zone_data)
-        freshness = Freshness(delta.data_as_of, delta.has_expired_feed)
+        freshness = Freshness(delta.data_as_of, delta.feed_defect)
         return AirspaceSnapshot(airspace, delta.cursor, freshness, read_at=now)
 
     def _find_cached_airspace(self, cursor: str, has_zone_data: bool) -> Airspace | None:

@@ -35,5 +35,5 @@ class CheckResponse(ApiModel):
     needs_clearance: bool
     data_as_of: AwareDatetime | None
     is_data_stale: bool = Field(
-        description="True when the zone data is missing, is over 6 h old or has an expired feed."
+        description="True when the zone data is missing, is over 6 h old or has a feed defect."
     )

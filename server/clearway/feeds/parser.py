@@ -9,8 +9,9 @@ from clearway.feeds.errors import FeedError, RecordError
 from clearway.feeds.keys import assign_keys
 from clearway.feeds.mapping_rules import find_matching_rules
 from clearway.feeds.normalization import normalize_record
-from clearway.feeds.records import UnreadableRecord
+from clearway.feeds.records import SourceRecord, UnreadableRecord
 from clearway.feeds.results import ParsedFeed, RejectedRecord
+from clearway.feeds.schedules import get_validity, normalize_periods
 
 READERS_BY_FORMAT = {"ed269": read_ed269_records}
 
@@ -26,19 +27,22 @@ def parse_feed(
     records = READERS_BY_FORMAT[feed.format](content)
     result = ParsedFeed(zones=[], rejected_records=[], dropped_source_ids=[])
     for index, (record, key) in enumerate(zip(records, assign_keys(records), strict=True)):
-        if isinstance(record, UnreadableRecord):
-            result.rejected_records.append(RejectedRecord(index, record.source_id, record.reason))
-            continue
-        rules = find_matching_rules(record, feed.rules)
-        if any(rule.drop for rule in rules):
-            result.dropped_source_ids.append(record.source_id)
+        metadata = record.metadata if isinstance(record, UnreadableRecord) else record
+        rules = find_matching_rules(metadata, feed.rules) if metadata else []
+        if metadata and any(rule.drop for rule in rules):
+            result.dropped_source_ids.append(metadata.source_id)
             continue
         try:
+            if isinstance(record, UnreadableRecord):
+                raise RecordError(record.reason)
             zone = normalize_record(
                 record, key=key, matching_rules=rules, terrain=terrain, time_zone=time_zone, now=now
             )
         except RecordError as error:
-            result.rejected_records.append(RejectedRecord(index, record.source_id, str(error)))
+            is_expired = metadata is not None and _has_expired(metadata, time_zone, now)
+            result.rejected_records.append(
+                RejectedRecord(index, record.source_id, str(error), key, is_expired)
+            )
         except FeedError as error:
             raise FeedError(f"feed={feed.id!r} source_id={record.source_id!r}: {error}") from error
         else:
@@ -48,6 +52,12 @@ def parse_feed(
     if records and len(result.rejected_records) == len(records):
         raise FeedError(
             f"every record is rejected (record_count={len(records)}); "
-            f"the first: {result.rejected_records[0].reason}"
+            f"the first: {result.rejected_records[0].reason}",
+            result.rejected_records,
         )
     return result
+
+
+def _has_expired(record: SourceRecord, time_zone: ZoneInfo, now: datetime) -> bool:
+    end = get_validity(normalize_periods(record.periods, time_zone)).end
+    return end is not None and end <= now

@@ -67,3 +67,5 @@ class UnreadableRecord:
     source_id: str | None
     name: str | None
     reason: str
+    metadata: SourceRecord | None = None
+    """The record without its volumes, or None if no member is readable."""

@@ -17,6 +17,9 @@ class RejectedRecord:
     record_index: int
     source_id: str | None
     reason: str
+    key: str
+    """The key under which an earlier version of the record would be stored."""
+    is_expired: bool
 
 
 @dataclass(frozen=True)

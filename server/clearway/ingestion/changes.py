@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
 from clearway.feeds.errors import FeedError
-from clearway.feeds.results import ParsedFeed, ParsedZone
+from clearway.feeds.results import ParsedFeed, ParsedZone, RejectedRecord
 from clearway.zones.models import ZoneRow
 
 # Intervals reach 120 days ahead and a flight starts at most 90 days ahead. Rewriting them weekly
@@ -43,15 +43,32 @@ def compute_changes(
     return ZoneChanges(changed_zones, refreshed_zones, _find_removed_keys(stored_rows, parsed_feed))
 
 
+def has_unreadable_zones(
+    stored_rows: Sequence[ZoneRow], rejected_records: Sequence[RejectedRecord], now: datetime
+) -> bool:
+    """Return whether an unexpired rejected record has no unexpired version in `stored_rows`."""
+    stored_keys = _find_unexpired_keys(stored_rows, now)
+    return any(
+        not record.is_expired and record.key not in stored_keys for record in rejected_records
+    )
+
+
+def _find_unexpired_keys(stored_rows: Sequence[ZoneRow], now: datetime) -> set[str]:
+    return {row.key for row in stored_rows if row.valid_to is None or row.valid_to > now}
+
+
 def _require_usable_record(
     stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed, now: datetime
 ) -> None:
     if parsed_feed.zones:
         return
     # A feed of temporary zones is legitimately empty once all of them have ended.
-    unexpired_count = sum(row.valid_to is None or row.valid_to > now for row in stored_rows)
+    unexpired_count = len(_find_unexpired_keys(stored_rows, now))
     if unexpired_count:
-        raise FeedError(f"document has no zone and would remove unexpired_count={unexpired_count}")
+        raise FeedError(
+            f"document has no zone and would remove unexpired_count={unexpired_count}",
+            parsed_feed.rejected_records,
+        )
 
 
 def _needs_interval_refresh(row: ZoneRow, zone: ParsedZone, now: datetime) -> bool:

@@ -15,7 +15,7 @@ from clearway.feeds.errors import FeedError
 from clearway.feeds.parser import parse_feed
 from clearway.feeds.results import ParsedFeed
 from clearway.gateways.clock import Clock
-from clearway.ingestion.changes import ZoneChanges, compute_changes
+from clearway.ingestion.changes import ZoneChanges, compute_changes, has_unreadable_zones
 from clearway.ingestion.repository import list_zone_rows, publish_changes
 from clearway.ingestion.sources import fetch_document
 from clearway.logs import logger
@@ -31,7 +31,7 @@ class IngestionResult:
 async def ingest_feeds(
     database: Database, country_config: CountryConfig, clock: Clock
 ) -> IngestionResult:
-    """Ingest each feed in its own transaction. A failed feed is logged and changes nothing."""
+    """Ingest each feed in its own transaction. A failed feed is logged and changes no zone."""
     async with database.create_session() as session:
         await _synchronize_feed_list(session, country_config.feeds, clock.now())
 
@@ -75,8 +75,19 @@ async def _ingest_feed(
     # The lock precedes the fetch, so a concurrent ingestion cannot apply an older document last.
     status = await session.get_one(FeedStatus, feed.id, with_for_update=True)
     now = clock.now()
-    parsed_feed = await _load_feed(feed, country_config, now)
-    changes = compute_changes(await list_zone_rows(session, feed.id), parsed_feed, now)
+    stored_rows = await list_zone_rows(session, feed.id)
+    try:
+        parsed_feed = await _load_feed(feed, country_config, now)
+        changes = compute_changes(stored_rows, parsed_feed, now)
+    except FeedError as error:
+        # An unusable document can still announce a zone that the stored data lacks.
+        if has_unreadable_zones(stored_rows, error.rejected_records, now):
+            status.has_unreadable_zones = True
+            await session.commit()
+        raise
+    status.has_unreadable_zones = has_unreadable_zones(
+        stored_rows, parsed_feed.rejected_records, now
+    )
     await publish_changes(session, feed.id, changes, now)
     await _record_success(session, status, now)
     await session.commit()

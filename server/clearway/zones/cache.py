@@ -6,6 +6,7 @@ from datetime import datetime
 from uuid import UUID
 
 from clearway.database import Database
+from clearway.zones.enums import FeedDefect
 from clearway.zones.revisions import find_revision
 from clearway.zones.schemas import Zone, ZoneDelta
 from clearway.zones.service import get_delta
@@ -46,13 +47,13 @@ class ResetResponseCache:
     def __init__(self, zone_cache: ZoneCache) -> None:
         self._zone_cache = zone_cache
         self._lock = asyncio.Lock()
-        self._cache_key: tuple[str, datetime | None, bool] | None = None
+        self._cache_key: tuple[str, datetime | None, FeedDefect | None] | None = None
         self._compressed_body = b""
 
     async def get_compressed_body(self, now: datetime) -> bytes:
         async with self._lock:
             delta = await self._zone_cache.get_reset_delta(now)
-            cache_key = (delta.cursor, delta.data_as_of, delta.has_expired_feed)
+            cache_key = (delta.cursor, delta.data_as_of, delta.feed_defect)
             if cache_key != self._cache_key:
                 self._compressed_body = await asyncio.to_thread(_compress_delta, delta)
                 self._cache_key = cache_key

@@ -29,3 +29,8 @@ class ContactPurpose(StrEnum):
     AUTHORIZATION = "authorization"
     NOTIFICATION = "notification"
     INFORMATION = "information"
+
+
+class FeedDefect(StrEnum):
+    EXPIRED_ZONES = "expiredZones"
+    UNREADABLE_ZONES = "unreadableZones"

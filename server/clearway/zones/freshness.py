@@ -1,4 +1,4 @@
-"""The age of the zone data."""
+"""The age and completeness of the zone data."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.zones.enums import FeedDefect
 from clearway.zones.models import FeedStatus
 
 MAX_DATA_AGE = timedelta(hours=6)
@@ -17,11 +18,13 @@ MAX_EXPIRED_ZONE_PERCENT = 80
 class Freshness:
     data_as_of: datetime | None
     """None while a feed has had no successful ingestion, or no feed has a zone."""
-    has_expired_feed: bool
+    feed_defect: FeedDefect | None
 
     def is_stale(self, now: datetime) -> bool:
         return (
-            self.data_as_of is None or now - self.data_as_of > MAX_DATA_AGE or self.has_expired_feed
+            self.data_as_of is None
+            or now - self.data_as_of > MAX_DATA_AGE
+            or self.feed_defect is not None
         )
 
 
@@ -31,10 +34,16 @@ async def get_freshness(session: AsyncSession, now: datetime) -> Freshness:
     has_zone_data = len(success_times) == len(feeds) and any(feed.zone_count for feed in feeds)
     return Freshness(
         data_as_of=min(success_times) if has_zone_data else None,
-        has_expired_feed=any(
-            feed.expires_at is not None and feed.expires_at <= now for feed in feeds
-        ),
+        feed_defect=_find_feed_defect(feeds, now),
     )
+
+
+def _find_feed_defect(feeds: Sequence[FeedStatus], now: datetime) -> FeedDefect | None:
+    if any(feed.expires_at is not None and feed.expires_at <= now for feed in feeds):
+        return FeedDefect.EXPIRED_ZONES
+    if any(feed.has_unreadable_zones for feed in feeds):
+        return FeedDefect.UNREADABLE_ZONES
+    return None
 
 
 def compute_feed_expiry(end_times: Sequence[datetime | None]) -> datetime | None:

@@ -57,3 +57,5 @@ class FeedStatus(SQLModel, table=True):
     zone_count: int = 0
     # The time from which the feed is stale because most of its restricting zones have expired.
     expires_at: datetime | None = None
+    # True when the zone of a rejected record is missing. A failed ingestion can set it too.
+    has_unreadable_zones: bool = False

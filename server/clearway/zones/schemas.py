@@ -4,7 +4,14 @@ from pydantic import AwareDatetime, Field
 
 from clearway.geojson import Polygon
 from clearway.schemas import ApiModel
-from clearway.zones.enums import ContactPurpose, HeightReference, HeightUnit, Restriction, ZoneKind
+from clearway.zones.enums import (
+    ContactPurpose,
+    FeedDefect,
+    HeightReference,
+    HeightUnit,
+    Restriction,
+    ZoneKind,
+)
 
 
 class TimeInterval(ApiModel):
@@ -77,6 +84,7 @@ class ZoneDelta(ApiModel):
         description="The oldest last successful ingestion among the feeds; "
         "null until every feed has had one, and while no feed has a zone."
     )
-    has_expired_feed: bool = Field(
-        description="True when over 80% of a geozone feed's restricting zones have expired."
+    feed_defect: FeedDefect | None = Field(
+        description="`expiredZones` when over 80% of a feed's restricting zones have expired; "
+        "otherwise `unreadableZones` when a zone is missing because its record was rejected."
     )

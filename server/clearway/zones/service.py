@@ -34,7 +34,7 @@ async def get_delta(
         zones=zones,
         removed_ids=removed_ids,
         data_as_of=freshness.data_as_of,
-        has_expired_feed=freshness.has_expired_feed,
+        feed_defect=freshness.feed_defect,
     )
 
 

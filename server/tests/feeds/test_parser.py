@@ -101,3 +101,11 @@ def test_content_hash_covers_mapping_rule_overrides():
     rules = [{"match": {"name": "*"}, "set": {"ats_coordination": True}}]
 
     assert get_content_hash(create_record(), rules=rules) != get_content_hash(create_record())
+
+
+def test_drop_rule_applies_to_an_invalid_record():
+    rules = [{"match": {"identifier": "B"}, "drop": True}]
+
+    result = parse_records(create_record("A"), create_invalid_record("B"), rules=rules)
+
+    assert (result.rejected_records, result.dropped_source_ids) == ([], ["B"])

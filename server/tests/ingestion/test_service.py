@@ -34,7 +34,7 @@ async def test_feed_is_ingested_from_url(feed_server, run_ingestion, fetch_delta
         pytest.param({"body": b"<html>Maintenance</html>"}, id="maintenance page"),
         pytest.param({"body": encode_feed(create_record("B"))[:-10]}, id="truncated"),
         pytest.param({"body": encode_feed()}, id="no record"),
-        pytest.param({"body": encode_feed(create_invalid_record("B"))}, id="no valid record"),
+        pytest.param({"body": encode_feed(create_invalid_record("A"))}, id="no valid record"),
     ],
 )
 async def test_unusable_response_changes_nothing(

@@ -29,7 +29,7 @@ async def test_current_cursor_returns_only_freshness(ingest_records, fetch_delta
         "zones": [],
         "removedIds": [],
         "dataAsOf": "2026-06-15T11:00:00Z",
-        "hasExpiredFeed": False,
+        "feedDefect": None,
     }
 
 

@@ -8,7 +8,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** Qualifies a verdict whenever the zones behind it are not live. */
+/** Qualifies a verdict whenever the zones behind it are not live or not complete. */
 export function OutdatedWarning(): ReactElement | null {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
@@ -20,8 +20,8 @@ export function OutdatedWarning(): ReactElement | null {
     <View className="flex-row gap-1.5">
       <Icon name="warning" color="approvalRequired" sizePx={16} />
       <Text variant="caption" color="approvalRequired" className="flex-1">
-        {defect === 'expiredFeed'
-          ? t('check.outdatedFeed')
+        {defect === 'expiredZones' || defect === 'unreadableZones'
+          ? t(`check.feedDefects.${defect}`)
           : t('check.outdated', { time: formatInstant(dataAsOfMs, nowMs) })}
       </Text>
     </View>

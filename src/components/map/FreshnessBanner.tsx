@@ -26,7 +26,9 @@ export function FreshnessBanner(): ReactElement | null {
 
   function getTexts(): { title: string; message: string } {
     if (dataAsOfMs === null) return t('map.freshness.missing', { returnObjects: true });
-    if (defect === 'expiredFeed') return t('map.freshness.expiredFeed', { returnObjects: true });
+    if (defect === 'expiredZones' || defect === 'unreadableZones') {
+      return t(`map.freshness.${defect}`, { returnObjects: true });
+    }
 
     const message = t('map.freshness.mayHaveChanged', { time: formatInstant(dataAsOfMs, nowMs) });
     const isOffline = connection === 'offline';

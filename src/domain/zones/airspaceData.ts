@@ -1,7 +1,7 @@
 import type { Country, Zone, ZoneDelta } from '../../types/api';
 
 /** Everything that the app needs to answer a check without a connection. */
-export interface AirspaceData extends Pick<ZoneDelta, 'cursor' | 'dataAsOf' | 'hasExpiredFeed'> {
+export interface AirspaceData extends Pick<ZoneDelta, 'cursor' | 'dataAsOf' | 'feedDefect'> {
   country: Country;
   zones: Zone[];
 }

@@ -3,7 +3,7 @@ import { getFreshness } from './freshness';
 const NOW_MS = Date.parse('2027-01-09T12:00:00Z');
 const LIVE_INPUT = {
   dataAsOf: '2027-01-09T11:55:00Z',
-  hasExpiredFeed: false,
+  feedDefect: null,
   isConnected: true,
   hasSyncFailed: false,
   lastSyncMs: NOW_MS,
@@ -28,7 +28,8 @@ test('live data needs no warning', () => {
 test.each([
   { isConnected: false },
   { hasSyncFailed: true },
-  { hasExpiredFeed: true },
+  { feedDefect: 'expiredZones' as const },
+  { feedDefect: 'unreadableZones' as const },
   { dataAsOf: '2027-01-08T12:00:00Z' },
   { lastSyncMs: Date.parse('2027-01-09T11:50:00Z') },
 ])('%j needs the warning', (overrides) => {

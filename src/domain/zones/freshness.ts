@@ -1,12 +1,14 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import type { ZoneDelta } from '../../types/api';
+
 const MAX_DATA_AGE_MS = 6 * millisecondsInHour;
 
 /** A sync older than this, as after time in the background, no longer makes the map live. */
 const MAX_SYNC_AGE_MS = 3 * millisecondsInMinute;
 
 export type ConnectionStatus = 'live' | 'updating' | 'offline' | 'unreachable';
-export type DataDefect = 'missing' | 'tooOld' | 'expiredFeed';
+export type DataDefect = 'missing' | 'tooOld' | NonNullable<ZoneDelta['feedDefect']>;
 
 export interface Freshness {
   connection: ConnectionStatus;
@@ -18,7 +20,7 @@ export interface Freshness {
 
 interface FreshnessInput {
   dataAsOf: string | null;
-  hasExpiredFeed: boolean;
+  feedDefect: ZoneDelta['feedDefect'];
   isConnected: boolean;
   hasSyncFailed: boolean;
   lastSyncMs: number;
@@ -31,10 +33,10 @@ function getConnectionStatus(input: FreshnessInput): ConnectionStatus {
   return input.nowMs - input.lastSyncMs > MAX_SYNC_AGE_MS ? 'updating' : 'live';
 }
 
-function findDataDefect({ dataAsOf, hasExpiredFeed, nowMs }: FreshnessInput): DataDefect | null {
+function findDataDefect({ dataAsOf, feedDefect, nowMs }: FreshnessInput): DataDefect | null {
   if (dataAsOf === null) return 'missing';
   if (nowMs - Date.parse(dataAsOf) > MAX_DATA_AGE_MS) return 'tooOld';
-  return hasExpiredFeed ? 'expiredFeed' : null;
+  return feedDefect;
 }
 
 export function getFreshness(input: FreshnessInput): Freshness {

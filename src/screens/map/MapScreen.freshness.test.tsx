@@ -48,11 +48,26 @@ test('data older than six hours shows the banner while online', async () => {
   expect(screen.getByText('Zone data is 7 hours old')).toBeOnTheScreen();
 });
 
-test('an expired feed qualifies the verdict', async () => {
-  await launchApp(createZoneServer([], { hasExpiredFeed: true }));
+test.each([
+  {
+    feedDefect: 'expiredZones',
+    expectedTitle: 'Most zones have expired',
+    expectedWarning: 'May be outdated · most zones have expired',
+  },
+  {
+    feedDefect: 'unreadableZones',
+    expectedTitle: 'Some zones are missing',
+    expectedWarning: 'May be incomplete · some zones are missing',
+  },
+] as const)(
+  '$feedDefect shows the banner and qualifies the verdict',
+  async ({ feedDefect, expectedTitle, expectedWarning }) => {
+    await launchApp(createZoneServer([], { feedDefect }));
 
-  expect(screen.getByText('May be outdated · most zones have expired')).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+  },
+);
 
 test('a server that has ingested nothing gives no verdict', async () => {
   await launchApp(createZoneServer([], { dataAsOf: null }));

@@ -7,7 +7,7 @@ const MORNING_DATA = {
   zones: [buildZone()],
   cursor: 'first',
   dataAsOf: '2027-01-09T08:00:00Z',
-  hasExpiredFeed: false,
+  feedDefect: null,
 };
 const NOON = '2027-01-09T12:00:00Z';
 const CHANGED_DATA = { ...MORNING_DATA, zones: [], cursor: 'second', dataAsOf: NOON };

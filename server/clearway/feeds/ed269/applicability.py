@@ -18,7 +18,7 @@ WEEKDAYS_BY_CODE = {
 }
 # Other years, such as 0001, 1970 and 9999, are a database's placeholders for a missing date.
 PLAUSIBLE_YEARS = range(1971, 3000)
-DATE_WITHOUT_TIME = re.compile(r"\d{4}-?\d{2}-?\d{2}")
+DATE_WITHOUT_TIME = re.compile(r"(?P<date>\d{4}-?\d{2}-?\d{2}) ?(?P<offset>[Zz]|[+-][\d:]+)?")
 HOUR_24 = re.compile(r"(^|[T ])24:00")
 ONE_DIGIT_HOUR = re.compile(r"^(\d:)")
 
@@ -43,6 +43,9 @@ def _read_period(period: JsonObject) -> TimePeriod:
 
 
 def _parse_datetime(text: str) -> datetime | None:
+    if match := DATE_WITHOUT_TIME.fullmatch(text):
+        # fromisoformat would read the UTC offset's sign as the separator before a time.
+        text = match.expand(r"\g<date>T00:00\g<offset>")
     iso_text, day_count = HOUR_24.subn(r"\g<1>00:00", text.upper())
     try:
         value = datetime.fromisoformat(iso_text)

@@ -3,7 +3,14 @@
 import re
 from typing import Annotated, Any, TypeVar
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
 
 from clearway.feeds.text import collapse_whitespace, convert_to_plain_text
 
@@ -51,9 +58,17 @@ def _prepare_number(value: object) -> object:
     return value
 
 
+def _discard_invalid_value(value: object, handler: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return handler(value)
+    except ValidationError:
+        return None
+
+
 OneOrMany = Annotated[list[Item], BeforeValidator(wrap_in_list)]
 Code = Annotated[Item, BeforeValidator(read_code)]
 Number = Annotated[Item, BeforeValidator(_prepare_number)]
+OptionalNumber = Annotated[Number[float] | None, WrapValidator(_discard_invalid_value)]
 
 
 class Ed269Model(BaseModel):

@@ -1,6 +1,8 @@
 """Reads EUROCAE ED-269 UAS geographical zones, as nested JSON or as GeoJSON features."""
 
+import hashlib
 import reprlib
+from dataclasses import replace
 
 from pydantic import Field, ValidationError
 from pydantic.alias_generators import to_camel
@@ -10,7 +12,7 @@ from clearway.feeds.ed269.authorities import read_contacts
 from clearway.feeds.ed269.document import JsonObject, decode_records
 from clearway.feeds.ed269.fields import Ed269Model, OneOrMany, read_code, read_line, read_texts
 from clearway.feeds.ed269.volumes import PROJECTION_TAGS_BY_TYPE, AirspaceVolume, convert_volume
-from clearway.feeds.records import SourceRecord, UnreadableRecord
+from clearway.feeds.records import SourceRecord, SourceVolume, UnreadableRecord
 from clearway.zones.enums import Restriction
 
 # The standard allows 7 characters, which publishers exceed. The limit keeps the key indexable.
@@ -27,7 +29,6 @@ RESTRICTIONS_BY_CODE = {
 class RequiredMembers(Ed269Model):
     """The members whose faults reject a record. Every other member has a safe default."""
 
-    identifier: str = Field(min_length=1, max_length=MAX_IDENTIFIER_LENGTH)
     geometry: OneOrMany[AirspaceVolume] = Field(min_length=1)
 
 
@@ -38,23 +39,36 @@ def read_ed269_records(content: bytes) -> list[SourceRecord | UnreadableRecord]:
 def _read_record(record: object) -> SourceRecord | UnreadableRecord:
     if not isinstance(record, dict):
         return UnreadableRecord(None, None, f"record={reprlib.repr(record)} is not an object")
+    metadata = _read_metadata(record)
+    try:
+        required_members = RequiredMembers.model_validate(record)
+    except ValidationError as error:
+        reason = _describe_error(error)
+        return UnreadableRecord(metadata.source_id or None, metadata.name, reason, metadata)
+    volumes = [convert_volume(volume) for volume in required_members.geometry]
+    source_id = metadata.source_id or _derive_source_id(volumes)
+    return replace(metadata, source_id=source_id, name=metadata.name or source_id, volumes=volumes)
+
+
+def _derive_source_id(volumes: list[SourceVolume]) -> str:
+    projections = [volume.projection for volume in volumes]
+    return hashlib.sha256(repr(projections).encode()).hexdigest()[:8].upper()
+
+
+def _read_metadata(record: JsonObject) -> SourceRecord:
+    """Return `record` without its volumes. `source_id` and `name` may be empty."""
     published_name = read_line(record.get("name"))
     source_id = read_line(record.get("identifier")) or read_line(record.get("id")) or published_name
-    name = published_name or source_id
-    try:
-        required_members = RequiredMembers.model_validate({**record, "identifier": source_id})
-    except ValidationError as error:
-        return UnreadableRecord(source_id or None, name, _describe_error(error))
     reason_codes = [read_code(reason) for reason in read_texts(record.get("reason"))]
     conditions = read_texts(record.get("restrictionconditions"))
     return SourceRecord(
-        source_id=source_id,
-        name=name,
+        source_id=source_id[:MAX_IDENTIFIER_LENGTH],
+        name=published_name or source_id,
         restriction=_read_restriction(record),
         reasons=reason_codes + read_texts(record.get("otherreasoninfo")),
         messages=conditions + read_texts(record.get("message")),
         contacts=read_contacts(record.get("zoneauthority")),
-        volumes=[convert_volume(volume) for volume in required_members.geometry],
+        volumes=[],
         periods=read_applicability(record.get("applicability")),
     )
 

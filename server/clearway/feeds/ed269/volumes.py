@@ -1,19 +1,21 @@
 """Reads the `geometry` member of an ED-269 zone."""
 
-from typing import Annotated, Literal
+from typing import Annotated
 
-from pydantic import AliasChoices, BeforeValidator, Discriminator, Field, Tag, field_validator
+from pydantic import AliasChoices, BeforeValidator, Discriminator, Field, Tag
 
-from clearway.feeds.ed269.fields import Code, Ed269Model, Number, read_code
+from clearway.feeds.ed269.fields import Code, Ed269Model, Number, OptionalNumber, read_code
 from clearway.feeds.records import Circle, SourceVolume
 from clearway.geojson import Latitude, Longitude, Ring
 from clearway.zones.enums import HeightReference, HeightUnit
 from clearway.zones.schemas import PublishedLimit
 
 MIN_UNLIMITED_CEILING = 99_999
-GROUND_CODES = {"GND", "SFC"}
-UNLIMITED_CODES = {"UNL", "UNLIMITED"}
-UNITS_BY_CODE = {"M": HeightUnit.METRES, "FT": HeightUnit.FEET}
+UNITS_BY_CODE = {
+    **dict.fromkeys(("M", "METRE", "METRES", "METER", "METERS"), HeightUnit.METRES),
+    **dict.fromkeys(("FT", "FOOT", "FEET"), HeightUnit.FEET),
+}
+# WGS84 and STD are absent: their height above ground needs a geoid model or the air pressure.
 REFERENCES_BY_CODE = {
     "AGL": HeightReference.GROUND,
     "GND": HeightReference.GROUND,
@@ -39,7 +41,6 @@ def _get_projection_tag(projection: object) -> str | None:
     return PROJECTION_TAGS_BY_TYPE.get(read_code(projection.get("type")))
 
 
-ReferenceCode = Literal["AGL", "GND", "SFC", "AMSL", "MSL", "WGS84"]
 PublishedPosition = Annotated[
     tuple[Number[Longitude], Number[Latitude]], BeforeValidator(_remove_altitude)
 ]
@@ -75,46 +76,52 @@ HorizontalProjection = Annotated[
 
 
 class AirspaceVolume(Ed269Model):
-    uom_dimensions: Code[Literal["M", "FT"]] = "M"
-    lower_limit: Number[float] | None = None
-    lower_vertical_reference: Code[ReferenceCode] | None = None
-    upper_limit: Number[float] | None = None
-    upper_vertical_reference: Code[ReferenceCode] = "AGL"
+    """Only `horizontal_projection` can fail validation."""
+
+    uom_dimensions: Code[str] | None = None
+    lower_limit: OptionalNumber = None
+    lower_vertical_reference: Code[str] | None = None
+    upper_limit: OptionalNumber = None
+    upper_vertical_reference: Code[str] = "AGL"
     horizontal_projection: HorizontalProjection
-
-    @field_validator("lower_limit", mode="before")
-    @classmethod
-    def replace_ground_code(cls, value: object) -> object:
-        return None if read_code(value) in GROUND_CODES else value
-
-    @field_validator("upper_limit", mode="before")
-    @classmethod
-    def replace_unlimited_code(cls, value: object) -> object:
-        return None if read_code(value) in UNLIMITED_CODES else value
 
 
 def convert_volume(volume: AirspaceVolume) -> SourceVolume:
-    unit = UNITS_BY_CODE[volume.uom_dimensions]
-    lower_reference = volume.lower_vertical_reference or volume.upper_vertical_reference
-    upper = _convert_limit(volume.upper_limit, unit, volume.upper_vertical_reference)
+    lower_unit, upper_unit = _get_limit_units(volume)
+    lower_reference = volume.lower_vertical_reference
+    if lower_reference is None:
+        lower_reference = volume.upper_vertical_reference
+    upper = _convert_limit(volume.upper_limit, upper_unit, volume.upper_vertical_reference)
     # Publishers write 0 or 99999 where a volume has no ceiling.
     if upper and (upper.value == 0 or upper.value >= MIN_UNLIMITED_CEILING):
         upper = None
     return SourceVolume(
         projection=_convert_projection(volume.horizontal_projection),
-        lower=_convert_limit(volume.lower_limit, unit, lower_reference),
+        lower=_convert_limit(volume.lower_limit, lower_unit, lower_reference),
         upper=upper,
     )
 
 
+def _get_limit_units(volume: AirspaceVolume) -> tuple[HeightUnit | None, HeightUnit | None]:
+    """Return the units of the floor and the ceiling. None means unknown."""
+    if volume.uom_dimensions is not None:
+        unit = UNITS_BY_CODE.get(volume.uom_dimensions)
+        return unit, unit
+    if volume.lower_limit and volume.upper_limit and volume.lower_limit >= volume.upper_limit:
+        # Different units could make these contradictory limits pass as a valid band.
+        return None, None
+    # Feet give the lower floor and metres the higher ceiling, so the band covers both units.
+    return HeightUnit.FEET, HeightUnit.METRES
+
+
 def _convert_limit(
-    value: float | None, unit: HeightUnit, reference: ReferenceCode
+    value: float | None, unit: HeightUnit | None, reference_code: str
 ) -> PublishedLimit | None:
-    # An ellipsoidal height has no known height above ground without a geoid model, so it does not
-    # limit the volume.
-    if value is None or reference == "WGS84":
+    """Return None, which does not limit the volume, if the value, unit or reference is unknown."""
+    reference = REFERENCES_BY_CODE.get(reference_code)
+    if value is None or unit is None or reference is None:
         return None
-    return PublishedLimit(value=value, unit=unit, reference=REFERENCES_BY_CODE[reference])
+    return PublishedLimit(value=value, unit=unit, reference=reference)
 
 
 def _convert_projection(projection: HorizontalProjection) -> Circle | list[list[Ring]]:

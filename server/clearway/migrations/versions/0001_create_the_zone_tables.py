@@ -15,6 +15,7 @@ def upgrade() -> None:
         sa.Column("last_success_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("zone_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("has_unreadable_zones", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("feed_id"),
     )
     op.create_table(

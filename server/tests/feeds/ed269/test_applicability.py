@@ -119,3 +119,18 @@ def test_day_without_times_is_the_whole_day():
 )
 def test_schedule_with_one_unreadable_period_is_always_active(daily_period):
     assert is_always_active(parse_schedule(create_daily_period("FRI"), daily_period))
+
+
+@pytest.mark.parametrize(
+    ("date", "expected_start", "expected_end"),
+    [
+        ("2027-01-09+01:00", "2027-01-08T23:00Z", "2027-01-09T23:00Z"),
+        ("2027-01-09-0500", "2027-01-09T05:00Z", "2027-01-10T05:00Z"),
+        ("2027-01-09Z", "2027-01-09T00:00Z", "2027-01-10T00:00Z"),
+    ],
+)
+def test_date_with_utc_offset_covers_the_whole_day(date, expected_start, expected_end):
+    zone = parse_periods(create_period(date, date))
+
+    assert zone.valid_from == datetime.fromisoformat(expected_start)
+    assert zone.valid_to == datetime.fromisoformat(expected_end)

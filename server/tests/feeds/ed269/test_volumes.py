@@ -65,10 +65,10 @@ def test_ceiling_is_unlimited(upper_limit):
     assert (volume.lower_m, volume.upper_m, volume.published_upper) == (30, None, None)
 
 
-def test_volume_without_unit_or_references_is_in_metres_above_ground():
+def test_unitless_floor_is_in_feet_and_unitless_ceiling_in_metres():
     [volume] = parse_volumes({"horizontalProjection": SQUARE, "lowerLimit": 30, "upperLimit": 90})
 
-    assert (volume.lower_m, volume.upper_m) == (30, 90)
+    assert (volume.lower_m, volume.upper_m) == (9.144, 90)
 
 
 def test_floor_without_reference_takes_that_of_the_ceiling():
@@ -85,3 +85,27 @@ def test_ellipsoidal_heights_do_not_limit_the_volume():
     )
 
     assert (volume.lower_m, volume.upper_m) == (0, None)
+
+
+@pytest.mark.parametrize(
+    ("change", "expected_band_m"),
+    [
+        ({"upperLimit": "FL95"}, (30, None)),
+        ({"upperLimit": "120 m"}, (30, None)),
+        ({"upperLimit": float("nan")}, (30, None)),
+        ({"upperVerticalReference": "STD"}, (30, None)),
+        ({"lowerLimit": "low"}, (0, 120)),
+        ({"lowerLimit": "1,500"}, (0, 120)),
+        ({"lowerLimit": True}, (0, 120)),
+        ({"lowerLimit": float("inf")}, (0, 120)),
+        ({"lowerVerticalReference": "QFE"}, (0, 120)),
+        ({"lowerVerticalReference": {}}, (0, 120)),
+        ({"uomDimensions": "FEET"}, (9.144, 36.576)),
+        ({"uomDimensions": "NM"}, (0, None)),
+        ({"uomDimensions": None, "upperLimit": 20}, (0, None)),
+    ],
+)
+def test_nonstandard_limit_keeps_the_volume(change, expected_band_m):
+    [volume] = parse_volumes(create_volume(lowerLimit=30) | change)
+
+    assert (volume.lower_m, volume.upper_m) == expected_band_m

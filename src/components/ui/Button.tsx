@@ -7,11 +7,12 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TINT_CLASSES } from './tones';
 
-type ButtonVariant = 'primary' | 'secondary';
+type ButtonVariant = 'primary' | 'secondary' | 'destructive';
 
 const VARIANTS: Record<ButtonVariant, { classes: string; contentColor: ColorName }> = {
   primary: { classes: 'border-accent bg-accent', contentColor: 'background' },
   secondary: { classes: TINT_CLASSES.accent, contentColor: 'accent' },
+  destructive: { classes: TINT_CLASSES.prohibited, contentColor: 'prohibitedLight' },
 };
 
 const DISABLED_VARIANT = {

@@ -6,8 +6,12 @@ import { View, type ViewProps } from 'react-native';
 export const IsOnSurfaceContext = createContext(false);
 
 /** Returns the classes that set a card or an input off from what is behind it. */
-export function useCardClasses(): string {
-  return clsx('border border-border', use(IsOnSurfaceContext) ? 'bg-background' : 'bg-surface');
+export function useCardClasses({ isInvalid = false } = {}): string {
+  return clsx(
+    'border',
+    isInvalid ? 'border-prohibited' : 'border-border',
+    use(IsOnSurfaceContext) ? 'bg-background' : 'bg-surface',
+  );
 }
 
 export function Card({ className, ...viewProps }: ViewProps): ReactElement {

@@ -57,6 +57,7 @@ export function DateTimeField({
       </Pressable>
       {isPickerOpen && (
         <DateTimePicker
+          mode="datetime"
           title={label}
           value={new Date(valueMs)}
           minimumDate={new Date(minimumMs)}

@@ -1,21 +1,37 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import type { Tone } from './tones';
 
-interface ListRowProps {
-  icon: IconName;
+interface ListRowProps extends PropsWithChildren {
+  icon?: IconName;
+  iconTone?: Tone;
   title: string;
   subtitle?: string;
+  /** A badge or a value at the end of the row. */
+  trailing?: ReactNode;
+  /** By default, a row that can be pressed has a chevron unless it has `trailing`. */
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ icon, title, subtitle, onPress }: ListRowProps): ReactElement {
+/** `children` go under the subtitle. */
+export function ListRow({
+  icon,
+  iconTone,
+  title,
+  subtitle,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined && !trailing,
+  children,
+}: ListRowProps): ReactElement {
   const content = (
     <View className="min-h-[58px] flex-row items-center gap-3 px-3.5 py-2.5">
-      <IconTile icon={icon} />
+      {icon && <IconTile icon={icon} tone={iconTone} />}
       <View className="flex-1">
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
@@ -23,8 +39,10 @@ export function ListRow({ icon, title, subtitle, onPress }: ListRowProps): React
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </View>
-      {onPress && <Icon name="chevron-forward" color="textTertiary" sizePx={18} />}
+      {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-forward" color="textTertiary" sizePx={18} />}
     </View>
   );
 

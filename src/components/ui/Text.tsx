@@ -5,11 +5,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { COLORS, type ColorName } from '../../constants/theme';
 
 const VARIANT_CLASSES = {
-  screenTitle: 'font-title text-[30px] leading-[38px]',
+  screenTitle: 'font-title text-[30px] leading-[38px] narrow:text-[24px] narrow:leading-[30px]',
   sheetTitle: 'font-title text-[26px] leading-[32px]',
   cardTitle: 'font-title text-[24px] leading-[30px] narrow:text-[20px] narrow:leading-[26px]',
   navigationTitle: 'font-title text-[20px] leading-[26px] narrow:text-[16px] narrow:leading-[22px]',
   button: 'font-bodyBold text-[16px] leading-[20px]',
+  input: 'font-body text-[16px] leading-[21px]',
   body: 'font-body text-[15px] leading-[21px]',
   bodyStrong: 'font-bodySemibold text-[15px] leading-[20px]',
   control: 'font-bodySemibold text-[14px] leading-[18px]',
@@ -18,6 +19,7 @@ const VARIANT_CLASSES = {
   data: 'font-data text-[12px] leading-[16px]',
   dataStrong: 'font-dataBold text-[12px] leading-[16px]',
   dataValue: 'font-dataBold text-[14px] leading-[18px]',
+  codeDigit: 'font-data text-[26px] leading-[34px]',
   axis: 'font-data text-[11px] leading-[14px]',
   label: 'font-dataBold text-[11px] uppercase leading-[16px] tracking-[0.9px]',
   badge: 'font-dataBold text-[11px] uppercase leading-[14px]',

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { COLORS } from '../../constants/theme';
+import { ListGroupItem } from '../ui/ListGroupItem';
+import { type RefreshHandler, useRefreshControl } from '../ui/useRefreshControl';
+import { useScreenInsets } from '../ui/useScreenInsets';
+import { QueryContent } from './QueryContent';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  /** Scrolls with the list and shows in every state. */
+  header?: ReactNode;
+  emptyState: ReactNode;
+  renderRow: (item: Item) => ReactElement;
+  /** Consecutive items with the same key share a card. By default all do. */
+  getGroupKey?: (item: Item) => string;
+  renderGroupHeader?: (firstItem: Item) => ReactElement;
+  onRefresh?: RefreshHandler;
+}
+
+/** A virtualized list of grouped rows with every state. It loads the next page near its end. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  header,
+  emptyState,
+  renderRow,
+  getGroupKey = () => '',
+  renderGroupHeader,
+  onRefresh = query.refetch,
+}: PagedListProps<Item>): ReactElement {
+  const { aboveTabBarPx } = useScreenInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const items = query.data ?? [];
+
+  function isSameGroup(item: Item, neighbor: Item | undefined): boolean {
+    return neighbor !== undefined && getGroupKey(neighbor) === getGroupKey(item);
+  }
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const isFirst = !isSameGroup(item, items[index - 1]);
+    return (
+      <View className="px-5">
+        {isFirst && renderGroupHeader && (
+          <View className={index > 0 ? 'mb-2 mt-5' : 'mb-2'}>{renderGroupHeader(item)}</View>
+        )}
+        <ListGroupItem isFirst={isFirst} isLast={!isSameGroup(item, items[index + 1])}>
+          {renderRow(item)}
+        </ListGroupItem>
+      </View>
+    );
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        <View className="gap-3.5 px-5 pb-3.5">
+          {header}
+          <QueryContent query={query}>{() => items.length === 0 && emptyState}</QueryContent>
+        </View>
+      }
+      ListFooterComponent={
+        <View className="pt-3" style={{ paddingBottom: aboveTabBarPx }}>
+          {query.isFetchingNextPage && <ActivityIndicator color={COLORS.accent} />}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { hasErrorCode } from '../../services/api/ApiError';
+import { ListSkeleton } from '../ui/ListSkeleton';
+import { ErrorState } from './ErrorState';
+import { type QueryStatus, StaleDataBanner } from './StaleDataBanner';
+
+interface QueryContentProps<Data> {
+  query: QueryStatus & { data: Data | undefined };
+  skeleton?: ReactElement;
+  /** False for a section of a screen that shows the banner itself. */
+  hasBanner?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's loading, error and offline states around its content. */
+export function QueryContent<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  hasBanner = true,
+  children,
+}: QueryContentProps<Data>): ReactElement {
+  const { data, error, refetch } = query;
+  // Cached data must not outlive the user's access to it.
+  const hasLostAccess = hasErrorCode(error, 'notFound') || hasErrorCode(error, 'forbidden');
+
+  if (data === undefined || hasLostAccess) {
+    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : skeleton;
+  }
+  return (
+    <>
+      {hasBanner && <StaleDataBanner query={query} />}
+      {children(data)}
+    </>
+  );
+}

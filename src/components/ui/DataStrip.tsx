@@ -1,0 +1,43 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
+
+interface DataStripProps {
+  cells: { label: string; value: string }[];
+}
+
+/** Two to four short values across the full width of a card. */
+export function DataStrip({ cells }: DataStripProps): ReactElement {
+  return (
+    <View className="flex-row border-t border-border bg-background/60">
+      {cells.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          className={clsx(
+            'shrink grow items-center gap-0.5 px-1 py-2',
+            index > 0 && 'border-l border-border',
+          )}
+        >
+          <Text
+            variant="label"
+            color="textTertiary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="text-center"
+          >
+            {label}
+          </Text>
+          <Text
+            variant="dataValue"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="text-center"
+          >
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

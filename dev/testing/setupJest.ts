@@ -4,6 +4,10 @@ setUpTests();
 
 jest.mock('../../global.css', () => ({}));
 
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('./bottomSheetMock'));
 
 // Jest has no layout, and FlashList renders no row into a list of zero height.

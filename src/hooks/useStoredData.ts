@@ -1,31 +1,37 @@
 import { useEffect, useState } from 'react';
 
-import { useAdapters } from '../platform/AdaptersContext';
+import { restoreSession } from '../services/session';
+import { persistQueries } from '../services/storage/persistQueries';
 import { persistStore } from '../services/storage/persistStore';
 import { showStorageErrorToast } from '../services/toasts';
 import { setAirspaceData } from '../store/airspaceStore';
 import { useMapSettingsStore } from '../store/mapSettingsStore';
+import { usePreferencesStore } from '../store/preferencesStore';
 import { useServices } from './useServices';
 
 /** Loads the device's saved data into the stores. Returns true once that has finished. */
 export function useStoredData(): boolean {
-  const { fileStore } = useAdapters();
-  const { airspaceCache } = useServices();
+  const services = useServices();
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
+    const { airspaceCache, fileStore, queryClient } = services;
     const airspaceLoad = airspaceCache.loadData().then((data) => data && setAirspaceData(data));
-    const settingsLoad = persistStore(
-      useMapSettingsStore,
-      fileStore,
-      'map-settings-v1',
-      showStorageErrorToast,
-    );
+    const subscriptions = [
+      persistStore(useMapSettingsStore, fileStore, 'map-settings-v1', showStorageErrorToast),
+      persistStore(usePreferencesStore, fileStore, 'preferences-v1', showStorageErrorToast),
+      restoreSession(services).then(() =>
+        persistQueries(queryClient, fileStore, showStorageErrorToast),
+      ),
+    ];
     // Unreadable storage must not block the launch: the app then starts as on its first run.
-    void Promise.allSettled([airspaceLoad, settingsLoad]).then(() => setIsLoaded(true));
+    void Promise.allSettled([airspaceLoad, ...subscriptions]).then(() => setIsLoaded(true));
 
-    return () => void settingsLoad.then((unsubscribe) => unsubscribe());
-  }, [airspaceCache, fileStore]);
+    return () => {
+      for (const subscription of subscriptions)
+        void subscription.then((unsubscribe) => unsubscribe());
+    };
+  }, [services]);
 
   return isLoaded;
 }

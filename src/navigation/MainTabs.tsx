@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, type TabIcons } from '../components/navigation/TabBar';
 import { TabBarCenterButton } from '../components/navigation/TabBarCenterButton';
 import { Logo } from '../components/ui/Logo';
+import { useIsApproverMode } from '../hooks/accountQueries';
+import { OperatorListScreen } from '../screens/approver/OperatorListScreen';
+import { QueueScreen } from '../screens/approver/QueueScreen';
 import { LogbookScreen } from '../screens/flight-log/LogbookScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { PlanListScreen } from '../screens/plans/PlanListScreen';
@@ -18,6 +21,8 @@ const TAB_ICONS: Record<keyof TabParamList, TabIcons> = {
   Map: { selected: 'map', unselected: 'map-outline' },
   Plans: { selected: 'paper-plane', unselected: 'paper-plane-outline' },
   Logbook: { selected: 'book', unselected: 'book-outline' },
+  Queue: { selected: 'file-tray-full', unselected: 'file-tray-full-outline' },
+  Operators: { selected: 'business', unselected: 'business-outline' },
   Profile: { selected: 'person', unselected: 'person-outline' },
 };
 
@@ -47,6 +52,7 @@ function MainTabBar(tabBarProps: BottomTabBarProps): ReactElement | null {
 
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
+  const isApproverMode = useIsApproverMode();
 
   return (
     <Tab.Navigator
@@ -56,16 +62,34 @@ export function MainTabs(): ReactElement {
       tabBar={(tabBarProps) => <MainTabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Map" component={MapScreen} options={{ title: t('tabs.map.label') }} />
-      <Tab.Screen
-        name="Plans"
-        component={PlanListScreen}
-        options={{ title: t('tabs.plans.label') }}
-      />
-      <Tab.Screen
-        name="Logbook"
-        component={LogbookScreen}
-        options={{ title: t('tabs.logbook.label') }}
-      />
+      {isApproverMode ? (
+        <>
+          <Tab.Screen
+            name="Queue"
+            component={QueueScreen}
+            options={{ title: t('tabs.queue.label') }}
+          />
+          <Tab.Screen
+            name="Operators"
+            component={OperatorListScreen}
+            options={{ title: t('tabs.operators.label') }}
+          />
+        </>
+      ) : (
+        <>
+          {' '}
+          <Tab.Screen
+            name="Plans"
+            component={PlanListScreen}
+            options={{ title: t('tabs.plans.label') }}
+          />
+          <Tab.Screen
+            name="Logbook"
+            component={LogbookScreen}
+            options={{ title: t('tabs.logbook.label') }}
+          />
+        </>
+      )}
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}

@@ -1,9 +1,28 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { COLORS } from '../constants/theme';
+import { OperatorReviewScreen } from '../screens/approver/OperatorReviewScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
+import { DocumentScreen } from '../screens/documents/DocumentScreen';
+import { DroneFormScreen } from '../screens/drones/DroneFormScreen';
+import { DroneListScreen } from '../screens/drones/DroneListScreen';
 import { SearchScreen } from '../screens/map/SearchScreen';
+import { PilotFormScreen } from '../screens/pilots/PilotFormScreen';
+import { PilotInviteScreen } from '../screens/pilots/PilotInviteScreen';
+import { PilotListScreen } from '../screens/pilots/PilotListScreen';
+import { PilotScreen } from '../screens/pilots/PilotScreen';
+import { AccountDeletionScreen } from '../screens/profile/AccountDeletionScreen';
+import { RegistrationScreen } from '../screens/profile/RegistrationScreen';
+import { SettingsScreen } from '../screens/profile/SettingsScreen';
+import { useSessionStore } from '../store/sessionStore';
 import type { RootStackParamList } from '../types/navigation';
 import { MainTabs } from './MainTabs';
 
@@ -15,8 +34,17 @@ const NAVIGATION_THEME: Theme = {
 };
 
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const { signInRequestCount, signOutCount } = useSessionStore();
+
+  // Sign-in opens on top of the current screen, which keeps its form.
+  useEffect(() => {
+    if (signInRequestCount > 0) navigationRef.navigate('SignIn');
+  }, [navigationRef, signInRequestCount]);
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}
       onReady={onReady}
@@ -28,6 +56,21 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           component={SearchScreen}
           options={{ animation: 'none', detachPreviousScreen: false }}
         />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Group navigationKey={`user-${signOutCount}`}>
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Registration" component={RegistrationScreen} />
+          <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
+          <Stack.Screen name="Document" component={DocumentScreen} />
+          <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
+          <Stack.Screen name="DroneList" component={DroneListScreen} />
+          <Stack.Screen name="DroneForm" component={DroneFormScreen} />
+          <Stack.Screen name="PilotList" component={PilotListScreen} />
+          <Stack.Screen name="PilotInvite" component={PilotInviteScreen} />
+          <Stack.Screen name="Pilot" component={PilotScreen} />
+          <Stack.Screen name="PilotForm" component={PilotFormScreen} />
+          <Stack.Screen name="OperatorReview" component={OperatorReviewScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

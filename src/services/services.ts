@@ -1,25 +1,28 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { PlatformAdapters } from '../platform/adapters';
 import { type AirspaceCache, createAirspaceCache } from './airspace/airspaceCache';
 import { type ApiClient, createApiClient } from './api/client';
+import { createQueryClient } from './queryClient';
 
 /** The objects that live as long as the app. */
-export interface Services {
+export interface Services extends Pick<PlatformAdapters, 'fileStore' | 'secureStore'> {
   api: ApiClient;
+  apiBaseUrl: string;
   airspaceCache: AirspaceCache;
   queryClient: QueryClient;
 }
 
-export function createServices(adapters: PlatformAdapters, apiBaseUrl: string): Services {
+export function createServices(
+  { fileStore, network, secureStore }: PlatformAdapters,
+  apiBaseUrl: string,
+): Services {
   return {
-    api: createApiClient(apiBaseUrl, adapters.network),
-    airspaceCache: createAirspaceCache(adapters.fileStore),
-    queryClient: new QueryClient({
-      defaultOptions: {
-        // The default mode pauses a request while offline instead of failing it.
-        queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
-      },
-    }),
+    api: createApiClient(apiBaseUrl, network),
+    apiBaseUrl,
+    airspaceCache: createAirspaceCache(fileStore),
+    fileStore,
+    queryClient: createQueryClient(),
+    secureStore,
   };
 }

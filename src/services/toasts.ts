@@ -2,10 +2,16 @@ import Toast from 'react-native-toast-message';
 
 import { i18n } from '../i18n';
 
+const SUCCESS_VISIBILITY_MS = 2500;
+
 export function showErrorToast(title: string, message?: string): void {
   Toast.show({ type: 'error', text1: title, text2: message });
 }
 
 export function showStorageErrorToast(): void {
   showErrorToast(i18n.t('common.storageError.title'), i18n.t('common.storageError.message'));
+}
+
+export function showSuccessToast(title: string): void {
+  Toast.show({ type: 'success', text1: title, visibilityTime: SUCCESS_VISIBILITY_MS });
 }

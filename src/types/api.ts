@@ -1,1 +1,5 @@
+import type { CheckRequest } from './api.generated';
+
 export type * from './api.generated';
+
+export type Area = CheckRequest['area'];

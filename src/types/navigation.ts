@@ -1,13 +1,36 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { DocumentType } from './api';
 
 export type TabParamList = {
   Map: undefined;
   Plans: undefined;
   Logbook: undefined;
+  Queue: undefined;
+  Operators: undefined;
   Profile: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Search: undefined;
+  SignIn: undefined;
+  Settings: undefined;
+  Registration: undefined;
+  AccountDeletion: undefined;
+  Document: { documentId: string };
+  DocumentForm: { documentId?: string; type?: DocumentType };
+  DroneList: undefined;
+  DroneForm: { droneId?: string };
+  PilotList: undefined;
+  PilotInvite: undefined;
+  Pilot: { pilotId: string };
+  PilotForm: { pilotId: string };
+  OperatorReview: { operatorId: string };
 };
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;

@@ -26,6 +26,7 @@ export function Chip({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-selected={isHighlighted}
       onPress={onPress}
       className="min-h-11 justify-center active:opacity-70"
     >

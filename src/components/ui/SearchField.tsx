@@ -13,6 +13,7 @@ const MAX_QUERY_LENGTH = 100;
 interface SearchFieldProps {
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
   onSubmit?: () => void;
 }
@@ -20,6 +21,7 @@ interface SearchFieldProps {
 export function SearchField({
   placeholder,
   value,
+  autoFocus = true,
   onChange,
   onSubmit,
 }: SearchFieldProps): ReactElement {
@@ -31,7 +33,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        autoFocus
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

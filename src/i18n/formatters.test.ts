@@ -2,6 +2,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 
 import { i18n } from '.';
 import { createFormatters } from './formatters';
+import { DATE_LOCALES } from './languages';
 
 const formatters = createFormatters(i18n.t, enGB);
 const NOW_MS = Date.parse('2027-01-09T14:32:00+01:00');
@@ -51,4 +52,23 @@ test.each([
 
 test('a position names its hemispheres', () => {
   expect(formatters.formatPosition([-8.2, -20.9])).toBe('20.90000° S, 8.20000° W');
+});
+
+test.each([
+  ['en', '27 Jan 2027'],
+  ['fr', '27 janv. 2027'],
+  ['de', '27. Jan. 2027'],
+] as const)('a calendar date in %s reads "%s"', (language, expectedText) => {
+  const { formatCalendarDate } = createFormatters(i18n.getFixedT(language), DATE_LOCALES[language]);
+
+  expect(formatCalendarDate('2027-01-27')).toBe(expectedText);
+});
+
+test.each([
+  [-2, '0 min'],
+  [59, '59 min'],
+  [119, '1 h'],
+  [4000, '2 days'],
+])('an elapsed time of %i minutes reads "%s"', (minutes, expectedText) => {
+  expect(formatters.formatElapsedTime(NOW_MS - minutes * 60_000, NOW_MS)).toBe(expectedText);
 });

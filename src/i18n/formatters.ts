@@ -1,5 +1,17 @@
-import { differenceInCalendarDays, format, isSameDay, isSameYear, type Locale } from 'date-fns';
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import {
+  differenceInCalendarDays,
+  format,
+  isSameDay,
+  isSameYear,
+  type Locale,
+  parseISO,
+} from 'date-fns';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInHour,
+} from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 
 import type { Position } from '../types/geometry';
@@ -12,12 +24,16 @@ export interface Formatters {
   formatTimeZone: (timeMs: number) => string;
   /** "Sat 9 Jan" */
   formatWeekdayDate: (timeMs: number) => string;
+  /** "27 Jan 2027" for "2027-01-27", in every time zone. */
+  formatCalendarDate: (isoDate: string) => string;
   /** "21:00" today, "Sun 06:00" within six days, otherwise "14 Feb 18:00". */
   formatInstant: (timeMs: number, nowMs: number) => string;
   /** "Today 14:32–15:32" */
   formatTimeRange: (startMs: number, endMs: number, nowMs: number) => string;
   /** "1 h 30 min" */
   formatDuration: (durationMs: number) => string;
+  /** "52 min", "3 h", "2 days": rounded down to the largest unit. */
+  formatElapsedTime: (startMs: number, nowMs: number) => string;
   /** "1,500.5" */
   formatNumber: (value: number) => string;
   /** "1,500 m" */
@@ -42,6 +58,10 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
 
   function formatWeekdayDate(timeMs: number): string {
     return format(timeMs, t('common.datePatterns.weekdayDate'), { locale });
+  }
+
+  function formatCalendarDate(isoDate: string): string {
+    return format(parseISO(isoDate), t('common.datePatterns.dayMonthYear'), { locale });
   }
 
   function formatInstant(timeMs: number, nowMs: number): string {
@@ -76,6 +96,15 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     return t('common.units.hours', { hours });
   }
 
+  function formatElapsedTime(startMs: number, nowMs: number): string {
+    // `startMs` can come from a clock that is ahead of the device's.
+    const elapsedMs = Math.max(0, nowMs - startMs);
+    const unitMs =
+      [millisecondsInDay, millisecondsInHour].find((candidateMs) => elapsedMs >= candidateMs) ??
+      millisecondsInMinute;
+    return formatDuration(elapsedMs - (elapsedMs % unitMs));
+  }
+
   function formatNumber(value: number): string {
     return t('common.number', { value: Number(value.toFixed(1)) });
   }
@@ -100,9 +129,11 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     formatTime,
     formatTimeZone,
     formatWeekdayDate,
+    formatCalendarDate,
     formatInstant,
     formatTimeRange,
     formatDuration,
+    formatElapsedTime,
     formatNumber,
     formatHeight,
     formatDistance,

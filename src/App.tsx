@@ -6,11 +6,13 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
 import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
 import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
+import { useAccountLanguageSync, useLanguageTracking } from './hooks/useLanguage';
 import { useLocationTracking } from './hooks/useLocation';
 import { ServicesContext } from './hooks/useServices';
 import { useStoredData } from './hooks/useStoredData';
@@ -24,6 +26,7 @@ function RunningApp(): ReactElement {
   const { system } = useAdapters();
   useDeviceStatusTracking();
   useLocationTracking();
+  useAccountLanguageSync();
   useAirspaceSyncQuery({ isScheduler: true });
 
   return (
@@ -39,6 +42,7 @@ function RunningApp(): ReactElement {
 function StartupGate(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isStoredDataLoaded = useStoredData();
+  useLanguageTracking();
 
   return isStoredDataLoaded && (areFontsLoaded || fontError) ? <RunningApp /> : null;
 }
@@ -59,7 +63,9 @@ export function App({ adapters, apiBaseUrl }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <GestureHandlerRootView>
               <SafeAreaProvider>
-                <StartupGate />
+                <KeyboardProvider>
+                  <StartupGate />
+                </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </I18nextProvider>

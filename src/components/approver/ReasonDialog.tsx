@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../services/api/errorMessage';
+import { FormTextField } from '../form/FormTextField';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { type ReasonSuggestion, ReasonSuggestions } from './ReasonSuggestions';
+
+interface ReasonDialogProps {
+  title: string;
+  /** Names the consequences, and who reads the reason. */
+  message: string;
+  confirmLabel: string;
+  suggestions: ReasonSuggestion[];
+  maxLength: number;
+  mutation: { error: Error | null; isPending: boolean };
+  onConfirm: (reason: string) => void;
+  onCancel: () => void;
+}
+
+/** Confirms a decision that requires a written reason. */
+export function ReasonDialog({
+  suggestions,
+  maxLength,
+  mutation,
+  onConfirm,
+  onCancel,
+  ...texts
+}: ReasonDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setValue, formState } = useForm({ defaultValues: { reason: '' } });
+  const { isSubmitted } = formState;
+  const reason = useWatch({ control, name: 'reason' });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const submitReason = handleSubmit((values) => onConfirm(values.reason.trim()));
+
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmDialog
+        {...t('form.discard', { returnObjects: true })}
+        onConfirm={onCancel}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <ConfirmDialog
+      {...texts}
+      isLoading={mutation.isPending}
+      errorMessage={mutation.error && getErrorMessage(mutation.error)}
+      onConfirm={() => void submitReason()}
+      onCancel={reason.trim() ? () => setIsConfirmingDiscard(true) : onCancel}
+    >
+      <ReasonSuggestions
+        suggestions={suggestions}
+        reason={reason}
+        onChange={(value) => setValue('reason', value, { shouldValidate: isSubmitted })}
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('approver.reason')}
+        maxLength={maxLength}
+        multiline
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,51 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { sendRequest } from '../services/api/client';
+import { endSession } from '../services/session';
+import type { Language } from '../types/api';
+import { ACCOUNT_KEY } from './accountQueries';
+import { useServices } from './useServices';
+
+const SIGN_OUT_TIMEOUT_MS = 3_000;
+
+export function useUpdateLanguageMutation(): UseMutationResult<unknown, Error, Language> {
+  const { api, queryClient } = useServices();
+
+  return useMutation({
+    // Mutations of one scope run in order, so the server keeps the last choice.
+    scope: { id: 'accountLanguage' },
+    mutationFn: (language) =>
+      sendRequest((signal) => api.PATCH('/account', { body: { language }, signal })),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY }),
+  });
+}
+
+export function useSignOutMutation(): UseMutationResult<void, Error, void> {
+  const services = useServices();
+
+  return useMutation({
+    mutationFn: async () => {
+      // The token must leave the device even when the server cannot be reached.
+      await sendRequest(
+        (signal) => services.api.DELETE('/auth/session', { signal }),
+        SIGN_OUT_TIMEOUT_MS,
+      ).catch(() => undefined);
+      await endSession(services);
+    },
+  });
+}
+
+/** `onDeleted` also runs when ending the session has unmounted the caller. */
+export function useDeleteAccountMutation(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, void> {
+  const services = useServices();
+
+  return useMutation({
+    mutationFn: async () => {
+      await sendRequest((signal) => services.api.DELETE('/account', { signal }));
+      await endSession(services);
+    },
+    onSuccess: onDeleted,
+  });
+}

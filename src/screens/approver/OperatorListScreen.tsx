@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { OperatorRow } from '../../components/approver/OperatorRow';
+import { OperatorStatusFilter } from '../../components/approver/OperatorStatusFilter';
+import { OperatorStatusBadge } from '../../components/profile/OperatorStatusBadge';
+import { PagedList } from '../../components/query/PagedList';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { SearchField } from '../../components/ui/SearchField';
+import { TabScreen } from '../../components/ui/TabScreen';
+import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
+import type { OperatorStatus } from '../../types/api';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function OperatorListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<OperatorStatus>();
+  const [searchText, setSearchText] = useState('');
+  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
+  const operatorsQuery = useOperatorsQuery({ status, search }, useIsFocused());
+
+  function clearFilters(): void {
+    setStatus(undefined);
+    setSearchText('');
+  }
+
+  return (
+    <TabScreen title={t('tabs.operators.label')} isScrollable={false}>
+      <View className="mb-1.5 flex-row px-5">
+        <SearchField
+          autoFocus={false}
+          placeholder={t('approver.operators.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </View>
+      <OperatorStatusFilter value={status} onChange={setStatus} />
+      <PagedList
+        query={operatorsQuery}
+        renderRow={(operator) => (
+          <OperatorRow
+            operator={operator}
+            trailing={<OperatorStatusBadge status={operator.status} />}
+          />
+        )}
+        emptyState={
+          status || search ? (
+            <EmptyState icon="search" {...t('approver.operators.noMatch', { returnObjects: true })}>
+              <Button
+                variant="secondary"
+                label={t('approver.operators.clearFilters')}
+                onPress={clearFilters}
+              />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon="business-outline"
+              {...t('approver.operators.empty', { returnObjects: true })}
+            />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

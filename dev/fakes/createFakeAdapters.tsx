@@ -1,7 +1,13 @@
-import type { FileStore, NetworkGateway, PlatformAdapters } from '../../src/platform/adapters';
+import type {
+  FileStore,
+  NetworkGateway,
+  PlatformAdapters,
+  SecureStore,
+} from '../../src/platform/adapters';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeMap, type FakeMap } from './fakeMap';
 import { createMemoryFileStore } from './memoryFileStore';
+import { createMemorySecureStore } from './memorySecureStore';
 import { createSimulatedDevice, type DeviceState, type SimulatedDevice } from './simulatedDevice';
 import { createSimulatedGateways } from './simulatedGateways';
 import { SimulatedSafeAreaProvider } from './SimulatedSafeAreaProvider';
@@ -12,8 +18,9 @@ interface FakeAdapterOptions {
   /** Receives the app's requests while the device is online. By default every request fails. */
   fetch?: NetworkGateway['fetch'];
   deviceState?: Partial<DeviceState>;
-  /** Pass the file store of an earlier set of adapters to simulate a restart. */
+  /** Pass the stores of an earlier set of adapters to simulate a restart. */
   fileStore?: FileStore;
+  secureStore?: SecureStore;
 }
 
 interface FakeAdapters {
@@ -30,6 +37,7 @@ export function createFakeAdapters({
   fetch = rejectRequest,
   deviceState,
   fileStore = createMemoryFileStore(),
+  secureStore = createMemorySecureStore(),
 }: FakeAdapterOptions = {}): FakeAdapters {
   const device = createSimulatedDevice(deviceState);
   const map = createFakeMap(MAP_WIDTH_PX);
@@ -39,6 +47,7 @@ export function createFakeAdapters({
     MapView: map.MapView,
     SafeAreaProvider: SimulatedSafeAreaProvider,
     fileStore,
+    secureStore,
     ...createSimulatedGateways(device, fetch),
   };
   return { adapters, device, map };

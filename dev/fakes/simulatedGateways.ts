@@ -61,6 +61,7 @@ function createSystemGateway(device: SimulatedDevice): SystemGateway {
     openAppSettings: async () => device.recordEvent({ type: 'openAppSettings' }),
     interceptBackButton: device.addBackButtonHandler,
     hideSplashScreen() {},
+    createUuid: () => crypto.randomUUID(),
   };
 }
 

@@ -34,6 +34,13 @@ export interface FileStore {
   deleteFile(fileName: string): Promise<void>;
 }
 
+/** Short values in the iOS Keychain or under the Android Keystore. */
+export interface SecureStore {
+  readSecret(key: string): Promise<string | null>;
+  writeSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
 export type HapticFeedback = 'success' | 'warning' | 'error';
 
 export interface HapticsGateway {
@@ -47,10 +54,12 @@ export interface SystemGateway {
   /** While subscribed, Android's back button calls `onPress` instead of its default action. */
   interceptBackButton(onPress: () => void): Unsubscribe;
   hideSplashScreen(): void;
+  createUuid(): string;
 }
 
 /** Opens when mounted. The caller unmounts it after `onConfirm` or `onCancel`. */
 export interface DateTimePickerProps {
+  mode: 'date' | 'datetime';
   title: string;
   value: Date;
   minimumDate: Date;
@@ -74,5 +83,6 @@ export interface PlatformAdapters {
   haptics: HapticsGateway;
   location: LocationGateway;
   network: NetworkGateway;
+  secureStore: SecureStore;
   system: SystemGateway;
 }

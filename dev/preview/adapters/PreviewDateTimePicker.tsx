@@ -6,11 +6,13 @@ import { Button } from '../../../src/components/ui/Button';
 import { Dialog } from '../../../src/components/ui/Dialog';
 import type { DateTimePickerProps } from '../../../src/platform/adapters';
 
-function formatInputValue(date: Date): string {
-  return format(date, "yyyy-MM-dd'T'HH:mm");
-}
+const INPUTS = {
+  date: { type: 'date', pattern: 'yyyy-MM-dd' },
+  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
+};
 
 export function PreviewDateTimePicker({
+  mode,
   title,
   value,
   minimumDate,
@@ -19,7 +21,8 @@ export function PreviewDateTimePicker({
   onCancel,
 }: DateTimePickerProps) {
   const { t } = useTranslation();
-  const [inputValue, setInputValue] = useState(() => formatInputValue(value));
+  const { type, pattern } = INPUTS[mode];
+  const [inputValue, setInputValue] = useState(() => format(value, pattern));
 
   // A phone's picker can be neither empty nor out of range, but a typed value can.
   function confirmValue(): void {
@@ -31,11 +34,11 @@ export function PreviewDateTimePicker({
     <Dialog title={title} onClose={onCancel}>
       <input
         className="date-time-input"
-        type="datetime-local"
+        type={type}
         aria-label={title}
         value={inputValue}
-        min={formatInputValue(minimumDate)}
-        max={formatInputValue(maximumDate)}
+        min={format(minimumDate, pattern)}
+        max={format(maximumDate, pattern)}
         onChange={(event) => setInputValue(event.target.value)}
       />
       <Button label={t('common.done')} onPress={confirmValue} />

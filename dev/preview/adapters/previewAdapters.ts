@@ -6,6 +6,7 @@ import { createSimulatedGateways } from '../../fakes/simulatedGateways';
 import { SimulatedSafeAreaProvider } from '../../fakes/SimulatedSafeAreaProvider';
 import { LeafletMapView } from '../map/LeafletMapView';
 import { indexedDbFileStore } from './indexedDbFileStore';
+import { localStorageSecureStore } from './localStorageSecureStore';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewGlassBackdrop } from './PreviewGlassBackdrop';
 
@@ -16,6 +17,7 @@ export function createPreviewAdapters(device: SimulatedDevice): PlatformAdapters
     MapView: LeafletMapView,
     SafeAreaProvider: SimulatedSafeAreaProvider,
     fileStore: indexedDbFileStore,
+    secureStore: localStorageSecureStore,
     ...createSimulatedGateways(device, fetch),
   };
 }

@@ -8,6 +8,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 const props = {
+  mode: 'datetime' as const,
   title: 'Start',
   value: new Date('2030-06-02T12:00'),
   minimumDate: new Date('2030-06-01T10:00'),
@@ -49,6 +50,14 @@ test.each([
   selectValue(selected);
 
   expect(props.onConfirm.mock.calls).toEqual([[new Date(expected)]]);
+});
+
+test('confirms after the date dialog in date mode', () => {
+  screen.rerender(<AndroidDateTimePicker {...props} mode="date" />);
+
+  selectValue('2030-06-05T12:00');
+
+  expect(props.onConfirm.mock.calls).toEqual([[new Date('2030-06-05T12:00')]]);
 });
 
 test('cancels when the time dialog is dismissed', () => {

@@ -4,8 +4,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { DateTimePickerProps } from '../adapters';
 
-/** Android has no combined picker, so this opens a date dialog and then a time dialog. */
+/** Android has no combined picker, so `datetime` opens a date dialog and then a time dialog. */
 export function AndroidDateTimePicker({
+  mode,
   value,
   minimumDate,
   maximumDate,
@@ -13,17 +14,17 @@ export function AndroidDateTimePicker({
   onCancel,
 }: DateTimePickerProps): null {
   const [selectedDate, setSelectedDate] = useState<Date | null>(null);
-  const mode = selectedDate === null ? 'date' : 'time';
+  const dialogMode = selectedDate === null ? 'date' : 'time';
 
   const handleCancel = useEffectEvent(() => onCancel());
   const handleSelection = useEffectEvent((date: Date) => {
-    if (mode === 'date') setSelectedDate(date);
+    if (mode === 'datetime' && dialogMode === 'date') setSelectedDate(date);
     // The time dialog ignores `minimumDate` and `maximumDate`.
     else onConfirm(clamp(date, { start: minimumDate, end: maximumDate }));
   });
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      mode,
+      mode: dialogMode,
       value: selectedDate ?? value,
       minimumDate,
       maximumDate,
@@ -35,8 +36,8 @@ export function AndroidDateTimePicker({
 
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [mode]);
+    return () => void DateTimePickerAndroid.dismiss(dialogMode);
+  }, [dialogMode]);
 
   return null;
 }

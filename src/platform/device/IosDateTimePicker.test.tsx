@@ -8,8 +8,12 @@ import { IosDateTimePicker } from './IosDateTimePicker';
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
-function renderPicker(value = new Date('2030-06-02T12:00')) {
+function renderPicker(
+  value = new Date('2030-06-02T12:00'),
+  mode: 'date' | 'datetime' = 'datetime',
+) {
   const props = {
+    mode,
     title: 'Start',
     value,
     minimumDate: new Date('2030-06-01T10:00'),
@@ -29,6 +33,12 @@ test("confirms only the spinner's last value", () => {
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onConfirm.mock.calls).toEqual([[new Date('2030-06-03T15:30')]]);
+});
+
+test('shows no time in date mode', () => {
+  renderPicker(new Date('2030-06-02T12:00'), 'date');
+
+  expect(screen.getByLabelText('Start')).toHaveProp('mode', 'date');
 });
 
 test('confirms minimumDate when the value is before it', () => {

@@ -9,6 +9,7 @@ import { Dialog } from '../../components/ui/Dialog';
 import type { DateTimePickerProps } from '../adapters';
 
 export function IosDateTimePicker({
+  mode,
   title,
   value,
   minimumDate,
@@ -25,7 +26,7 @@ export function IosDateTimePicker({
     <Dialog title={title} onClose={onCancel}>
       <View className="items-center">
         <DateTimePicker
-          mode="datetime"
+          mode={mode}
           display="spinner"
           themeVariant="dark"
           accessibilityLabel={title}

@@ -10,6 +10,7 @@ import { IosDateTimePicker } from './IosDateTimePicker';
 import { location } from './location';
 import { DeviceMapView } from './map/DeviceMapView';
 import { createNetworkGateway } from './network';
+import { secureStore } from './secureStore';
 import { createSystemGateway } from './system';
 
 export const deviceAdapters: PlatformAdapters = {
@@ -21,5 +22,6 @@ export const deviceAdapters: PlatformAdapters = {
   haptics,
   location,
   network: createNetworkGateway(),
+  secureStore,
   system: createSystemGateway(),
 };

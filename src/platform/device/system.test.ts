@@ -3,6 +3,7 @@ import { BackHandler, Linking } from 'react-native';
 
 import { createSystemGateway } from './system';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
 jest.mock('expo-splash-screen');
 
 const removeListener = jest.fn();
@@ -24,6 +25,10 @@ test('hides the splash screen on request', () => {
   createSystemGateway().hideSplashScreen();
 
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+test('creates a UUID with the native generator', () => {
+  expect(createSystemGateway().createUuid()).toBe('native-uuid');
 });
 
 test('rejects when no app handles the URL', async () => {

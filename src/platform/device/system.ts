@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import { BackHandler, Linking } from 'react-native';
 
@@ -18,5 +19,6 @@ export function createSystemGateway(): SystemGateway {
       return () => subscription.remove();
     },
     hideSplashScreen: () => SplashScreen.hide(),
+    createUuid: () => randomUUID(),
   };
 }

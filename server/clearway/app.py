@@ -8,16 +8,23 @@ from typing import Any
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from clearway.accounts.router import router as accounts_router
+from clearway.accounts.sign_in_router import router as sign_in_router
 from clearway.body_limit import BodyLimitMiddleware
 from clearway.checks.router import router as checks_router
 from clearway.context import create_context, get_app_context
 from clearway.country.router import router as country_router
+from clearway.documents.router import router as documents_router
+from clearway.documents.router import upload_router
+from clearway.drones.router import router as drones_router
 from clearway.error_handlers import register_error_handlers
 from clearway.errors import ErrorResponse
-from clearway.gateways import Gateways
+from clearway.gateways import Gateways, create_gateways
 from clearway.gateways.clock import SystemClock
 from clearway.jobs import create_scheduler
 from clearway.logs import configure_logging
+from clearway.pilots.router import router as pilots_router
+from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
 from clearway.zones.cache import GZIP_LEVEL
 from clearway.zones.router import router as zones_router
@@ -34,7 +41,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 def create_production_app() -> FastAPI:
     """The factory that each Uvicorn worker calls."""
     configure_logging()
-    return create_app(load_settings(Settings), Gateways(clock=SystemClock()))
+    settings = load_settings(Settings)
+    return create_app(settings, create_gateways(settings, SystemClock()))
 
 
 def create_openapi_document() -> dict[str, Any]:
@@ -58,6 +66,13 @@ def _create_api() -> FastAPI:
     app.include_router(country_router)
     app.include_router(zones_router)
     app.include_router(checks_router)
+    app.include_router(sign_in_router)
+    app.include_router(accounts_router)
+    app.include_router(reviews_router)
+    app.include_router(documents_router)
+    app.include_router(upload_router)
+    app.include_router(drones_router)
+    app.include_router(pilots_router)
     return app
 
 

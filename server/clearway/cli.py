@@ -3,16 +3,21 @@
 import asyncio
 import json
 import sys
+from collections.abc import Awaitable, Callable
+from functools import partial
 from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.app import create_openapi_document
+from clearway.auth.users import grant_approver, revoke_approver
 from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
-from clearway.errors import StartupError
+from clearway.errors import DomainError, StartupError
+from clearway.fields import normalize_email
 from clearway.gateways.clock import SystemClock
 from clearway.ingestion.service import IngestionResult, ingest_feeds
 from clearway.logs import configure_logging
@@ -21,12 +26,14 @@ from clearway.settings import DatabaseSettings, Settings, load_settings
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
+EmailArgument = Annotated[str, typer.Argument(metavar="EMAIL", parser=normalize_email)]
+
 
 def main() -> None:
     configure_logging()
     try:
         cli()
-    except StartupError as error:
+    except (StartupError, DomainError) as error:
         sys.exit(str(error))
 
 
@@ -67,6 +74,20 @@ def ingest_configured_feeds() -> None:
         raise typer.Exit(1)
 
 
+@cli.command("grant-approver")
+def grant_approver_role(email: EmailArgument) -> None:
+    """Make a user an approver. The user is created if they have never signed in."""
+    asyncio.run(_run_transaction(partial(grant_approver, email=email, now=SystemClock().now())))
+    typer.echo(f"Granted the approver role to {email}.")
+
+
+@cli.command("revoke-approver")
+def revoke_approver_role(email: EmailArgument) -> None:
+    """Revoke the approver role, with effect from the user's next request."""
+    asyncio.run(_run_transaction(partial(revoke_approver, email=email)))
+    typer.echo(f"Revoked the approver role of {email}.")
+
+
 @cli.command("export-openapi")
 def export_openapi(
     output_path: Annotated[Path, typer.Argument(metavar="FILE", dir_okay=False)],
@@ -74,6 +95,18 @@ def export_openapi(
     """Write the OpenAPI document. Needs no database and no configuration."""
     output_path.parent.mkdir(parents=True, exist_ok=True)
     output_path.write_text(json.dumps(create_openapi_document(), indent=2) + "\n")
+
+
+async def _run_transaction(action: Callable[[AsyncSession], Awaitable[None]]) -> None:
+    database_url = load_settings(DatabaseSettings).database_url
+    require_current_schema(database_url)
+    database = Database(database_url)
+    try:
+        async with database.create_session() as session:
+            await action(session)
+            await session.commit()
+    finally:
+        await database.close_connections()
 
 
 async def _run_ingestion(database: Database, country_config: CountryConfig) -> IngestionResult:

@@ -2,15 +2,20 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import TypeVar
 
 from sqlalchemy import URL, ColumnElement, Connection, NullPool, create_engine, func, make_url
 from sqlalchemy.exc import ArgumentError, DBAPIError
 from sqlalchemy.ext.asyncio import create_async_engine
+from sqlmodel import SQLModel, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from clearway.errors import StartupError
 
 CONNECT_TIMEOUT_S = 5
+
+RowT = TypeVar("RowT", bound=SQLModel)
 
 
 class Database:
@@ -67,3 +72,18 @@ def open_blocking_connection(database_url: str) -> Iterator[Connection]:
 
 def get_advisory_lock_key(lock_name: str) -> ColumnElement[int]:
     return func.hashtextextended(lock_name, 0)
+
+
+async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
+    """Wait for the lock and hold it until the transaction ends."""
+    await session.exec(select(func.pg_advisory_xact_lock(get_advisory_lock_key(lock_name))))
+
+
+def add_row_lock(statement: SelectOfScalar[RowT], table: type[RowT]) -> SelectOfScalar[RowT]:
+    """Lock and reload the rows. FOR NO KEY UPDATE does not block inserts that reference them."""
+    locking_statement = statement.with_for_update(of=table, key_share=True)
+    return locking_statement.execution_options(populate_existing=True)
+
+
+async def count_rows(session: AsyncSession, statement: SelectOfScalar[RowT]) -> int:
+    return (await session.exec(select(func.count()).select_from(statement.subquery()))).one()

@@ -1,6 +1,5 @@
 """Conversion of every exception into an `ErrorResponse`."""
 
-from collections.abc import Mapping
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -59,7 +58,9 @@ async def _handle_unknown_path(request: Request, error: HTTPException) -> JSONRe
 
 async def _handle_unsupported_method(request: Request, error: HTTPException) -> JSONResponse:
     detail = f"method={request.method} is not allowed for path={request.scope['path']!r}"
-    return _create_response(DomainError(ErrorCode.METHOD_NOT_ALLOWED, detail), error.headers)
+    return _create_response(
+        DomainError(ErrorCode.METHOD_NOT_ALLOWED, detail, headers=error.headers)
+    )
 
 
 async def _handle_oversized_body(request: Request, error: HTTPException) -> JSONResponse:
@@ -76,9 +77,9 @@ async def _handle_unexpected_error(request: Request, error: Exception) -> JSONRe
     return _create_response(DomainError(ErrorCode.INTERNAL_ERROR, "unhandled server exception"))
 
 
-def _create_response(error: DomainError, headers: Mapping[str, str] | None = None) -> JSONResponse:
+def _create_response(error: DomainError) -> JSONResponse:
     body = ErrorResponse(code=error.code, detail=error.detail, field_errors=error.field_errors)
-    return JSONResponse(body.model_dump(), HTTP_STATUS_BY_ERROR_CODE[error.code], headers)
+    return JSONResponse(body.model_dump(), HTTP_STATUS_BY_ERROR_CODE[error.code], error.headers)
 
 
 def _create_field_error(details: ErrorDetails) -> FieldError:

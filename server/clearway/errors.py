@@ -1,8 +1,9 @@
 """Exception classes and the API's error body."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from enum import StrEnum
 from http import HTTPStatus
+from uuid import UUID
 
 from pydantic import Field, ValidationError
 
@@ -16,6 +17,20 @@ class ErrorCode(StrEnum):
     BODY_TOO_LARGE = "bodyTooLarge"
     INTERNAL_ERROR = "internalError"
     DATABASE_UNAVAILABLE = "databaseUnavailable"
+    UNAUTHENTICATED = "unauthenticated"
+    INVALID_CODE = "invalidCode"
+    FORBIDDEN = "forbidden"
+    OWN_OPERATOR = "ownOperator"
+    REGISTRATION_REQUIRED = "registrationRequired"
+    INVALID_STATUS = "invalidStatus"
+    VERSION_CONFLICT = "versionConflict"
+    ALREADY_MEMBER = "alreadyMember"
+    FILE_TOO_LARGE = "fileTooLarge"
+    UNSUPPORTED_FILE_TYPE = "unsupportedFileType"
+    FILE_EMPTY = "fileEmpty"
+    RATE_LIMITED = "rateLimited"
+    MAIL_UNAVAILABLE = "mailUnavailable"
+    STORAGE_UNAVAILABLE = "storageUnavailable"
 
 
 HTTP_STATUS_BY_ERROR_CODE = {
@@ -25,6 +40,20 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.BODY_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.DATABASE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
+    ErrorCode.UNAUTHENTICATED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.INVALID_CODE: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
+    ErrorCode.OWN_OPERATOR: HTTPStatus.FORBIDDEN,
+    ErrorCode.REGISTRATION_REQUIRED: HTTPStatus.CONFLICT,
+    ErrorCode.INVALID_STATUS: HTTPStatus.CONFLICT,
+    ErrorCode.VERSION_CONFLICT: HTTPStatus.CONFLICT,
+    ErrorCode.ALREADY_MEMBER: HTTPStatus.CONFLICT,
+    ErrorCode.FILE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.UNSUPPORTED_FILE_TYPE: HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
+    ErrorCode.FILE_EMPTY: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.MAIL_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
+    ErrorCode.STORAGE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
 }
 
 
@@ -46,12 +75,24 @@ class DomainError(Exception):
     """A refused request. The API returns it as an `ErrorResponse`."""
 
     def __init__(
-        self, code: ErrorCode, detail: str, field_errors: Sequence[FieldError] = ()
+        self,
+        code: ErrorCode,
+        detail: str,
+        field_errors: Sequence[FieldError] = (),
+        headers: Mapping[str, str] | None = None,
     ) -> None:
         super().__init__(detail)
         self.code = code
         self.detail = detail
         self.field_errors = list(field_errors)
+        self.headers = headers
+
+
+class NotFoundError(DomainError):
+    """Does not distinguish a missing record from one that the caller may not see."""
+
+    def __init__(self, resource_name: str, record_id: UUID) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"no {resource_name} has id={record_id}")
 
 
 class InvalidFieldsError(DomainError):
@@ -62,6 +103,10 @@ class InvalidFieldsError(DomainError):
 
 class StartupError(Exception):
     """A missing prerequisite. The message is one line that says what to do."""
+
+
+def create_field_error(field: str, code: str, detail: str) -> InvalidFieldsError:
+    return InvalidFieldsError(FieldError(field=field, code=code, detail=detail))
 
 
 def format_validation_error(error: ValidationError) -> str:

@@ -11,12 +11,14 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.interval import IntervalTrigger
 from sqlmodel import func, select
 
+from clearway.accounts.cleanup import delete_expired_records
 from clearway.context import AppContext
 from clearway.database import Database, get_advisory_lock_key
 from clearway.ingestion.service import ingest_feeds
 
 # Intervals count from a fixed time, so all workers contend for a job's lock at the same moment.
 SCHEDULE_EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
+CLEANUP_INTERVAL_S = 600
 
 
 @dataclass(frozen=True)
@@ -57,5 +59,10 @@ def _list_jobs(context: AppContext) -> list[Job]:
             action=partial(
                 ingest_feeds, context.database, context.country_config, context.gateways.clock
             ),
-        )
+        ),
+        Job(
+            name="delete_expired_records",
+            interval_s=CLEANUP_INTERVAL_S,
+            action=partial(delete_expired_records, context),
+        ),
     ]

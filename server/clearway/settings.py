@@ -1,8 +1,9 @@
 """Settings from environment variables."""
 
 from pathlib import Path
-from typing import TypeVar
+from typing import Literal, TypeVar
 
+from email_validator import validate_email
 from pydantic import Field, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -29,6 +30,40 @@ class Settings(DatabaseSettings):
     ingestion_interval_s: int = Field(
         default=300, ge=1, validation_alias="CLEARWAY_INGESTION_INTERVAL_S"
     )
+    # RFC 7518 requires an HS256 key of at least 256 bits.
+    signing_secret: str = Field(
+        min_length=32, validation_alias="CLEARWAY_SIGNING_SECRET", repr=False
+    )
+    upload_directory: Path = Field(validation_alias="CLEARWAY_UPLOAD_DIRECTORY")
+    smtp_host: str = Field(validation_alias="CLEARWAY_SMTP_HOST")
+    smtp_port: int = Field(default=587, ge=1, le=65535, validation_alias="CLEARWAY_SMTP_PORT")
+    smtp_security: Literal["tls", "starttls", "none"] = Field(
+        default="starttls", validation_alias="CLEARWAY_SMTP_SECURITY"
+    )
+    smtp_username: str = Field(default="", validation_alias="CLEARWAY_SMTP_USERNAME")
+    smtp_password: str = Field(default="", validation_alias="CLEARWAY_SMTP_PASSWORD", repr=False)
+    mail_from: str = Field(validation_alias="CLEARWAY_MAIL_FROM")
+    code_requests_per_address: int = Field(
+        default=60, ge=1, validation_alias="CLEARWAY_CODE_REQUESTS_PER_ADDRESS"
+    )
+    retention_days: int = Field(
+        default=1095, ge=0, le=36500, validation_alias="CLEARWAY_RETENTION_DAYS"
+    )
+
+    @field_validator("mail_from")
+    @classmethod
+    def validate_mail_from(cls, mail_from: str) -> str:
+        validate_email(
+            mail_from, allow_display_name=True, allow_smtputf8=False, check_deliverability=False
+        )
+        return mail_from
+
+    @field_validator("smtp_username", "smtp_password")
+    @classmethod
+    def validate_smtp_credential(cls, credential: str) -> str:
+        if not credential.isascii():
+            raise ValueError("smtplib supports only ASCII credentials")
+        return credential
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)

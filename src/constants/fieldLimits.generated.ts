@@ -11,5 +11,86 @@ export const FIELD_LIMITS = {
       "maximum": 5000,
       "minimum": 50
     }
+  },
+  "CodeRequest": {
+    "email": {
+      "maxLength": 254
+    }
+  },
+  "DecisionRequest": {
+    "expectedVersion": {
+      "maximum": 2147483647,
+      "minimum": 1
+    },
+    "reason": {
+      "maxLength": 1000
+    }
+  },
+  "DocumentRequest": {
+    "file": {
+      "maxLength": 10485760
+    },
+    "fileName": {
+      "maxLength": 255
+    }
+  },
+  "DroneRequest": {
+    "name": {
+      "maxLength": 60
+    },
+    "manufacturer": {
+      "maxLength": 60
+    },
+    "model": {
+      "maxLength": 60
+    },
+    "serial": {
+      "maxLength": 40
+    },
+    "massG": {
+      "maximum": 1000000,
+      "minimum": 1
+    },
+    "remoteId": {
+      "maxLength": 40
+    }
+  },
+  "InvitationRequest": {
+    "inviteEmail": {
+      "maxLength": 254
+    },
+    "name": {
+      "maxLength": 120
+    }
+  },
+  "OperatorRequest": {
+    "legalName": {
+      "maxLength": 120
+    },
+    "registrationNo": {
+      "maxLength": 40
+    },
+    "country": {
+      "maxLength": 2
+    }
+  },
+  "PilotRequest": {
+    "name": {
+      "maxLength": 120
+    },
+    "phone": {
+      "maxLength": 30
+    },
+    "certNo": {
+      "maxLength": 40
+    }
+  },
+  "VerifyRequest": {
+    "email": {
+      "maxLength": 254
+    },
+    "code": {
+      "maxLength": 6
+    }
   }
 } as const;

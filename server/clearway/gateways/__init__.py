@@ -3,8 +3,21 @@
 from dataclasses import dataclass
 
 from clearway.gateways.clock import Clock
+from clearway.gateways.file_storage import DiskFileStorage, FileStorage
+from clearway.gateways.mail import MailSender, SmtpMailSender
+from clearway.settings import Settings
 
 
 @dataclass(frozen=True)
 class Gateways:
     clock: Clock
+    mail_sender: MailSender
+    file_storage: FileStorage
+
+
+def create_gateways(settings: Settings, clock: Clock) -> Gateways:
+    return Gateways(
+        clock=clock,
+        mail_sender=SmtpMailSender(settings, clock),
+        file_storage=DiskFileStorage(settings.upload_directory),
+    )

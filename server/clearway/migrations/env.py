@@ -4,6 +4,11 @@ from alembic import context
 from sqlalchemy import Connection
 from sqlmodel import SQLModel
 
+import clearway.auth.models
+import clearway.documents.models
+import clearway.drones.models
+import clearway.operators.models
+import clearway.pilots.models
 import clearway.zones.models  # noqa: F401
 from clearway.database import open_blocking_connection
 from clearway.settings import DatabaseSettings, load_settings

@@ -1,0 +1,33 @@
+from datetime import datetime
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.accounts.invitations import lock_related_operators
+from clearway.auth.models import UserRow
+from clearway.documents.models import DocumentRow
+from clearway.documents.service import discard_document
+from clearway.operators.service import anonymize_operator
+from clearway.pilots.membership import find_member
+from clearway.pilots.models import PilotRow
+from clearway.pilots.service import anonymize_pilot
+
+
+async def delete_account(session: AsyncSession, user: UserRow, now: datetime) -> None:
+    """Erase the user's personal data in every operator, and close the operator that they own."""
+    await lock_related_operators(session, user)
+    member = await find_member(session, user)
+    is_erased_pilot = col(PilotRow.invite_email) == user.email
+    is_erased_document = col(DocumentRow.pilot_id).in_(select(PilotRow.id).where(is_erased_pilot))
+    documents = select(DocumentRow).where(is_erased_document)
+    if member is not None and member.is_owner:
+        await anonymize_operator(session, member.operator, now)
+        is_erased_pilot |= col(PilotRow.operator_id) == member.operator.id
+        is_owned_document = col(DocumentRow.operator_id) == member.operator.id
+        documents = select(DocumentRow).where(is_erased_document | is_owned_document)
+
+    for document in (await session.exec(documents)).all():
+        await discard_document(session, document)
+    for pilot in (await session.exec(select(PilotRow).where(is_erased_pilot))).all():
+        await anonymize_pilot(session, pilot)
+    await session.delete(user)

@@ -1,0 +1,60 @@
+"""Session tokens. A token only names a row, which holds the user and the expiry time."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.auth.models import UserRow, UserSessionRow
+from clearway.database import add_row_lock
+from clearway.errors import DomainError, ErrorCode
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+class UnauthenticatedError(DomainError):
+    def __init__(self, detail: str) -> None:
+        super().__init__(ErrorCode.UNAUTHENTICATED, detail, headers={"WWW-Authenticate": "Bearer"})
+
+
+def create_session_token(
+    session: AsyncSession, *, user: UserRow, signing_secret: str, now: datetime
+) -> str:
+    user_session = UserSessionRow(user_id=user.id, expires_at=now + SESSION_LIFETIME)
+    session.add(user_session)
+    return jwt.encode({"sid": str(user_session.id)}, signing_secret, TOKEN_ALGORITHM)
+
+
+def decode_session_id(token: str, signing_secret: str) -> UUID:
+    try:
+        claims = jwt.decode(token, signing_secret, [TOKEN_ALGORITHM], {"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("bearer token is invalid") from error
+    return UUID(claims["sid"])
+
+
+async def get_session_user(
+    session: AsyncSession, session_id: UUID, *, now: datetime, for_update: bool = False
+) -> UserRow:
+    statement = (
+        select(UserRow)
+        .join(UserSessionRow)
+        .where(UserSessionRow.id == session_id, UserSessionRow.expires_at > now)
+    )
+    if for_update:
+        statement = add_row_lock(statement, UserRow)
+    user = (await session.exec(statement)).first()
+    if user is None:
+        raise UnauthenticatedError("session has ended or expired")
+    return user
+
+
+async def delete_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.exec(delete(UserSessionRow).where(col(UserSessionRow.id) == session_id))
+
+
+async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:
+    await session.exec(delete(UserSessionRow).where(col(UserSessionRow.expires_at) <= now))

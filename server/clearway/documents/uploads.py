@@ -1,0 +1,65 @@
+import asyncio
+from dataclasses import asdict
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.documents.enums import DocumentType
+from clearway.documents.file_inspection import inspect_file
+from clearway.documents.models import DocumentRow, ObsoleteFileRow
+from clearway.documents.schemas import DocumentRequest
+from clearway.documents.service import (
+    find_writable_document,
+    invalidate_open_review,
+    require_writable_type,
+)
+from clearway.gateways.file_storage import FileStorage
+from clearway.pilots.membership import Member
+from clearway.pilots.service import get_pilot
+
+
+async def save_document(
+    session: AsyncSession,
+    file_storage: FileStorage,
+    member: Member,
+    document_id: UUID,
+    request: DocumentRequest,
+    now: datetime,
+) -> DocumentRow:
+    """Create or replace a document. Every check precedes the write to `file_storage`."""
+    document = await find_writable_document(session, member, document_id)
+    require_writable_type(member, request.type)
+    pilot_id = await _resolve_pilot_id(session, member, document, request)
+    file_name = request.file_name or request.file.filename or ""
+    metadata = await asyncio.to_thread(inspect_file, request.file.file, file_name)
+    values = asdict(metadata)
+    values.update(type=request.type, expires_at=request.expires_at, pilot_id=pilot_id)
+    if document is not None and document.model_dump(include=set(values)) == values:
+        return document
+
+    values.update(file_ref=await file_storage.save_file(request.file), uploaded_at=now)
+    if document is None:
+        document = DocumentRow(
+            id=document_id, operator_id=member.operator.id, created_at=now, **values
+        )
+        session.add(document)
+    else:
+        session.add(ObsoleteFileRow(file_ref=document.file_ref))
+        document.sqlmodel_update(values)
+    if request.type == DocumentType.INSURANCE:
+        member.operator.has_uploaded_insurance = True
+    invalidate_open_review(member.operator)
+    return document
+
+
+async def _resolve_pilot_id(
+    session: AsyncSession, member: Member, document: DocumentRow | None, request: DocumentRequest
+) -> UUID | None:
+    current_pilot_id = None if document is None else document.pilot_id
+    if request.pilot_id is None:
+        is_personal = request.type == DocumentType.PILOT_COMPETENCY
+        return (current_pilot_id or member.pilot.id) if is_personal else None
+    if request.pilot_id == current_pilot_id:
+        return current_pilot_id
+    return (await get_pilot(session, member, request.pilot_id)).id

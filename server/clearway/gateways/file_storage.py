@@ -1,0 +1,77 @@
+import asyncio
+import os
+import secrets
+from collections.abc import AsyncIterator
+from contextlib import suppress
+from pathlib import Path
+from typing import Protocol
+
+import aiofiles
+import aiofiles.os
+from aiofiles.threadpool.binary import AsyncBufferedReader
+
+from clearway.errors import DomainError, ErrorCode
+from clearway.logs import logger
+
+CHUNK_SIZE_BYTES = 256 * 1024
+
+
+class AsyncReader(Protocol):
+    async def read(self, size: int) -> bytes: ...
+
+
+class StorageError(DomainError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.STORAGE_UNAVAILABLE, "file storage is unavailable")
+
+
+class FileStorage(Protocol):
+    async def save_file(self, source: AsyncReader) -> str:
+        """Return the new file's random reference, or store nothing and raise `StorageError`."""
+
+    async def open_file(self, file_ref: str) -> AsyncIterator[bytes]:
+        """Return the file's chunks, or raise `StorageError`."""
+
+    async def delete_file(self, file_ref: str) -> None:
+        """Delete the file if it exists."""
+
+
+class DiskFileStorage:
+    def __init__(self, directory: Path) -> None:
+        self._directory = directory
+
+    async def save_file(self, source: AsyncReader) -> str:
+        file_ref = secrets.token_hex(16)
+        try:
+            await aiofiles.os.makedirs(self._directory, mode=0o700, exist_ok=True)
+            async with aiofiles.open(self._directory / file_ref, "xb") as file:
+                while chunk := await source.read(CHUNK_SIZE_BYTES):
+                    await file.write(chunk)
+                # The file that this one replaces is deleted next.
+                await file.flush()
+                await asyncio.to_thread(os.fsync, file.fileno())
+        except OSError as error:
+            logger.error("file_write_failed", reason=repr(error))
+            with suppress(OSError):
+                await self.delete_file(file_ref)
+            raise StorageError from error
+        return file_ref
+
+    async def open_file(self, file_ref: str) -> AsyncIterator[bytes]:
+        try:
+            return _read_chunks(await aiofiles.open(self._directory / file_ref, "rb"))
+        except OSError as error:
+            logger.error("file_read_failed", reason=repr(error))
+            raise StorageError from error
+
+    async def delete_file(self, file_ref: str) -> None:
+        with suppress(FileNotFoundError):
+            await aiofiles.os.remove(self._directory / file_ref)
+
+
+async def _read_chunks(file: AsyncBufferedReader) -> AsyncIterator[bytes]:
+    try:
+        while chunk := await file.read(CHUNK_SIZE_BYTES):
+            yield chunk
+    finally:
+        await file.close()

@@ -1,0 +1,13 @@
+from enum import StrEnum
+
+
+class PilotStatus(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    REMOVED = "removed"
+
+
+class PilotAction(StrEnum):
+    EDIT = "edit"
+    ASSIGN_DRONES = "assignDrones"
+    REMOVE = "remove"

@@ -1,0 +1,56 @@
+"""The operator for which a user acts, and the rights that they have in it."""
+
+from dataclasses import dataclass
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.auth.models import UserRow
+from clearway.errors import DomainError, ErrorCode
+from clearway.operators.enums import OperatorType
+from clearway.operators.models import OperatorRow
+from clearway.operators.service import lock_operators
+from clearway.pilots.enums import PilotStatus
+from clearway.pilots.models import PilotRow
+
+
+@dataclass(frozen=True)
+class Member:
+    user: UserRow
+    operator: OperatorRow
+    pilot: PilotRow
+
+    @property
+    def is_owner(self) -> bool:
+        return self.operator.owner_user_id == self.user.id
+
+    @property
+    def is_org_admin(self) -> bool:
+        return self.is_owner and self.operator.type == OperatorType.ORGANIZATION
+
+
+async def find_member(
+    session: AsyncSession, user: UserRow, *, for_update: bool = False
+) -> Member | None:
+    """`for_update` locks the operator before the read, so a concurrent removal is observed."""
+    is_membership = (PilotRow.user_id == user.id, PilotRow.status == PilotStatus.ACTIVE)
+    if for_update:
+        operator_ids = await session.exec(select(PilotRow.operator_id).where(*is_membership))
+        await lock_operators(session, *operator_ids)
+    statement = select(OperatorRow, PilotRow).join(PilotRow).where(*is_membership)
+    row = (await session.exec(statement)).first()
+    return None if row is None else Member(user, *row)
+
+
+def require_member(member: Member | None) -> Member:
+    if member is None:
+        raise DomainError(ErrorCode.REGISTRATION_REQUIRED, "user belongs to no operator")
+    return member
+
+
+def require_owner(member: Member) -> None:
+    if not member.is_owner:
+        raise DomainError(
+            ErrorCode.FORBIDDEN,
+            f"user_id={member.user.id} does not own operator_id={member.operator.id}",
+        )

@@ -1,0 +1,45 @@
+from typing import Annotated
+
+from pydantic import Field
+
+from clearway.documents.schemas import Document
+from clearway.fields import BLANK_AS_NONE, MULTI_LINE, OptionalName
+from clearway.operators.enums import OperatorStatus, ReviewAction
+from clearway.operators.schemas import Operator
+from clearway.pagination import Page, PageQuery
+from clearway.schemas import ApiModel
+
+MAX_VERSION = 2**31 - 1
+
+Reason = Annotated[str, Field(min_length=1, max_length=1000), MULTI_LINE]
+
+
+class OperatorQuery(PageQuery):
+    status: OperatorStatus | None = None
+    search: OptionalName = Field(
+        default=None, description="Part of the legal name, registration number or owner's email."
+    )
+
+
+class DecisionRequest(ApiModel):
+    expected_version: int = Field(ge=1, le=MAX_VERSION)
+    reason: Annotated[Reason | None, BLANK_AS_NONE] = Field(
+        default=None, description="Required to return or suspend; the owner reads it."
+    )
+
+
+class OwnerContact(ApiModel):
+    email: str
+    name: str | None
+    phone: str | None
+
+
+class OperatorDetail(Operator):
+    owner: OwnerContact
+    documents: list[Document]
+    is_own_operator: bool = Field(description="The approver belongs to it and cannot decide.")
+    available_actions: list[ReviewAction]
+
+
+class OperatorPage(Page[Operator]):
+    pass

@@ -21,6 +21,7 @@ from dev.server.database import (
     get_database_url,
     replace_database_name,
 )
+from dev.server.environment import create_environment
 from dev.server.sample_country.writer import write_sample_country
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
@@ -47,6 +48,7 @@ def serve_api(
 
     # The settings are read from the environment, as in production.
     os.environ["DATABASE_URL"] = database_url
+    os.environ.update(create_environment(data_directory, port))
     if not os.environ.get("CLEARWAY_COUNTRY_CONFIG"):
         config_path = write_sample_country(data_directory / "sample-country", clock.now())
         os.environ["CLEARWAY_COUNTRY_CONFIG"] = str(config_path)

@@ -11,11 +11,12 @@ from starlette.types import ASGIApp
 
 from clearway.app import create_app
 from clearway.context import AppContext, ContextDependency, get_app_context
-from clearway.gateways import Gateways
+from clearway.gateways import create_gateways
 from clearway.ingestion.service import IngestionResult, ingest_feeds
 from clearway.schemas import ApiModel
 from clearway.settings import Settings
 from dev.server.clock import AdjustableClock
+from dev.server.logins import router as logins_router
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 MAX_CLOCK_OFFSET_S = timedelta(days=3650).total_seconds()
@@ -30,8 +31,9 @@ class IngestionResponse(ApiModel):
 
 
 def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
-    app = create_app(settings, Gateways(clock=clock))
+    app = create_app(settings, create_gateways(settings, clock))
     app.include_router(_create_dev_router(clock))
+    app.include_router(logins_router)
     return app
 
 

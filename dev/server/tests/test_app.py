@@ -1,48 +1,8 @@
 from datetime import datetime, timedelta
 
-import httpx
 import pytest
 
-from clearway.context import get_app_context
-from clearway.migrations.runner import run_migrations
-from clearway.settings import Settings
-from dev.server.app import allow_loopback_origins, create_dev_app
-from dev.server.clock import AdjustableClock
-from dev.server.database import create_database_if_missing
-from dev.server.sample_country.writer import write_sample_country
-from tests.support.clock import NOW, FixedClock
-
-
-@pytest.fixture
-def clock():
-    return AdjustableClock(FixedClock())
-
-
-@pytest.fixture
-async def app(unused_database_url, tmp_path, clock):
-    create_database_if_missing(unused_database_url)
-    run_migrations(unused_database_url)
-    settings = Settings(
-        database_url=unused_database_url, country_config_path=write_sample_country(tmp_path, NOW)
-    )
-    app = create_dev_app(settings, clock)
-    yield app
-    await get_app_context(app).database.close_connections()
-
-
-@pytest.fixture
-async def client(app):
-    transport = httpx.ASGITransport(allow_loopback_origins(app))
-    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
-        yield client
-
-
-@pytest.fixture
-async def lifespan(app, client):
-    async with app.router.lifespan_context(app):
-        yield
-        # This request queues behind the scheduler's first run, which shutdown would interrupt.
-        await client.post("/dev/ingest")
+from tests.support.clock import NOW
 
 
 @pytest.mark.usefixtures("lifespan")

@@ -1,0 +1,35 @@
+from dataclasses import dataclass
+from datetime import date, datetime
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.auth.models import UserRow
+from clearway.auth.users import get_or_create_user
+from clearway.context import AppContext
+
+
+@dataclass(frozen=True)
+class Seeder:
+    """The transaction that receives sample records. Its creator commits it."""
+
+    session: AsyncSession
+    context: AppContext
+    # Added to every sample email, so that the same sample can be stored more than once.
+    subaddress: str | None = None
+
+    @property
+    def now(self) -> datetime:
+        return self.context.gateways.clock.now()
+
+    @property
+    def today(self) -> date:
+        return self.now.astimezone(self.context.country_config.time_zone).date()
+
+    def resolve_email(self, sample_email: str) -> str:
+        return (
+            sample_email.replace("@", f"+{self.subaddress}@") if self.subaddress else sample_email
+        )
+
+    async def get_or_create_user(self, sample_email: str) -> UserRow:
+        email = self.resolve_email(sample_email)
+        return await get_or_create_user(self.session, email=email, now=self.now)

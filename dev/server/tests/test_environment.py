@@ -1,0 +1,17 @@
+from dev.server.environment import create_environment
+
+
+def get_signing_secret(data_directory):
+    return create_environment(data_directory, api_port=8000)["CLEARWAY_SIGNING_SECRET"]
+
+
+def test_signing_secret_survives_a_restart(tmp_path):
+    assert get_signing_secret(tmp_path) == get_signing_secret(tmp_path)
+
+
+def test_signing_secret_differs_between_data_directories(tmp_path):
+    assert get_signing_secret(tmp_path / "first") != get_signing_secret(tmp_path / "second")
+
+
+def test_smtp_port_follows_the_api_port(tmp_path):
+    assert create_environment(tmp_path, api_port=8100)["CLEARWAY_SMTP_PORT"] == "8125"

@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useIsSignedIn } from '../../store/sessionStore';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
@@ -22,13 +25,24 @@ const ICONS: Record<GuestTabName, Record<'intro' | (typeof FEATURE_KEYS)[number]
   },
 };
 
+interface GuestTabProps {
+  name: GuestTabName;
+  headerActions?: ReactNode;
+}
+
 /** Explains to a guest what a tab offers with an account. */
-export function GuestTab({ name }: { name: GuestTabName }): ReactElement {
+export function GuestTab({ name, headerActions }: GuestTabProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const isSignedIn = useIsSignedIn();
 
   return (
-    <TabScreen title={t(`tabs.${name}.title`)}>
-      <EmptyState icon={ICONS[name].intro} {...t(`tabs.${name}.intro`, { returnObjects: true })} />
+    <TabScreen title={t(`tabs.${name}.title`)} headerActions={headerActions}>
+      <EmptyState icon={ICONS[name].intro} {...t(`tabs.${name}.intro`, { returnObjects: true })}>
+        {!isSignedIn && (
+          <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        )}
+      </EmptyState>
       <ListGroup>
         {FEATURE_KEYS.map((key) => (
           <ListRow

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { useIsApproverMode } from '../../hooks/accountQueries';
+import type { Account } from '../../types/api';
+import { DocumentSection } from '../documents/DocumentSection';
+import { AccountDataStrip } from './AccountDataStrip';
+import { ApproverCard } from './ApproverCard';
+import { ChecklistSection } from './ChecklistSection';
+import { InvitationCard } from './InvitationCard';
+import { OperationsSection } from './OperationsSection';
+import { OperatorCard } from './OperatorCard';
+import { OperatorStatusNotice } from './OperatorStatusNotice';
+import { ReviewSection } from './ReviewSection';
+import { WelcomeCard } from './WelcomeCard';
+
+function PilotSections({ account }: { account: Account }): ReactElement {
+  const { availableActions, invitations, operator, user } = account;
+
+  return (
+    <>
+      {!operator && user.role !== 'approver' && <WelcomeCard account={account} />}
+      {operator && (
+        <>
+          <OperatorCard operator={operator}>
+            <AccountDataStrip account={account} />
+          </OperatorCard>
+          <OperatorStatusNotice operator={operator} />
+        </>
+      )}
+      {invitations.map((invitation) => (
+        <InvitationCard
+          key={invitation.pilotId}
+          invitation={invitation}
+          canAccept={availableActions.includes('acceptInvitation')}
+          hasOperator={operator !== null}
+        />
+      ))}
+      {(operator || invitations.length === 0) && <ChecklistSection account={account} />}
+      {operator && (
+        <>
+          <DocumentSection canAdd={availableActions.includes('uploadDocument')} />
+          <OperationsSection account={account} />
+        </>
+      )}
+    </>
+  );
+}
+
+export function ProfileContent({ account }: { account: Account }): ReactElement {
+  const isApproverMode = useIsApproverMode();
+
+  return (
+    <>
+      {account.user.role === 'approver' && <ApproverCard email={account.user.email} />}
+      {isApproverMode ? <ReviewSection /> : <PilotSections account={account} />}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { sendRequest } from '../services/api/client';
+import type { OperatorRequest } from '../types/api';
+import { ACCOUNT_KEY } from './accountQueries';
+import { useServices } from './useServices';
+
+export function useSaveOperatorMutation(): UseMutationResult<unknown, Error, OperatorRequest> {
+  const { api, queryClient } = useServices();
+
+  return useMutation({
+    mutationFn: (body) => sendRequest((signal) => api.PUT('/operator', { body, signal })),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY }),
+  });
+}
+
+export function useSubmitOperatorMutation(): UseMutationResult<unknown, Error, void> {
+  const { api, queryClient } = useServices();
+
+  return useMutation({
+    mutationFn: () => sendRequest((signal) => api.POST('/operator/submit', { signal })),
+    // The server may have applied a request whose response was lost.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY }),
+  });
+}

@@ -36,6 +36,11 @@ export default {
     ],
   },
   plugins: [
+    // The system's photo picker needs no permission.
+    [
+      'expo-image-picker',
+      { photosPermission: false, cameraPermission: false, microphonePermission: false },
+    ],
     [
       'expo-location',
       {
@@ -46,6 +51,7 @@ export default {
         motionUsagePermission: false,
       },
     ],
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: COLORS.background },

@@ -2,11 +2,19 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const tsx = require('tsx/cjs/api');
+
+const { buildViewerPage } = tsx.require(
+  './src/platform/documentViewer/buildViewerPage.ts',
+  module.filename,
+);
 
 const UNWATCHED_DIRECTORIES = /[\\/](\.venv|\.mypy_cache|test-results)[\\/]/;
 
 /** Returns the Metro configuration of one Expo project root in this repository. */
 function createMetroConfig(projectRoot) {
+  buildViewerPage();
+
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   config.resolver.blockList.push(UNWATCHED_DIRECTORIES);

@@ -5,6 +5,8 @@ import type {
   SecureStore,
 } from '../../src/platform/adapters';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeDocumentViewer } from './FakeDocumentViewer';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeMap, type FakeMap } from './fakeMap';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemorySecureStore } from './memorySecureStore';
@@ -26,6 +28,7 @@ interface FakeAdapterOptions {
 interface FakeAdapters {
   adapters: PlatformAdapters;
   device: SimulatedDevice;
+  files: FakeFiles;
   map: FakeMap;
 }
 
@@ -41,14 +44,19 @@ export function createFakeAdapters({
 }: FakeAdapterOptions = {}): FakeAdapters {
   const device = createSimulatedDevice(deviceState);
   const map = createFakeMap(MAP_WIDTH_PX);
+  const gateways = createSimulatedGateways(device, fetch);
+  const files = createFakeFiles(gateways.network);
   const adapters: PlatformAdapters = {
     DateTimePicker: FakeDateTimePicker,
+    DocumentViewer: FakeDocumentViewer,
     GlassBackdrop: () => null,
     MapView: map.MapView,
     SafeAreaProvider: SimulatedSafeAreaProvider,
+    filePicker: files.filePicker,
     fileStore,
+    fileUploader: files.fileUploader,
     secureStore,
-    ...createSimulatedGateways(device, fetch),
+    ...gateways,
   };
-  return { adapters, device, map };
+  return { adapters, device, files, map };
 }

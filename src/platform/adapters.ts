@@ -1,6 +1,7 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { Position } from '../types/geometry';
+import type { DocumentViewerProps, FilePicker, FileUploader } from './documents';
 import type { MapViewProps } from './map';
 
 export type Unsubscribe = () => void;
@@ -76,10 +77,13 @@ export interface GlassBackdropProps {
 /** Everything that needs a native module. Each entry point passes its own set to <App>. */
 export interface PlatformAdapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  DocumentViewer: ComponentType<DocumentViewerProps>;
   GlassBackdrop: ComponentType<GlassBackdropProps>;
   MapView: ComponentType<MapViewProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
+  filePicker: FilePicker;
   fileStore: FileStore;
+  fileUploader: FileUploader;
   haptics: HapticsGateway;
   location: LocationGateway;
   network: NetworkGateway;

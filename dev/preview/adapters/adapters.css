@@ -21,3 +21,9 @@
 .date-time-input:focus-within {
   border-color: var(--color-accent);
 }
+
+.document-viewer {
+  flex: 1;
+  min-height: 0;
+  border: 0;
+}

@@ -5,18 +5,23 @@ import type { SimulatedDevice } from '../../fakes/simulatedDevice';
 import { createSimulatedGateways } from '../../fakes/simulatedGateways';
 import { SimulatedSafeAreaProvider } from '../../fakes/SimulatedSafeAreaProvider';
 import { LeafletMapView } from '../map/LeafletMapView';
+import { browserFilePicker, createBrowserFileUploader } from './browserFiles';
 import { indexedDbFileStore } from './indexedDbFileStore';
 import { localStorageSecureStore } from './localStorageSecureStore';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewDocumentViewer } from './PreviewDocumentViewer';
 import { PreviewGlassBackdrop } from './PreviewGlassBackdrop';
 
 export function createPreviewAdapters(device: SimulatedDevice): PlatformAdapters {
   return {
     DateTimePicker: PreviewDateTimePicker,
+    DocumentViewer: PreviewDocumentViewer,
     GlassBackdrop: PreviewGlassBackdrop,
     MapView: LeafletMapView,
     SafeAreaProvider: SimulatedSafeAreaProvider,
+    filePicker: browserFilePicker,
     fileStore: indexedDbFileStore,
+    fileUploader: createBrowserFileUploader(device),
     secureStore: localStorageSecureStore,
     ...createSimulatedGateways(device, fetch),
   };

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Document } from '../../types/api';
+import { DocumentStatusRow } from './DocumentStatusRow';
+
+export function DocumentRow({ document }: { document: Document }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <DocumentStatusRow
+      document={document}
+      title={document.type === 'other' ? document.fileName : t(`documents.types.${document.type}`)}
+      onPress={() => navigation.navigate('Document', { documentId: document.id })}
+    />
+  );
+}

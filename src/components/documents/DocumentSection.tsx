@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDocumentsQuery } from '../../hooks/documentQueries';
+import type { Document } from '../../types/api';
+import { QueryContent } from '../query/QueryContent';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ListGroup } from '../ui/ListGroup';
+import { ListSkeleton } from '../ui/ListSkeleton';
+import { Section } from '../ui/Section';
+import { DocumentRow } from './DocumentRow';
+
+function sortByExpiry(documents: Document[]): Document[] {
+  const getSortKey = (document: Document): number =>
+    document.daysUntilExpiry ?? Number.MAX_SAFE_INTEGER;
+  return [...documents].sort((first, second) => getSortKey(first) - getSortKey(second));
+}
+
+export function DocumentSection({ canAdd }: { canAdd: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const documentsQuery = useDocumentsQuery();
+
+  const openForm = (): void => navigation.navigate('DocumentForm', {});
+  const addAction = {
+    label: t('common.add'),
+    accessibilityLabel: t('documents.add'),
+    onPress: openForm,
+  };
+  const isEmpty = documentsQuery.data?.length === 0;
+
+  return (
+    <Section title={t('documents.title')} action={canAdd && !isEmpty ? addAction : undefined}>
+      <QueryContent
+        query={documentsQuery}
+        skeleton={<ListSkeleton rowCount={3} />}
+        hasBanner={false}
+      >
+        {(documents) =>
+          isEmpty ? (
+            <Card className="px-4">
+              <EmptyState
+                icon="documents-outline"
+                {...t('documents.empty', { returnObjects: true })}
+              >
+                {canAdd && (
+                  <Button
+                    variant="secondary"
+                    icon="add"
+                    label={t('documents.add')}
+                    onPress={openForm}
+                  />
+                )}
+              </EmptyState>
+            </Card>
+          ) : (
+            <ListGroup>
+              {sortByExpiry(documents).map((document) => (
+                <DocumentRow key={document.id} document={document} />
+              ))}
+            </ListGroup>
+          )
+        }
+      </QueryContent>
+    </Section>
+  );
+}

@@ -1,0 +1,12 @@
+import type { DocumentType } from '../../types/api';
+import type { IconName } from '../ui/Icon';
+
+export const DOCUMENT_ICONS: Record<DocumentType, IconName> = {
+  operatorRegistration: 'document-text',
+  insurance: 'shield-checkmark',
+  pilotCompetency: 'ribbon',
+  authorisation: 'key',
+  other: 'document-attach',
+};
+
+export const DOCUMENT_TYPES = Object.keys(DOCUMENT_ICONS) as DocumentType[];

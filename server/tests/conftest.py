@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 
@@ -6,14 +8,16 @@ from clearway.context import get_app_context
 from clearway.country.config import load_country_config
 from clearway.database import Database
 from clearway.errors import StartupError
-from clearway.gateways import Gateways
+from clearway.gateways import create_gateways
 from clearway.ingestion.service import ingest_feeds
 from clearway.migrations.runner import run_migrations
-from clearway.settings import Settings
+from tests.support.accounts import UserFactory
 from tests.support.clock import FixedClock
 from tests.support.factories import encode_feed, write_country_config
 from tests.support.feed_server import run_feed_server
+from tests.support.mail import RecordingMailSender
 from tests.support.postgres import create_temporary_database, reset_tables
+from tests.support.settings import create_settings
 
 
 @pytest.fixture(scope="session")
@@ -52,13 +56,23 @@ def clock():
 
 @pytest.fixture
 def settings(database, database_url, tmp_path):
-    return Settings(database_url=database_url, country_config_path=write_country_config(tmp_path))
+    return create_settings(database_url, tmp_path)
 
 
 @pytest.fixture
-async def app(settings, clock):
+def mail_sender():
+    return RecordingMailSender()
+
+
+@pytest.fixture
+def users(app):
+    return UserFactory(app)
+
+
+@pytest.fixture
+async def app(settings, clock, mail_sender):
     """The application without its lifespan, so no job runs."""
-    app = create_app(settings, Gateways(clock=clock))
+    app = create_app(settings, replace(create_gateways(settings, clock), mail_sender=mail_sender))
     yield app
     await get_app_context(app).database.close_connections()
 

@@ -1,3 +1,4 @@
+import asyncio
 import json
 import os
 import subprocess
@@ -10,6 +11,7 @@ from typer.testing import CliRunner
 from clearway.cli import cli
 from tests.support.factories import create_record, write_country_config
 from tests.support.postgres import create_database_name, get_database_url
+from tests.support.settings import ACCOUNT_ENVIRONMENT
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
@@ -17,6 +19,7 @@ OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 @pytest.fixture
 def run_command(unmigrated_database_url, tmp_path):
     environment = {
+        **ACCOUNT_ENVIRONMENT,
         "DATABASE_URL": unmigrated_database_url,
         "CLEARWAY_COUNTRY_CONFIG": str(write_country_config(tmp_path)),
     }
@@ -48,6 +51,32 @@ def test_ingest_feeds_fails_when_feed_file_is_missing(run_command):
 @pytest.mark.parametrize("command", ["serve", "ingest-feeds"])
 def test_command_requires_migrated_database(run_command, command):
     assert "python -m clearway migrate" in str(run_command(command).exception)
+
+
+@pytest.fixture
+def run_role_command(database_url):
+    environment = {"DATABASE_URL": database_url}
+    return lambda *arguments: asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
+
+
+async def test_grant_approver_applies_to_open_session(users, run_role_command):
+    user = await users.create_user()
+
+    await run_role_command("grant-approver", f" {user.email.upper()} ")
+
+    assert (await user.get_account())["user"]["role"] == "approver"
+
+
+async def test_revoke_approver_applies_to_open_session(users, run_role_command):
+    approver = await users.create_user(is_approver=True)
+
+    await run_role_command("revoke-approver", approver.email)
+
+    assert (await approver.get("/operators")).status_code == 403
+
+
+async def test_grant_approver_rejects_malformed_email(run_role_command):
+    assert (await run_role_command("grant-approver", "approver")).exit_code == 2
 
 
 def test_unreachable_database_is_reported_in_one_line():

@@ -6,10 +6,10 @@ from httpx import ASGITransport, AsyncClient
 from clearway.app import MAX_BODY_SIZE_BYTES
 from clearway.error_handlers import MAX_FIELD_ERROR_COUNT
 from clearway.errors import HTTP_STATUS_BY_ERROR_CODE, ErrorCode
-from clearway.settings import Settings
-from tests.support.factories import create_check_body, write_country_config
+from tests.support.factories import create_check_body
 from tests.support.postgres import create_database_name, get_database_url
 from tests.support.responses import list_field_errors
+from tests.support.settings import create_settings
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -17,10 +17,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 @pytest.fixture
 def settings(tmp_path):
     """Settings whose database does not exist."""
-    return Settings(
-        database_url=get_database_url(create_database_name()),
-        country_config_path=write_country_config(tmp_path),
-    )
+    return create_settings(get_database_url(create_database_name()), tmp_path)
 
 
 def test_every_error_code_has_http_status():

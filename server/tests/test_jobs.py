@@ -41,8 +41,9 @@ async def test_failed_job_releases_its_lock(database):
 async def test_scheduler_ingests_feeds_at_start(app, write_feed, fetch_delta):
     write_feed("main", create_record("A"))
     scheduler = create_scheduler(get_app_context(app))
-    _, periodic_job = scheduler.get_jobs()
-    scheduler.remove_job(periodic_job.id)
+    startup_job, *_ = scheduler.get_jobs()
+    scheduler.remove_all_jobs()
+    scheduler.add_job(startup_job.func, startup_job.trigger)
     job_executed = asyncio.Event()
     scheduler.add_listener(lambda event: job_executed.set(), EVENT_JOB_EXECUTED)
 
@@ -55,7 +56,7 @@ async def test_scheduler_ingests_feeds_at_start(app, write_feed, fetch_delta):
 
 @pytest.mark.parametrize("start_delay_s", [1, 299])
 async def test_next_ingestion_time_is_independent_of_worker_start(app, start_delay_s):
-    _, periodic_job = create_scheduler(get_app_context(app)).get_jobs()
+    _, periodic_job, *_ = create_scheduler(get_app_context(app)).get_jobs()
 
     next_time = periodic_job.trigger.get_next_fire_time(
         None, NOW + timedelta(seconds=start_delay_s)

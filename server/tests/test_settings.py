@@ -4,6 +4,7 @@ import pytest
 
 from clearway.errors import StartupError
 from clearway.settings import Settings, load_settings
+from tests.support.settings import ACCOUNT_ENVIRONMENT
 
 
 @pytest.fixture(autouse=True)
@@ -11,6 +12,8 @@ def valid_environment(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "postgresql:///clearway")
     monkeypatch.setenv("CLEARWAY_COUNTRY_CONFIG", "country.toml")
     monkeypatch.setenv("CLEARWAY_INGESTION_INTERVAL_S", "60")
+    for name, value in ACCOUNT_ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)
 
 
 def test_settings_come_from_environment():
@@ -18,6 +21,16 @@ def test_settings_come_from_environment():
         "database_url": "postgresql:///clearway",
         "country_config_path": Path("country.toml"),
         "ingestion_interval_s": 60,
+        "signing_secret": "s" * 32,
+        "upload_directory": Path("uploads"),
+        "smtp_host": "127.0.0.1",
+        "smtp_port": 587,
+        "smtp_security": "starttls",
+        "smtp_username": "",
+        "smtp_password": "",
+        "mail_from": "Clearway <no-reply@example.org>",
+        "code_requests_per_address": 60,
+        "retention_days": 1095,
     }
 
 
@@ -34,6 +47,10 @@ def test_argument_overrides_environment():
         ("CLEARWAY_COUNTRY_CONFIG", ""),
         ("CLEARWAY_INGESTION_INTERVAL_S", "0"),
         ("CLEARWAY_INGESTION_INTERVAL_S", "5m"),
+        ("CLEARWAY_SIGNING_SECRET", ""),
+        ("CLEARWAY_SIGNING_SECRET", "s" * 31),
+        ("CLEARWAY_SMTP_SECURITY", "ssl"),
+        ("CLEARWAY_MAIL_FROM", "Clearway"),
     ],
 )
 def test_missing_or_invalid_variable_is_named(monkeypatch, name, value):

@@ -1,0 +1,161 @@
+"""Calls every route as every kind of caller, on the records of one organization."""
+
+from dataclasses import dataclass, field
+from typing import NamedTuple
+
+import pytest
+
+from clearway.app import create_openapi_document
+from tests.support.accounts import DRONE, PDF, PILOT, REGISTRATION, create_id, read_body
+
+
+class Statuses(NamedTuple):
+    guest: int
+    unregistered: int
+    other_individual: int
+    other_org_admin: int
+    approver: int
+    org_pilot: int
+    org_admin: int
+
+
+@dataclass
+class RouteCase:
+    """The callers run in the order of `Statuses`, against the same records."""
+
+    expected: Statuses
+    arguments: dict = field(default_factory=dict)
+    prior_decisions: tuple = ()
+
+
+PUBLIC = Statuses(200, 200, 200, 200, 200, 200, 200)
+SIGNED_IN = Statuses(401, 200, 200, 200, 200, 200, 200)
+SIGNED_IN_NO_CONTENT = Statuses(401, 204, 204, 204, 204, 204, 204)
+APPROVER = Statuses(401, 403, 403, 403, 200, 403, 403)
+MEMBER = Statuses(401, 409, 404, 404, 409, 200, 200)
+MEMBER_OR_APPROVER = Statuses(401, 404, 404, 404, 200, 200, 200)
+OWNER = Statuses(401, 409, 404, 404, 409, 403, 200)
+ORG_ADMIN = Statuses(401, 409, 403, 404, 409, 403, 200)
+INVITEE = Statuses(401, 404, 404, 404, 404, 200, 404)
+
+CHECK = {
+    "area": {"type": "Circle", "center": [6.2, 49.6], "radiusM": 100},
+    "maxHeightM": 50,
+    "start": "2026-06-15T10:00:00Z",
+    "end": "2026-06-15T11:00:00Z",
+}
+EMAIL = "pilot@example.org"
+
+
+def create_decision_case(*prior_decisions):
+    body = {"expectedVersion": 3 + len(prior_decisions), "reason": "Sample reason"}
+    return RouteCase(APPROVER, {"json": body}, prior_decisions)
+
+
+ROUTE_CASES = {
+    "GET /country": RouteCase(PUBLIC),
+    "GET /zones": RouteCase(PUBLIC),
+    "POST /checks": RouteCase(PUBLIC, {"json": CHECK}),
+    # The sixth request for one email reaches the hourly limit.
+    "POST /auth/code": RouteCase(Statuses(*[204] * 5, 429, 429), {"json": {"email": EMAIL}}),
+    "POST /auth/verify": RouteCase(
+        Statuses(*[401] * 7), {"json": {"email": EMAIL, "code": "000000"}}
+    ),
+    "DELETE /auth/session": RouteCase(SIGNED_IN_NO_CONTENT),
+    "GET /account": RouteCase(SIGNED_IN),
+    "PATCH /account": RouteCase(SIGNED_IN, {"json": {"language": "fr"}}),
+    "DELETE /account": RouteCase(SIGNED_IN_NO_CONTENT),
+    # The first signed-in caller takes the id, so it is another operator's for the rest.
+    "PUT /operator": RouteCase(
+        Statuses(401, 200, 404, 404, 404, 403, 404), {"json": {"id": create_id(), **REGISTRATION}}
+    ),
+    "POST /operator/submit": RouteCase(Statuses(401, 409, 200, 200, 409, 403, 200)),
+    "GET /operators": RouteCase(APPROVER),
+    "GET /operators/{id}": RouteCase(APPROVER),
+    "POST /operators/{id}/activate": create_decision_case(),
+    "POST /operators/{id}/return": create_decision_case(),
+    "POST /operators/{id}/suspend": create_decision_case("activate"),
+    "POST /operators/{id}/reinstate": create_decision_case("activate", "suspend"),
+    "GET /documents": RouteCase(SIGNED_IN),
+    "GET /documents/{id}": RouteCase(MEMBER_OR_APPROVER),
+    "GET /documents/{id}/file": RouteCase(MEMBER_OR_APPROVER),
+    "PUT /documents/{id}": RouteCase(OWNER, {"data": {"type": "other"}, "files": {"file": PDF}}),
+    "DELETE /documents/{id}": RouteCase(OWNER._replace(org_admin=204)),
+    "GET /drones": RouteCase(SIGNED_IN),
+    "GET /drones/{id}": RouteCase(MEMBER),
+    "PUT /drones/{id}": RouteCase(OWNER, {"json": DRONE}),
+    "POST /drones/{id}/archive": RouteCase(OWNER),
+    "POST /drones/{id}/restore": RouteCase(OWNER),
+    "GET /pilots": RouteCase(SIGNED_IN),
+    # The other organization's admin takes the id first.
+    "POST /pilots": RouteCase(
+        Statuses(401, 409, 403, 200, 409, 403, 404),
+        {"json": {"id": create_id(), "inviteEmail": EMAIL}},
+    ),
+    "GET /pilots/{id}": RouteCase(MEMBER),
+    "PUT /pilots/{id}": RouteCase(MEMBER, {"json": PILOT}),
+    "DELETE /pilots/{id}": RouteCase(ORG_ADMIN),
+    "PUT /pilots/{id}/drones": RouteCase(ORG_ADMIN, {"json": {"droneIds": []}}),
+    "POST /pilots/{id}/accept": RouteCase(INVITEE),
+    "POST /pilots/{id}/decline": RouteCase(INVITEE._replace(org_pilot=409)),
+}
+
+
+@pytest.fixture
+async def callers(client, users):
+    admin = await users.create_org_admin()
+    return {
+        "guest": client,
+        "unregistered": await users.create_user(),
+        "other_individual": await users.create_owner(),
+        "other_org_admin": await users.create_owner(type="organization"),
+        "approver": await users.create_user(is_approver=True),
+        "org_pilot": await users.create_org_pilot(admin),
+        "org_admin": admin,
+    }
+
+
+@pytest.fixture
+async def record_ids(callers):
+    """Maps the first segment of a path to the value of its `{id}`."""
+    admin = callers["org_admin"]
+    return {
+        "operators": admin.operator_id,
+        "documents": await admin.create_document(),
+        "drones": await admin.create_drone(),
+        "pilots": callers["org_pilot"].pilot_id,
+    }
+
+
+async def collect_statuses(route, callers, record_ids):
+    case = ROUTE_CASES[route]
+    method, template = route.split()
+    path = template.format(id=record_ids.get(template.split("/")[1]))
+    for action in case.prior_decisions:
+        read_body(await callers["approver"].decide_operator(callers["org_admin"], action))
+    responses = [
+        await callers[name].request(method, path, **case.arguments) for name in Statuses._fields
+    ]
+    return Statuses(*(response.status_code for response in responses))
+
+
+def test_table_has_every_openapi_route():
+    paths = create_openapi_document()["paths"]
+
+    assert {f"{method.upper()} {path}" for path in paths for method in paths[path]} == set(
+        ROUTE_CASES
+    )
+
+
+@pytest.mark.parametrize("route", ROUTE_CASES)
+async def test_route_returns_expected_status_per_caller(route, callers, record_ids):
+    assert await collect_statuses(route, callers, record_ids) == ROUTE_CASES[route].expected
+
+
+@pytest.mark.parametrize("resource", ["documents", "drones", "pilots"])
+async def test_list_omits_other_operators_records(resource, callers, record_ids):
+    assert record_ids[resource] not in await callers["other_org_admin"].list_values(f"/{resource}")
+
+
+async def test_production_app_has_no_dev_route(app):
+    assert [path for path in app.openapi()["paths"] if path.startswith("/dev")] == []

@@ -1,0 +1,40 @@
+import type { Drone } from '../../types/api';
+
+/** A subcategory of the open category, or `specific` for a drone that fits none of them. */
+export type Subcategory = 'A1' | 'A2' | 'A3' | 'specific';
+
+export type DroneSpecification = Pick<Drone, 'classMark' | 'massG'>;
+
+const UNMARKED_A1_MASS_LIMIT_G = 250;
+const OPEN_CATEGORY_MASS_LIMIT_G = 25_000;
+
+/**
+ * Mass limits are exclusive: Regulation (EU) 2019/945, Annex, Parts 1 to 5, 16 and 17.
+ * Subcategories: Regulation (EU) 2019/947, UAS.OPEN.020 to 040, which name neither C5 nor C6.
+ */
+export const CLASS_RULES = {
+  C0: { massLimitG: 250, subcategory: 'A1' },
+  C1: { massLimitG: 900, subcategory: 'A1' },
+  C2: { massLimitG: 4_000, subcategory: 'A2' },
+  C3: { massLimitG: 25_000, subcategory: 'A3' },
+  C4: { massLimitG: 25_000, subcategory: 'A3' },
+  C5: { massLimitG: 25_000, subcategory: 'specific' },
+  C6: { massLimitG: 25_000, subcategory: 'specific' },
+} as const;
+
+/** Returns the limit of `classMark` when `massG` contradicts it, otherwise null. */
+export function findExceededMassLimitG({ classMark, massG }: DroneSpecification): number | null {
+  if (classMark === 'none') return null;
+  const { massLimitG } = CLASS_RULES[classMark];
+  return massG >= massLimitG ? massLimitG : null;
+}
+
+/** Returns the least restrictive subcategory that both `classMark` and `massG` allow. */
+export function getSubcategory({ classMark, massG }: DroneSpecification): Subcategory {
+  if (massG >= OPEN_CATEGORY_MASS_LIMIT_G) return 'specific';
+  // A drone too heavy for its mark counts as unmarked (Regulation (EU) 2019/947, Article 20).
+  if (classMark === 'none' || findExceededMassLimitG({ classMark, massG }) !== null) {
+    return massG < UNMARKED_A1_MASS_LIMIT_G ? 'A1' : 'A3';
+  }
+  return CLASS_RULES[classMark].subcategory;
+}

@@ -1,0 +1,72 @@
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { sendRequest } from '../services/api/client';
+import type { InvitationRequest, Pilot, PilotRequest } from '../types/api';
+import { fetchAllPages } from './pagination';
+import { type RecordQuery, selectRecord, useRecordMutation } from './recordLists';
+import { useServices } from './useServices';
+
+const PILOTS_KEY = ['pilots'];
+
+export function usePilotsQuery(): UseQueryResult<Pilot[]> {
+  const { api } = useServices();
+
+  return useQuery({
+    queryKey: PILOTS_KEY,
+    queryFn: () =>
+      fetchAllPages((cursor) =>
+        sendRequest((signal) => api.GET('/pilots', { params: { query: { cursor } }, signal })),
+      ),
+    meta: { isPersisted: true },
+  });
+}
+
+export function usePilotQuery(pilotId: string): RecordQuery<Pilot> {
+  return selectRecord(usePilotsQuery(), pilotId);
+}
+
+export function useInvitePilotMutation(): UseMutationResult<Pilot, Error, InvitationRequest> {
+  const { api } = useServices();
+
+  return useRecordMutation(PILOTS_KEY, (body) =>
+    sendRequest((signal) => api.POST('/pilots', { body, signal })),
+  );
+}
+
+export function useSavePilotMutation(
+  pilotId: string,
+): UseMutationResult<Pilot, Error, PilotRequest> {
+  const { api } = useServices();
+
+  return useRecordMutation(PILOTS_KEY, (body) =>
+    sendRequest((signal) =>
+      api.PUT('/pilots/{id}', { params: { path: { id: pilotId } }, body, signal }),
+    ),
+  );
+}
+
+export function useAssignDronesMutation(
+  pilotId: string,
+): UseMutationResult<Pilot, Error, string[]> {
+  const { api } = useServices();
+
+  return useRecordMutation(PILOTS_KEY, (droneIds) =>
+    sendRequest((signal) =>
+      api.PUT('/pilots/{id}/drones', {
+        params: { path: { id: pilotId } },
+        body: { droneIds },
+        signal,
+      }),
+    ),
+  );
+}
+
+export function useRemovePilotMutation(pilotId: string): UseMutationResult<Pilot, Error, void> {
+  const { api } = useServices();
+
+  return useRecordMutation(PILOTS_KEY, () =>
+    sendRequest((signal) =>
+      api.DELETE('/pilots/{id}', { params: { path: { id: pilotId } }, signal }),
+    ),
+  );
+}

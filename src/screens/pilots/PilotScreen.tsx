@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AssignedDronesSection } from '../../components/pilots/AssignedDronesSection';
+import { CertificateSummary } from '../../components/pilots/CertificateSummary';
+import { InviteAgainBar } from '../../components/pilots/InviteAgainBar';
+import { PilotSummaryCard } from '../../components/pilots/PilotSummaryCard';
+import { RemovePilotButton } from '../../components/pilots/RemovePilotButton';
+import { QueryContent } from '../../components/query/QueryContent';
+import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { IconTile } from '../../components/ui/IconTile';
+import { Section } from '../../components/ui/Section';
+import { StackScreen } from '../../components/ui/StackScreen';
+import { useAccountQuery } from '../../hooks/accountQueries';
+import { usePilotQuery } from '../../hooks/pilotQueries';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function PilotScreen({ navigation, route }: RootScreenProps<'Pilot'>): ReactElement {
+  const { t } = useTranslation();
+  const { pilotId } = route.params;
+  const pilotQuery = usePilotQuery(pilotId);
+  const canManagePilots = useAccountQuery().data?.availableActions.includes('managePilots');
+  const actions = pilotQuery.data?.availableActions ?? [];
+
+  return (
+    <StackScreen
+      title={t('pilots.detailTitle')}
+      onRefresh={pilotQuery.refetch}
+      headerAction={
+        actions.includes('edit') && (
+          <IconButton
+            icon="create-outline"
+            accessibilityLabel={t('pilots.form.edit')}
+            onPress={() => navigation.navigate('PilotForm', { pilotId })}
+          />
+        )
+      }
+      footer={
+        canManagePilots &&
+        pilotQuery.data?.status === 'removed' && (
+          <InviteAgainBar
+            pilot={pilotQuery.data}
+            onInvited={({ id }) => navigation.setParams({ pilotId: id })}
+          />
+        )
+      }
+    >
+      <QueryContent query={pilotQuery}>
+        {(pilot) => (
+          <>
+            <PilotSummaryCard pilot={pilot} />
+            {pilot.status !== 'removed' && (
+              <Section title={t('pilots.certificate.title')}>
+                <Card className="flex-row items-center gap-3 px-3.5 py-2.5">
+                  <IconTile icon="ribbon" />
+                  <CertificateSummary pilot={pilot} />
+                </Card>
+              </Section>
+            )}
+            {actions.includes('assignDrones') && <AssignedDronesSection pilot={pilot} />}
+            {actions.includes('remove') && <RemovePilotButton pilot={pilot} />}
+          </>
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}

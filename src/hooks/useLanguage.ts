@@ -8,6 +8,7 @@ import { useSessionStore } from '../store/sessionStore';
 import type { Language } from '../types/api';
 import { useUpdateLanguageMutation } from './accountMutations';
 import { useAccountQuery } from './accountQueries';
+import { useIsConnected } from './useDeviceStatus';
 
 export function useDeviceLanguage(): Language {
   return resolveLanguage(useLocales().map((locale) => locale.languageCode));
@@ -34,11 +35,12 @@ export function useAccountLanguageSync(): void {
   const deviceLanguage = useDeviceLanguage();
   const language = usePreferencesStore((state) => state.language) ?? deviceLanguage;
   const hasValidSession = useSessionStore((state) => state.session !== null && !state.isExpired);
+  const canSync = useIsConnected() && hasValidSession;
   const { data: account, dataUpdatedAt } = useAccountQuery();
   const { mutate: updateLanguage } = useUpdateLanguageMutation();
   const isOutOfSync = account !== undefined && account.user.language !== language;
 
   useEffect(() => {
-    if (hasValidSession && isOutOfSync) updateLanguage(language);
-  }, [dataUpdatedAt, hasValidSession, isOutOfSync, language, updateLanguage]);
+    if (canSync && isOutOfSync) updateLanguage(language);
+  }, [canSync, dataUpdatedAt, isOutOfSync, language, updateLanguage]);
 }

@@ -20,7 +20,7 @@ export function AccountSection({ email }: { email: string }): ReactElement {
         <ListRow icon="person" title={t('settings.account.signedInAs')} subtitle={email} />
         <ListRow
           icon="log-out"
-          title={t('settings.signOut.confirmLabel')}
+          title={t('settings.account.signOut')}
           onPress={() => setIsConfirmingSignOut(true)}
         />
         <ListRow

@@ -1,12 +1,5 @@
-import path from 'node:path';
-
-import { runCommand } from './commands';
-import { PREVIEW_ROOT } from './paths';
+import { createTypeScriptCommand, runCommand } from './commands';
 
 export async function generateChartData(): Promise<void> {
-  await runCommand({
-    name: 'generateChartData.ts',
-    executable: process.execPath,
-    args: ['--import', 'tsx', path.join(PREVIEW_ROOT, 'generateChartData.ts')],
-  });
+  await runCommand(createTypeScriptCommand('dev/preview/generateChartData.ts', []));
 }

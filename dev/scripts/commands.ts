@@ -15,6 +15,15 @@ export interface Command {
   env?: Record<string, string>;
 }
 
+/** `scriptPath` is relative to the repository root. */
+export function createTypeScriptCommand(scriptPath: string, args: string[]): Command {
+  return {
+    name: scriptPath,
+    executable: process.execPath,
+    args: ['--import', 'tsx', scriptPath, ...args],
+  };
+}
+
 export function spawnCommand(command: Command): ChildProcess {
   return spawn(command.executable, command.args, {
     cwd: command.cwd ?? REPOSITORY_ROOT,

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { getInboxPort, getSmtpPort } from '../mail-catcher/ports';
 import { ScriptError } from './script';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -31,11 +32,22 @@ export function formatLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;
 }
 
-export async function assertPortAvailable(variable: PortVariable): Promise<void> {
-  const port = getPort(variable);
-  const server = createServer().listen(port, LOOPBACK_HOST);
+/** Checks the ports of the API, the mail catcher and the preview. */
+export async function assertPortsAvailable(
+  apiVariable: PortVariable,
+  previewVariable: PortVariable,
+): Promise<void> {
+  const apiPort = getPort(apiVariable);
+  for (const port of [apiPort, getSmtpPort(apiPort), getInboxPort(apiPort)]) {
+    await assertPortAvailable(port, apiVariable);
+  }
+  await assertPortAvailable(getPort(previewVariable), previewVariable);
+}
+
+async function assertPortAvailable(port: number, variable: PortVariable): Promise<void> {
+  const server = createServer();
   try {
-    await once(server, 'listening');
+    await once(server.listen(port, LOOPBACK_HOST), 'listening');
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw new ScriptError(

@@ -1,14 +1,13 @@
 import { findChromiumPath } from './chromium';
 import { runCommand } from './commands';
-import { assertPortAvailable } from './ports';
+import { assertPortsAvailable } from './ports';
 import { runScript } from './script';
 import { assertDatabaseReachable } from './server';
 
 runScript(async () => {
   const chromiumPath = findChromiumPath();
   assertDatabaseReachable();
-  await assertPortAvailable('CLEARWAY_E2E_API_PORT');
-  await assertPortAvailable('CLEARWAY_E2E_PREVIEW_PORT');
+  await assertPortsAvailable('CLEARWAY_E2E_API_PORT', 'CLEARWAY_E2E_PREVIEW_PORT');
 
   await runCommand({
     name: 'playwright',

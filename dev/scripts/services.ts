@@ -12,7 +12,10 @@ export interface Service {
 }
 
 /** Starts `services` in order. A stop signal or the exit of any service stops them all. */
-export async function runServices(services: Service[], readyMessage: string): Promise<void> {
+export async function runServices(
+  services: Service[],
+  onReady: () => Promise<void>,
+): Promise<void> {
   const shutdown = new AbortController();
   for (const signalName of STOP_SIGNALS) process.on(signalName, () => shutdown.abort());
 
@@ -21,7 +24,10 @@ export async function runServices(services: Service[], readyMessage: string): Pr
     await waitUntilReady(service.readinessUrl, shutdown.signal);
     if (shutdown.signal.aborted) return;
   }
-  console.log(`\n${readyMessage}\n`);
+  await onReady().catch((error: unknown) => {
+    shutdown.abort();
+    throw error;
+  });
 }
 
 function startService(command: Command, shutdown: AbortController): void {

@@ -2,8 +2,10 @@ import { networkInterfaces } from 'node:os';
 
 import appConfig from '../../app.config';
 import { createMetroService } from './expo';
+import { createMailCatcherService } from './mailCatcher';
 import { PHONE_ROOT } from './paths';
-import { assertPortAvailable, getPort } from './ports';
+import { assertPortsAvailable, getPort } from './ports';
+import { printReadyMessage } from './readyMessage';
 import { runScript, ScriptError } from './script';
 import { assertDatabaseReachable, createServerService } from './server';
 import { runServices } from './services';
@@ -24,8 +26,7 @@ function findLanAddress(): string {
 
 runScript(async () => {
   assertDatabaseReachable();
-  await assertPortAvailable('CLEARWAY_API_PORT');
-  await assertPortAvailable('CLEARWAY_PREVIEW_PORT');
+  await assertPortsAvailable('CLEARWAY_API_PORT', 'CLEARWAY_PREVIEW_PORT');
 
   // Expo CLI reads this variable too, so Metro and the API are announced at the same address.
   process.env.REACT_NATIVE_PACKAGER_HOSTNAME ||= findLanAddress();
@@ -34,11 +35,13 @@ runScript(async () => {
   const metroPort = getPort('CLEARWAY_PREVIEW_PORT');
   const apiUrl = `http://${host}:${apiPort}`;
   const metroArgs = ['--lan', '--dev-client', '--scheme', appConfig.scheme];
+  const message = `Open http://${host}:${metroPort} in the development build. Its API is at ${apiUrl}`;
   await runServices(
     [
+      createMailCatcherService(apiPort),
       createServerService(ALL_INTERFACES_HOST, apiPort),
       createMetroService({ root: PHONE_ROOT, apiUrl }, metroPort, metroArgs),
     ],
-    `Open http://${host}:${metroPort} in the development build. Its API is at ${apiUrl}`,
+    () => printReadyMessage(apiPort, message),
   );
 });

@@ -2,13 +2,25 @@ import { act, cleanupAsync, render } from '@testing-library/react-native';
 import type { StoreApi } from 'zustand';
 
 import { App } from '../../src/App';
+import { i18n } from '../../src/i18n';
+import { DEFAULT_LANGUAGE } from '../../src/i18n/languages';
+import { SESSION_SECRET_KEY } from '../../src/services/session';
 import { useAirspaceStore } from '../../src/store/airspaceStore';
 import { useCameraStore } from '../../src/store/cameraStore';
 import { useFlightStore } from '../../src/store/flightStore';
 import { useLocationStore } from '../../src/store/locationStore';
 import { useMapSettingsStore } from '../../src/store/mapSettingsStore';
 import { useMapSheetStore } from '../../src/store/mapSheetStore';
+import { usePreferencesStore } from '../../src/store/preferencesStore';
+import { useSessionStore } from '../../src/store/sessionStore';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { createMemorySecureStore } from '../fakes/memorySecureStore';
+import { STUB_TOKEN } from '../stub-api/routes/auth';
+import type { StubApi } from '../stub-api/stubApi';
+import { convertToSession } from './testLogins';
+
+type LaunchOptions = NonNullable<Parameters<typeof createFakeAdapters>[0]>;
+type Fakes = ReturnType<typeof createFakeAdapters>;
 
 /** Saturday 9 January 2027, 14:32 in the tests' time zone. */
 export const TEST_NOW = new Date('2027-01-09T13:32:00Z');
@@ -25,9 +37,7 @@ export async function advanceClock(durationMs = SETTLE_DURATION_MS): Promise<voi
 }
 
 /** A cold start of the whole app on fake adapters, up to the end of its first sync. */
-export async function launchApp(
-  options: Parameters<typeof createFakeAdapters>[0],
-): Promise<ReturnType<typeof createFakeAdapters>> {
+export async function launchApp(options: LaunchOptions): Promise<Fakes> {
   await cleanupAsync();
   resetStore(useAirspaceStore);
   resetStore(useCameraStore);
@@ -35,6 +45,9 @@ export async function launchApp(
   resetStore(useLocationStore);
   resetStore(useMapSettingsStore);
   resetStore(useMapSheetStore);
+  resetStore(usePreferencesStore);
+  resetStore(useSessionStore);
+  await i18n.changeLanguage(DEFAULT_LANGUAGE);
 
   const fakes = createFakeAdapters(options);
   render(<App adapters={fakes.adapters} apiBaseUrl="https://api.example.org" />);
@@ -42,4 +55,14 @@ export async function launchApp(
   await advanceClock();
   await advanceClock();
   return fakes;
+}
+
+/** A cold start with a stored session for `stubApi.records.account`. */
+export async function launchSignedIn(
+  stubApi: StubApi,
+  { secureStore = createMemorySecureStore(), ...options }: LaunchOptions = {},
+): Promise<Fakes> {
+  const session = convertToSession({ token: STUB_TOKEN, account: stubApi.records.account });
+  await secureStore.writeSecret(SESSION_SECRET_KEY, JSON.stringify(session));
+  return launchApp({ fetch: stubApi.fetch, secureStore, ...options });
 }

@@ -1,5 +1,6 @@
 import type { Country, Zone, ZoneDelta } from '../../src/types/api';
 import { buildCountry } from '../fakes/zoneFactory';
+import { buildZoneDelta } from '../stub-api/records';
 
 /** Serves GET /country and GET /zones from fields that a test may change between requests. */
 export interface ZoneServer {
@@ -15,15 +16,7 @@ export function createZoneServer(
 ): ZoneServer {
   const server: ZoneServer = {
     country: buildCountry(),
-    delta: {
-      cursor: 'first',
-      reset: true,
-      zones,
-      removedIds: [],
-      dataAsOf: new Date().toISOString(),
-      feedDefect: null,
-      ...deltaOverrides,
-    },
+    delta: buildZoneDelta({ zones, ...deltaOverrides }),
     status: 200,
     fetch(request) {
       const body = request.url.endsWith('/country') ? server.country : server.delta;

@@ -48,6 +48,7 @@ const NATIVE_ONLY_MODULES = {
     '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
     'react-native-maps',
+    'react-native-webview',
     // Every Expo module counts as native-only, except those that also work in a browser.
     'expo-*',
     '!expo-font',

@@ -1,4 +1,5 @@
 /** The contract between the preview and its controllers: the device panel and Playwright. */
+import type { Session } from '../../src/store/sessionStore';
 import type { Bounds, Position } from '../../src/types/geometry';
 import type { SimulatedDevice } from '../fakes/simulatedDevice';
 
@@ -10,6 +11,10 @@ export interface PreviewApi {
   setDeviceState: SimulatedDevice['setState'];
   getDeviceEvents: SimulatedDevice['getEvents'];
   subscribeToDevice: SimulatedDevice['subscribe'];
+  getSession(): Session | null;
+  subscribeToSession(listener: () => void): () => void;
+  /** Stores `session`, or none for a guest, and reloads the app. */
+  restartWithSession(session: Session | null): Promise<void>;
   /** Returns the coordinates, in the app's viewport, at which the main map shows `position`. */
   projectPosition(position: Position): { x: number; y: number };
   /** Moves the main map without animation. */

@@ -3,8 +3,10 @@ import { useSyncExternalStore } from 'react';
 import type { PermissionStatus } from '../../../src/platform/adapters';
 import type { PreviewApi } from '../previewApi';
 import { ClockControl } from './ClockControl';
+import { LatestMails } from './LatestMails';
 import { type Option, OptionButtons } from './OptionButtons';
 import { PositionControl } from './PositionControl';
+import { TestLoginControl } from './TestLoginControl';
 
 const PERMISSION_OPTIONS: Option<PermissionStatus>[] = [
   { label: 'Granted', value: 'granted' },
@@ -34,6 +36,8 @@ export function DevicePanel({ preview, apiBaseUrl }: DevicePanelProps) {
 
   return (
     <>
+      <TestLoginControl preview={preview} apiBaseUrl={apiBaseUrl} />
+      <LatestMails apiBaseUrl={apiBaseUrl} />
       <PositionControl
         position={state.position}
         onChange={(position) => setDeviceState({ position })}

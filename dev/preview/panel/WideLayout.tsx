@@ -1,5 +1,6 @@
 import './panel.css';
 
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { type SyntheticEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -11,6 +12,11 @@ import { DevicePanel } from './DevicePanel';
 const SCREEN_WIDTH_PX = 390;
 const SCREEN_HEIGHT_PX = 844;
 const FRAME_MARGIN_PX = 28;
+
+// The panel's requests go to the loopback interface, which also works on an offline computer.
+const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
+});
 
 /** Shows the app in an iframe, so that its window dimensions and modals are those of a phone. */
 export function WideLayout({ apiBaseUrl }: { apiBaseUrl: string }) {
@@ -40,7 +46,9 @@ export function WideLayout({ apiBaseUrl }: { apiBaseUrl: string }) {
       <aside className="device-panel" aria-label="Simulated device">
         <h1>Clearway</h1>
         <p>A browser preview on a simulated phone. The map’s roads and fields are illustrative.</p>
-        {preview !== undefined && <DevicePanel preview={preview} apiBaseUrl={apiBaseUrl} />}
+        <QueryClientProvider client={queryClient}>
+          {preview !== undefined && <DevicePanel preview={preview} apiBaseUrl={apiBaseUrl} />}
+        </QueryClientProvider>
       </aside>
     </main>
   );

@@ -151,3 +151,29 @@
   overflow-wrap: anywhere;
   text-align: right;
 }
+
+.mail {
+  padding: 8px 12px;
+  border: 1px solid var(--color-border);
+  border-radius: 12px;
+  background: var(--color-background);
+  overflow-wrap: anywhere;
+}
+
+.mail summary {
+  color: var(--color-text);
+  cursor: pointer;
+}
+
+.mail small {
+  display: block;
+  color: var(--color-textTertiary);
+  font:
+    11px/18px var(--font-data),
+    monospace;
+}
+
+.device-panel .mail p {
+  margin-top: 6px;
+  white-space: pre-line;
+}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { App } from '../../../src/App';
+import { SESSION_SECRET_KEY } from '../../../src/services/session';
+import { useSessionStore } from '../../../src/store/sessionStore';
 import { SimulatedSafeAreaProvider } from '../../fakes/SimulatedSafeAreaProvider';
 import { createPreviewAdapters } from '../adapters/previewAdapters';
 import { projectPosition, showBounds } from '../map/mountedMaps';
@@ -10,18 +12,26 @@ import { SystemBars } from './SystemBars';
 /** Makes this window a simulated phone and returns its root element. */
 export function startPhone(apiBaseUrl: string): ReactElement {
   const device = startPreviewDevice();
+  const adapters = createPreviewAdapters(device);
   window.clearwayPreview = {
     getDeviceState: device.getState,
     setDeviceState: device.setState,
     getDeviceEvents: device.getEvents,
     subscribeToDevice: device.subscribe,
+    getSession: () => useSessionStore.getState().session,
+    subscribeToSession: useSessionStore.subscribe,
+    async restartWithSession(session) {
+      if (session === null) await adapters.secureStore.deleteSecret(SESSION_SECRET_KEY);
+      else await adapters.secureStore.writeSecret(SESSION_SECRET_KEY, JSON.stringify(session));
+      window.location.reload();
+    },
     projectPosition,
     showBounds,
   };
 
   return (
     <>
-      <App adapters={createPreviewAdapters(device)} apiBaseUrl={apiBaseUrl} />
+      <App adapters={adapters} apiBaseUrl={apiBaseUrl} />
       <SimulatedSafeAreaProvider>
         <SystemBars device={device} />
       </SimulatedSafeAreaProvider>

@@ -41,9 +41,15 @@ def create_database_if_missing(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     database_name = _get_database_name(database_url)
+    # WITH (FORCE) fails for an ordinary role while an autovacuum worker is connected.
+    query = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = :name AND usename = current_user"
+    )
     with open_maintenance_connection(database_url) as connection:
         quoted_name = connection.dialect.identifier_preparer.quote(database_name)
-        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
+        connection.execute(query, {"name": database_name})
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name}")
 
 
 @contextmanager

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createUser, launchAs } from '../support/accounts';
 import { setDeviceState } from '../support/device';
-import { openMap, POSITIONS, tapMap } from '../support/map';
+import { openMap, POSITIONS } from '../support/map';
 import { openSettings, selectGerman } from '../support/settings';
 import { captureScreens } from './captureScreens';
 
@@ -46,6 +46,8 @@ captureScreens({
   },
   'zone-german': async (page) => {
     await openGermanMap(page);
-    await tapMap(page, POSITIONS.heliportOuterRing);
+    await page.getByRole('button', { name: 'Zone oder Koordinaten' }).click();
+    await page.getByRole('searchbox').fill('city hospital');
+    await page.getByRole('button', { name: 'City hospital' }).last().click();
   },
 });

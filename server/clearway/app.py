@@ -21,7 +21,7 @@ from clearway.error_handlers import register_error_handlers
 from clearway.errors import ErrorResponse
 from clearway.gateways import Gateways, create_gateways
 from clearway.gateways.clock import SystemClock
-from clearway.jobs import create_scheduler
+from clearway.jobs import run_scheduler
 from clearway.logs import configure_logging
 from clearway.pilots.router import router as pilots_router
 from clearway.reviews.router import router as reviews_router
@@ -79,8 +79,6 @@ def _create_api() -> FastAPI:
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context = get_app_context(app)
-    scheduler = create_scheduler(context)
-    scheduler.start()
-    yield
-    scheduler.shutdown()
+    async with run_scheduler(context):
+        yield
     await context.database.close_connections()

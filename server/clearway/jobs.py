@@ -1,8 +1,8 @@
 """Periodic jobs. Every worker schedules them, and an advisory lock selects the one that runs."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
-from contextlib import suppress
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import partial
@@ -30,25 +30,40 @@ class Job:
     action: Callable[[], Awaitable[object]]
 
 
-def create_scheduler(context: AppContext) -> AsyncIOScheduler:
-    """Return a scheduler that runs each job when it starts and then on the job's interval."""
+@asynccontextmanager
+async def run_scheduler(context: AppContext) -> AsyncIterator[AsyncIOScheduler]:
+    """Run each job at entry and then on its interval. The exit waits for the running jobs."""
+    running_tasks: set[asyncio.Task[None]] = set()
+
+    async def run_job(job: Job) -> None:
+        task = asyncio.create_task(run_job_exclusively(context.database, job))
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+        await task
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in _list_jobs(context):
-        run_job = partial(run_job_exclusively, context.database, job)
         trigger = IntervalTrigger(seconds=job.interval_s, start_date=SCHEDULE_EPOCH)
-        scheduler.add_job(run_job, name=job.name)
-        scheduler.add_job(run_job, trigger, name=job.name)
-    return scheduler
+        scheduler.add_job(run_job, args=[job], name=job.name)
+        scheduler.add_job(run_job, trigger, args=[job], id=job.name, name=job.name)
+    scheduler.start()
+    try:
+        yield scheduler
+    finally:
+        # AsyncIOScheduler.shutdown cancels running jobs without awaiting them.
+        scheduler.pause()
+        # A job that was submitted before the pause starts on the next event loop iteration.
+        await asyncio.sleep(0)
+        await asyncio.gather(*running_tasks, return_exceptions=True)
+        scheduler.shutdown()
 
 
 async def run_job_exclusively(database: Database, job: Job) -> None:
     """Run `job` unless another worker is running it."""
     lock_key = get_advisory_lock_key(f"job:{job.name}")
-    # APScheduler cancels a running job at shutdown and would log that as a failure.
-    with suppress(asyncio.CancelledError):
-        async with database.create_session() as session:
-            if await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
-                await job.action()
+    async with database.create_session() as session:
+        if await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            await job.action()
 
 
 def _list_jobs(context: AppContext) -> list[Job]:

@@ -3,10 +3,11 @@ from datetime import timedelta
 from unittest.mock import AsyncMock
 
 import pytest
-from apscheduler.events import EVENT_JOB_EXECUTED
+from apscheduler.events import EVENT_JOB_SUBMITTED
 
+from clearway.app import lifespan
 from clearway.context import get_app_context
-from clearway.jobs import Job, create_scheduler, run_job_exclusively
+from clearway.jobs import Job, run_job_exclusively, run_scheduler
 from tests.support.clock import NOW
 from tests.support.factories import create_record
 from tests.support.responses import list_source_ids
@@ -40,26 +41,39 @@ async def test_failed_job_releases_its_lock(database):
 
 async def test_scheduler_ingests_feeds_at_start(app, write_feed, fetch_delta):
     write_feed("main", create_record("A"))
-    scheduler = create_scheduler(get_app_context(app))
-    startup_job, *_ = scheduler.get_jobs()
-    scheduler.remove_all_jobs()
-    scheduler.add_job(startup_job.func, startup_job.trigger)
-    job_executed = asyncio.Event()
-    scheduler.add_listener(lambda event: job_executed.set(), EVENT_JOB_EXECUTED)
+    job_submitted = asyncio.Event()
 
-    scheduler.start()
-    await asyncio.wait_for(job_executed.wait(), timeout=60)
-    scheduler.shutdown()
+    async with run_scheduler(get_app_context(app)) as scheduler:
+        scheduler.add_listener(lambda event: job_submitted.set(), EVENT_JOB_SUBMITTED)
+        await asyncio.wait_for(job_submitted.wait(), timeout=60)
 
     assert list_source_ids(await fetch_delta()) == ["A"]
 
 
 @pytest.mark.parametrize("start_delay_s", [1, 299])
 async def test_next_ingestion_time_is_independent_of_worker_start(app, start_delay_s):
-    _, periodic_job, *_ = create_scheduler(get_app_context(app)).get_jobs()
+    async with run_scheduler(get_app_context(app)) as scheduler:
+        trigger = scheduler.get_job("ingest_feeds").trigger
 
-    next_time = periodic_job.trigger.get_next_fire_time(
-        None, NOW + timedelta(seconds=start_delay_s)
-    )
+    next_time = trigger.get_next_fire_time(None, NOW + timedelta(seconds=start_delay_s))
 
     assert next_time == NOW + timedelta(seconds=300)
+
+
+async def test_shutdown_waits_for_running_job(app, monkeypatch):
+    job_started, shutdown_started, job_finished = asyncio.Event(), asyncio.Event(), asyncio.Event()
+
+    async def query_during_shutdown(database, *_):
+        job_started.set()
+        await shutdown_started.wait()
+        async with database.create_session() as session:
+            await session.connection()
+        job_finished.set()
+
+    monkeypatch.setattr("clearway.jobs.ingest_feeds", query_during_shutdown)
+
+    async with lifespan(app):
+        await asyncio.wait_for(job_started.wait(), timeout=60)
+        shutdown_started.set()
+
+    assert job_finished.is_set()

@@ -1,6 +1,8 @@
 from collections.abc import Callable, Coroutine
+from contextlib import suppress
 from http import HTTPStatus
 from typing import Any
+from uuid import UUID
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
@@ -11,12 +13,13 @@ from clearway.auth.sessions import get_session_user
 from clearway.body_limit import extend_body_limit
 from clearway.context import get_app_context
 from clearway.documents.file_inspection import MAX_FILE_SIZE_BYTES, FileTooLargeError
+from clearway.documents.uploads import enforce_document_limit
 from clearway.errors import create_field_error
 from clearway.pilots.membership import find_member, require_member
 
 
 class UploadRoute(APIRoute):
-    """Accepts a large body, from operators' members only.
+    """Accepts a large body, only from a member whose operator is within its document limit.
 
     A dependency cannot do this, because FastAPI reads the body before it resolves dependencies.
     """
@@ -25,7 +28,7 @@ class UploadRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_upload(request: Request) -> Response:
-            await _authenticate_member(request)
+            await _authorize_upload(request)
             extend_body_limit(request, MAX_FILE_SIZE_BYTES)
             try:
                 return await handle_request(request)
@@ -37,10 +40,13 @@ class UploadRoute(APIRoute):
         return handle_upload
 
 
-async def _authenticate_member(request: Request) -> None:
+async def _authorize_upload(request: Request) -> None:
     """Uses its own database session, so that a slow upload holds no connection."""
     context = get_app_context(request.app)
     session_id = await get_session_id(context, await bearer_scheme(request))
     async with context.database.create_session() as session:
         user = await get_session_user(session, session_id, now=context.gateways.clock.now())
-        require_member(await find_member(session, user))
+        member = require_member(await find_member(session, user))
+        # The route's own validation reports an `id` that is not a UUID.
+        with suppress(ValueError):
+            await enforce_document_limit(session, member, UUID(request.path_params["id"]))

@@ -3,8 +3,10 @@ from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.database import count_rows
 from clearway.documents.enums import DocumentType
 from clearway.documents.file_inspection import inspect_file
 from clearway.documents.models import DocumentRow, ObsoleteFileRow
@@ -14,9 +16,22 @@ from clearway.documents.service import (
     invalidate_open_review,
     require_writable_type,
 )
+from clearway.errors import create_field_error
 from clearway.gateways.file_storage import FileStorage
 from clearway.pilots.membership import Member
 from clearway.pilots.service import get_pilot
+
+MAX_DOCUMENTS_PER_OPERATOR = 200
+
+
+async def enforce_document_limit(session: AsyncSession, member: Member, document_id: UUID) -> None:
+    """`document_id` is not counted, so that a replacement is accepted at the limit."""
+    statement = select(DocumentRow).where(
+        DocumentRow.operator_id == member.operator.id, DocumentRow.id != document_id
+    )
+    if await count_rows(session, statement) >= MAX_DOCUMENTS_PER_OPERATOR:
+        detail = f"operator has reached max_document_count={MAX_DOCUMENTS_PER_OPERATOR}"
+        raise create_field_error("file", "tooManyDocuments", detail)
 
 
 async def save_document(
@@ -30,6 +45,7 @@ async def save_document(
     """Create or replace a document. Every check precedes the write to `file_storage`."""
     document = await find_writable_document(session, member, document_id)
     require_writable_type(member, request.type)
+    await enforce_document_limit(session, member, document_id)
     pilot_id = await _resolve_pilot_id(session, member, document, request)
     file_name = request.file_name or request.file.filename or ""
     metadata = await asyncio.to_thread(inspect_file, request.file.file, file_name)
@@ -58,6 +74,8 @@ async def _resolve_pilot_id(
 ) -> UUID | None:
     current_pilot_id = None if document is None else document.pilot_id
     if request.pilot_id is None:
+        if document is not None and document.type == request.type:
+            return current_pilot_id
         is_personal = request.type == DocumentType.PILOT_COMPETENCY
         return (current_pilot_id or member.pilot.id) if is_personal else None
     if request.pilot_id == current_pilot_id:

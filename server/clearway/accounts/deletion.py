@@ -6,7 +6,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from clearway.accounts.invitations import lock_related_operators
 from clearway.auth.models import UserRow
 from clearway.documents.models import DocumentRow
-from clearway.documents.service import discard_document
+from clearway.documents.service import discard_document, invalidate_open_review
+from clearway.operators.models import OperatorRow
 from clearway.operators.service import anonymize_operator
 from clearway.pilots.membership import find_member
 from clearway.pilots.models import PilotRow
@@ -28,6 +29,7 @@ async def delete_account(session: AsyncSession, user: UserRow, now: datetime) ->
 
     for document in (await session.exec(documents)).all():
         await discard_document(session, document)
+        invalidate_open_review(await session.get_one(OperatorRow, document.operator_id))
     for pilot in (await session.exec(select(PilotRow).where(is_erased_pilot))).all():
         await anonymize_pilot(session, pilot)
     await session.delete(user)

@@ -84,3 +84,16 @@ async def test_records_are_purged_after_retention_period(
     await delete_expired_records(get_app_context(app))
 
     assert (drone_id in await dump_database(database)) == is_retained
+
+
+async def test_deletion_of_pilot_with_document_invalidates_open_review(users):
+    admin = await users.create_org_admin()
+    pilot = await users.create_org_pilot(admin)
+    approver = await users.create_user(is_approver=True)
+    await pilot.create_document(type="pilotCompetency")
+    reviewed_version = (await admin.get_account())["operator"]["version"]
+    await pilot.delete("/account")
+
+    response = await approver.decide_operator(admin, "activate", expectedVersion=reviewed_version)
+
+    assert response.json()["code"] == "versionConflict"

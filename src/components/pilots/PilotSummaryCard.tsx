@@ -17,7 +17,7 @@ export function PilotSummaryCard({ pilot }: { pilot: Pilot }): ReactElement {
         <View className="mb-1 flex-row">
           <PilotStatusBadge status={pilot.status} />
         </View>
-        <Text role="heading" variant="cardTitle">
+        <Text role="heading" variant={pilot.name ? 'cardTitle' : 'bodyStrong'}>
           {getPilotName(pilot)}
         </Text>
         {pilot.name ? (

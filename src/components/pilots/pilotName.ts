@@ -2,5 +2,5 @@ import type { Pilot } from '../../types/api';
 
 /** A pilot without a name is known by the invited address. */
 export function getPilotName(pilot: Pilot): string {
-  return pilot.name ?? pilot.inviteEmail;
+  return pilot.name || pilot.inviteEmail;
 }

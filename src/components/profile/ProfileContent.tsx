@@ -15,6 +15,8 @@ import { WelcomeCard } from './WelcomeCard';
 
 function PilotSections({ account }: { account: Account }): ReactElement {
   const { availableActions, invitations, operator, user } = account;
+  // No checklist step lifts a suspension, and an invitee need not register.
+  const hasChecklist = operator ? operator.status !== 'suspended' : invitations.length === 0;
 
   return (
     <>
@@ -35,7 +37,7 @@ function PilotSections({ account }: { account: Account }): ReactElement {
           hasOperator={operator !== null}
         />
       ))}
-      {(operator || invitations.length === 0) && <ChecklistSection account={account} />}
+      {hasChecklist && <ChecklistSection account={account} />}
       {operator && (
         <>
           <DocumentSection canAdd={availableActions.includes('uploadDocument')} />

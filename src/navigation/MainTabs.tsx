@@ -77,7 +77,6 @@ export function MainTabs(): ReactElement {
         </>
       ) : (
         <>
-          {' '}
           <Tab.Screen
             name="Plans"
             component={PlanListScreen}

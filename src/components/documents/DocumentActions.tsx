@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDeleteDocumentMutation } from '../../hooks/documentQueries';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getErrorMessage } from '../../services/api/errorMessage';
 import { showSuccessToast } from '../../services/toasts';
 import type { Document } from '../../types/api';
@@ -12,7 +12,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 export function DocumentActions({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useRootNavigation();
   const deleteMutation = useDeleteDocumentMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, type, fileName, availableActions } = document;

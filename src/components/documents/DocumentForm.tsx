@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountQuery } from '../../hooks/accountQueries';
 import { useUploadDocumentMutation } from '../../hooks/documentQueries';
 import { useRecordId } from '../../hooks/useRecordId';
 import type { PickedFile } from '../../platform/documents';
@@ -18,7 +19,7 @@ import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
 import { StackScreen } from '../ui/StackScreen';
-import { DOCUMENT_ICONS, DOCUMENT_TYPES } from './documentTypes';
+import { DOCUMENT_ICONS } from './documentIcons';
 import { FileField } from './FileField';
 import { UploadProgress } from './UploadProgress';
 
@@ -37,6 +38,7 @@ interface DocumentFormProps {
 export function DocumentForm({ document, initialType }: DocumentFormProps): ReactElement {
   const { t } = useTranslation();
   const id = useRecordId(document?.id);
+  const uploadableTypes = useAccountQuery().data?.uploadableDocumentTypes ?? [];
   const [progressPercent, setProgressPercent] = useState(0);
   const { mutate, isPending, error } = useUploadDocumentMutation(setProgressPercent);
   const form = useForm<DocumentFormValues>({
@@ -104,7 +106,7 @@ export function DocumentForm({ document, initialType }: DocumentFormProps): Reac
         control={form.control}
         name="type"
         label={t('documents.form.type')}
-        options={DOCUMENT_TYPES.map((type) => ({
+        options={uploadableTypes.map((type) => ({
           value: type,
           label: t(`documents.types.${type}`),
         }))}

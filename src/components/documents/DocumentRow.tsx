@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Document } from '../../types/api';
 import { DocumentStatusRow } from './DocumentStatusRow';
 
 export function DocumentRow({ document }: { document: Document }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useRootNavigation();
 
   return (
     <DocumentStatusRow

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDocumentsQuery } from '../../hooks/documentQueries';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Document } from '../../types/api';
 import { QueryContent } from '../query/QueryContent';
 import { Button } from '../ui/Button';
@@ -21,7 +21,7 @@ function sortByExpiry(documents: Document[]): Document[] {
 
 export function DocumentSection({ canAdd }: { canAdd: boolean }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useRootNavigation();
   const documentsQuery = useDocumentsQuery();
 
   const openForm = (): void => navigation.navigate('DocumentForm', {});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Document } from '../../types/api';
 import { ListRow } from '../ui/ListRow';
-import { DOCUMENT_ICONS } from './documentTypes';
+import { DOCUMENT_ICONS } from './documentIcons';
 import { EXPIRY_TONES, ExpiryBadge } from './ExpiryBadge';
 import { useDocumentTexts } from './useDocumentTexts';
 

@@ -6,6 +6,7 @@ import { SimulatedSafeAreaProvider } from '../../../dev/fakes/SimulatedSafeAreaP
 import { IosDateTimePicker } from './IosDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 function renderPicker(

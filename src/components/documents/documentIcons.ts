@@ -8,5 +8,3 @@ export const DOCUMENT_ICONS: Record<DocumentType, IconName> = {
   authorisation: 'key',
   other: 'document-attach',
 };
-
-export const DOCUMENT_TYPES = Object.keys(DOCUMENT_ICONS) as DocumentType[];

@@ -1,0 +1,121 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
+import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { MAX_FILE_SIZE_BYTES } from '../../services/documents/fileRules';
+
+let stubApi: StubApi;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: TEST_NOW });
+  stubApi = createStubApi();
+});
+
+async function openForm(fetch = stubApi.fetch) {
+  const fakes = await launchSignedIn({ ...stubApi, fetch });
+  await openTab('Profile');
+  await pressButton('Add document');
+  return fakes;
+}
+
+async function fillForm({ content = '%PDF-', fetch = stubApi.fetch } = {}) {
+  const { files } = await openForm(fetch);
+  files.queueFile('policy.pdf', content);
+  await pressButton('Choose a file');
+  await pressButton(/^Type/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Insurance' }));
+  await advanceClock();
+}
+
+function listUploads() {
+  return stubApi.requests.filter(({ method }) => method === 'PUT');
+}
+
+function fetchWithStalledUpload(request: Request): Promise<Response> {
+  if (request.method !== 'PUT') return stubApi.fetch(request);
+  return new Promise((_resolve, reject) => request.signal.addEventListener('abort', reject));
+}
+
+test('lists an uploaded document with its expiry date', async () => {
+  await fillForm();
+  await pressButton(/^Expiry date/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2028-03-03T00:00'));
+
+  await pressButton('Upload');
+
+  expect(screen.getByText('Expires 3 Mar 2028')).toBeOnTheScreen();
+});
+
+test('offers only the types that the account may upload', async () => {
+  stubApi.records.account.uploadableDocumentTypes = ['pilotCompetency'];
+  await openForm();
+
+  await pressButton(/^Type/);
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName(/Pilot competency/);
+});
+
+test('asks for a file when none is chosen', async () => {
+  await openForm();
+
+  await pressButton('Upload');
+
+  expect(screen.getByText('Choose a file or a photo.')).toBeOnTheScreen();
+});
+
+test.each([
+  { sizeBytes: 0, message: /This file is empty/ },
+  { sizeBytes: MAX_FILE_SIZE_BYTES + 1, message: /larger than 10 MB/ },
+])('refuses a file of $sizeBytes bytes before sending it', async ({ sizeBytes, message }) => {
+  await fillForm({ content: 'x'.repeat(sizeBytes) });
+
+  await pressButton('Upload');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(listUploads()).toHaveLength(0);
+});
+
+test('retries a failed upload with the same id', async () => {
+  await fillForm();
+  stubApi.failNextRequest('PUT', '/documents/{id}', 'network');
+  await pressButton('Upload');
+
+  await pressButton('Retry');
+
+  const expectedPath = `/documents/${stubApi.records.documents[0]?.id}`;
+  expect(listUploads().map(({ path }) => path)).toEqual([expectedPath, expectedPath]);
+});
+
+test('shows the progress until the timeout', async () => {
+  await fillForm({ fetch: fetchWithStalledUpload });
+  await pressButton('Upload');
+
+  await advanceClock(115_000);
+
+  expect(screen.getByRole('progressbar', { name: 'Uploading' })).toHaveAccessibilityValue({
+    now: 50,
+  });
+});
+
+test('times out after 120 s', async () => {
+  await fillForm({ fetch: fetchWithStalledUpload });
+  await pressButton('Upload');
+
+  await advanceClock(120_000);
+
+  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+});
+
+test('cancels the upload when the form is discarded', async () => {
+  const fetch = jest.fn(fetchWithStalledUpload);
+  await fillForm({ fetch });
+  await pressButton('Upload');
+  const [upload] = fetch.mock.lastCall!;
+
+  await pressButton('Close');
+  await pressButton('Discard');
+  await advanceClock(1_000);
+
+  expect(upload.signal.aborted).toBe(true);
+});

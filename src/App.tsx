@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
+import { useMembershipCacheReset } from './hooks/accountQueries';
 import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
 import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
 import { useAccountLanguageSync, useLanguageTracking } from './hooks/useLanguage';
@@ -27,6 +28,7 @@ function RunningApp(): ReactElement {
   useDeviceStatusTracking();
   useLocationTracking();
   useAccountLanguageSync();
+  useMembershipCacheReset();
   useAirspaceSyncQuery({ isScheduler: true });
 
   return (

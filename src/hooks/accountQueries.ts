@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import { sendRequest } from '../services/api/client';
 import { usePreferencesStore } from '../store/preferencesStore';
@@ -29,4 +30,21 @@ export function useIsApproverMode(): boolean {
   const prefersPilotMode = usePreferencesStore((state) => state.prefersPilotMode);
 
   return role === 'approver' && !prefersPilotMode;
+}
+
+/** Drops an operator's cached records once the user no longer belongs to it. */
+export function useMembershipCacheReset(): void {
+  const { queryClient } = useServices();
+  const account = useAccountQuery().data;
+  const operatorIdRef = useRef(account?.operator?.id);
+
+  useEffect(() => {
+    const previousOperatorId = operatorIdRef.current;
+    operatorIdRef.current = account?.operator?.id;
+    if (!account || !previousOperatorId || previousOperatorId === account.operator?.id) return;
+    void queryClient.resetQueries({
+      predicate: ({ meta, queryKey }) =>
+        meta?.isPersisted === true && queryKey[0] !== ACCOUNT_KEY[0],
+    });
+  }, [account, queryClient]);
 }

@@ -1,16 +1,22 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { sendRequest } from '../services/api/client';
-import type { OperatorRequest } from '../types/api';
+import type { Account, Operator, OperatorRequest } from '../types/api';
 import { ACCOUNT_KEY } from './accountQueries';
 import { useServices } from './useServices';
 
-export function useSaveOperatorMutation(): UseMutationResult<unknown, Error, OperatorRequest> {
+export function useSaveOperatorMutation(): UseMutationResult<Operator, Error, OperatorRequest> {
   const { api, queryClient } = useServices();
 
   return useMutation({
     mutationFn: (body) => sendRequest((signal) => api.PUT('/operator', { body, signal })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY }),
+    onSuccess: (operator) => {
+      queryClient.setQueryData<Account>(
+        ACCOUNT_KEY,
+        (account) => account && { ...account, operator },
+      );
+      return queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY });
+    },
   });
 }
 

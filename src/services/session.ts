@@ -1,3 +1,4 @@
+import { setPrefersPilotMode } from '../store/preferencesStore';
 import { clearSession, type Session, setSession, useSessionStore } from '../store/sessionStore';
 import type { Services } from './services';
 
@@ -12,6 +13,7 @@ export async function restoreSession({ secureStore }: Services): Promise<void> {
 export async function endSession({ queryClient, secureStore }: Services): Promise<void> {
   await secureStore.deleteSecret(SESSION_SECRET_KEY);
   clearSession();
+  setPrefersPilotMode(false);
   queryClient.removeQueries();
 }
 

@@ -46,18 +46,21 @@ class DroneAssignmentRequest(ApiModel):
     drone_ids: list[UUID] = Field(max_length=1000)
 
 
-class Pilot(ApiModel):
-    id: UUID
-    operator_id: UUID
-    invite_email: str
-    name: str | None
-    phone: str | None
+class Certificate(ApiModel):
     cert_no: str | None
     cert_expires: date | None
     cert_status: ExpiryStatus | None = Field(
         description="Null unless both `certNo` and `certExpires` are set."
     )
     cert_days_until_expiry: int | None = Field(description="0 on the last valid day.")
+
+
+class Pilot(Certificate):
+    id: UUID
+    operator_id: UUID
+    invite_email: str
+    name: str | None
+    phone: str | None
     status: PilotStatus
     is_owner: bool
     drone_ids: list[UUID]

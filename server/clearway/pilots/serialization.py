@@ -9,7 +9,7 @@ from clearway.expiry import count_days_until_expiry
 from clearway.pilots.enums import PilotAction, PilotStatus
 from clearway.pilots.membership import Member
 from clearway.pilots.models import DroneAssignmentRow, PilotRow
-from clearway.pilots.schemas import Pilot
+from clearway.pilots.schemas import Certificate, Pilot
 from clearway.pilots.service import get_certificate_status
 
 
@@ -26,9 +26,7 @@ async def serialize_pilots(
         drone_ids_by_pilot_id[assignment.pilot_id].append(assignment.drone_id)
     return [
         Pilot(
-            **pilot.model_dump(),
-            cert_status=get_certificate_status(pilot, today),
-            cert_days_until_expiry=count_days_until_expiry(pilot.cert_expires, today),
+            **pilot.model_dump() | dict(serialize_certificate(pilot, today)),
             is_owner=pilot.user_id == viewer.operator.owner_user_id,
             drone_ids=drone_ids_by_pilot_id[pilot.id],
             available_actions=_list_actions(pilot, viewer),
@@ -41,6 +39,15 @@ async def serialize_pilot(
     session: AsyncSession, pilot: PilotRow, viewer: Member, today: date
 ) -> Pilot:
     return (await serialize_pilots(session, [pilot], viewer, today))[0]
+
+
+def serialize_certificate(pilot: PilotRow, today: date) -> Certificate:
+    return Certificate(
+        cert_no=pilot.cert_no,
+        cert_expires=pilot.cert_expires,
+        cert_status=get_certificate_status(pilot, today),
+        cert_days_until_expiry=count_days_until_expiry(pilot.cert_expires, today),
+    )
 
 
 def _list_actions(pilot: PilotRow, viewer: Member) -> list[PilotAction]:

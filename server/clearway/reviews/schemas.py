@@ -7,6 +7,7 @@ from clearway.fields import BLANK_AS_NONE, MULTI_LINE, OptionalName
 from clearway.operators.enums import OperatorStatus, ReviewAction
 from clearway.operators.schemas import Operator
 from clearway.pagination import Page, PageQuery
+from clearway.pilots.schemas import Certificate
 from clearway.schemas import ApiModel
 
 MAX_VERSION = 2**31 - 1
@@ -28,7 +29,7 @@ class DecisionRequest(ApiModel):
     )
 
 
-class OwnerContact(ApiModel):
+class OwnerContact(Certificate):
     email: str
     name: str | None
     phone: str | None

@@ -12,6 +12,7 @@ from clearway.operators.models import OperatorRow
 from clearway.operators.service import IS_VISIBLE_TO_APPROVERS, serialize_operator
 from clearway.pagination import fetch_page
 from clearway.pilots.models import PilotRow
+from clearway.pilots.serialization import serialize_certificate
 from clearway.reviews.decisions import TRANSITIONS, is_own_operator
 from clearway.reviews.schemas import OperatorDetail, OperatorPage, OperatorQuery, OwnerContact
 
@@ -50,7 +51,12 @@ async def get_operator_detail(
     actions = [action for action in TRANSITIONS if TRANSITIONS[action].source == operator.status]
     return OperatorDetail(
         **operator.model_dump(),
-        owner=OwnerContact(email=owner.invite_email, name=owner.name, phone=owner.phone),
+        owner=OwnerContact(
+            email=owner.invite_email,
+            name=owner.name,
+            phone=owner.phone,
+            **dict(serialize_certificate(owner, today)),
+        ),
         documents=[serialize_document(document, None, today) for document in documents],
         is_own_operator=is_own,
         available_actions=[] if is_own else actions,

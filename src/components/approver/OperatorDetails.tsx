@@ -5,10 +5,12 @@ import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { OperatorDetail } from '../../types/api';
 import { DocumentRow } from '../documents/DocumentRow';
+import { CertificateSummary } from '../pilots/CertificateSummary';
 import { getCountryName } from '../profile/countries';
 import { NoticeCard } from '../profile/NoticeCard';
 import { OperatorCard } from '../profile/OperatorCard';
 import { ContactCard } from '../settings/ContactCard';
+import { Card } from '../ui/Card';
 import { DataStrip } from '../ui/DataStrip';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -64,6 +66,9 @@ export function OperatorDetails({ operator }: { operator: OperatorDetail }): Rea
       </Section>
       <Section title={t('approver.review.owner')}>
         <ContactCard {...operator.owner} />
+        <Card className="flex-row px-3.5 py-3">
+          <CertificateSummary pilot={operator.owner} />
+        </Card>
       </Section>
     </>
   );

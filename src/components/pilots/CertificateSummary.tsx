@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import type { Pilot } from '../../types/api';
+import type { Certificate } from '../../types/api';
 import { ExpiryBadge } from '../documents/ExpiryBadge';
 import { Text } from '../ui/Text';
 
 /** The number and expiry of a pilot's competency certificate. */
-export function CertificateSummary({ pilot }: { pilot: Pilot }): ReactElement {
+export function CertificateSummary({ pilot }: { pilot: Certificate }): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatters();
   const { certNo, certExpires, certStatus, certDaysUntilExpiry } = pilot;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,12 +33,9 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   children,
-}: ConfirmDialogProps): ReactElement | null {
+}: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
-  const isScreenFocused = useIsFocused();
 
-  // A modal would cover the sign-in screen that opens when the action finds the session expired.
-  if (!isScreenFocused) return null;
   return (
     <Dialog title={title} onClose={onCancel}>
       <Text color="textSecondary">{message}</Text>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -19,9 +20,12 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
   const { t } = useTranslation();
   const { topPx, bottomPx } = useScreenInsets();
   const isMotionReduced = useReducedMotion();
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
+      // A modal would cover the sign-in screen that opens when the session has expired.
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

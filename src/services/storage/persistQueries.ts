@@ -21,7 +21,7 @@ function getUserId(): string | null {
 
 /** Includes a query whose last refetch failed: offline is when its data is needed. */
 function isPersistedQuery({ meta, state }: Query): boolean {
-  return meta?.isPersisted === true && state.data !== undefined;
+  return getUserId() !== null && meta?.isPersisted === true && state.data !== undefined;
 }
 
 /** Restores the signed-in user's persisted queries, then saves each change until unsubscribed. */
@@ -36,7 +36,8 @@ export async function persistQueries(
 
   return queryClient.getQueryCache().subscribe((event) => {
     const hasDataChanged =
-      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+      event.type === 'removed' ||
+      (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
     if (!hasDataChanged || !event.query.meta?.isPersisted) return;
     const state = dehydrate(queryClient, { shouldDehydrateQuery: isPersistedQuery });
     file.writeValue({ userId: getUserId(), state }).catch(onWriteError);

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import type { Certificate } from '../../types/api';
+import type { Pilot } from '../../types/api';
 import { ExpiryBadge } from '../documents/ExpiryBadge';
 import { Text } from '../ui/Text';
+
+type Certificate = Pick<Pilot, 'certNo' | 'certExpires' | 'certStatus' | 'certDaysUntilExpiry'>;
 
 /** The number and expiry of a pilot's competency certificate. */
 export function CertificateSummary({ pilot }: { pilot: Certificate }): ReactElement {

@@ -1,7 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { DocumentType } from './api';
+import type { Area, DocumentType } from './api';
+
+/** What a quick check hands to the plan form. A null `startMs` means now. */
+export interface CheckedFlight {
+  area: Area;
+  maxHeightM: number;
+  startMs: number | null;
+  durationMs: number;
+}
 
 export type TabParamList = {
   Map: undefined;
@@ -27,6 +35,11 @@ export type RootStackParamList = {
   PilotInvite: undefined;
   Pilot: { pilotId: string };
   PilotForm: { pilotId: string };
+  PlanForm: { planId?: string; flight?: CheckedFlight };
+  Plan: { planId: string };
+  PlanReview: { planId: string };
+  Messages: { planId: string };
+  Notifications: undefined;
   OperatorReview: { operatorId: string };
 };
 

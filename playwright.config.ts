@@ -32,7 +32,8 @@ export default defineConfig({
     baseURL: E2E_PREVIEW_URL,
     actionTimeout: 60_000,
     browserName: 'chromium',
-    launchOptions: { executablePath: findChromiumPath() },
+    // Software rendering is faster than an emulated GPU.
+    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,

@@ -62,7 +62,7 @@ export function FileField({ value, error, isDisabled, onChange }: FileFieldProps
         {value && (
           <Card>
             <ListRow
-              icon="document-attach"
+              icon="document"
               iconTone={error ? 'prohibited' : 'accent'}
               title={value.name}
               subtitle={formatFileSize(value.sizeBytes)}

@@ -6,5 +6,5 @@ export const DOCUMENT_ICONS: Record<DocumentType, IconName> = {
   insurance: 'shield-checkmark',
   pilotCompetency: 'ribbon',
   authorisation: 'key',
-  other: 'document-attach',
+  other: 'document',
 };

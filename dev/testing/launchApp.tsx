@@ -1,23 +1,15 @@
 import { act, cleanupAsync, render } from '@testing-library/react-native';
-import type { StoreApi } from 'zustand';
 
 import { App } from '../../src/App';
 import { i18n } from '../../src/i18n';
 import { DEFAULT_LANGUAGE } from '../../src/i18n/languages';
 import { SESSION_SECRET_KEY } from '../../src/services/session';
-import { useAirspaceStore } from '../../src/store/airspaceStore';
-import { useCameraStore } from '../../src/store/cameraStore';
-import { useFlightStore } from '../../src/store/flightStore';
-import { useLocationStore } from '../../src/store/locationStore';
-import { useMapSettingsStore } from '../../src/store/mapSettingsStore';
-import { useMapSheetStore } from '../../src/store/mapSheetStore';
-import { usePreferencesStore } from '../../src/store/preferencesStore';
-import { useSessionStore } from '../../src/store/sessionStore';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createMemorySecureStore } from '../fakes/memorySecureStore';
 import { STUB_TOKEN } from '../stub-api/routes/auth';
 import type { StubApi } from '../stub-api/stubApi';
 import { convertToSession } from './testLogins';
+import { resetStores } from './zustandMock';
 
 type LaunchOptions = NonNullable<Parameters<typeof createFakeAdapters>[0]>;
 type Fakes = ReturnType<typeof createFakeAdapters>;
@@ -27,10 +19,6 @@ export const TEST_NOW = new Date('2027-01-09T13:32:00Z');
 
 const SETTLE_DURATION_MS = 100;
 
-function resetStore<State>(store: StoreApi<State>): void {
-  store.setState(store.getInitialState(), true);
-}
-
 /** Requires Jest's fake timers. */
 export async function advanceClock(durationMs = SETTLE_DURATION_MS): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -39,14 +27,7 @@ export async function advanceClock(durationMs = SETTLE_DURATION_MS): Promise<voi
 /** A cold start of the whole app on fake adapters, up to the end of its first sync. */
 export async function launchApp(options: LaunchOptions): Promise<Fakes> {
   await cleanupAsync();
-  resetStore(useAirspaceStore);
-  resetStore(useCameraStore);
-  resetStore(useFlightStore);
-  resetStore(useLocationStore);
-  resetStore(useMapSettingsStore);
-  resetStore(useMapSheetStore);
-  resetStore(usePreferencesStore);
-  resetStore(useSessionStore);
+  resetStores();
   await i18n.changeLanguage(DEFAULT_LANGUAGE);
 
   const fakes = createFakeAdapters(options);

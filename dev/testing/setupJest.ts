@@ -10,6 +10,8 @@ jest.mock('react-native-keyboard-controller', () =>
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('./bottomSheetMock'));
 
+jest.mock('zustand', () => jest.requireActual<object>('./zustandMock'));
+
 // Jest has no layout, and FlashList renders no row into a list of zero height.
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual<typeof import('react-native')>('react-native').FlatList,

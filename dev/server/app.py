@@ -1,7 +1,5 @@
 """The production application with the additions that the preview and end-to-end tests need."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from datetime import timedelta
 
 from fastapi import APIRouter, FastAPI, status
@@ -10,11 +8,10 @@ from pydantic import Field
 from starlette.types import ASGIApp
 
 from clearway.app import create_app
-from clearway.context import AppContext, ContextDependency, get_app_context
 from clearway.gateways import create_gateways
-from clearway.ingestion.service import IngestionResult, ingest_feeds
 from clearway.schemas import ApiModel
 from clearway.settings import Settings
+from dev.server.airspace import create_airspace_router
 from dev.server.clock import AdjustableClock
 from dev.server.logins import router as logins_router
 
@@ -26,13 +23,11 @@ class ClockUpdate(ApiModel):
     offset_s: float = Field(ge=-MAX_CLOCK_OFFSET_S, le=MAX_CLOCK_OFFSET_S)
 
 
-class IngestionResponse(ApiModel):
-    failed_feed_ids: list[str]
-
-
 def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
     app = create_app(settings, create_gateways(settings, clock))
-    app.include_router(_create_dev_router(clock))
+    app.include_router(_create_clock_router(clock))
+    # The routers' lifespans run in this order, and the sample plans need the ingested zones.
+    app.include_router(create_airspace_router())
     app.include_router(logins_router)
     return app
 
@@ -48,27 +43,11 @@ def allow_loopback_origins(app: ASGIApp) -> ASGIApp:
     )
 
 
-def _create_dev_router(clock: AdjustableClock) -> APIRouter:
-    router = APIRouter(prefix="/dev", lifespan=_ingest_before_serving)
+def _create_clock_router(clock: AdjustableClock) -> APIRouter:
+    router = APIRouter(prefix="/dev")
 
     @router.put("/clock", status_code=status.HTTP_204_NO_CONTENT)
     async def set_clock_offset(update: ClockUpdate) -> None:
         clock.offset = timedelta(seconds=update.offset_s)
 
-    @router.post("/ingest")
-    async def trigger_ingestion(context: ContextDependency) -> IngestionResponse:
-        result = await _run_ingestion(context)
-        return IngestionResponse(failed_feed_ids=list(result.errors_by_feed_id))
-
     return router
-
-
-@asynccontextmanager
-async def _ingest_before_serving(app: FastAPI) -> AsyncIterator[None]:
-    """Delay the first response until ingestion ends. Production ingests in the background."""
-    await _run_ingestion(get_app_context(app))
-    yield
-
-
-async def _run_ingestion(context: AppContext) -> IngestionResult:
-    return await ingest_feeds(context.database, context.country_config, context.gateways.clock)

@@ -55,11 +55,11 @@ def build_feed(now: datetime) -> dict[str, object]:
     tables = tomllib.loads(ZONES_PATH.read_text("utf-8"))["zones"]
     return {
         "title": "Clearway sample zones, not for navigation",
-        "features": [_build_record(SampleZone.model_validate(table), now) for table in tables],
+        "features": [build_record(SampleZone.model_validate(table), now) for table in tables],
     }
 
 
-def _build_record(zone: SampleZone, now: datetime) -> dict[str, object]:
+def build_record(zone: SampleZone, now: datetime) -> dict[str, object]:
     return {
         "identifier": zone.identifier,
         "country": "LUX",

@@ -6,7 +6,7 @@ from datetime import datetime
 from pathlib import Path
 
 from dev.server.sample_country.coverage import read_country_outline
-from dev.server.sample_country.feed import build_feed
+from dev.server.sample_country.feed import SampleZone, build_feed, build_record
 
 COUNTRY_CONFIG_PATH = Path(__file__).with_name("country.toml")
 
@@ -18,3 +18,12 @@ def write_sample_country(output_directory: Path, now: datetime) -> Path:
     (output_directory / "coverage.geojson").write_text(coverage.model_dump_json(), "utf-8")
     (output_directory / "zones.json").write_text(json.dumps(build_feed(now), indent=2), "utf-8")
     return shutil.copyfile(COUNTRY_CONFIG_PATH, output_directory / "country.toml")
+
+
+def append_zone(feed_path: Path, zone: SampleZone, now: datetime) -> None:
+    feed = json.loads(feed_path.read_text("utf-8"))
+    feed["features"].append(build_record(zone, now))
+    # The rename is atomic, so a scheduled ingestion never reads a partial document.
+    temporary_path = feed_path.with_suffix(".tmp")
+    temporary_path.write_text(json.dumps(feed, indent=2), "utf-8")
+    temporary_path.replace(feed_path)

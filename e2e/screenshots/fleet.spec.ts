@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createUser } from '../support/accounts';
 import { setDeviceState } from '../support/device';
 import { fillNewDrone, openDrones, openPilots } from '../support/fleet';
-import { fillField, pressButton } from '../support/signIn';
+import { pressButton } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
 async function openAdminDrones(page: Page): Promise<void> {

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { COLORS, type ColorName } from '../../constants/theme';
+import { type ColorName, COLORS } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TINT_CLASSES } from './tones';

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
-import { COLORS, type ColorName } from '../../constants/theme';
+import { type ColorName, COLORS } from '../../constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

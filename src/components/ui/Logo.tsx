@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { COLORS, type ColorName } from '../../constants/theme';
+import { type ColorName, COLORS } from '../../constants/theme';
 
 interface LogoProps {
   sizePx: number;

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { COLORS, type ColorName } from '../../constants/theme';
+import { type ColorName, COLORS } from '../../constants/theme';
 
 const VARIANT_CLASSES = {
   screenTitle: 'font-title text-[30px] leading-[38px] narrow:text-[24px] narrow:leading-[30px]',

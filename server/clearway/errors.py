@@ -25,6 +25,24 @@ class ErrorCode(StrEnum):
     INVALID_STATUS = "invalidStatus"
     VERSION_CONFLICT = "versionConflict"
     ALREADY_MEMBER = "alreadyMember"
+    PLAN_ALREADY_SUBMITTED = "planAlreadySubmitted"
+    FLIGHT_ACTIVE = "flightActive"
+    OPERATOR_PENDING = "operatorPending"
+    OPERATOR_SUSPENDED = "operatorSuspended"
+    INSURANCE_EXPIRED = "insuranceExpired"
+    DRONE_REQUIRED = "droneRequired"
+    DRONE_ARCHIVED = "droneArchived"
+    DRONE_NOT_ASSIGNED = "droneNotAssigned"
+    PILOT_REQUIRED = "pilotRequired"
+    PILOT_NOT_ACTIVE = "pilotNotActive"
+    CERTIFICATE_MISSING = "certificateMissing"
+    CERTIFICATE_EXPIRED = "certificateExpired"
+    NO_ZONE_DATA = "noZoneData"
+    OUTSIDE_COVERAGE = "outsideCoverage"
+    AREA_PROHIBITED = "areaProhibited"
+    START_IN_PAST = "startInPast"
+    START_TOO_SOON = "startTooSoon"
+    PURPOSE_REQUIRED = "purposeRequired"
     FILE_TOO_LARGE = "fileTooLarge"
     UNSUPPORTED_FILE_TYPE = "unsupportedFileType"
     FILE_EMPTY = "fileEmpty"
@@ -48,6 +66,24 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.INVALID_STATUS: HTTPStatus.CONFLICT,
     ErrorCode.VERSION_CONFLICT: HTTPStatus.CONFLICT,
     ErrorCode.ALREADY_MEMBER: HTTPStatus.CONFLICT,
+    ErrorCode.PLAN_ALREADY_SUBMITTED: HTTPStatus.CONFLICT,
+    ErrorCode.FLIGHT_ACTIVE: HTTPStatus.CONFLICT,
+    ErrorCode.OPERATOR_PENDING: HTTPStatus.CONFLICT,
+    ErrorCode.OPERATOR_SUSPENDED: HTTPStatus.CONFLICT,
+    ErrorCode.INSURANCE_EXPIRED: HTTPStatus.CONFLICT,
+    ErrorCode.DRONE_REQUIRED: HTTPStatus.CONFLICT,
+    ErrorCode.DRONE_ARCHIVED: HTTPStatus.CONFLICT,
+    ErrorCode.DRONE_NOT_ASSIGNED: HTTPStatus.CONFLICT,
+    ErrorCode.PILOT_REQUIRED: HTTPStatus.CONFLICT,
+    ErrorCode.PILOT_NOT_ACTIVE: HTTPStatus.CONFLICT,
+    ErrorCode.CERTIFICATE_MISSING: HTTPStatus.CONFLICT,
+    ErrorCode.CERTIFICATE_EXPIRED: HTTPStatus.CONFLICT,
+    ErrorCode.NO_ZONE_DATA: HTTPStatus.CONFLICT,
+    ErrorCode.OUTSIDE_COVERAGE: HTTPStatus.CONFLICT,
+    ErrorCode.AREA_PROHIBITED: HTTPStatus.CONFLICT,
+    ErrorCode.START_IN_PAST: HTTPStatus.CONFLICT,
+    ErrorCode.START_TOO_SOON: HTTPStatus.CONFLICT,
+    ErrorCode.PURPOSE_REQUIRED: HTTPStatus.CONFLICT,
     ErrorCode.FILE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.UNSUPPORTED_FILE_TYPE: HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
     ErrorCode.FILE_EMPTY: HTTPStatus.UNPROCESSABLE_ENTITY,

@@ -4,6 +4,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.accounts.invitations import lock_related_operators
+from clearway.accounts.plan_erasure import erase_user_from_plans
 from clearway.auth.models import UserRow
 from clearway.documents.models import DocumentRow
 from clearway.documents.service import discard_document, invalidate_open_review
@@ -18,6 +19,7 @@ async def delete_account(session: AsyncSession, user: UserRow, now: datetime) ->
     """Erase the user's personal data in every operator, and close the operator that they own."""
     await lock_related_operators(session, user)
     member = await find_member(session, user)
+    await erase_user_from_plans(session, user, member, now)
     is_erased_pilot = col(PilotRow.invite_email) == user.email
     is_erased_document = col(DocumentRow.pilot_id).in_(select(PilotRow.id).where(is_erased_pilot))
     documents = select(DocumentRow).where(is_erased_document)

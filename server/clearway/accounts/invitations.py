@@ -19,6 +19,8 @@ from clearway.pilots.enums import PilotStatus
 from clearway.pilots.membership import Member, find_member
 from clearway.pilots.models import PilotRow
 from clearway.pilots.service import deactivate_pilot, require_current_pilot
+from clearway.plans.access import build_ownership_filter
+from clearway.plans.models import PlanRow
 
 
 async def list_invitations(session: AsyncSession, user: UserRow) -> list[Invitation]:
@@ -39,6 +41,7 @@ async def can_join_operator(session: AsyncSession, member: Member | None) -> boo
         and await count_other_pilots(session, member) == 0
         and await count_rows(session, select_visible_drones(member)) == 0
         and await count_rows(session, select_visible_documents(member)) == 0
+        and await count_rows(session, select(PlanRow).where(build_ownership_filter(member))) == 0
     )
 
 

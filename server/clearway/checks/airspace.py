@@ -8,6 +8,7 @@ from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Protocol
 from uuid import UUID
 
 import shapely
@@ -35,6 +36,15 @@ CLEARANCE_CATEGORIES = (Category.SPECIFIC, Category.CERTIFIED)
 
 # Planar geometry does not wrap, so an area across the antimeridian or a pole is never covered.
 WORLD_POLYGON = shapely.box(-180, -90, 180, 90)
+
+
+class MatchedZone(Protocol):
+    """The fields that determine the result once a zone is known to count."""
+
+    id: UUID
+    name: str
+    restriction: Restriction
+    heliport_clearance: bool
 
 
 @dataclass(frozen=True)
@@ -98,16 +108,26 @@ def check_airspace(
     shape = area.create_shape()
     zones = _find_matching_zones(airspace, shape, max_height_m, start, end)
     unavailable_reason = _find_unavailable_reason(airspace, shape)
-    verdict = VERDICT_BY_RESTRICTION[zones[0].restriction] if zones else Verdict.ALLOWED
     return CheckResult(
-        verdict=verdict if unavailable_reason is None else None,
+        verdict=get_verdict(zones) if unavailable_reason is None else None,
         unavailable_reason=unavailable_reason,
         zones=zones,
         ats_coordination=any(zone.ats_coordination for zone in zones),
-        needs_clearance=(
-            category in CLEARANCE_CATEGORIES or any(zone.heliport_clearance for zone in zones)
-        ),
+        needs_clearance=is_clearance_needed(zones, category),
     )
+
+
+def get_verdict(zones: Sequence[MatchedZone]) -> Verdict:
+    """`zones` must be sorted by `get_zone_sort_key`."""
+    return VERDICT_BY_RESTRICTION[zones[0].restriction] if zones else Verdict.ALLOWED
+
+
+def is_clearance_needed(zones: Sequence[MatchedZone], category: Category | None) -> bool:
+    return category in CLEARANCE_CATEGORIES or any(zone.heliport_clearance for zone in zones)
+
+
+def get_zone_sort_key(zone: MatchedZone) -> tuple[int, str, UUID]:
+    return RESTRICTIONS_STRICTEST_FIRST.index(zone.restriction), zone.name, zone.id
 
 
 def _find_unavailable_reason(airspace: Airspace, shape: Shape) -> UnavailableReason | None:
@@ -130,10 +150,7 @@ def _find_matching_zones(
             and shape.intersects(candidate.polygon)
         ):
             zones_by_id[candidate.zone.id] = candidate.zone
-    return sorted(
-        zones_by_id.values(),
-        key=lambda zone: (RESTRICTIONS_STRICTEST_FIRST.index(zone.restriction), zone.name, zone.id),
-    )
+    return sorted(zones_by_id.values(), key=get_zone_sort_key)
 
 
 def _overlaps_height_band(volume: Volume, max_height_m: float) -> bool:

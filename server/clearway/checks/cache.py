@@ -2,10 +2,13 @@ import asyncio
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from clearway.checks.airspace import Airspace
 from clearway.geojson import MultiPolygon
 from clearway.zones.cache import ZoneCache
 from clearway.zones.freshness import Freshness
+from clearway.zones.schemas import ZoneDelta
 
 MAX_SNAPSHOT_AGE = timedelta(seconds=1)
 
@@ -13,38 +16,43 @@ MAX_SNAPSHOT_AGE = timedelta(seconds=1)
 @dataclass(frozen=True)
 class AirspaceSnapshot:
     airspace: Airspace
-    cursor: str
     freshness: Freshness
     read_at: datetime
 
 
 class AirspaceCache:
-    """A worker's `Airspace`, compared with the database at most once per MAX_SNAPSHOT_AGE."""
+    """A worker's `Airspace`, rebuilt when the zone revision changes."""
 
     def __init__(self, zone_cache: ZoneCache, coverage: MultiPolygon) -> None:
         self._zone_cache = zone_cache
         self._coverage = coverage
-        self._lock = asyncio.Lock()
+        self._snapshot_lock = asyncio.Lock()
         self._snapshot: AirspaceSnapshot | None = None
+        self._airspace_lock = asyncio.Lock()
+        self._airspace_key: tuple[str, bool] | None = None
+        self._airspace = Airspace([], coverage, has_zone_data=False)
 
     async def get_snapshot(self, now: datetime) -> AirspaceSnapshot:
-        async with self._lock:
+        """Return a snapshot that is less than MAX_SNAPSHOT_AGE old."""
+        async with self._snapshot_lock:
             # The absolute value also expires the snapshot when the clock is set back.
             if self._snapshot is None or abs(now - self._snapshot.read_at) >= MAX_SNAPSHOT_AGE:
-                self._snapshot = await self._read_snapshot(now)
+                delta = await self._zone_cache.get_reset_delta(now)
+                self._snapshot = await self._create_snapshot(delta, now)
             return self._snapshot
 
-    async def _read_snapshot(self, now: datetime) -> AirspaceSnapshot:
-        delta = await self._zone_cache.get_reset_delta(now)
-        has_zone_data = delta.data_as_of is not None
-        airspace = self._find_cached_airspace(delta.cursor, has_zone_data)
-        if airspace is None:
-            airspace = await asyncio.to_thread(Airspace, delta.zones, self._coverage, has_zone_data)
-        freshness = Freshness(delta.data_as_of, delta.feed_defect)
-        return AirspaceSnapshot(airspace, delta.cursor, freshness, read_at=now)
+    async def get_current_snapshot(self, session: AsyncSession, now: datetime) -> AirspaceSnapshot:
+        """Return the snapshot of the revision that `session` has locked."""
+        delta = await self._zone_cache.read_reset_delta(session, now)
+        return await self._create_snapshot(delta, now)
 
-    def _find_cached_airspace(self, cursor: str, has_zone_data: bool) -> Airspace | None:
-        if self._snapshot is None or self._snapshot.cursor != cursor:
-            return None
-        airspace = self._snapshot.airspace
-        return airspace if airspace.has_zone_data == has_zone_data else None
+    async def _create_snapshot(self, delta: ZoneDelta, now: datetime) -> AirspaceSnapshot:
+        has_zone_data = delta.data_as_of is not None
+        freshness = Freshness(delta.data_as_of, delta.feed_defect)
+        async with self._airspace_lock:
+            if self._airspace_key != (delta.cursor, has_zone_data):
+                self._airspace = await asyncio.to_thread(
+                    Airspace, delta.zones, self._coverage, has_zone_data
+                )
+                self._airspace_key = (delta.cursor, has_zone_data)
+            return AirspaceSnapshot(self._airspace, freshness, read_at=now)

@@ -59,14 +59,6 @@ async def save_drone(
     return service.serialize_drone(drone, owner)
 
 
-@router.post("/drones/{id}/archive")
-async def archive_drone(id: UUID, owner: OwnerDependency, session: SessionDependency) -> Drone:
-    drone = await service.get_drone(session, owner, id)
-    drone.archived = True
-    await session.commit()
-    return service.serialize_drone(drone, owner)
-
-
 @router.post("/drones/{id}/restore")
 async def restore_drone(id: UUID, owner: OwnerDependency, session: SessionDependency) -> Drone:
     drone = await service.get_drone(session, owner, id)

@@ -14,7 +14,6 @@ from clearway.feeds.results import ParsedZone
 from clearway.ingestion.changes import ZoneChanges
 from clearway.zones.enums import Restriction
 from clearway.zones.models import ZoneRow
-from clearway.zones.revisions import create_revision
 
 
 async def list_zone_rows(session: AsyncSession, feed_id: str) -> Sequence[ZoneRow]:
@@ -28,14 +27,9 @@ async def list_zone_rows(session: AsyncSession, feed_id: str) -> Sequence[ZoneRo
     return result.all()
 
 
-async def publish_changes(
-    session: AsyncSession, feed_id: str, changes: ZoneChanges, now: datetime
+async def write_changes(
+    session: AsyncSession, feed_id: str, changes: ZoneChanges, revision: int, now: datetime
 ) -> None:
-    """Write `changes` as one new revision. Empty `changes` keep the current revision."""
-    if changes.is_empty:
-        return
-    revision = (await create_revision(session)).number
-
     async def upsert_zones(zones: list[ParsedZone], preserved_columns: set[str]) -> None:
         rows = await asyncio.to_thread(_encode_zones, zones, feed_id, revision, now)
         await _upsert_rows(session, rows, preserved_columns)

@@ -16,7 +16,8 @@ from clearway.feeds.parser import parse_feed
 from clearway.feeds.results import ParsedFeed
 from clearway.gateways.clock import Clock
 from clearway.ingestion.changes import ZoneChanges, compute_changes, has_unreadable_zones
-from clearway.ingestion.repository import list_zone_rows, publish_changes
+from clearway.ingestion.publication import publish_zones
+from clearway.ingestion.repository import list_zone_rows
 from clearway.ingestion.sources import fetch_document
 from clearway.logs import logger
 from clearway.zones.freshness import compute_feed_expiry
@@ -58,13 +59,12 @@ async def _synchronize_feed_list(
     new_rows = [FeedStatus(feed_id=feed_id).model_dump() for feed_id in feed_ids]
     await session.exec(insert(FeedStatus).values(new_rows).on_conflict_do_nothing())
 
-    obsolete_statuses = await session.exec(
-        select(FeedStatus).where(col(FeedStatus.feed_id).not_in(feed_ids)).with_for_update()
-    )
-    for status in obsolete_statuses.all():
+    obsolete_statuses = select(FeedStatus).where(col(FeedStatus.feed_id).not_in(feed_ids))
+    while status := (await session.exec(obsolete_statuses.limit(1).with_for_update())).first():
         removed_keys = [row.key for row in await list_zone_rows(session, status.feed_id)]
-        await publish_changes(session, status.feed_id, ZoneChanges(removed_keys=removed_keys), now)
+        await publish_zones(session, status.feed_id, ZoneChanges(removed_keys=removed_keys), now)
         await session.delete(status)
+        await session.commit()
         logger.info("feed_removed", feed_id=status.feed_id, removed_count=len(removed_keys))
     await session.commit()
 
@@ -88,7 +88,8 @@ async def _ingest_feed(
     status.has_unreadable_zones = has_unreadable_zones(
         stored_rows, parsed_feed.rejected_records, now
     )
-    await publish_changes(session, feed.id, changes, now)
+    # Plans can change during the fetch, so their re-check needs a later time than `now`.
+    await publish_zones(session, feed.id, changes, clock.now())
     await _record_success(session, status, now)
     await session.commit()
     logger.info(

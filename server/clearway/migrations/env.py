@@ -9,6 +9,7 @@ import clearway.documents.models
 import clearway.drones.models
 import clearway.operators.models
 import clearway.pilots.models
+import clearway.plans.models
 import clearway.zones.models  # noqa: F401
 from clearway.database import open_blocking_connection
 from clearway.settings import DatabaseSettings, load_settings

@@ -42,6 +42,11 @@ async def find_member(
     return None if row is None else Member(user, *row)
 
 
+async def is_own_operator(session: AsyncSession, user: UserRow, operator: OperatorRow) -> bool:
+    member = await find_member(session, user)
+    return member is not None and member.operator.id == operator.id
+
+
 def require_member(member: Member | None) -> Member:
     if member is None:
         raise DomainError(ErrorCode.REGISTRATION_REQUIRED, "user belongs to no operator")

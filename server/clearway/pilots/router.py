@@ -10,7 +10,7 @@ from clearway.pilots import invitations, service
 from clearway.pilots.dependencies import (
     MemberDependency,
     OptionalMemberDependency,
-    OrgAdminDependency,
+    UnlockedOrgAdminDependency,
 )
 from clearway.pilots.models import PilotRow
 from clearway.pilots.schemas import InvitationRequest, Pilot, PilotPage, PilotRequest
@@ -43,7 +43,7 @@ async def list_pilots(
 @router.post("/pilots")
 async def invite_pilot(
     request: InvitationRequest,
-    admin: OrgAdminDependency,
+    admin: UnlockedOrgAdminDependency,
     context: ContextDependency,
     session: SessionDependency,
     now: NowDependency,
@@ -76,13 +76,3 @@ async def update_pilot(
     service.update_pilot(pilot, request)
     await session.commit()
     return await serialize_pilot(session, pilot, member, today)
-
-
-@router.delete("/pilots/{id}")
-async def remove_pilot(
-    id: UUID, admin: OrgAdminDependency, session: SessionDependency, today: TodayDependency
-) -> Pilot:
-    """Remove a pilot or withdraw an invitation."""
-    pilot = await service.remove_pilot(session, admin, id)
-    await session.commit()
-    return await serialize_pilot(session, pilot, admin, today)

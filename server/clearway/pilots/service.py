@@ -44,11 +44,10 @@ def update_pilot(pilot: PilotRow, request: PilotRequest) -> None:
     pilot.sqlmodel_update(request.model_dump(by_alias=False))
 
 
-async def remove_pilot(session: AsyncSession, admin: Member, pilot_id: UUID) -> PilotRow:
+async def get_removable_pilot(session: AsyncSession, admin: Member, pilot_id: UUID) -> PilotRow:
     pilot = await get_pilot(session, admin, pilot_id)
     if pilot.id == admin.pilot.id:
         raise DomainError(ErrorCode.FORBIDDEN, f"pilot_id={pilot_id} is the operator's owner")
-    await deactivate_pilot(session, pilot)
     return pilot
 
 

@@ -4,13 +4,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
 from clearway.errors import DomainError, ErrorCode, NotFoundError, create_field_error
-from clearway.gateways.mail import Mail
-from clearway.mail.catalogue import MailTemplate, render_mail
+from clearway.live.events import LiveResource, publish_change
+from clearway.notifications.enums import NotificationKind, NotificationTargetType
+from clearway.notifications.service import Notice, notify_users
 from clearway.operators.enums import OperatorStatus, ReviewAction
 from clearway.operators.models import OperatorDecisionRow, OperatorRow
 from clearway.operators.service import (
@@ -18,7 +19,12 @@ from clearway.operators.service import (
     lock_operators,
     require_operator_status,
 )
-from clearway.pilots.membership import find_member
+from clearway.pilots.enums import PilotStatus
+from clearway.pilots.membership import is_own_operator
+from clearway.pilots.models import PilotRow
+from clearway.plans.cancellation import cancel_matching_plans
+from clearway.plans.enums import PlanStatusReason
+from clearway.plans.models import PlanRow
 from clearway.reviews.schemas import DecisionRequest
 
 
@@ -26,7 +32,7 @@ from clearway.reviews.schemas import DecisionRequest
 class Transition:
     source: OperatorStatus
     target: OperatorStatus
-    mail_template: MailTemplate
+    template: str
 
     @property
     def requires_reason(self) -> bool:
@@ -35,16 +41,16 @@ class Transition:
 
 TRANSITIONS = {
     ReviewAction.ACTIVATE: Transition(
-        OperatorStatus.SUBMITTED, OperatorStatus.ACTIVE, MailTemplate.OPERATOR_ACTIVATED
+        OperatorStatus.SUBMITTED, OperatorStatus.ACTIVE, "operator_activated"
     ),
     ReviewAction.RETURN: Transition(
-        OperatorStatus.SUBMITTED, OperatorStatus.DRAFT, MailTemplate.OPERATOR_RETURNED
+        OperatorStatus.SUBMITTED, OperatorStatus.DRAFT, "operator_returned"
     ),
     ReviewAction.SUSPEND: Transition(
-        OperatorStatus.ACTIVE, OperatorStatus.SUSPENDED, MailTemplate.OPERATOR_SUSPENDED
+        OperatorStatus.ACTIVE, OperatorStatus.SUSPENDED, "operator_suspended"
     ),
     ReviewAction.REINSTATE: Transition(
-        OperatorStatus.SUSPENDED, OperatorStatus.ACTIVE, MailTemplate.OPERATOR_REINSTATED
+        OperatorStatus.SUSPENDED, OperatorStatus.ACTIVE, "operator_reinstated"
     ),
 }
 
@@ -57,11 +63,6 @@ async def get_reviewable_operator(session: AsyncSession, operator_id: UUID) -> O
     return operator
 
 
-async def is_own_operator(session: AsyncSession, reviewer: UserRow, operator: OperatorRow) -> bool:
-    member = await find_member(session, reviewer)
-    return member is not None and member.operator.id == operator.id
-
-
 async def decide_operator(
     session: AsyncSession,
     *,
@@ -70,8 +71,8 @@ async def decide_operator(
     request: DecisionRequest,
     reviewer: UserRow,
     now: datetime,
-) -> tuple[OperatorRow, Mail | None]:
-    """Return the operator and the mail for its owner. A retry changes nothing and has no mail."""
+) -> OperatorRow:
+    """A retry changes nothing and notifies nobody."""
     transition = TRANSITIONS[action]
     if transition.requires_reason and request.reason is None:
         raise create_field_error("reason", "missing", f"action={action} requires a reason")
@@ -85,7 +86,7 @@ async def decide_operator(
     )
     await lock_operators(session, operator_id)
     if await _is_latest_decision(session, decision):
-        return await session.get_one(OperatorRow, operator_id), None
+        return await session.get_one(OperatorRow, operator_id)
 
     operator = await get_reviewable_operator(session, operator_id)
     if await is_own_operator(session, reviewer, operator):
@@ -100,7 +101,13 @@ async def decide_operator(
     operator.status_reason = request.reason if transition.requires_reason else None
     operator.version += 1
     session.add(decision)
-    return operator, await _render_owner_mail(session, operator, transition.mail_template)
+    if action == ReviewAction.SUSPEND:
+        is_in_operator = col(PlanRow.operator_id) == operator_id
+        await cancel_matching_plans(
+            session, is_in_operator, PlanStatusReason.OPERATOR_SUSPENDED, now
+        )
+    await _announce_decision(session, operator, transition.template, now)
+    return operator
 
 
 async def _is_latest_decision(session: AsyncSession, decision: OperatorDecisionRow) -> bool:
@@ -113,14 +120,23 @@ async def _is_latest_decision(session: AsyncSession, decision: OperatorDecisionR
     return (await session.exec(statement)).first() is not None
 
 
-async def _render_owner_mail(
-    session: AsyncSession, operator: OperatorRow, template: MailTemplate
-) -> Mail:
-    owner = await session.get_one(UserRow, operator.owner_user_id)
-    return render_mail(
-        template,
-        owner.email,
-        owner.language,
-        operator_name=operator.legal_name,
-        reason=operator.status_reason,
+async def _announce_decision(
+    session: AsyncSession, operator: OperatorRow, template: str, now: datetime
+) -> None:
+    member_statement = (
+        select(UserRow.id)
+        .join(PilotRow)
+        .where(PilotRow.operator_id == operator.id, PilotRow.status == PilotStatus.ACTIVE)
     )
+    member_ids = set(await session.exec(member_statement))
+    notice = Notice(
+        user_ids=member_ids & {operator.owner_user_id},
+        kind=NotificationKind.MESSAGE,
+        template=template,
+        parameters={"operator_name": operator.legal_name, "reason": operator.status_reason or ""},
+        target_type=NotificationTargetType.PROFILE,
+        target_id=operator.id,
+        sends_email=True,
+    )
+    await notify_users(session, [notice], now=now)
+    await publish_change(session, LiveResource.ACCOUNT, user_ids=member_ids)

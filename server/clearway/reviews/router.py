@@ -1,14 +1,11 @@
-from contextlib import suppress
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Query
+from fastapi import APIRouter, Depends, Query
 
 from clearway.auth.dependencies import ApproverDependency
-from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency, TodayDependency
-from clearway.gateways.mail import Mail, MailError
 from clearway.operators.enums import ReviewAction
 from clearway.reviews import service
 from clearway.reviews.decisions import decide_operator, get_reviewable_operator
@@ -24,14 +21,12 @@ class DecisionHandler:
     id: UUID
     request: DecisionRequest
     reviewer: ApproverDependency
-    context: ContextDependency
     session: SessionDependency
     now: NowDependency
     today: TodayDependency
-    background_tasks: BackgroundTasks
 
     async def apply_action(self, action: ReviewAction) -> OperatorDetail:
-        operator, mail = await decide_operator(
+        operator = await decide_operator(
             self.session,
             operator_id=self.id,
             action=action,
@@ -43,14 +38,7 @@ class DecisionHandler:
             self.session, operator, self.reviewer, self.today
         )
         await self.session.commit()
-        if mail is not None:
-            self.background_tasks.add_task(self._notify_owner, mail)
         return detail
-
-    async def _notify_owner(self, mail: Mail) -> None:
-        # A mail outage must not block a suspension. The sender logs the failure.
-        with suppress(MailError):
-            await self.context.gateways.mail_sender.send_mail(mail)
 
 
 DecisionDependency = Annotated[DecisionHandler, Depends()]

@@ -11,9 +11,10 @@ from clearway.documents.service import serialize_document
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import IS_VISIBLE_TO_APPROVERS, serialize_operator
 from clearway.pagination import fetch_page
+from clearway.pilots.membership import is_own_operator
 from clearway.pilots.models import PilotRow
 from clearway.pilots.serialization import serialize_certificate
-from clearway.reviews.decisions import TRANSITIONS, is_own_operator
+from clearway.reviews.decisions import TRANSITIONS
 from clearway.reviews.schemas import OperatorDetail, OperatorPage, OperatorQuery, OwnerContact
 
 
@@ -51,13 +52,17 @@ async def get_operator_detail(
     actions = [action for action in TRANSITIONS if TRANSITIONS[action].source == operator.status]
     return OperatorDetail(
         **operator.model_dump(),
-        owner=OwnerContact(
-            email=owner.invite_email,
-            name=owner.name,
-            phone=owner.phone,
-            **dict(serialize_certificate(owner, today)),
-        ),
+        owner=serialize_contact(owner, today),
         documents=[serialize_document(document, None, today) for document in documents],
         is_own_operator=is_own,
         available_actions=[] if is_own else actions,
+    )
+
+
+def serialize_contact(pilot: PilotRow, today: date) -> OwnerContact:
+    return OwnerContact(
+        email=pilot.invite_email,
+        name=pilot.name,
+        phone=pilot.phone,
+        **dict(serialize_certificate(pilot, today)),
     )

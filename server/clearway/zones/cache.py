@@ -5,6 +5,8 @@ import gzip
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from clearway.database import Database
 from clearway.zones.enums import FeedDefect
 from clearway.zones.revisions import find_revision
@@ -25,7 +27,14 @@ class ZoneCache:
 
     async def get_reset_delta(self, now: datetime) -> ZoneDelta:
         """Return every zone, with the current cursor and freshness."""
-        async with self._lock, self._database.create_snapshot_session() as session:
+        async with self._database.create_snapshot_session() as session:
+            # Connect before locking: the lock's waiters can hold every pooled connection.
+            await session.connection()
+            return await self.read_reset_delta(session, now)
+
+    async def read_reset_delta(self, session: AsyncSession, now: datetime) -> ZoneDelta:
+        """`session` must be a snapshot session or hold the revision lock."""
+        async with self._lock:
             base_revision = await find_revision(session, self._cursor)
             delta = await get_delta(session, base_revision=base_revision, now=now)
             self._apply_delta(delta)

@@ -25,6 +25,12 @@ async def find_revision(session: AsyncSession, cursor: str | None) -> ZoneRevisi
     return result.one_or_none()
 
 
+async def lock_current_revision(session: AsyncSession) -> int:
+    """Wait for a running publication, and block new ones until the transaction ends."""
+    result = await session.exec(select(ZoneRevisionCounter.revision).with_for_update(read=True))
+    return result.one()
+
+
 async def create_revision(session: AsyncSession) -> ZoneRevision:
     """Increment the counter, which stays locked until the transaction of `session` ends."""
     result = await session.exec(select(ZoneRevisionCounter).with_for_update())

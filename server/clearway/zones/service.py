@@ -17,16 +17,16 @@ async def get_delta(
 ) -> ZoneDelta:
     """Return the changes after `base_revision`, or every zone if it is None.
 
-    `session` must be a snapshot session, so that the zones and the cursor agree.
+    `session` must be a snapshot session or hold the revision lock, so that zones and cursor agree.
     """
     revision = await get_current_revision(session)
     freshness = await get_freshness(session, now)
     zones: list[Zone] = []
     removed_ids: list[UUID] = []
     if base_revision is None:
-        zones = await _list_zones(session, after_revision=0)
+        zones = await list_zones(session, after_revision=0)
     elif base_revision.number < revision.number:
-        zones = await _list_zones(session, after_revision=base_revision.number)
+        zones = await list_zones(session, after_revision=base_revision.number)
         removed_ids = await _list_removed_ids(session, after_revision=base_revision.number)
     return ZoneDelta(
         cursor=str(revision.cursor),
@@ -38,7 +38,7 @@ async def get_delta(
     )
 
 
-async def _list_zones(session: AsyncSession, *, after_revision: int) -> list[Zone]:
+async def list_zones(session: AsyncSession, *, after_revision: int) -> list[Zone]:
     result = await session.exec(
         select(ZoneRow).where(ZoneRow.revision > after_revision, not_(col(ZoneRow.is_removed)))
     )

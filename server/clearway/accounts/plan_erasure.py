@@ -1,0 +1,44 @@
+"""What an account deletion does to plans."""
+
+from datetime import datetime
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.auth.models import UserRow
+from clearway.errors import DomainError, ErrorCode
+from clearway.pilots.membership import Member
+from clearway.pilots.models import PilotRow
+from clearway.plans.cancellation import cancel_locked_plans
+from clearway.plans.enums import PlanStatus, PlanStatusReason
+from clearway.plans.models import PlanRow
+from clearway.plans.schedule import lock_plans
+
+
+async def erase_user_from_plans(
+    session: AsyncSession, user: UserRow, member: Member | None, now: datetime
+) -> None:
+    """Cancel and anonymize the plans that `user` flies, and all of an operator that they own."""
+    owned_operator_id = member.operator.id if member is not None and member.is_owner else None
+    pilot_statement = select(PilotRow.id).where(PilotRow.invite_email == user.email)
+    pilot_ids = set(await session.exec(pilot_statement))
+    # Deleting the user's row clears `creator_id`, so those plans are locked in order too.
+    locked_plans = await lock_plans(
+        session,
+        (col(PlanRow.operator_id) == owned_operator_id)
+        | col(PlanRow.pilot_id).in_(pilot_ids)
+        | (col(PlanRow.creator_id) == user.id),
+        now,
+    )
+    plans = [
+        plan
+        for plan in locked_plans
+        if plan.operator_id == owned_operator_id or plan.pilot_id in pilot_ids
+    ]
+    for plan in plans:
+        if plan.status == PlanStatus.ACTIVE:
+            raise DomainError(ErrorCode.FLIGHT_ACTIVE, f"plan_id={plan.id} has status=active")
+        plan.pilot = None
+        # Notes often hold contact data.
+        plan.notes = ""
+    await cancel_locked_plans(session, plans, PlanStatusReason.ACCOUNT_DELETED, now)

@@ -1,0 +1,46 @@
+"""What an approver reads before deciding on a plan."""
+
+from datetime import date
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.documents.models import DocumentRow
+from clearway.documents.service import serialize_document
+from clearway.drones.models import DroneRow
+from clearway.drones.schemas import Drone
+from clearway.operators.models import OperatorRow
+from clearway.operators.service import serialize_operator
+from clearway.pilots.membership import is_own_operator
+from clearway.pilots.models import PilotRow
+from clearway.plan_api.schemas import PlanReview
+from clearway.plan_api.serialization import PlanSerializer
+from clearway.plans.models import PlanRow
+from clearway.plans.overlaps import get_overlaps_by_plan_id
+from clearway.reviews.service import serialize_contact
+
+
+async def build_review(
+    session: AsyncSession, serializer: PlanSerializer, plan: PlanRow, today: date
+) -> PlanReview:
+    operator = await session.get_one(OperatorRow, plan.operator_id)
+    pilot = await session.get_one(PilotRow, plan.pilot_id)
+    drone = await session.get_one(DroneRow, plan.drone_id)
+    documents = await session.exec(
+        select(DocumentRow)
+        .where(
+            DocumentRow.operator_id == operator.id,
+            col(DocumentRow.pilot_id).is_(None) | (col(DocumentRow.pilot_id) == pilot.id),
+        )
+        .order_by(col(DocumentRow.created_at), col(DocumentRow.id))
+    )
+    overlaps_by_plan_id = await get_overlaps_by_plan_id(session, [plan])
+    return PlanReview(
+        plan=await serializer.serialize_detail(plan),
+        operator=serialize_operator(operator),
+        pilot=serialize_contact(pilot, today),
+        drone=Drone(**drone.model_dump(), available_actions=[]),
+        documents=[serialize_document(document, None, today) for document in documents],
+        overlapping_plans=await serializer.serialize_plans(overlaps_by_plan_id[plan.id]),
+        is_own_operator=await is_own_operator(session, serializer.viewer, operator),
+    )

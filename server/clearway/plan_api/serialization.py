@@ -1,0 +1,91 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from sqlmodel import col, select
+
+from clearway.auth.dependencies import UserDependency
+from clearway.context import ContextDependency
+from clearway.dependencies import NowDependency, SessionDependency
+from clearway.messages.summaries import get_thread_summaries
+from clearway.operators.models import OperatorRow
+from clearway.pilots.membership import Member, find_member
+from clearway.plan_api.preflight import run_preflight
+from clearway.plan_api.schemas import Plan, PlanDetail, PlanEvent
+from clearway.plans.access import get_owner_ids_by_plan_id
+from clearway.plans.enums import PlanAction, PlanStatus, SubmissionBlocker
+from clearway.plans.models import PlanEventRow, PlanRow
+from clearway.plans.schedule import list_due_transitions
+from clearway.plans.transitions import CANCELLABLE_STATUSES
+
+
+@dataclass
+class PlanSerializer:
+    """Builds responses for `viewer`. The query count is independent of the plan count."""
+
+    viewer: UserDependency
+    context: ContextDependency
+    session: SessionDependency
+    now: NowDependency
+
+    async def serialize_plans(self, plans: Sequence[PlanRow]) -> list[Plan]:
+        member = await find_member(self.session, self.viewer)
+        owner_ids_by_plan_id = await get_owner_ids_by_plan_id(self.session, plans)
+        threads = await get_thread_summaries(self.session, [plan.id for plan in plans], self.viewer)
+        name_statement = select(OperatorRow.id, OperatorRow.legal_name).where(
+            col(OperatorRow.id).in_({plan.operator_id for plan in plans})
+        )
+        names_by_operator_id = dict((await self.session.exec(name_statement)).all())
+        return [
+            Plan(
+                **dict(plan),
+                operator_name=names_by_operator_id[plan.operator_id],
+                unread_message_count=threads[plan.id].unread_count,
+                last_message=threads[plan.id].last_message,
+                available_actions=self._list_actions(
+                    plan, member, is_owner=self.viewer.id in owner_ids_by_plan_id[plan.id]
+                ),
+            )
+            for plan in plans
+        ]
+
+    async def serialize_detail(self, plan: PlanRow) -> PlanDetail:
+        [summary] = await self.serialize_plans([plan])
+        events = await self.session.exec(
+            select(PlanEventRow)
+            .where(PlanEventRow.plan_id == plan.id, PlanEventRow.version <= plan.version)
+            .order_by(col(PlanEventRow.version))
+        )
+        return PlanDetail(
+            **dict(summary),
+            events=[PlanEvent(**event.model_dump()) for event in events],
+            submission_blockers=await self._list_blockers(plan),
+        )
+
+    async def _list_blockers(self, plan: PlanRow) -> list[SubmissionBlocker]:
+        if plan.status != PlanStatus.DRAFT:
+            return []
+        operator = await self.session.get_one(OperatorRow, plan.operator_id)
+        preflight = await run_preflight(self.session, self.context, operator, plan, self.now)
+        return preflight.submission_blockers
+
+    def _list_actions(
+        self, plan: PlanRow, member: Member | None, *, is_owner: bool
+    ) -> list[PlanAction]:
+        due_transitions = list_due_transitions(plan, self.now)
+        status = due_transitions[-1].to_status if due_transitions else plan.status
+        is_own_operator = member is not None and member.operator.id == plan.operator_id
+        actions = []
+        if is_owner and status == PlanStatus.DRAFT:
+            actions += [PlanAction.EDIT, PlanAction.SUBMIT]
+        if is_owner and status in CANCELLABLE_STATUSES:
+            actions.append(PlanAction.CANCEL)
+        if plan.submitted_at is not None:
+            actions.append(PlanAction.MESSAGE)
+        if self.viewer.is_approver and not is_own_operator and status == PlanStatus.SUBMITTED:
+            actions += [PlanAction.APPROVE, PlanAction.REJECT]
+        return actions
+
+
+SerializerDependency = Annotated[PlanSerializer, Depends()]

@@ -1,0 +1,46 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.pilots.membership import Member
+from clearway.plans.drafts import lock_owned_plan
+from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
+from clearway.plans.models import PlanRow
+from clearway.plans.schedule import lock_plans
+from clearway.plans.transitions import CANCELLABLE_STATUSES, Transition, transition_plans
+
+
+async def cancel_plan(
+    session: AsyncSession, member: Member, plan_id: UUID, now: datetime
+) -> PlanRow:
+    plan = await lock_owned_plan(session, member, plan_id, now)
+    if plan.status != PlanStatus.CANCELLED:
+        transition = Transition(
+            plan, PlanStatus.CANCELLED, now, actor=PlanActor.OWNER, actor_id=member.user.id
+        )
+        await transition_plans(session, [transition], now)
+    return plan
+
+
+async def cancel_matching_plans(
+    session: AsyncSession, condition: ColumnElement[bool], reason: PlanStatusReason, now: datetime
+) -> None:
+    is_cancellable = col(PlanRow.status).in_(CANCELLABLE_STATUSES)
+    plans = await lock_plans(session, condition & is_cancellable, now)
+    await cancel_locked_plans(session, plans, reason, now)
+
+
+async def cancel_locked_plans(
+    session: AsyncSession, plans: Sequence[PlanRow], reason: PlanStatusReason, now: datetime
+) -> None:
+    """Active and finished plans keep their status."""
+    transitions = [
+        Transition(plan, PlanStatus.CANCELLED, now, reason)
+        for plan in plans
+        if plan.status in CANCELLABLE_STATUSES
+    ]
+    await transition_plans(session, transitions, now)

@@ -1,0 +1,130 @@
+import secrets
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.checks.flight_window import validate_flight_window
+from clearway.database import count_rows
+from clearway.drones.models import DroneRow
+from clearway.errors import NotFoundError
+from clearway.live.events import LiveResource, publish_change
+from clearway.pilots.membership import Member
+from clearway.pilots.service import get_pilot
+from clearway.plans.access import build_ownership_filter, list_owner_user_ids
+from clearway.plans.enums import PlanStatus
+from clearway.plans.models import PlanRow
+from clearway.plans.schedule import lock_plans
+from clearway.plans.schemas import PlanRequest
+from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
+
+# Omits 0, 1, I, L and O, which are easily confused.
+REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+MIN_DRAFT_START = datetime(2000, 1, 1, tzinfo=UTC)
+
+
+async def save_draft(
+    session: AsyncSession, member: Member, plan_id: UUID, request: PlanRequest, now: datetime
+) -> PlanRow:
+    """Return a plan that is no longer a draft unchanged: an offline save can arrive late."""
+    if await session.get(PlanRow, plan_id) is None:
+        return await _create_draft(session, member, plan_id, request, now)
+    plan = await lock_owned_plan(session, member, plan_id, now)
+    if plan.status == PlanStatus.DRAFT:
+        await _update_draft(session, member, plan, request, now)
+    return plan
+
+
+async def lock_owned_plan(
+    session: AsyncSession, member: Member, plan_id: UUID, now: datetime
+) -> PlanRow:
+    condition = (col(PlanRow.id) == plan_id) & build_ownership_filter(member)
+    plans = await lock_plans(session, condition, now)
+    if not plans:
+        raise NotFoundError("plan", plan_id)
+    return plans[0]
+
+
+async def validate_draft(
+    session: AsyncSession, member: Member, request: PlanRequest, now: datetime
+) -> dict[str, Any]:
+    """Return the column values for `request`, whose times may be in the past."""
+    reference_time = max(MIN_DRAFT_START, min(now, request.start))
+    validate_flight_window(request.start, request.end, now=reference_time)
+    west, south, east, north = request.area.create_shape().envelope.bounds
+    return dict(request) | {
+        "start": request.start.astimezone(UTC),
+        "end": request.end.astimezone(UTC),
+        "west": west,
+        "south": south,
+        "east": east,
+        "north": north,
+        "drone": await _get_drone_snapshot(session, member, request.drone_id),
+        "pilot": await _get_pilot_snapshot(session, member, request.pilot_id),
+    }
+
+
+async def _create_draft(
+    session: AsyncSession, member: Member, plan_id: UUID, request: PlanRequest, now: datetime
+) -> PlanRow:
+    plan = PlanRow(
+        **await validate_draft(session, member, request, now),
+        id=plan_id,
+        reference=await _generate_reference(session),
+        operator_id=member.operator.id,
+        creator_id=member.user.id,
+        created_at=now,
+        updated_at=now,
+    )
+    session.add(plan)
+    owner_ids = await list_owner_user_ids(session, plan)
+    await publish_change(session, LiveResource.PLANS, plan.id, user_ids=owner_ids)
+    return plan
+
+
+async def _update_draft(
+    session: AsyncSession, member: Member, plan: PlanRow, request: PlanRequest, now: datetime
+) -> None:
+    values = await validate_draft(session, member, request, now)
+    previous_owner_ids = await list_owner_user_ids(session, plan)
+    plan.sqlmodel_update(values)
+    if session.is_modified(plan):
+        plan.version += 1
+        plan.updated_at = now
+        owner_ids = previous_owner_ids | await list_owner_user_ids(session, plan)
+        await publish_change(session, LiveResource.PLANS, plan.id, user_ids=owner_ids)
+
+
+async def _get_drone_snapshot(
+    session: AsyncSession, member: Member, drone_id: UUID | None
+) -> DroneSnapshot | None:
+    if drone_id is None:
+        return None
+    # A drone that the member may no longer fly is a submission blocker, not a 404.
+    drone = await session.get(DroneRow, drone_id)
+    if drone is None or drone.operator_id != member.operator.id:
+        raise NotFoundError("drone", drone_id)
+    return DroneSnapshot(**drone.model_dump())
+
+
+async def _get_pilot_snapshot(
+    session: AsyncSession, member: Member, pilot_id: UUID | None
+) -> PilotSnapshot | None:
+    if pilot_id is None:
+        return None
+    pilot = await get_pilot(session, member, pilot_id)
+    return PilotSnapshot(
+        name=pilot.name or pilot.invite_email,
+        cert_no=pilot.cert_no,
+        cert_expires=pilot.cert_expires,
+    )
+
+
+async def _generate_reference(session: AsyncSession) -> str:
+    while True:
+        characters = "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(6))
+        reference = f"{characters[:3]}-{characters[3:]}"
+        if await count_rows(session, select(PlanRow).where(PlanRow.reference == reference)) == 0:
+            return reference

@@ -1,0 +1,79 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlmodel import Field, Index, SQLModel
+
+from clearway.checks.area import Area
+from clearway.checks.enums import Category, Verdict
+from clearway.json_column import PydanticJson
+from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
+from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot, ZoneSnapshot
+
+
+class PlanRow(SQLModel, table=True):
+    """Only `transition_plans` writes `status`."""
+
+    __tablename__ = "flight_plan"
+    __table_args__ = (
+        Index("ix_flight_plan_operator_order", "operator_id", "status", "start", "id"),
+        Index("ix_flight_plan_queue_order", "status", "submitted_at", "id"),
+        Index("ix_flight_plan_status_start", "status", "start"),
+    )
+
+    id: UUID = Field(primary_key=True)
+    reference: str = Field(unique=True)
+    version: int = 1
+    operator_id: UUID = Field(foreign_key="operator.id", ondelete="CASCADE")
+    creator_id: UUID | None = Field(foreign_key="user_account.id", ondelete="SET NULL", index=True)
+
+    area: Area = Field(sa_type=PydanticJson(TypeAdapter(Area)))
+    # The bounding box of `area`, in degrees.
+    west: float
+    south: float
+    east: float
+    north: float
+    max_height_m: float
+    start: datetime
+    end: datetime
+    category: Category
+    purpose: str
+    notes: str
+    drone_id: UUID | None = Field(foreign_key="drone.id", ondelete="CASCADE", index=True)
+    pilot_id: UUID | None = Field(foreign_key="pilot.id", ondelete="CASCADE", index=True)
+    drone: DroneSnapshot | None = Field(sa_type=PydanticJson(TypeAdapter(DroneSnapshot)))
+    pilot: PilotSnapshot | None = Field(sa_type=PydanticJson(TypeAdapter(PilotSnapshot)))
+
+    # Set at submission, and updated by each revision that changes `zones`.
+    verdict: Verdict | None = None
+    ats_coordination: bool = False
+    needs_clearance: bool = False
+    zones: list[ZoneSnapshot] = Field(
+        default_factory=list, sa_type=PydanticJson(TypeAdapter(list[ZoneSnapshot]))
+    )
+    zone_revision: int | None = None
+
+    status: PlanStatus = PlanStatus.DRAFT
+    status_reason: PlanStatusReason | None = None
+    conditions: str | None = None
+    reject_reason: str | None = None
+    created_at: datetime
+    submitted_at: datetime | None = None
+    updated_at: datetime
+
+
+class PlanEventRow(SQLModel, table=True):
+    """One status change. `version` is the plan's version after it."""
+
+    __tablename__ = "plan_event"
+
+    plan_id: UUID = Field(foreign_key="flight_plan.id", ondelete="CASCADE", primary_key=True)
+    version: int = Field(primary_key=True)
+    from_status: PlanStatus
+    to_status: PlanStatus
+    actor: PlanActor
+    actor_id: UUID | None = Field(foreign_key="user_account.id", ondelete="SET NULL", index=True)
+    reason: PlanStatusReason | None
+    note: str | None
+    zone_revision: int | None
+    occurred_at: datetime

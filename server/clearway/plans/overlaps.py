@@ -1,0 +1,54 @@
+"""Open plans that share space and time. All start at the ground, so their heights overlap."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.orm import aliased
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.checks.area import Area, PolygonArea
+from clearway.checks.geometry import CircleShape, create_polygon
+from clearway.checks.limits import MAX_FLIGHT_DURATION
+from clearway.plans.models import PlanRow
+from clearway.plans.transitions import OPEN_STATUSES
+
+
+async def get_overlaps_by_plan_id(
+    session: AsyncSession, plans: Sequence[PlanRow]
+) -> defaultdict[UUID, list[PlanRow]]:
+    areas_by_plan_id = {plan.id: plan.area for plan in plans}
+    other = aliased(PlanRow)
+    candidates = await session.exec(
+        select(PlanRow.id, other)
+        .select_from(PlanRow)
+        .join(other, col(other.id) != PlanRow.id)
+        .where(
+            col(PlanRow.id).in_(list(areas_by_plan_id)),
+            col(other.status).in_(OPEN_STATUSES),
+            # Implied by the next two conditions, but it bounds the index scan.
+            col(other.start) > col(PlanRow.start) - MAX_FLIGHT_DURATION,
+            other.start < PlanRow.end,
+            other.end > PlanRow.start,
+            other.west <= PlanRow.east,
+            other.east >= PlanRow.west,
+            other.south <= PlanRow.north,
+            other.north >= PlanRow.south,
+        )
+        .order_by(col(other.start), col(other.id))
+    )
+    overlaps_by_plan_id: defaultdict[UUID, list[PlanRow]] = defaultdict(list)
+    for plan_id, candidate in candidates:
+        if _have_intersection(areas_by_plan_id[plan_id], candidate.area):
+            overlaps_by_plan_id[plan_id].append(candidate)
+    return overlaps_by_plan_id
+
+
+def _have_intersection(first: Area, second: Area) -> bool:
+    if isinstance(second, PolygonArea):
+        return first.create_shape().intersects(create_polygon(second.coordinates))
+    if isinstance(first, PolygonArea):
+        return _have_intersection(second, first)
+    combined_circle = CircleShape(first.center, first.radius_m + second.radius_m)
+    return combined_circle.intersects(second.create_shape().reference_point)

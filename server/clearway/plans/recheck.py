@@ -1,0 +1,108 @@
+"""The effect of a new zone revision on unfinished plans.
+
+An open plan stores every zone that counts for it, so only the revision's own zones are tested.
+"""
+
+import asyncio
+from collections.abc import Mapping, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.checks.airspace import Airspace, get_zone_sort_key
+from clearway.checks.enums import Verdict
+from clearway.notifications.service import notify_users
+from clearway.plans.access import get_owner_ids_by_plan_id
+from clearway.plans.airspace import (
+    check_flight,
+    create_zone_snapshots,
+    get_content_hashes,
+    set_plan_zones,
+)
+from clearway.plans.enums import PlanStatus, PlanStatusReason
+from clearway.plans.models import PlanRow
+from clearway.plans.schedule import lock_plans
+from clearway.plans.transitions import (
+    OPEN_STATUSES,
+    Transition,
+    publish_plan_changes,
+    transition_plans,
+)
+from clearway.plans.zone_alerts import ZoneUpdate, create_zone_alerts
+from clearway.zones.enums import Restriction
+from clearway.zones.models import ZoneRow
+from clearway.zones.schemas import Zone
+from clearway.zones.service import list_zones
+
+
+async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> None:
+    """`session` must have written `revision` at `now`, and so hold the revision lock."""
+    is_unfinished = col(PlanRow.status).in_((PlanStatus.DRAFT, *OPEN_STATUSES))
+    plans = await lock_plans(session, is_unfinished & (col(PlanRow.end) > now), now)
+    if not plans:
+        return
+    zones = await list_zones(session, after_revision=revision - 1)
+    hashes_by_zone_id = await get_content_hashes(session, col(ZoneRow.revision) == revision)
+    updates = await asyncio.to_thread(_list_updates, plans, zones, hashes_by_zone_id, now)
+
+    owner_ids_by_plan_id = await get_owner_ids_by_plan_id(
+        session, [update.plan for update in updates]
+    )
+    await notify_users(session, create_zone_alerts(updates, owner_ids_by_plan_id), now=now)
+
+    transitions = []
+    plans_without_transition = []
+    for update in updates:
+        if update.plan.status == PlanStatus.DRAFT:
+            continue
+        if transition := _apply_update(update, revision, now):
+            transitions.append(transition)
+        else:
+            plans_without_transition.append(update.plan)
+    await transition_plans(session, transitions, now)
+    await publish_plan_changes(session, plans_without_transition, owner_ids_by_plan_id)
+
+
+def _list_updates(
+    plans: Sequence[PlanRow],
+    zones: Sequence[Zone],
+    hashes_by_zone_id: Mapping[UUID, str],
+    now: datetime,
+) -> list[ZoneUpdate]:
+    """`hashes_by_zone_id` has the revision's `zones` and the zones that it removed."""
+    airspace = Airspace(zones, coverage=None, has_zone_data=True)
+    updates = []
+    for plan in plans:
+        matched_zones = check_flight(airspace, plan).zones
+        if plan.status == PlanStatus.DRAFT:
+            # A draft stores no hashes to compare. An interval refresh preserves `updated_at`.
+            matched_zones = [zone for zone in matched_zones if zone.updated_at == now]
+        kept_zones = [zone for zone in plan.zones if zone.id not in hashes_by_zone_id]
+        written_zones = create_zone_snapshots(matched_zones, hashes_by_zone_id)
+        current_zones = sorted(kept_zones + written_zones, key=get_zone_sort_key)
+        if current_zones != plan.zones:
+            updates.append(ZoneUpdate(plan, plan.zones, current_zones))
+    return updates
+
+
+def _apply_update(update: ZoneUpdate, revision: int, now: datetime) -> Transition | None:
+    plan = update.plan
+    had_ats_coordination, needed_clearance = plan.ats_coordination, plan.needs_clearance
+    set_plan_zones(plan, update.current_zones, revision)
+    # The new version invalidates a review that shows the previous zones.
+    plan.version += 1
+    plan.updated_at = now
+
+    if plan.verdict == Verdict.PROHIBITED and plan.status != PlanStatus.ACTIVE:
+        return Transition(plan, PlanStatus.REJECTED, now, PlanStatusReason.ZONE_PROHIBITED)
+    # A worse verdict implies a new or changed restricting zone.
+    needs_review = (
+        any(zone.restriction != Restriction.INFO for zone in update.list_changed_zones())
+        or (plan.ats_coordination and not had_ats_coordination)
+        or (plan.needs_clearance and not needed_clearance)
+    )
+    if needs_review and plan.status == PlanStatus.APPROVED:
+        return Transition(plan, PlanStatus.SUBMITTED, now, PlanStatusReason.ZONES_CHANGED)
+    return None

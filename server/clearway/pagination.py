@@ -1,4 +1,4 @@
-"""Keyset pagination, oldest row first."""
+"""Keyset pagination by time and id."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from typing import Annotated, Any, Generic, TypeVar
@@ -39,12 +39,16 @@ async def fetch_page(
     *,
     time_column: Mapped[Any],
     id_column: Mapped[UUID],
+    is_descending: bool = False,
 ) -> tuple[list[ItemT], str | None]:
     """Return the rows after `query.cursor`, and the cursor of the next page if there is one."""
     sort_key = tuple_(time_column, id_column)
     if query.cursor:
-        statement = statement.where(sort_key > _decode_cursor(query.cursor))
-    rows = list(await session.exec(statement.order_by(*sort_key).limit(query.limit + 1)))
+        cursor_key = _decode_cursor(query.cursor)
+        is_after_cursor = sort_key < cursor_key if is_descending else sort_key > cursor_key
+        statement = statement.where(is_after_cursor)
+    ordering = [column.desc() if is_descending else column for column in sort_key]
+    rows = list(await session.exec(statement.order_by(*ordering).limit(query.limit + 1)))
     if len(rows) <= query.limit:
         return rows, None
     last_time, last_id = (getattr(rows[query.limit - 1], column.name) for column in sort_key)

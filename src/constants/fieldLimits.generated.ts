@@ -1,5 +1,14 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 export const FIELD_LIMITS = {
+  "ApprovalRequest": {
+    "expectedVersion": {
+      "maximum": 2147483647,
+      "minimum": 1
+    },
+    "conditions": {
+      "maxLength": 1000
+    }
+  },
   "CheckRequest": {
     "maxHeightM": {
       "maximum": 120,
@@ -63,6 +72,11 @@ export const FIELD_LIMITS = {
       "maxLength": 120
     }
   },
+  "MessageRequest": {
+    "body": {
+      "maxLength": 2000
+    }
+  },
   "OperatorRequest": {
     "legalName": {
       "maxLength": 120
@@ -83,6 +97,32 @@ export const FIELD_LIMITS = {
     },
     "certNo": {
       "maxLength": 40
+    }
+  },
+  "PlanRequest": {
+    "maxHeightM": {
+      "maximum": 120,
+      "minimum": 1
+    },
+    "purpose": {
+      "maxLength": 120
+    },
+    "notes": {
+      "maxLength": 2000
+    }
+  },
+  "PushTokenRequest": {
+    "token": {
+      "maxLength": 1024
+    }
+  },
+  "RejectionRequest": {
+    "expectedVersion": {
+      "maximum": 2147483647,
+      "minimum": 1
+    },
+    "reason": {
+      "maxLength": 1000
     }
   },
   "VerifyRequest": {

@@ -7,6 +7,7 @@ from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.openapi.constants import REF_TEMPLATE
 
 from clearway.accounts.router import router as accounts_router
 from clearway.accounts.sign_in_router import router as sign_in_router
@@ -22,8 +23,15 @@ from clearway.errors import ErrorResponse
 from clearway.gateways import Gateways, create_gateways
 from clearway.gateways.clock import SystemClock
 from clearway.jobs import run_scheduler
+from clearway.live.listener import run_listener
+from clearway.live.router import router as live_router
+from clearway.live.schemas import LiveEvent
 from clearway.logs import configure_logging
+from clearway.message_api.router import router as messages_router
+from clearway.notifications.delivery import run_delivery_loops
+from clearway.notifications.router import router as notifications_router
 from clearway.pilots.router import router as pilots_router
+from clearway.plan_api.routers import plan_routers
 from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
 from clearway.zones.cache import GZIP_LEVEL
@@ -46,7 +54,13 @@ def create_production_app() -> FastAPI:
 
 
 def create_openapi_document() -> dict[str, Any]:
-    return _create_api().openapi()
+    """OpenAPI cannot describe a WebSocket, so its messages are added as components."""
+    document = _create_api().openapi()
+    event_schema = LiveEvent.model_json_schema(ref_template=REF_TEMPLATE, mode="serialization")
+    event_schemas = {**event_schema.pop("$defs"), LiveEvent.__name__: event_schema}
+    for name, schema in event_schemas.items():
+        document["components"]["schemas"].setdefault(name, schema)
+    return document
 
 
 def _create_api() -> FastAPI:
@@ -73,12 +87,17 @@ def _create_api() -> FastAPI:
     app.include_router(upload_router)
     app.include_router(drones_router)
     app.include_router(pilots_router)
+    for plan_router in plan_routers:
+        app.include_router(plan_router)
+    app.include_router(messages_router)
+    app.include_router(notifications_router)
+    app.include_router(live_router)
     return app
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context = get_app_context(app)
-    async with run_scheduler(context):
+    async with run_listener(context), run_delivery_loops(context), run_scheduler(context):
         yield
     await context.database.close_connections()

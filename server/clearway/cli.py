@@ -20,6 +20,7 @@ from clearway.errors import DomainError, StartupError
 from clearway.fields import normalize_email
 from clearway.gateways.clock import SystemClock
 from clearway.ingestion.service import IngestionResult, ingest_feeds
+from clearway.live.router import MAX_SOCKET_MESSAGE_SIZE_BYTES
 from clearway.logs import configure_logging
 from clearway.migrations.runner import require_current_schema, run_migrations
 from clearway.settings import DatabaseSettings, Settings, load_settings
@@ -54,6 +55,7 @@ def serve_api(
         host=host,
         port=port,
         workers=worker_count,
+        ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
     )
 
 

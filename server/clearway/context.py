@@ -10,6 +10,7 @@ from clearway.checks.cache import AirspaceCache
 from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.gateways import Gateways
+from clearway.live.hub import LiveHub
 from clearway.settings import Settings
 from clearway.zones.cache import ResetResponseCache, ZoneCache
 
@@ -22,6 +23,7 @@ class AppContext:
     database: Database
     airspace_cache: AirspaceCache
     reset_response_cache: ResetResponseCache
+    live_hub: LiveHub
 
 
 def create_context(settings: Settings, gateways: Gateways) -> AppContext:
@@ -35,6 +37,7 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
         database=database,
         airspace_cache=AirspaceCache(zone_cache, country_config.country.coverage),
         reset_response_cache=ResetResponseCache(zone_cache),
+        live_hub=LiveHub(),
     )
 
 

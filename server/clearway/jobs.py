@@ -15,10 +15,12 @@ from clearway.accounts.cleanup import delete_expired_records
 from clearway.context import AppContext
 from clearway.database import Database, get_advisory_lock_key
 from clearway.ingestion.service import ingest_feeds
+from clearway.plans.schedule import advance_plans
 
 # Intervals count from a fixed time, so all workers contend for a job's lock at the same moment.
 SCHEDULE_EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
 CLEANUP_INTERVAL_S = 600
+PLAN_ADVANCE_INTERVAL_S = 10
 
 
 @dataclass(frozen=True)
@@ -74,6 +76,11 @@ def _list_jobs(context: AppContext) -> list[Job]:
             action=partial(
                 ingest_feeds, context.database, context.country_config, context.gateways.clock
             ),
+        ),
+        Job(
+            name="advance_plans",
+            interval_s=PLAN_ADVANCE_INTERVAL_S,
+            action=partial(advance_plans, context.database, context.gateways.clock),
         ),
         Job(
             name="delete_expired_records",

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Literal, TypeVar
 
 from email_validator import validate_email
-from pydantic import Field, ValidationError, field_validator
+from pydantic import Field, HttpUrl, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from clearway.database import parse_database_url
@@ -43,6 +43,12 @@ class Settings(DatabaseSettings):
     smtp_username: str = Field(default="", validation_alias="CLEARWAY_SMTP_USERNAME")
     smtp_password: str = Field(default="", validation_alias="CLEARWAY_SMTP_PASSWORD", repr=False)
     mail_from: str = Field(validation_alias="CLEARWAY_MAIL_FROM")
+    push_relay_url: HttpUrl | None = Field(
+        default=None, validation_alias="CLEARWAY_PUSH_RELAY_URL", repr=False
+    )
+    push_ios_topic: str = Field(
+        default="aero.clearway.app", validation_alias="CLEARWAY_PUSH_IOS_TOPIC"
+    )
     code_requests_per_address: int = Field(
         default=60, ge=1, validation_alias="CLEARWAY_CODE_REQUESTS_PER_ADDRESS"
     )

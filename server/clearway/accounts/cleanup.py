@@ -3,7 +3,9 @@ from datetime import timedelta
 from clearway.auth.codes import delete_expired_codes
 from clearway.auth.sessions import delete_expired_sessions
 from clearway.context import AppContext
+from clearway.documents.orphaned_files import queue_orphaned_files
 from clearway.documents.service import delete_obsolete_files
+from clearway.notifications.inbox import delete_expired_notifications
 from clearway.operators.service import purge_operators
 
 
@@ -14,5 +16,7 @@ async def delete_expired_records(context: AppContext) -> None:
         await delete_expired_codes(session, now)
         await delete_expired_sessions(session, now)
         await purge_operators(session, deleted_before=now - retention_period)
+        await delete_expired_notifications(session, now)
+        await queue_orphaned_files(session, context.gateways.file_storage, now)
         await session.commit()
         await delete_obsolete_files(session, context.gateways.file_storage)

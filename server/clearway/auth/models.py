@@ -14,7 +14,7 @@ class UserRow(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str = Field(unique=True)
     language: Language
-    is_approver: bool = False
+    is_approver: bool = Field(default=False, index=True)
     created_at: datetime
 
 

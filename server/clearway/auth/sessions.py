@@ -52,9 +52,24 @@ async def get_session_user(
     return user
 
 
+async def get_session_expiry(session: AsyncSession, session_id: UUID) -> datetime:
+    return _require_session(await session.get(UserSessionRow, session_id)).expires_at
+
+
+async def lock_session(session: AsyncSession, session_id: UUID) -> None:
+    """Delay a concurrent sign-out until the transaction ends."""
+    _require_session(await session.get(UserSessionRow, session_id, with_for_update=True))
+
+
 async def delete_session(session: AsyncSession, session_id: UUID) -> None:
     await session.exec(delete(UserSessionRow).where(col(UserSessionRow.id) == session_id))
 
 
 async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:
     await session.exec(delete(UserSessionRow).where(col(UserSessionRow.expires_at) <= now))
+
+
+def _require_session(user_session: UserSessionRow | None) -> UserSessionRow:
+    if user_session is None:
+        raise UnauthenticatedError("session has ended")
+    return user_session

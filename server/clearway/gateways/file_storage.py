@@ -3,6 +3,7 @@ import os
 import secrets
 from collections.abc import AsyncIterator
 from contextlib import suppress
+from datetime import datetime
 from pathlib import Path
 from typing import Protocol
 
@@ -14,6 +15,8 @@ from clearway.errors import DomainError, ErrorCode
 from clearway.logs import logger
 
 CHUNK_SIZE_BYTES = 256 * 1024
+FILE_REF_SIZE_BYTES = 16
+FILE_REF_GLOB = "[0-9a-f]" * 2 * FILE_REF_SIZE_BYTES
 
 
 class AsyncReader(Protocol):
@@ -35,13 +38,16 @@ class FileStorage(Protocol):
     async def delete_file(self, file_ref: str) -> None:
         """Delete the file if it exists."""
 
+    async def list_files(self, saved_before: datetime) -> set[str]:
+        """Return the references of the files that were saved before `saved_before`."""
+
 
 class DiskFileStorage:
     def __init__(self, directory: Path) -> None:
         self._directory = directory
 
     async def save_file(self, source: AsyncReader) -> str:
-        file_ref = secrets.token_hex(16)
+        file_ref = secrets.token_hex(FILE_REF_SIZE_BYTES)
         try:
             await aiofiles.os.makedirs(self._directory, mode=0o700, exist_ok=True)
             async with aiofiles.open(self._directory / file_ref, "xb") as file:
@@ -67,6 +73,17 @@ class DiskFileStorage:
     async def delete_file(self, file_ref: str) -> None:
         with suppress(FileNotFoundError):
             await aiofiles.os.remove(self._directory / file_ref)
+
+    async def list_files(self, saved_before: datetime) -> set[str]:
+        return await asyncio.to_thread(self._scan_directory, saved_before)
+
+    def _scan_directory(self, saved_before: datetime) -> set[str]:
+        file_refs = set()
+        for path in self._directory.glob(FILE_REF_GLOB):
+            with suppress(FileNotFoundError):
+                if path.stat().st_mtime < saved_before.timestamp():
+                    file_refs.add(path.name)
+        return file_refs
 
 
 async def _read_chunks(file: AsyncBufferedReader) -> AsyncIterator[bytes]:

@@ -16,10 +16,6 @@ class Language(StrEnum):
 class MailTemplate(StrEnum):
     SIGN_IN_CODE = auto()
     INVITATION = auto()
-    OPERATOR_ACTIVATED = auto()
-    OPERATOR_RETURNED = auto()
-    OPERATOR_SUSPENDED = auto()
-    OPERATOR_REINSTATED = auto()
 
 
 CATALOGUE = {

@@ -7,6 +7,8 @@ from sqlmodel import SQLModel
 import clearway.auth.models
 import clearway.documents.models
 import clearway.drones.models
+import clearway.messages.models
+import clearway.notifications.models
 import clearway.operators.models
 import clearway.pilots.models
 import clearway.plans.models

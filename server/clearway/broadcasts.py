@@ -1,0 +1,26 @@
+"""Messages to every worker, sent with NOTIFY when the transaction commits."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ARRAY, Text, func, literal
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+BROADCAST_CHANNEL = "broadcasts"
+# An id takes 39 bytes of JSON, and PostgreSQL refuses a payload of 8000 bytes.
+MAX_IDS_PER_BROADCAST = 150
+
+
+def split_ids(ids: Iterable[UUID]) -> list[list[UUID]]:
+    """Split `ids` into batches that each fit in one broadcast."""
+    id_list = list(ids)
+    start_indexes = range(0, len(id_list), MAX_IDS_PER_BROADCAST)
+    return [id_list[index : index + MAX_IDS_PER_BROADCAST] for index in start_indexes]
+
+
+async def publish_broadcasts(session: AsyncSession, broadcasts: Iterable[BaseModel]) -> None:
+    payloads = [broadcast.model_dump_json() for broadcast in broadcasts]
+    payload = func.unnest(literal(payloads, ARRAY(Text))).column_valued()
+    await session.exec(select(func.pg_notify(BROADCAST_CHANNEL, payload)))

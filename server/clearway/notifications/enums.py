@@ -1,0 +1,21 @@
+from enum import StrEnum, auto
+
+
+class NotificationKind(StrEnum):
+    PLAN_STATUS = "planStatus"
+    CLEARANCE = "clearance"
+    ZONE_CRITICAL = "zoneCritical"
+    MESSAGE = "message"
+
+
+class NotificationTargetType(StrEnum):
+    PLAN = "plan"
+    PLAN_REVIEW = "planReview"
+    MESSAGES = "messages"
+    ZONE = "zone"
+    PROFILE = "profile"
+
+
+class DeliveryChannel(StrEnum):
+    PUSH = auto()
+    EMAIL = auto()

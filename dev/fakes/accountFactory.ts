@@ -24,7 +24,7 @@ const CHECKLIST_STEPS: ChecklistStep[] = [
 
 let recordCount = 0;
 
-function createRecordId(): string {
+export function createRecordId(): string {
   recordCount += 1;
   return `00000000-0000-4000-a000-${String(recordCount).padStart(12, '0')}`;
 }

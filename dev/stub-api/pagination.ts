@@ -12,3 +12,7 @@ export function getPage<Item>(
     nextCursor: endIndex < items.length ? String(endIndex) : null,
   };
 }
+
+export function sortNewestFirst<Item extends { sentAt: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => Date.parse(second.sentAt) - Date.parse(first.sentAt));
+}

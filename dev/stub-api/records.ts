@@ -4,8 +4,13 @@ import type {
   Country,
   Document,
   Drone,
+  Message,
+  Notification,
   OperatorDetail,
   Pilot,
+  PlanDetail,
+  PlanReview,
+  Preflight,
   ZoneDelta,
 } from '../../src/types/api';
 import { buildAccount } from '../fakes/accountFactory';
@@ -25,6 +30,14 @@ export interface StubRecords {
   pilots: Pilot[];
   /** The registrations that an approver sees. */
   operators: OperatorDetail[];
+  /** The user's own plans. */
+  plans: PlanDetail[];
+  preflight: Preflight;
+  /** The plans that an approver sees. The queue lists the submitted ones in this order. */
+  planReviews: PlanReview[];
+  /** Of all plans. They are served by `sentAt`, newest first, as are `notifications`. */
+  messages: Message[];
+  notifications: Notification[];
   mails: CaughtMail[];
 }
 
@@ -61,6 +74,11 @@ export function buildRecords(overrides: Partial<StubRecords>): StubRecords {
     drones: [],
     pilots: [],
     operators: [],
+    plans: [],
+    preflight: { submissionBlockers: [], earliestStart: null },
+    planReviews: [],
+    messages: [],
+    notifications: [],
     mails: [],
     ...overrides,
   };

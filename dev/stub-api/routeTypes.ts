@@ -12,7 +12,7 @@ type Route = {
   }[Method];
 }[keyof paths];
 
-type RequestBody<Operation> = Operation extends { requestBody: { content: infer Content } }
+type RequestBody<Body> = Body extends { content: infer Content }
   ? Content extends { 'application/json': infer Json }
     ? Json
     : Omit<Content[keyof Content], 'file'> & { file: File }
@@ -28,7 +28,7 @@ type Handler<Operation extends Route['operation']> = (request: {
   records: StubRecords;
   params: Operation['parameters']['path'];
   query: { [Name in keyof NonNullable<Operation['parameters']['query']>]?: string };
-  body: RequestBody<Operation>;
+  body: RequestBody<Operation['requestBody']>;
 }) => ResponseBody<Operation['responses'][keyof Operation['responses'] & (200 | 201 | 204)]>;
 
 /** One handler for each route at or under `BasePath`, keyed like `GET /drones`. */

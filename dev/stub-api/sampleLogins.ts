@@ -12,11 +12,13 @@ import {
   buildPilot,
   buildUnregisteredAccount,
 } from '../fakes/accountFactory';
+import { buildPlanReview } from '../fakes/planFactory';
 import type { StubRecords } from './records';
+import { OWNER_PLAN_RECORDS, SUBMITTED_PLAN } from './samplePlans';
 
-type UserRecords = Pick<
+type UserRecords = Omit<
   StubRecords,
-  'account' | 'documents' | 'drones' | 'fileByDocumentId' | 'operators' | 'pilots'
+  'checkResponse' | 'country' | 'mails' | 'preflight' | 'zoneDelta'
 >;
 
 const pdf = new Blob([readFileSync(path.join(__dirname, 'sample-insurance.pdf'))], {
@@ -30,6 +32,10 @@ const BASE_RECORDS = {
   fileByDocumentId: { [insurance.id]: pdf },
   operators: [],
   pilots: [],
+  plans: [],
+  planReviews: [],
+  messages: [],
+  notifications: [],
 };
 
 const adminAccount = buildAccount({
@@ -56,6 +62,7 @@ export const RECORDS_BY_LOGIN_LABEL: Record<string, UserRecords> = {
   },
   'Org admin': {
     ...BASE_RECORDS,
+    ...OWNER_PLAN_RECORDS,
     account: adminAccount,
     documents: [insurance],
     drones: [buildDrone()],
@@ -63,6 +70,7 @@ export const RECORDS_BY_LOGIN_LABEL: Record<string, UserRecords> = {
   },
   'Org pilot': {
     ...BASE_RECORDS,
+    ...OWNER_PLAN_RECORDS,
     account: buildOrgPilotAccount({ user: { id: 'pilot' } }),
     drones: [buildDrone({ availableActions: [] })],
   },
@@ -72,5 +80,11 @@ export const RECORDS_BY_LOGIN_LABEL: Record<string, UserRecords> = {
       user: { id: 'approver', email: 'approver@example.org', role: 'approver' },
     }),
     operators: [buildOperatorDetail({ documents: [insurance] })],
+    planReviews: [
+      buildPlanReview({
+        plan: { ...SUBMITTED_PLAN, availableActions: ['message', 'approve', 'reject'] },
+        documents: [insurance],
+      }),
+    ],
   },
 };

@@ -7,8 +7,12 @@ import { airspaceHandlers } from './routes/airspace';
 import { authHandlers } from './routes/auth';
 import { documentHandlers } from './routes/documents';
 import { droneHandlers } from './routes/drones';
+import { messageHandlers } from './routes/messages';
+import { notificationHandlers } from './routes/notifications';
 import { operatorHandlers } from './routes/operators';
 import { pilotHandlers } from './routes/pilots';
+import { planHandlers } from './routes/plans';
+import { queueHandlers } from './routes/queue';
 import { registrationHandlers } from './routes/registration';
 import type { Handlers } from './routeTypes';
 
@@ -18,8 +22,12 @@ const ALL_HANDLERS: Handlers<''> = {
   ...authHandlers,
   ...documentHandlers,
   ...droneHandlers,
+  ...messageHandlers,
+  ...notificationHandlers,
   ...operatorHandlers,
   ...pilotHandlers,
+  ...planHandlers,
+  ...queueHandlers,
   ...registrationHandlers,
 };
 

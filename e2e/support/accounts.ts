@@ -19,14 +19,37 @@ export interface TestUser extends SignIn {
   email: string;
 }
 
-/** Users of one kind have equal names, so find one in an approver's list by `email`. */
-export async function createUser(request: APIRequestContext, kind: UserKind): Promise<TestUser> {
+/**
+ * Users of one kind have equal names, so find one in an approver's list by `email`. `withPlans`
+ * gives an active operator the plans of the matching test login.
+ */
+export async function createUser(
+  request: APIRequestContext,
+  kind: UserKind,
+  { withPlans = false } = {},
+): Promise<TestUser> {
   const response = await request.post(`${E2E_API_URL}/dev/users`, {
-    data: { kind },
+    data: { kind, withPlans },
     failOnStatusCode: true,
   });
   const signIn: SignIn = await response.json();
   return { ...signIn, email: signIn.account.user.email };
+}
+
+export async function sendRequestAs<Body>(
+  request: APIRequestContext,
+  user: TestUser,
+  method: string,
+  path: string,
+  options?: Parameters<APIRequestContext['fetch']>[1],
+): Promise<Body> {
+  const response = await request.fetch(E2E_API_URL + path, {
+    ...options,
+    method,
+    headers: { Authorization: `Bearer ${user.token}` },
+    failOnStatusCode: true,
+  });
+  return response.json();
 }
 
 /** Stores the session once, so a sign-out or a later `launchAs` survives `page.reload()`. */

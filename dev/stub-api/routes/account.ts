@@ -12,5 +12,8 @@ export const accountHandlers: Handlers<'/account'> = {
     records.documents = [];
     records.drones = [];
     records.pilots = [];
+    records.plans = [];
+    records.notifications = [];
   },
+  'PUT /account/push-token': () => {},
 };

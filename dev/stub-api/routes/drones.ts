@@ -1,5 +1,6 @@
 import type { Drone } from '../../../src/types/api';
 import { buildDrone } from '../../fakes/accountFactory';
+import { matchesFilter } from '../filters';
 import { getPage } from '../pagination';
 import { getRecord, type StubRecords, upsertRecord } from '../records';
 import type { Handlers } from '../routeTypes';
@@ -11,9 +12,7 @@ function saveDrone(records: StubRecords, drone: Drone): Drone {
 
 export const droneHandlers: Handlers<'/drones'> = {
   'GET /drones': ({ records, query }) => {
-    const drones = records.drones.filter(
-      ({ archived }) => !query.archived || String(archived) === query.archived,
-    );
+    const drones = records.drones.filter(({ archived }) => matchesFilter(archived, query.archived));
     return getPage(drones, query);
   },
   'GET /drones/{id}': ({ records, params }) => getRecord(records.drones, params.id),

@@ -1,4 +1,5 @@
-import type { OperatorDetail, OperatorStatus, ReviewAction } from '../../../src/types/api';
+import type { OperatorStatus, ReviewAction } from '../../../src/types/api';
+import { matchesFilter, matchesSearch } from '../filters';
 import { getPage } from '../pagination';
 import { getRecord, upsertRecord } from '../records';
 import type { Handlers } from '../routeTypes';
@@ -22,17 +23,13 @@ function createDecisionHandler(
   };
 }
 
-function matchesSearch({ legalName, registrationNo, owner }: OperatorDetail, search = ''): boolean {
-  return [legalName, registrationNo, owner.email].some((text) =>
-    text.toLowerCase().includes(search.toLowerCase()),
-  );
-}
-
 export const operatorHandlers: OperatorHandlers = {
   'GET /operators': ({ records, query }) => {
     const operators = records.operators
-      .filter(({ status }) => !query.status || status === query.status)
-      .filter((operator) => matchesSearch(operator, query.search));
+      .filter(({ status }) => matchesFilter(status, query.status))
+      .filter(({ legalName, registrationNo, owner }) =>
+        matchesSearch([legalName, registrationNo, owner.email], query.search),
+      );
     return getPage(operators, query);
   },
   'GET /operators/{id}': ({ records, params }) => getRecord(records.operators, params.id),

@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 
 const DRONES_KEY = ['drones'];
 
-export function useDronesQuery(): UseQueryResult<Drone[]> {
+export function useDronesQuery({ isEnabled = true } = {}): UseQueryResult<Drone[]> {
   const { api } = useServices();
 
   return useQuery({
@@ -17,6 +17,7 @@ export function useDronesQuery(): UseQueryResult<Drone[]> {
       fetchAllPages((cursor) =>
         sendRequest((signal) => api.GET('/drones', { params: { query: { cursor } }, signal })),
       ),
+    enabled: isEnabled,
     meta: { isPersisted: true },
   });
 }

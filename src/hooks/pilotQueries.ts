@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 
 const PILOTS_KEY = ['pilots'];
 
-export function usePilotsQuery(): UseQueryResult<Pilot[]> {
+export function usePilotsQuery({ isEnabled = true } = {}): UseQueryResult<Pilot[]> {
   const { api } = useServices();
 
   return useQuery({
@@ -17,6 +17,7 @@ export function usePilotsQuery(): UseQueryResult<Pilot[]> {
       fetchAllPages((cursor) =>
         sendRequest((signal) => api.GET('/pilots', { params: { query: { cursor } }, signal })),
       ),
+    enabled: isEnabled,
     meta: { isPersisted: true },
   });
 }

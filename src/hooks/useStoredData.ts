@@ -6,6 +6,7 @@ import { persistStore } from '../services/storage/persistStore';
 import { showStorageErrorToast } from '../services/toasts';
 import { setAirspaceData } from '../store/airspaceStore';
 import { useMapSettingsStore } from '../store/mapSettingsStore';
+import { usePlanDefaultsStore } from '../store/planDefaultsStore';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useServices } from './useServices';
 
@@ -19,6 +20,7 @@ export function useStoredData(): boolean {
     const airspaceLoad = airspaceCache.loadData().then((data) => data && setAirspaceData(data));
     const subscriptions = [
       persistStore(useMapSettingsStore, fileStore, 'map-settings-v1', showStorageErrorToast),
+      persistStore(usePlanDefaultsStore, fileStore, 'plan-defaults-v1', showStorageErrorToast),
       persistStore(usePreferencesStore, fileStore, 'preferences-v1', showStorageErrorToast),
       restoreSession(services).then(() =>
         persistQueries(queryClient, fileStore, showStorageErrorToast),

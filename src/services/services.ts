@@ -3,6 +3,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { PlatformAdapters } from '../platform/adapters';
 import { type AirspaceCache, createAirspaceCache } from './airspace/airspaceCache';
 import { type ApiClient, createApiClient } from './api/client';
+import { createOutbox, type Outbox } from './outbox/outbox';
+import { sendRecord } from './outbox/sendRecord';
 import { createQueryClient } from './queryClient';
 
 /** The objects that live as long as the app. */
@@ -10,6 +12,7 @@ export interface Services extends Pick<PlatformAdapters, 'fileStore' | 'secureSt
   api: ApiClient;
   apiBaseUrl: string;
   airspaceCache: AirspaceCache;
+  outbox: Outbox;
   queryClient: QueryClient;
 }
 
@@ -17,12 +20,16 @@ export function createServices(
   { fileStore, network, secureStore }: PlatformAdapters,
   apiBaseUrl: string,
 ): Services {
+  const api = createApiClient(apiBaseUrl, network);
+  const queryClient = createQueryClient();
+
   return {
-    api: createApiClient(apiBaseUrl, network),
+    api,
     apiBaseUrl,
     airspaceCache: createAirspaceCache(fileStore),
     fileStore,
-    queryClient: createQueryClient(),
+    outbox: createOutbox(fileStore, (record) => sendRecord(api, queryClient, record)),
+    queryClient,
     secureStore,
   };
 }

@@ -1,25 +1,38 @@
+import { setPlanDefaults } from '../store/planDefaultsStore';
 import { setPrefersPilotMode } from '../store/preferencesStore';
 import { clearSession, type Session, setSession, useSessionStore } from '../store/sessionStore';
 import type { Services } from './services';
 
 export const SESSION_SECRET_KEY = 'session-v1';
 
-export async function restoreSession({ secureStore }: Services): Promise<void> {
+export async function restoreSession({ outbox, secureStore }: Services): Promise<void> {
   const json = await secureStore.readSecret(SESSION_SECRET_KEY);
-  if (json !== null) setSession(JSON.parse(json) as Session);
+  if (json === null) return;
+  const session = JSON.parse(json) as Session;
+  setSession(session);
+  await outbox.selectUser(session.userId);
 }
 
-/** Removes the session and everything that its user has cached on this device. */
-export async function endSession({ queryClient, secureStore }: Services): Promise<void> {
+async function removeSession({ outbox, queryClient, secureStore }: Services): Promise<void> {
   await secureStore.deleteSecret(SESSION_SECRET_KEY);
+  await outbox.selectUser(null);
   clearSession();
   setPrefersPilotMode(false);
+  setPlanDefaults({ droneId: null, pilotId: null });
   queryClient.removeQueries();
+}
+
+/** Removes the session and everything that its user has on this device, unsent items included. */
+export async function endSession(services: Services): Promise<void> {
+  await services.outbox.clearItems();
+  await removeSession(services);
 }
 
 export async function startSession(services: Services, session: Session): Promise<void> {
   const previousSession = useSessionStore.getState().session;
-  if (previousSession && previousSession.userId !== session.userId) await endSession(services);
+  // The previous user has had no warning, so that user's outbox stays on disk for a later sign-in.
+  if (previousSession && previousSession.userId !== session.userId) await removeSession(services);
   await services.secureStore.writeSecret(SESSION_SECRET_KEY, JSON.stringify(session));
+  await services.outbox.selectUser(session.userId);
   setSession(session);
 }

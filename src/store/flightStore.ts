@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import { MAX_HEIGHT_M } from '../constants/limits';
 import type { AreaDraft } from '../domain/flight/areaDraft';
 import { DEFAULT_TIME_SELECTION, type TimeSelection } from '../domain/flight/timeWindow';
+import type { Area } from '../types/api';
+import type { CheckedFlight } from '../types/navigation';
 
 /** The flight that the user is considering. The map's filters and the quick check share it. */
 interface FlightState {
@@ -17,6 +19,12 @@ export const useFlightStore = create<FlightState>(() => ({
   maxHeightM: MAX_HEIGHT_M,
   timeSelection: DEFAULT_TIME_SELECTION,
 }));
+
+/** A flight over `area` at the height and time that the map is set to. */
+export function getFlightOverArea(area: Area): CheckedFlight {
+  const { maxHeightM, timeSelection } = useFlightStore.getState();
+  return { area, maxHeightM, ...timeSelection };
+}
 
 export function setAreaDraft(areaDraft: AreaDraft | null): void {
   useFlightStore.setState({ areaDraft });

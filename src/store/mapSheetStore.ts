@@ -2,23 +2,24 @@ import { create } from 'zustand';
 
 import { getZoneBounds } from '../domain/airspace/airspace';
 import type { ZoneMatch } from '../domain/airspace/check';
-import { type AreaShape, createAreaDraft, validateAreaDraft } from '../domain/flight/areaDraft';
-import { getAreaBounds } from '../domain/geometry/area';
+import {
+  type AreaShape,
+  createAreaDraft,
+  createDefaultArea,
+  DEFAULT_RADIUS_M,
+  getEditingBounds,
+  validateAreaDraft,
+} from '../domain/flight/areaDraft';
 import { getBoundsCenter, getPositionsBounds, intersectsBounds } from '../domain/geometry/bounds';
 import type { Position } from '../types/geometry';
 import { showBounds, useCameraStore } from './cameraStore';
 import { setAreaDraft, updateAreaDraft, useFlightStore } from './flightStore';
 import { useLocationStore } from './locationStore';
 
-const DEFAULT_RADIUS_M = 100;
-
-/** With a wider margin, the two drag handles of the default circle would overlap. */
-const CIRCLE_MARGIN_M = 100;
-
 export type MapSheet =
   | { type: 'quickCheck' }
   | { type: 'zoneList'; position: Position; toleranceM: number }
-  | { type: 'zoneDetail'; match: ZoneMatch };
+  | { type: 'zoneDetail'; match: ZoneMatch; position?: Position };
 
 interface MapSheetState {
   /** The last sheet is visible; going back reveals the one before it. */
@@ -28,23 +29,24 @@ interface MapSheetState {
 
 export const useMapSheetStore = create<MapSheetState>(() => ({ sheets: [], isExpanded: true }));
 
-function showCircle(center: Position, radiusM: number): void {
-  showBounds(getAreaBounds({ type: 'Circle', center, radiusM: radiusM + CIRCLE_MARGIN_M }));
-}
-
 function showAreaDraft(): void {
   const { areaDraft } = useFlightStore.getState();
   const area = areaDraft && validateAreaDraft(areaDraft).area;
-  if (area?.type === 'Circle') showCircle(area.center, area.radiusM);
-  if (area?.type === 'Polygon') showBounds(getAreaBounds(area));
+  if (area) showBounds(getEditingBounds(area));
 }
 
 /** Moves the camera to the area, position or zone that the visible sheet is about. */
 export function showSheetSubject(): void {
   const sheet = useMapSheetStore.getState().sheets.at(-1);
   if (sheet?.type === 'quickCheck') showAreaDraft();
-  if (sheet?.type === 'zoneList') showCircle(sheet.position, DEFAULT_RADIUS_M);
+  if (sheet?.type === 'zoneList') showBounds(getEditingBounds(createDefaultArea(sheet.position)));
   if (sheet?.type === 'zoneDetail') showBounds(getZoneBounds(sheet.match.zone));
+}
+
+/** The position of the tap on the map that opened the sheets, if a tap did. */
+export function getTappedPosition(): Position | undefined {
+  const [firstSheet] = useMapSheetStore.getState().sheets;
+  return firstSheet?.type === 'quickCheck' ? undefined : firstSheet?.position;
 }
 
 function setSheets(sheets: MapSheet[], isExpanded = true): void {
@@ -53,8 +55,8 @@ function setSheets(sheets: MapSheet[], isExpanded = true): void {
   showSheetSubject();
 }
 
-export function pushSheet(sheet: MapSheet): void {
-  setSheets([...useMapSheetStore.getState().sheets, sheet]);
+export function pushZoneDetail(match: ZoneMatch): void {
+  setSheets([...useMapSheetStore.getState().sheets, { type: 'zoneDetail', match }]);
 }
 
 export function popSheet(): void {

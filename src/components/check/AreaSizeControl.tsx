@@ -2,21 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type AreaDraft, clearVertices } from '../../domain/flight/areaDraft';
+import {
+  type AreaDraft,
+  type AreaDraftUpdater,
+  clearVertices,
+} from '../../domain/flight/areaDraft';
 import { RADIUS_STEPS_M } from '../../domain/flight/radiusSteps';
 import { useFormatters } from '../../i18n/useFormatters';
-import { updateAreaDraft } from '../../store/flightStore';
-import { showSheetSubject } from '../../store/mapSheetStore';
 import { Chip } from '../ui/Chip';
 import { LabelledValue } from '../ui/LabelledValue';
 import { SliderField } from '../ui/SliderField';
 
-function setRadius(radiusM: number): void {
-  updateAreaDraft((draft) => ({ ...draft, radiusM }));
+interface AreaSizeControlProps {
+  areaDraft: AreaDraft;
+  onEdit: AreaDraftUpdater;
+  onResizeEnd: () => void;
 }
 
 /** The radius slider of a circle, or the vertex count of a polygon. */
-export function AreaSizeControl({ areaDraft }: { areaDraft: AreaDraft }): ReactElement {
+export function AreaSizeControl({
+  areaDraft,
+  onEdit,
+  onResizeEnd,
+}: AreaSizeControlProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
 
@@ -28,7 +36,7 @@ export function AreaSizeControl({ areaDraft }: { areaDraft: AreaDraft }): ReactE
           <Chip
             icon="trash-outline"
             label={t('check.clearCorners')}
-            onPress={() => updateAreaDraft(clearVertices)}
+            onPress={() => onEdit(clearVertices)}
           />
         </View>
       </>
@@ -40,8 +48,8 @@ export function AreaSizeControl({ areaDraft }: { areaDraft: AreaDraft }): ReactE
       valueText={formatDistance(areaDraft.radiusM)}
       value={areaDraft.radiusM}
       steps={RADIUS_STEPS_M}
-      onChange={setRadius}
-      onSlidingComplete={showSheetSubject}
+      onChange={(radiusM) => onEdit((draft) => ({ ...draft, radiusM }))}
+      onSlidingComplete={onResizeEnd}
     />
   );
 }

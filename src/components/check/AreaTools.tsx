@@ -2,13 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type AreaDraft, undoVertexEdit } from '../../domain/flight/areaDraft';
-import { updateAreaDraft } from '../../store/flightStore';
-import { changeAreaShape } from '../../store/mapSheetStore';
+import {
+  type AreaDraft,
+  type AreaDraftUpdater,
+  type AreaShape,
+  undoVertexEdit,
+} from '../../domain/flight/areaDraft';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
-export function AreaTools({ areaDraft }: { areaDraft: AreaDraft }): ReactElement {
+interface AreaToolsProps {
+  areaDraft: AreaDraft;
+  onEdit: AreaDraftUpdater;
+  onShapeChange: (shape: AreaShape) => void;
+}
+
+export function AreaTools({ areaDraft, onEdit, onShapeChange }: AreaToolsProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -18,7 +27,7 @@ export function AreaTools({ areaDraft }: { areaDraft: AreaDraft }): ReactElement
           icon="arrow-undo"
           accessibilityLabel={t('check.undo')}
           isDisabled={areaDraft.undoStack.length === 0}
-          onPress={() => updateAreaDraft(undoVertexEdit)}
+          onPress={() => onEdit(undoVertexEdit)}
         />
       )}
       <SegmentedControl
@@ -28,7 +37,7 @@ export function AreaTools({ areaDraft }: { areaDraft: AreaDraft }): ReactElement
           { value: 'polygon', label: t('check.shapes.polygon') },
         ]}
         value={areaDraft.shape}
-        onChange={changeAreaShape}
+        onChange={onShapeChange}
       />
     </View>
   );

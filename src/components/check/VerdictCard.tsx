@@ -2,22 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CheckResult } from '../../domain/airspace/check';
+import type { CheckResult, Flight } from '../../domain/airspace/check';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
-import { useTimeWindow } from '../../hooks/useTimeWindow';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useFlightStore } from '../../store/flightStore';
 import { Badge } from '../ui/Badge';
 import { StatusCard } from '../ui/StatusCard';
 import { RequirementBadges } from '../zones/RequirementBadges';
 import { OutdatedWarning } from './OutdatedWarning';
 import { VERDICT_STYLES } from './verdictStyles';
 
-export function VerdictCard({ result }: { result: CheckResult }): ReactElement {
+interface VerdictCardProps {
+  flight: Flight;
+  result: CheckResult;
+}
+
+export function VerdictCard({ flight, result }: VerdictCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatHeight, formatTimeRange } = useFormatters();
-  const maxHeightM = useFlightStore((state) => state.maxHeightM);
-  const { startMs, endMs } = useTimeWindow();
+  const { maxHeightM, startMs, endMs } = flight;
   const nowMs = useCurrentMinuteMs();
   const { verdict, unavailableReason, atsCoordination, needsClearance } = result;
 

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useQuickCheck } from '../../hooks/useQuickCheck';
 import { useVerdictHaptic } from '../../hooks/useVerdictHaptic';
 import type { MapSheet } from '../../store/mapSheetStore';
+import type { Area } from '../../types/api';
 import { QuickCheckSheet } from './QuickCheckSheet';
 import { ZoneDetailSheet } from './ZoneDetailSheet';
 import { ZoneListSheet } from './ZoneListSheet';
 
 interface MapSheetSwitchProps {
   sheet: MapSheet;
-  onPlanFlight: () => void;
+  onPlanFlight: (area: Area) => void;
 }
 
 export function MapSheetSwitch({ sheet, onPlanFlight }: MapSheetSwitchProps): ReactElement | null {

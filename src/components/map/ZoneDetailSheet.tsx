@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ZoneMatch } from '../../domain/airspace/check';
+import { createDefaultArea } from '../../domain/flight/areaDraft';
+import { findPositionInVolumes } from '../../domain/flight/zonePosition';
 import { useAirspaceStore } from '../../store/airspaceStore';
-import { popSheet } from '../../store/mapSheetStore';
+import { getTappedPosition, popSheet } from '../../store/mapSheetStore';
+import type { Area } from '../../types/api';
 import { OutdatedWarning } from '../check/OutdatedWarning';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,7 +15,7 @@ import { MapSheetFrame } from './MapSheetFrame';
 
 interface ZoneDetailSheetProps {
   match: ZoneMatch;
-  onPlanFlight: () => void;
+  onPlanFlight: (area: Area) => void;
 }
 
 export function ZoneDetailSheet({ match, onPlanFlight }: ZoneDetailSheetProps): ReactElement {
@@ -33,12 +36,19 @@ export function ZoneDetailSheet({ match, onPlanFlight }: ZoneDetailSheetProps): 
       </MapSheetFrame>
     );
   }
+  const currentMatch = zone === match.zone ? match : { zone, volumes: zone.volumes };
+
+  function planFlightInZone(): void {
+    const center = findPositionInVolumes(currentMatch.volumes, getTappedPosition());
+    onPlanFlight(createDefaultArea(center));
+  }
+
   return (
     <MapSheetFrame
-      footer={<Button icon="paper-plane" label={t('zone.planHere')} onPress={onPlanFlight} />}
+      footer={<Button icon="paper-plane" label={t('zone.planHere')} onPress={planFlightInZone} />}
     >
       <OutdatedWarning />
-      <ZoneDetail match={zone === match.zone ? match : { zone, volumes: zone.volumes }} />
+      <ZoneDetail match={currentMatch} />
     </MapSheetFrame>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { findZonesAtPosition } from '../../domain/map/hitTest';
 import { useZoneScene } from '../../hooks/useZoneScene';
 import { useFormatters } from '../../i18n/useFormatters';
-import { openQuickCheck } from '../../store/mapSheetStore';
+import { openQuickCheck, pushZoneDetail } from '../../store/mapSheetStore';
 import type { Position } from '../../types/geometry';
 import { OutdatedWarning } from '../check/OutdatedWarning';
 import { Button } from '../ui/Button';
@@ -21,7 +21,8 @@ interface ZoneListSheetProps {
 export function ZoneListSheet({ position, toleranceM }: ZoneListSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatPosition } = useFormatters();
-  const matches = findZonesAtPosition(useZoneScene(), position, toleranceM);
+  const scene = useZoneScene();
+  const matches = findZonesAtPosition(scene, position, toleranceM);
 
   return (
     <MapSheetFrame
@@ -42,7 +43,9 @@ export function ZoneListSheet({ position, toleranceM }: ZoneListSheetProps): Rea
         </Text>
       </View>
       <OutdatedWarning />
-      {matches.length > 0 && <ZoneMatchList matches={matches} />}
+      {matches.length > 0 && (
+        <ZoneMatchList matches={matches} atMs={scene.filter.startMs} onPress={pushZoneDetail} />
+      )}
     </MapSheetFrame>
   );
 }

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { applyOpacity, COLORS } from '../../constants/theme';
 import {
   type AreaDraft,
+  type AreaDraftUpdater,
   endDrag,
   moveVertex,
   validateAreaDraft,
@@ -11,7 +12,6 @@ import { roundUpToRadiusStep } from '../../domain/flight/radiusSteps';
 import { createCircleRing } from '../../domain/geometry/circle';
 import { getDestination, getDistanceM } from '../../domain/geometry/distance';
 import type { MapPolygon, MapViewProps } from '../../platform/map';
-import { updateAreaDraft } from '../../store/flightStore';
 import type { Position, Ring } from '../../types/geometry';
 import { DragHandle } from './markerContents';
 import { Z_INDEXES } from './zIndexes';
@@ -25,18 +25,22 @@ function createAreaPolygon(rings: Ring[]): MapPolygon {
   return { key: 'area', rings, fillColor: applyOpacity('accent', 0.22), ...OUTLINE_STYLE };
 }
 
-function moveCenter(center: Position): void {
-  updateAreaDraft((draft) => ({ ...draft, center }));
-}
+function createCircleShapes(
+  { center, radiusM }: AreaDraft,
+  updateDraft: AreaDraftUpdater,
+  t: TFunction,
+): MapShapes {
+  function moveCenter(position: Position): void {
+    updateDraft((draft) => ({ ...draft, center: position }));
+  }
 
-function resizeCircle(edgePosition: Position): void {
-  updateAreaDraft((draft) => ({
-    ...draft,
-    radiusM: roundUpToRadiusStep(getDistanceM(draft.center, edgePosition)),
-  }));
-}
+  function resizeCircle(edgePosition: Position): void {
+    updateDraft((draft) => ({
+      ...draft,
+      radiusM: roundUpToRadiusStep(getDistanceM(draft.center, edgePosition)),
+    }));
+  }
 
-function createCircleShapes({ center, radiusM }: AreaDraft, t: TFunction): MapShapes {
   return {
     polygons: [createAreaPolygon([createCircleRing(center, radiusM)])],
     polylines: [],
@@ -61,7 +65,11 @@ function createCircleShapes({ center, radiusM }: AreaDraft, t: TFunction): MapSh
   };
 }
 
-function createPolygonShapes(draft: AreaDraft, t: TFunction): MapShapes {
+function createPolygonShapes(
+  draft: AreaDraft,
+  updateDraft: AreaDraftUpdater,
+  t: TFunction,
+): MapShapes {
   const { vertices } = draft;
   const markers = vertices.map((position, index) => ({
     key: `area-vertex-${index}`,
@@ -69,8 +77,8 @@ function createPolygonShapes(draft: AreaDraft, t: TFunction): MapShapes {
     content: <DragHandle />,
     accessibilityLabel: t('check.handles.corner', { number: index + 1 }),
     zIndex: Z_INDEXES.dragHandle,
-    onDrag: (target: Position) => updateAreaDraft((current) => moveVertex(current, index, target)),
-    onDragEnd: () => updateAreaDraft(endDrag),
+    onDrag: (target: Position) => updateDraft((current) => moveVertex(current, index, target)),
+    onDragEnd: () => updateDraft(endDrag),
   }));
 
   const { area } = validateAreaDraft(draft);
@@ -82,8 +90,14 @@ function createPolygonShapes(draft: AreaDraft, t: TFunction): MapShapes {
   return { polygons: [], polylines: vertices.length > 1 ? [outline] : [], markers };
 }
 
-/** The outline and the drag handles of the area being checked. */
-export function createAreaShapes(draft: AreaDraft | null, t: TFunction): MapShapes {
+/** The outline and the drag handles of the area being edited. */
+export function createAreaShapes(
+  draft: AreaDraft | null,
+  updateDraft: AreaDraftUpdater,
+  t: TFunction,
+): MapShapes {
   if (draft === null) return { polygons: [], polylines: [], markers: [] };
-  return draft.shape === 'circle' ? createCircleShapes(draft, t) : createPolygonShapes(draft, t);
+  return draft.shape === 'circle'
+    ? createCircleShapes(draft, updateDraft, t)
+    : createPolygonShapes(draft, updateDraft, t);
 }

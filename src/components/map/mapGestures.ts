@@ -1,4 +1,4 @@
-import { addVertex } from '../../domain/flight/areaDraft';
+import { applyMapTap } from '../../domain/flight/areaDraft';
 import { getBoundsCenter } from '../../domain/geometry/bounds';
 import { getDistanceM } from '../../domain/geometry/distance';
 import { findZonesAtPosition } from '../../domain/map/hitTest';
@@ -23,9 +23,7 @@ function getTapToleranceM({ bounds, widthPx }: Viewport): number {
 }
 
 function editAreaAt(position: Position): void {
-  updateAreaDraft((draft) =>
-    draft.shape === 'circle' ? { ...draft, center: position } : addVertex(draft, position),
-  );
+  updateAreaDraft((draft) => applyMapTap(draft, position));
 }
 
 function selectZonesAt(scene: ZoneScene, position: Position): void {
@@ -35,7 +33,7 @@ function selectZonesAt(scene: ZoneScene, position: Position): void {
   const [firstMatch] = matches;
 
   if (firstMatch === undefined) closeSheets();
-  else if (matches.length === 1) openSheet({ type: 'zoneDetail', match: firstMatch });
+  else if (matches.length === 1) openSheet({ type: 'zoneDetail', match: firstMatch, position });
   else openSheet({ type: 'zoneList', position, toleranceM });
 }
 

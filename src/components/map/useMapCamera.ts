@@ -24,10 +24,11 @@ export function useCoveredMapHeightPx(): number {
 }
 
 /** Fits each camera target into the uncovered part of the map that receives the returned ref. */
-export function useMapCamera(): RefObject<MapHandle | null> {
+export function useCameraTarget(
+  target: { bounds: Bounds } | null,
+  coveredHeightPx: number,
+): RefObject<MapHandle | null> {
   const mapRef = useRef<MapHandle>(null);
-  const target = useCameraStore((state) => state.target);
-  const coveredHeightPx = useCoveredMapHeightPx();
   const { topPx } = useScreenInsets();
 
   const fitBounds = useEffectEvent((bounds: Bounds) => {
@@ -44,6 +45,12 @@ export function useMapCamera(): RefObject<MapHandle | null> {
   }, [target]);
 
   return mapRef;
+}
+
+export function useMapCamera(): RefObject<MapHandle | null> {
+  const target = useCameraStore((state) => state.target);
+
+  return useCameraTarget(target, useCoveredMapHeightPx());
 }
 
 /** Moves from the capital to the user's first fix inside the country, unless a target was set. */

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOutMutation } from '../../hooks/accountMutations';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useOutboxStore } from '../../store/outboxStore';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { DashedBanner } from '../ui/DashedBanner';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -12,6 +14,7 @@ export function AccountSection({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const signOutMutation = useSignOutMutation();
+  const unsentItemCount = useOutboxStore((state) => state.items.length);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -37,7 +40,14 @@ export function AccountSection({ email }: { email: string }): ReactElement {
           errorMessage={signOutMutation.isError ? t('settings.account.signOutFailed') : null}
           onConfirm={() => signOutMutation.mutate()}
           onCancel={() => setIsConfirmingSignOut(false)}
-        />
+        >
+          {unsentItemCount > 0 && (
+            <DashedBanner
+              title={t('planForm.signOut.title', { count: unsentItemCount })}
+              message={t('planForm.signOut.message', { count: unsentItemCount })}
+            />
+          )}
+        </ConfirmDialog>
       )}
     </Section>
   );

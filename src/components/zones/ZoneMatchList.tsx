@@ -4,8 +4,6 @@ import { Pressable } from 'react-native';
 
 import type { ZoneMatch } from '../../domain/airspace/check';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
-import { useTimeWindow } from '../../hooks/useTimeWindow';
-import { pushSheet } from '../../store/mapSheetStore';
 import { ListGroup } from '../ui/ListGroup';
 import { Text } from '../ui/Text';
 import { ZoneRow } from './ZoneRow';
@@ -13,13 +11,14 @@ import { ZoneRow } from './ZoneRow';
 /** A large circle over a city meets a hundred zones, too many to render at each slider step. */
 const INITIAL_ROW_COUNT = 6;
 
-function openZoneDetail(match: ZoneMatch): void {
-  pushSheet({ type: 'zoneDetail', match });
+interface ZoneMatchListProps {
+  matches: ZoneMatch[];
+  atMs: number;
+  onPress: (match: ZoneMatch) => void;
 }
 
-export function ZoneMatchList({ matches }: { matches: ZoneMatch[] }): ReactElement {
+export function ZoneMatchList({ matches, atMs, onPress }: ZoneMatchListProps): ReactElement {
   const { t } = useTranslation();
-  const { startMs } = useTimeWindow();
   const nowMs = useCurrentMinuteMs();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleMatches = isExpanded ? matches : matches.slice(0, INITIAL_ROW_COUNT);
@@ -27,13 +26,7 @@ export function ZoneMatchList({ matches }: { matches: ZoneMatch[] }): ReactEleme
   return (
     <ListGroup>
       {visibleMatches.map((match) => (
-        <ZoneRow
-          key={match.zone.id}
-          match={match}
-          atMs={startMs}
-          nowMs={nowMs}
-          onPress={openZoneDetail}
-        />
+        <ZoneRow key={match.zone.id} match={match} atMs={atMs} nowMs={nowMs} onPress={onPress} />
       ))}
       {visibleMatches.length < matches.length && (
         <Pressable

@@ -1,7 +1,14 @@
 import { MAX_POLYGON_VERTEX_COUNT } from '../../constants/limits';
 import type { Area } from '../../types/api';
-import type { Position } from '../../types/geometry';
+import type { Bounds, Position } from '../../types/geometry';
+import { getAreaBounds } from '../geometry/area';
+import { getBoundsCenter } from '../geometry/bounds';
 import { findPolygonError, type PolygonError } from '../geometry/polygonValidation';
+
+export const DEFAULT_RADIUS_M = 100;
+
+/** With a wider margin, the two drag handles of the default circle would overlap. */
+const CIRCLE_MARGIN_M = 100;
 
 export type AreaShape = 'circle' | 'polygon';
 
@@ -17,10 +24,30 @@ export interface AreaDraft {
   isDragging: boolean;
 }
 
+export type AreaDraftUpdater = (applyEdit: (draft: AreaDraft) => AreaDraft) => void;
+
 export type AreaValidation = { area: Area; error: null } | { area: null; error: PolygonError };
 
 export function createAreaDraft(shape: AreaShape, center: Position, radiusM: number): AreaDraft {
   return { shape, center, radiusM, vertices: [], undoStack: [], isDragging: false };
+}
+
+export function createDefaultArea(center: Position): Area {
+  return { type: 'Circle', center, radiusM: DEFAULT_RADIUS_M };
+}
+
+export function convertToAreaDraft(area: Area): AreaDraft {
+  if (area.type === 'Circle') return createAreaDraft('circle', area.center, area.radiusM);
+  const [ring = []] = area.coordinates;
+  const center = getBoundsCenter(getAreaBounds(area));
+  return { ...createAreaDraft('polygon', center, DEFAULT_RADIUS_M), vertices: ring.slice(0, -1) };
+}
+
+/** The bounds that a map shows while `area` is edited. */
+export function getEditingBounds(area: Area): Bounds {
+  return getAreaBounds(
+    area.type === 'Circle' ? { ...area, radiusM: area.radiusM + CIRCLE_MARGIN_M } : area,
+  );
 }
 
 function replaceVertices(draft: AreaDraft, vertices: Position[]): AreaDraft {
@@ -32,6 +59,11 @@ function replaceVertices(draft: AreaDraft, vertices: Position[]): AreaDraft {
 export function addVertex(draft: AreaDraft, position: Position): AreaDraft {
   if (draft.vertices.length > MAX_POLYGON_VERTEX_COUNT) return draft;
   return replaceVertices(draft, [...draft.vertices, position]);
+}
+
+/** A tap on the map moves a circle, and adds a vertex to a polygon. */
+export function applyMapTap(draft: AreaDraft, position: Position): AreaDraft {
+  return draft.shape === 'circle' ? { ...draft, center: position } : addVertex(draft, position);
 }
 
 export function moveVertex(draft: AreaDraft, vertexIndex: number, position: Position): AreaDraft {

@@ -3,6 +3,9 @@ import { isZoneExpired, type TimeWindow } from '../airspace/activity';
 import type { Airspace } from '../airspace/airspace';
 import { getZoneLayer, type ZoneLayer } from './zoneLayer';
 
+/** A layer that is hidden on the main map still applies to a plan. */
+export const ALL_LAYERS = { prohibited: true, approvalRequired: true, notice: true };
+
 interface ZoneFilter extends TimeWindow {
   visibleLayers: Record<ZoneLayer, boolean>;
   maxHeightM: number;

@@ -8,6 +8,7 @@ import { MapSheetSwitch } from '../../components/map/MapSheetSwitch';
 import { ScreenBackground } from '../../components/ui/ScreenBackground';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useAirspaceStore } from '../../store/airspaceStore';
+import { getFlightOverArea } from '../../store/flightStore';
 import { useMapSheetStore } from '../../store/mapSheetStore';
 
 export function MapScreen(): ReactElement {
@@ -28,7 +29,9 @@ export function MapScreen(): ReactElement {
       {sheet ? (
         <MapSheetSwitch
           sheet={sheet}
-          onPlanFlight={() => navigation.navigate('Tabs', { screen: 'Plans' })}
+          onPlanFlight={(area) =>
+            navigation.navigate('PlanForm', { flight: getFlightOverArea(area) })
+          }
         />
       ) : (
         <MapOverlay country={country} onOpenSearch={() => navigation.navigate('Search')} />

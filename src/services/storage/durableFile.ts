@@ -1,10 +1,12 @@
 import type { FileStore } from '../../platform/adapters';
+import { createTaskQueue } from './taskQueue';
 
 /** A JSON value that survives the app being killed at any point of a write. */
 export interface DurableFile<Value> {
   /** Returns the newest complete generation, or null when there is none. */
   readValue(): Promise<Value | null>;
   writeValue(value: Value): Promise<void>;
+  deleteValue(): Promise<void>;
 }
 
 /**
@@ -16,7 +18,7 @@ export function createDurableFile<Value extends object>(
   name: string,
 ): DurableFile<Value> {
   const fileNamePrefix = `${name}.`;
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function getFileName(generation: number): string {
     return `${fileNamePrefix}${generation}.json`;
@@ -30,12 +32,16 @@ export function createDurableFile<Value extends object>(
       .sort((first, second) => second - first);
   }
 
-  async function writeGeneration(value: Value): Promise<void> {
-    const generations = await listGenerationsNewestFirst();
-    await fileStore.writeText(getFileName((generations[0] ?? 0) + 1), JSON.stringify(value));
+  async function deleteGenerations(generations: number[]): Promise<void> {
     await Promise.all(
       generations.map((generation) => fileStore.deleteFile(getFileName(generation))),
     );
+  }
+
+  async function writeGeneration(value: Value): Promise<void> {
+    const generations = await listGenerationsNewestFirst();
+    await fileStore.writeText(getFileName((generations[0] ?? 0) + 1), JSON.stringify(value));
+    await deleteGenerations(generations);
   }
 
   return {
@@ -50,10 +56,8 @@ export function createDurableFile<Value extends object>(
       return null;
     },
 
-    writeValue(value) {
-      const write = lastWrite.then(() => writeGeneration(value));
-      lastWrite = Promise.allSettled([write]);
-      return write;
-    },
+    writeValue: (value) => enqueueTask(() => writeGeneration(value)),
+
+    deleteValue: () => enqueueTask(() => listGenerationsNewestFirst().then(deleteGenerations)),
   };
 }

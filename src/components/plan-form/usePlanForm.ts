@@ -1,0 +1,102 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { checkAirspace, type CheckResult, type Flight } from '../../domain/airspace/check';
+import { findDefaultDrone, findDefaultPilot } from '../../domain/flight/defaultSelection';
+import { resolveTimeWindow, type TimeSelection } from '../../domain/flight/timeWindow';
+import { useAccountQuery } from '../../hooks/accountQueries';
+import { useFleetQueries, usePreflightQuery } from '../../hooks/planFormQueries';
+import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
+import { useAirspaceStore } from '../../store/airspaceStore';
+import { usePlanDefaultsStore } from '../../store/planDefaultsStore';
+import { useIsSignedIn } from '../../store/sessionStore';
+import { isListedBlocker, type ListedBlocker } from './blockers';
+import { buildPlanRequest, type PlanFormValues } from './planFormValues';
+
+export interface PlanFormState {
+  form: UseFormReturn<PlanFormValues>;
+  /** The form's values, with the default drone and pilot where none is chosen. */
+  values: PlanFormValues;
+  flight: Flight;
+  checkResult: CheckResult;
+  needsOperator: boolean;
+  blockers: ListedBlocker[];
+  /** False while `blockers` belong to earlier values. */
+  areBlockersCurrent: boolean;
+  earliestStartMs: number | null;
+  isStartPrefilled: boolean;
+  selectTime: (selection: TimeSelection) => void;
+}
+
+function useDefaultSelection(values: PlanFormValues): PlanFormValues {
+  const ownPilotId = useAccountQuery().data?.pilot?.id;
+  const { dronesQuery, pilotsQuery } = useFleetQueries();
+  const defaults = usePlanDefaultsStore();
+  const pilots = pilotsQuery.data ?? [];
+  const defaultPilot = findDefaultPilot(pilots, [defaults.pilotId, ownPilotId]);
+  const pilotId = values.pilotId ?? defaultPilot?.id ?? null;
+  const defaultDrone = findDefaultDrone(dronesQuery.data ?? [], pilots, pilotId, defaults.droneId);
+
+  return { ...values, pilotId, droneId: values.droneId ?? defaultDrone?.id ?? null };
+}
+
+/** The form's values and what follows from them: the verdict and the server's blockers. */
+export function usePlanForm(initialValues: PlanFormValues, isNewPlan: boolean): PlanFormState {
+  const form = useForm({ defaultValues: initialValues });
+  const values = useDefaultSelection(
+    useWatch({ control: form.control, compute: (current: PlanFormValues) => current }),
+  );
+  const nowMs = useCurrentMinuteMs();
+  const airspace = useAirspaceStore((state) => state.airspace);
+  const isSignedIn = useIsSignedIn();
+  const operator = useAccountQuery().data?.operator;
+  const { dronesQuery, pilotsQuery } = useFleetQueries();
+  const [canPrefillStart, setCanPrefillStart] = useState(isNewPlan);
+
+  const { area, maxHeightM, category, startMs, durationMs } = values;
+  const flight = useMemo(
+    () => ({ area, maxHeightM, category, ...resolveTimeWindow({ startMs, durationMs }, nowMs) }),
+    [area, category, durationMs, maxHeightM, nowMs, startMs],
+  );
+  const checkResult = useMemo(() => checkAirspace(airspace, flight), [airspace, flight]);
+
+  const needsOperator = !isSignedIn || operator === null;
+  const {
+    data: preflight,
+    isPlaceholderData,
+    isFetching,
+    isError,
+  } = usePreflightQuery(
+    // The texts are omitted, so that typing sends no request.
+    buildPlanRequest({ ...values, purpose: '', notes: '' }, nowMs),
+    Boolean(operator) && !dronesQuery.isLoading && !pilotsQuery.isLoading,
+  );
+  const blockers: ListedBlocker[] = needsOperator
+    ? ['registrationRequired']
+    : (preflight?.submissionBlockers.filter(isListedBlocker) ?? []);
+  const earliestStartMs = preflight?.earliestStart ? Date.parse(preflight.earliestStart) : null;
+  const needsPrefill = canPrefillStart && blockers.includes('startTooSoon');
+
+  useEffect(() => {
+    if (needsPrefill) form.setValue('startMs', earliestStartMs);
+  }, [earliestStartMs, form, needsPrefill]);
+
+  function selectTime(selection: TimeSelection): void {
+    if (selection.startMs !== startMs) setCanPrefillStart(false);
+    form.setValue('startMs', selection.startMs, { shouldDirty: true });
+    form.setValue('durationMs', selection.durationMs, { shouldDirty: true });
+  }
+
+  return {
+    form,
+    values,
+    flight,
+    checkResult,
+    needsOperator,
+    blockers: needsPrefill ? blockers.filter((blocker) => blocker !== 'startTooSoon') : blockers,
+    areBlockersCurrent: needsOperator || !(isPlaceholderData || isFetching || isError),
+    earliestStartMs,
+    isStartPrefilled: canPrefillStart && startMs !== form.formState.defaultValues?.startMs,
+    selectTime,
+  };
+}

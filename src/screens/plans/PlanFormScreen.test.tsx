@@ -1,0 +1,183 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildDrone,
+  buildInvitedPilot,
+  buildPilot,
+  buildUnregisteredAccount,
+} from '../../../dev/fakes/accountFactory';
+import { buildZone } from '../../../dev/fakes/zoneFactory';
+import { buildZoneDelta, type StubRecords } from '../../../dev/stub-api/records';
+import { createStubApi } from '../../../dev/stub-api/stubApi';
+import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import type { Position } from '../../types/geometry';
+
+const CENTER: Position = [6.13, 49.61];
+const DRONE = buildDrone({ name: 'Survey One' });
+const PILOT = buildPilot();
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
+
+async function openPlanForm(records: Partial<StubRecords> = {}) {
+  const stubApi = createStubApi({ drones: [DRONE], pilots: [PILOT], ...records });
+  const fakes = await launchSignedIn(stubApi);
+  act(() => fakes.map.getProps().onLongPress(CENTER));
+  await pressButton('Plan this flight');
+  await advanceClock(500);
+  await advanceClock();
+  return { stubApi, ...fakes };
+}
+
+async function submitForm() {
+  await fillField('Purpose', 'Roof inspection');
+  await pressButton('Submit');
+}
+
+test('a plan that starts now is submitted with the time of submission', async () => {
+  const { stubApi } = await openPlanForm();
+  jest.setSystemTime(new Date('2027-01-09T13:52:00Z'));
+  await advanceClock(1000);
+
+  await submitForm();
+
+  expect(stubApi.records.plans).toMatchObject([
+    { start: '2027-01-09T13:52:00.000Z', droneId: DRONE.id, pilotId: PILOT.id },
+  ]);
+});
+
+test('a flight that needs approval is prefilled with the earliest start', async () => {
+  await openPlanForm({
+    zoneDelta: buildZoneDelta({ zones: [buildZone({ restriction: 'approvalRequired' })] }),
+    preflight: { submissionBlockers: ['startTooSoon'], earliestStart: '2027-01-09T14:40:00Z' },
+  });
+
+  expect(screen.getByRole('button', { name: /^Start.*15:40/ })).toBeOnTheScreen();
+  expect(screen.getByText(/Moved to the earliest start/)).toBeOnTheScreen();
+});
+
+test('a user without an operator sees the registration blocker and no field error', async () => {
+  await openPlanForm({ account: buildUnregisteredAccount() });
+
+  await pressButton('Submit');
+
+  expect(screen.getByText('Complete your operator registration')).toBeOnTheScreen();
+  expect(screen.queryByText('This is required.')).toBeNull();
+});
+
+test('a blocker is refreshed on return from its fix', async () => {
+  const { stubApi } = await openPlanForm({
+    preflight: { submissionBlockers: ['insuranceExpired'], earliestStart: null },
+  });
+  await pressButton(/Upload a valid policy/);
+  stubApi.records.preflight = { submissionBlockers: [], earliestStart: null };
+
+  await pressButton('Close');
+
+  expect(screen.getByText('New flight plan')).toBeOnTheScreen();
+  expect(screen.queryByText('Upload a valid policy')).toBeNull();
+});
+
+test('an archived drone is not offered', async () => {
+  await openPlanForm({ drones: [buildDrone({ name: 'Old', archived: true }), DRONE] });
+
+  await pressButton('Drone: Survey One');
+
+  expect(screen.queryByRole('radio', { name: /Old/ })).toBeNull();
+});
+
+test('an invited pilot is disabled', async () => {
+  await openPlanForm({ pilots: [buildInvitedPilot(), PILOT] });
+
+  await pressButton('Pilot: Sample Pilot');
+
+  expect(screen.getByRole('radio', { name: /invitee@/ })).toBeDisabled();
+});
+
+test('the next plan starts with the drone of the last one', async () => {
+  const { map } = await openPlanForm({ drones: [DRONE, buildDrone({ name: 'Mini' })] });
+  await pressButton('Drone: Survey One');
+  fireEvent.press(screen.getByRole('radio', { name: /Mini/ }));
+  await pressButton('Save draft');
+
+  await openTab('Map');
+  act(() => map.getProps().onLongPress(CENTER));
+  await pressButton('Plan this flight');
+
+  expect(screen.getByRole('button', { name: 'Drone: Mini' })).toBeOnTheScreen();
+});
+
+test('a polygon drawn in the editor replaces the circle', async () => {
+  const vertices: Position[] = [CENTER, [6.14, 49.61], [6.14, 49.62]];
+  const { stubApi, map } = await openPlanForm();
+  await pressButton(/100 m radius/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Polygon' }));
+  act(() => vertices.forEach((vertex) => map.getProps().onPress(vertex)));
+  await pressButton('Use this area');
+
+  await submitForm();
+
+  expect(stubApi.records.plans[0]?.area).toEqual({
+    type: 'Polygon',
+    coordinates: [[...vertices, CENTER]],
+  });
+});
+
+test('Retry after a server error sends the same request', async () => {
+  const { stubApi } = await openPlanForm();
+  stubApi.failNextRequest('POST', '/plans/{id}/submit', { status: 500, code: 'internalError' });
+  await submitForm();
+
+  await pressButton('Retry');
+
+  const submissions = stubApi.requests.filter(({ path }) => path.endsWith('/submit'));
+  expect(submissions).toEqual([submissions[0], submissions[0]]);
+});
+
+test('a submission that fails offline is not sent after reconnecting', async () => {
+  const { stubApi, device } = await openPlanForm();
+  act(() => device.setState({ isOnline: false }));
+  await submitForm();
+
+  act(() => device.setState({ isOnline: true }));
+  await advanceClock(31_000);
+
+  expect(stubApi.records.plans).toEqual([]);
+});
+
+test('a draft whose delivery failed is sent again after the interval', async () => {
+  const { stubApi } = await openPlanForm();
+  stubApi.failNextRequest('PUT', '/plans/{id}', 'network');
+  await pressButton('Save draft');
+
+  await advanceClock(31_000);
+
+  expect(stubApi.records.plans).toMatchObject([{ status: 'draft' }]);
+});
+
+test('a rejected draft opens with the error beside its field', async () => {
+  const { stubApi } = await openPlanForm();
+  stubApi.failNextRequest('PUT', '/plans/{id}', {
+    status: 422,
+    code: 'validationFailed',
+    fieldErrors: [{ field: 'purpose', code: 'invalidCharacters' }],
+  });
+  await pressButton('Save draft');
+  await advanceClock();
+
+  await pressButton(/Not sent/);
+
+  expect(screen.getByText(/contains a hidden character/)).toBeOnTheScreen();
+});
+
+test('the sign-out dialog warns about an unsent draft', async () => {
+  const { device } = await openPlanForm();
+  act(() => device.setState({ isOnline: false }));
+  await pressButton('Save draft');
+
+  await openTab('Profile');
+  await pressButton('Settings');
+  await pressButton('Sign out');
+
+  expect(screen.getByText('1 item has not been sent')).toBeOnTheScreen();
+});

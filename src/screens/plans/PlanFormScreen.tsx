@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FirstDownload } from '../../components/map/FirstDownload';
+import { PlanForm } from '../../components/plan-form/PlanForm';
+import { PlanFormSkeleton } from '../../components/plan-form/PlanFormSkeleton';
+import {
+  buildDraftValues,
+  buildNewPlanValues,
+  getDefaultFlight,
+} from '../../components/plan-form/planFormValues';
+import { QueryContent } from '../../components/query/QueryContent';
+import { StackScreen } from '../../components/ui/StackScreen';
+import { usePlanQuery } from '../../hooks/planQueries';
+import { createRejectionError } from '../../services/outbox/outbox';
+import { useAirspaceStore } from '../../store/airspaceStore';
+import { getOutboxItems } from '../../store/outboxStore';
+import type { RootScreenProps } from '../../types/navigation';
+
+function ServerDraftForm({ planId }: { planId: string }): ReactElement {
+  const { t } = useTranslation();
+  const planQuery = usePlanQuery(planId);
+
+  // The form reads its values once, so a cached copy is used only after its refetch has failed.
+  if (planQuery.data && planQuery.isFetchedAfterMount) {
+    return <PlanForm draftId={planId} initialValues={buildDraftValues(planQuery.data)} />;
+  }
+  return (
+    <StackScreen title={t('planForm.editTitle')} leaveAction="close">
+      <QueryContent query={planQuery} skeleton={<PlanFormSkeleton />} hasBanner={false}>
+        {() => <PlanFormSkeleton />}
+      </QueryContent>
+    </StackScreen>
+  );
+}
+
+function DraftForm({ planId }: { planId: string }): ReactElement {
+  // Read once: the delivery of the item must not replace the form.
+  const [unsentDraft] = useState(() => getOutboxItems().find(({ id }) => id === planId));
+
+  if (unsentDraft === undefined) return <ServerDraftForm planId={planId} />;
+  return (
+    <PlanForm
+      draftId={planId}
+      initialValues={buildDraftValues(unsentDraft.body)}
+      rejectionError={createRejectionError(unsentDraft)}
+    />
+  );
+}
+
+function DefaultFlightForm(): ReactElement {
+  const { t } = useTranslation();
+  const country = useAirspaceStore((state) => state.data?.country);
+
+  if (country) return <PlanForm initialValues={buildNewPlanValues(getDefaultFlight(country))} />;
+  return (
+    <StackScreen title={t('planForm.newTitle')} leaveAction="close" isScrollable={false}>
+      <FirstDownload />
+    </StackScreen>
+  );
+}
+
+export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>): ReactElement {
+  const { planId, flight } = route.params;
+
+  if (planId !== undefined) return <DraftForm key={planId} planId={planId} />;
+  return flight ? <PlanForm initialValues={buildNewPlanValues(flight)} /> : <DefaultFlightForm />;
+}

@@ -4,8 +4,15 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { COLORS } from './src/constants/theme';
+import type { Language } from './src/types/api';
 
 const APPLICATION_ID = 'aero.clearway.app';
+
+const LOCATION_PERMISSION_TEXTS = {
+  en: 'Clearway uses your location to centre the map and tell you whether you can fly where you are.',
+  fr: 'Clearway utilise votre position pour centrer la carte et vous dire si vous pouvez voler là où vous êtes.',
+  de: 'Clearway nutzt Ihren Standort, um die Karte zu zentrieren und Ihnen zu sagen, ob Sie dort fliegen dürfen.',
+} satisfies Record<Language, string>;
 
 export default {
   name: 'Clearway',
@@ -17,12 +24,20 @@ export default {
   backgroundColor: COLORS.background,
   primaryColor: COLORS.accent,
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(LOCATION_PERMISSION_TEXTS).map(([language, text]) => [
+      language,
+      { ios: { NSLocationWhenInUseUsageDescription: text } },
+    ]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -41,16 +56,18 @@ export default {
       'expo-image-picker',
       { photosPermission: false, cameraPermission: false, microphonePermission: false },
     ],
+    ['expo-localization', { supportedLocales: Object.keys(LOCATION_PERMISSION_TEXTS) }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Clearway uses your location to centre the map and tell you whether you can fly where you are.',
+        locationWhenInUsePermission: LOCATION_PERMISSION_TEXTS.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },
     ],
+    // Android draws only the icon's alpha channel.
+    ['expo-notifications', { icon: './assets/splash.png', color: COLORS.accent }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -8,13 +8,17 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { NotificationToast } from './components/notifications/NotificationToast';
 import { ToastHost } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
 import { useMembershipCacheReset } from './hooks/accountQueries';
 import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
+import { useFleetQueries } from './hooks/planFormQueries';
 import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
 import { useAccountLanguageSync, useLanguageTracking } from './hooks/useLanguage';
 import { useLocationTracking } from './hooks/useLocation';
+import { useOutboxDelivery } from './hooks/useOutbox';
+import { usePushRegistration } from './hooks/usePushRegistration';
 import { ServicesContext } from './hooks/useServices';
 import { useStoredData } from './hooks/useStoredData';
 import { i18n } from './i18n';
@@ -30,12 +34,16 @@ function RunningApp(): ReactElement {
   useAccountLanguageSync();
   useMembershipCacheReset();
   useAirspaceSyncQuery({ isScheduler: true });
+  useOutboxDelivery();
+  // Caches the drones and pilots, so that the plan form offers them offline.
+  useFleetQueries();
+  usePushRegistration();
 
   return (
     <>
       <StatusBar style="light" />
       <RootNavigator onReady={() => system.hideSplashScreen()} />
-      <ToastHost />
+      <ToastHost extraConfig={{ notification: (params) => <NotificationToast {...params} /> }} />
     </>
   );
 }

@@ -4,14 +4,17 @@ import type {
   PlatformAdapters,
   SecureStore,
 } from '../../src/platform/adapters';
+import type { PushNotification } from '../../src/platform/push';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDocumentViewer } from './FakeDocumentViewer';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeMap, type FakeMap } from './fakeMap';
+import type { FakePush } from './fakePush';
+import { createFakeSockets, type FakeSockets } from './fakeSockets';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemorySecureStore } from './memorySecureStore';
 import { createSimulatedDevice, type DeviceState, type SimulatedDevice } from './simulatedDevice';
-import { createSimulatedGateways } from './simulatedGateways';
+import { createSimulatedGateways, createSimulatedPush } from './simulatedGateways';
 import { SimulatedSafeAreaProvider } from './SimulatedSafeAreaProvider';
 
 const MAP_WIDTH_PX = 390;
@@ -23,6 +26,8 @@ interface FakeAdapterOptions {
   /** Pass the stores of an earlier set of adapters to simulate a restart. */
   fileStore?: FileStore;
   secureStore?: SecureStore;
+  /** The push whose tap started the app. */
+  launchPush?: PushNotification;
 }
 
 interface FakeAdapters {
@@ -30,6 +35,8 @@ interface FakeAdapters {
   device: SimulatedDevice;
   files: FakeFiles;
   map: FakeMap;
+  push: FakePush;
+  sockets: FakeSockets;
 }
 
 async function rejectRequest(request: Request): Promise<Response> {
@@ -41,10 +48,13 @@ export function createFakeAdapters({
   deviceState,
   fileStore = createMemoryFileStore(),
   secureStore = createMemorySecureStore(),
+  launchPush,
 }: FakeAdapterOptions = {}): FakeAdapters {
   const device = createSimulatedDevice(deviceState);
   const map = createFakeMap(MAP_WIDTH_PX);
-  const gateways = createSimulatedGateways(device, fetch);
+  const push = createSimulatedPush(device, launchPush);
+  const sockets = createFakeSockets();
+  const gateways = createSimulatedGateways(device, fetch, sockets.openSocket);
   const files = createFakeFiles(gateways.network);
   const adapters: PlatformAdapters = {
     DateTimePicker: FakeDateTimePicker,
@@ -55,8 +65,9 @@ export function createFakeAdapters({
     filePicker: files.filePicker,
     fileStore,
     fileUploader: files.fileUploader,
+    push: push.gateway,
     secureStore,
     ...gateways,
   };
-  return { adapters, device, files, map };
+  return { adapters, device, files, map, push, sockets };
 }

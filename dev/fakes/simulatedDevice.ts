@@ -7,6 +7,7 @@ export interface DeviceState {
   /** Null when the device cannot determine a position. */
   position: Position | null;
   locationPermission: PermissionStatus;
+  pushPermission: PermissionStatus;
   isOnline: boolean;
   /** Applied to `Date` by the browser preview. Jest tests use fake timers instead. */
   clockOffsetMs: number;
@@ -36,6 +37,7 @@ export const DEFAULT_POSITION: Position = [6.095, 49.645];
 const DEFAULT_DEVICE_STATE: DeviceState = {
   position: DEFAULT_POSITION,
   locationPermission: 'granted',
+  pushPermission: 'granted',
   isOnline: true,
   clockOffsetMs: 0,
 };

@@ -1,9 +1,10 @@
+import { createFakeSockets } from './fakeSockets';
 import { createSimulatedDevice, type DeviceState } from './simulatedDevice';
 import { createSimulatedGateways } from './simulatedGateways';
 
 function createGateways(state?: Partial<DeviceState>) {
   const device = createSimulatedDevice(state);
-  return { device, ...createSimulatedGateways(device, jest.fn()) };
+  return { device, ...createSimulatedGateways(device, jest.fn(), createFakeSockets().openSocket) };
 }
 
 test('fetch rejects while the device is offline', async () => {
@@ -51,4 +52,14 @@ test('the back button calls only the most recent handler', () => {
   device.pressBackButton();
 
   expect(calledHandlers).toEqual(['second']);
+});
+
+test('a socket drops when the device goes offline', () => {
+  const { device, network } = createGateways();
+  const onClose = jest.fn();
+  network.openSocket('wss://api.example.org', { onOpen: jest.fn(), onMessage: jest.fn(), onClose });
+
+  device.setState({ isOnline: false });
+
+  expect(onClose).toHaveBeenCalledWith(1006);
 });

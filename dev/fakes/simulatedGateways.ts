@@ -1,23 +1,31 @@
 import type {
   LocationGateway,
   NetworkGateway,
+  PermissionStatus,
   PlatformAdapters,
   SystemGateway,
 } from '../../src/platform/adapters';
+import type { PushNotification } from '../../src/platform/push';
+import type { OpenSocket } from '../../src/platform/webSocket';
+import { createFakePush, type FakePush } from './fakePush';
 import type { DeviceState, SimulatedDevice } from './simulatedDevice';
 
 const POSITION_ACCURACY_M = 8;
+const ABNORMAL_CLOSE_CODE = 1006;
+
+/** The simulated user accepts the prompt, which the system does not show after a denial. */
+function requestPermission(
+  device: SimulatedDevice,
+  name: 'locationPermission' | 'pushPermission',
+): PermissionStatus {
+  if (device.getState()[name] === 'undetermined') device.setState({ [name]: 'granted' });
+  return device.getState()[name];
+}
 
 function createLocationGateway(device: SimulatedDevice): LocationGateway {
   return {
     getPermission: async () => device.getState().locationPermission,
-    async requestPermission() {
-      // The simulated user accepts the prompt, which the system does not show after a denial.
-      if (device.getState().locationPermission === 'undetermined') {
-        device.setState({ locationPermission: 'granted' });
-      }
-      return device.getState().locationPermission;
-    },
+    requestPermission: async () => requestPermission(device, 'locationPermission'),
     watchPosition(onFix, onError) {
       function reportPosition({ position, locationPermission }: DeviceState): void {
         if (position === null || locationPermission !== 'granted') onError();
@@ -35,9 +43,33 @@ function createLocationGateway(device: SimulatedDevice): LocationGateway {
   };
 }
 
+/** A socket fails to open, or drops, while `device` is offline. */
+function createSocketOpener(device: SimulatedDevice, openSocket: OpenSocket): OpenSocket {
+  return (url, listeners) => {
+    if (!device.getState().isOnline) {
+      const timer = setTimeout(() => listeners.onClose(ABNORMAL_CLOSE_CODE));
+      return { send() {}, close: () => clearTimeout(timer) };
+    }
+    const socket = openSocket(url, listeners);
+    const unsubscribe = device.subscribe(({ isOnline }) => {
+      if (isOnline) return;
+      closeSocket();
+      listeners.onClose(ABNORMAL_CLOSE_CODE);
+    });
+
+    function closeSocket(): void {
+      unsubscribe();
+      socket.close();
+    }
+
+    return { send: socket.send, close: closeSocket };
+  };
+}
+
 function createNetworkGateway(
   device: SimulatedDevice,
   sendRequest: NetworkGateway['fetch'],
+  openSocket: OpenSocket,
 ): NetworkGateway {
   return {
     async fetch(request) {
@@ -46,6 +78,7 @@ function createNetworkGateway(
       }
       return sendRequest(request);
     },
+    openSocket: createSocketOpener(device, openSocket),
     watchConnection(onChange) {
       onChange(device.getState().isOnline);
       return device.subscribe((state, previousState) => {
@@ -65,15 +98,27 @@ function createSystemGateway(device: SimulatedDevice): SystemGateway {
   };
 }
 
-/** `sendRequest` receives the app's requests while `device` is online. */
+export function createSimulatedPush(
+  device: SimulatedDevice,
+  launchPush?: PushNotification,
+): FakePush {
+  return createFakePush({
+    token: `simulated-${crypto.randomUUID()}`,
+    requestPermission: () => requestPermission(device, 'pushPermission') === 'granted',
+    launchPush,
+  });
+}
+
+/** `sendRequest` and `openSocket` receive the app's traffic while `device` is online. */
 export function createSimulatedGateways(
   device: SimulatedDevice,
   sendRequest: NetworkGateway['fetch'],
+  openSocket: OpenSocket,
 ): Pick<PlatformAdapters, 'haptics' | 'location' | 'network' | 'system'> {
   return {
     haptics: { playFeedback: (feedback) => device.recordEvent({ type: 'haptic', feedback }) },
     location: createLocationGateway(device),
-    network: createNetworkGateway(device, sendRequest),
+    network: createNetworkGateway(device, sendRequest, openSocket),
     system: createSystemGateway(device),
   };
 }

@@ -1,10 +1,14 @@
 /** The contract between the preview and its controllers: the device panel and Playwright. */
 import type { Session } from '../../src/store/sessionStore';
+import type { NotificationKind } from '../../src/types/api';
 import type { Bounds, Position } from '../../src/types/geometry';
 import type { SimulatedDevice } from '../fakes/simulatedDevice';
 
 /** The localStorage key of a JSON `Partial<DeviceState>`, read once when the page loads. */
 export const DEVICE_STORAGE_KEY = 'clearway-preview-device';
+
+/** A push arrives in the foreground, is tapped while the app runs, or is tapped and starts it. */
+export type PushDelivery = 'receive' | 'open' | 'coldStart';
 
 export interface PreviewApi {
   getDeviceState: SimulatedDevice['getState'];
@@ -15,6 +19,7 @@ export interface PreviewApi {
   subscribeToSession(listener: () => void): () => void;
   /** Stores `session`, or none for a guest, and reloads the app. */
   restartWithSession(session: Session | null): Promise<void>;
+  sendScriptedPush(kind: NotificationKind, delivery: PushDelivery): Promise<void>;
   /** Returns the coordinates, in the app's viewport, at which the main map shows `position`. */
   projectPosition(position: Position): { x: number; y: number };
   /** Moves the main map without animation. */

@@ -6,6 +6,8 @@ import type { Language } from '../types/api';
 import { ACCOUNT_KEY } from './accountQueries';
 import { useServices } from './useServices';
 
+export const END_SESSION_KEY = ['endSession'];
+
 const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 export function useUpdateLanguageMutation(): UseMutationResult<unknown, Error, Language> {
@@ -24,6 +26,7 @@ export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   const services = useServices();
 
   return useMutation({
+    mutationKey: END_SESSION_KEY,
     mutationFn: async () => {
       // The token must leave the device even when the server cannot be reached.
       await sendRequest(
@@ -42,6 +45,7 @@ export function useDeleteAccountMutation(
   const services = useServices();
 
   return useMutation({
+    mutationKey: END_SESSION_KEY,
     mutationFn: async () => {
       await sendRequest((signal) => services.api.DELETE('/account', { signal }));
       await endSession(services);

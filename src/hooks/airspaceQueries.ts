@@ -11,6 +11,8 @@ import { useCurrentMinuteMs } from './useCurrentMinuteMs';
 import { useIsConnected } from './useDeviceStatus';
 import { useServices } from './useServices';
 
+export const AIRSPACE_SYNC_KEY = ['airspaceSync'];
+
 const SYNC_INTERVAL_MS = millisecondsInMinute;
 
 /** Applies the server's changes to the store and the cache, and returns the new cursor. */
@@ -40,7 +42,7 @@ export function useAirspaceSyncQuery({ isScheduler = false } = {}): UseQueryResu
   const services = useServices();
 
   return useQuery({
-    queryKey: ['airspaceSync'],
+    queryKey: AIRSPACE_SYNC_KEY,
     queryFn: () => syncAirspace(services),
     enabled: isScheduler,
     refetchInterval: SYNC_INTERVAL_MS,

@@ -5,26 +5,32 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { COLORS } from '../constants/theme';
 import { OperatorReviewScreen } from '../screens/approver/OperatorReviewScreen';
+import { PlanReviewScreen } from '../screens/approver/PlanReviewScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
 import { DroneFormScreen } from '../screens/drones/DroneFormScreen';
 import { DroneListScreen } from '../screens/drones/DroneListScreen';
 import { SearchScreen } from '../screens/map/SearchScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { PilotFormScreen } from '../screens/pilots/PilotFormScreen';
 import { PilotInviteScreen } from '../screens/pilots/PilotInviteScreen';
 import { PilotListScreen } from '../screens/pilots/PilotListScreen';
 import { PilotScreen } from '../screens/pilots/PilotScreen';
+import { PlanFormScreen } from '../screens/plans/PlanFormScreen';
+import { PlanScreen } from '../screens/plans/PlanScreen';
 import { AccountDeletionScreen } from '../screens/profile/AccountDeletionScreen';
 import { RegistrationScreen } from '../screens/profile/RegistrationScreen';
 import { SettingsScreen } from '../screens/profile/SettingsScreen';
 import { useSessionStore } from '../store/sessionStore';
 import type { RootStackParamList } from '../types/navigation';
 import { MainTabs } from './MainTabs';
+import { NotificationListener } from './NotificationListener';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -33,9 +39,15 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DarkTheme.colors, background: COLORS.background, primary: COLORS.accent },
 };
 
+/** Gives each plan its own screen, so that a notification never moves typed text to another plan. */
+function getPlanRouteId({ params }: { params: { planId: string } }): string {
+  return params.planId;
+}
+
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const { signInRequestCount, signOutCount } = useSessionStore();
+  const [isReady, setIsReady] = useState(false);
 
   // Sign-in opens on top of the current screen, which keeps its form.
   useEffect(() => {
@@ -47,7 +59,10 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       ref={navigationRef}
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}
-      onReady={onReady}
+      onReady={() => {
+        setIsReady(true);
+        onReady();
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
@@ -69,9 +84,15 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           <Stack.Screen name="PilotInvite" component={PilotInviteScreen} />
           <Stack.Screen name="Pilot" component={PilotScreen} />
           <Stack.Screen name="PilotForm" component={PilotFormScreen} />
+          <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+          <Stack.Screen name="Plan" component={PlanScreen} getId={getPlanRouteId} />
+          <Stack.Screen name="PlanReview" component={PlanReviewScreen} getId={getPlanRouteId} />
+          <Stack.Screen name="Messages" component={MessagesScreen} getId={getPlanRouteId} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="OperatorReview" component={OperatorReviewScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      {isReady && <NotificationListener container={navigationRef} />}
     </NavigationContainer>
   );
 }

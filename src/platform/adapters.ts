@@ -3,6 +3,8 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Position } from '../types/geometry';
 import type { DocumentViewerProps, FilePicker, FileUploader } from './documents';
 import type { MapViewProps } from './map';
+import type { PushNotification } from './push';
+import type { OpenSocket } from './webSocket';
 
 export type Unsubscribe = () => void;
 
@@ -23,8 +25,18 @@ export interface LocationGateway {
 
 export interface NetworkGateway {
   fetch(request: Request): Promise<Response>;
+  openSocket: OpenSocket;
   /** Calls `onChange` with the current state, then with every change. */
   watchConnection(onChange: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface PushGateway {
+  /** Prompts for the permission. Resolves to null if that is denied or the device has no token. */
+  register(): Promise<string | null>;
+  /** Reports a push that arrives in the foreground, for which the system shows nothing. */
+  onReceive(handler: (notification: PushNotification) => void): Unsubscribe;
+  /** Reports a tapped push, including the one that started the app. */
+  onOpen(handler: (notification: PushNotification) => void): Unsubscribe;
 }
 
 /** Text files in one private, durable directory. A write is not atomic. */
@@ -87,6 +99,7 @@ export interface PlatformAdapters {
   haptics: HapticsGateway;
   location: LocationGateway;
   network: NetworkGateway;
+  push: PushGateway;
   secureStore: SecureStore;
   system: SystemGateway;
 }

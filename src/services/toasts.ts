@@ -1,8 +1,10 @@
 import Toast from 'react-native-toast-message';
 
 import { i18n } from '../i18n';
+import type { PushNotification } from '../platform/push';
 
 const SUCCESS_VISIBILITY_MS = 2500;
+const NOTIFICATION_VISIBILITY_MS = 6000;
 
 export function showErrorToast(title: string, message?: string): void {
   Toast.show({ type: 'error', text1: title, text2: message });
@@ -14,4 +16,16 @@ export function showStorageErrorToast(): void {
 
 export function showSuccessToast(title: string): void {
   Toast.show({ type: 'success', text1: title, visibilityTime: SUCCESS_VISIBILITY_MS });
+}
+
+export function showNotificationToast(notification: PushNotification, onPress: () => void): void {
+  Toast.show({
+    type: 'notification',
+    props: notification,
+    visibilityTime: NOTIFICATION_VISIBILITY_MS,
+    onPress: () => {
+      Toast.hide();
+      onPress();
+    },
+  });
 }

@@ -1,6 +1,7 @@
 import './adapters.css';
 
-import type { PlatformAdapters } from '../../../src/platform/adapters';
+import type { PlatformAdapters, PushGateway } from '../../../src/platform/adapters';
+import { openWebSocket } from '../../../src/platform/webSocket';
 import type { SimulatedDevice } from '../../fakes/simulatedDevice';
 import { createSimulatedGateways } from '../../fakes/simulatedGateways';
 import { SimulatedSafeAreaProvider } from '../../fakes/SimulatedSafeAreaProvider';
@@ -12,7 +13,10 @@ import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewDocumentViewer } from './PreviewDocumentViewer';
 import { PreviewGlassBackdrop } from './PreviewGlassBackdrop';
 
-export function createPreviewAdapters(device: SimulatedDevice): PlatformAdapters {
+export function createPreviewAdapters(
+  device: SimulatedDevice,
+  push: PushGateway,
+): PlatformAdapters {
   return {
     DateTimePicker: PreviewDateTimePicker,
     DocumentViewer: PreviewDocumentViewer,
@@ -22,7 +26,8 @@ export function createPreviewAdapters(device: SimulatedDevice): PlatformAdapters
     filePicker: browserFilePicker,
     fileStore: indexedDbFileStore,
     fileUploader: createBrowserFileUploader(device),
+    push,
     secureStore: localStorageSecureStore,
-    ...createSimulatedGateways(device, fetch),
+    ...createSimulatedGateways(device, fetch, openWebSocket),
   };
 }

@@ -6,6 +6,7 @@ import { ClockControl } from './ClockControl';
 import { LatestMails } from './LatestMails';
 import { type Option, OptionButtons } from './OptionButtons';
 import { PositionControl } from './PositionControl';
+import { PushControl } from './PushControl';
 import { TestLoginControl } from './TestLoginControl';
 
 const PERMISSION_OPTIONS: Option<PermissionStatus>[] = [
@@ -50,6 +51,15 @@ export function DevicePanel({ preview, apiBaseUrl }: DevicePanelProps) {
           onChange={(locationPermission) => setDeviceState({ locationPermission })}
         />
       </fieldset>
+      <fieldset>
+        <legend>Push permission</legend>
+        <OptionButtons
+          options={PERMISSION_OPTIONS}
+          value={state.pushPermission}
+          onChange={(pushPermission) => setDeviceState({ pushPermission })}
+        />
+      </fieldset>
+      <PushControl preview={preview} />
       <fieldset>
         <legend>Network</legend>
         <OptionButtons

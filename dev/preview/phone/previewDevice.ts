@@ -35,6 +35,7 @@ export function startPreviewDevice(): SimulatedDevice {
     // On a phone these change in Settings, after which the app returns to the foreground.
     const hasSettingChanged =
       state.locationPermission !== previousState.locationPermission ||
+      state.pushPermission !== previousState.pushPermission ||
       state.clockOffsetMs !== previousState.clockOffsetMs;
     if (hasSettingChanged) simulateBackgroundAndResume();
   });

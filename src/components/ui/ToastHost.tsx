@@ -19,8 +19,9 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-export function ToastHost(): ReactElement {
+/** `extraConfig` adds the toast types that belong to a feature. */
+export function ToastHost({ extraConfig }: { extraConfig: ToastConfig }): ReactElement {
   const { topPx } = useScreenInsets();
 
-  return <Toast config={TOAST_CONFIG} topOffset={topPx} />;
+  return <Toast config={{ ...TOAST_CONFIG, ...extraConfig }} topOffset={topPx} />;
 }

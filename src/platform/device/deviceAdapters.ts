@@ -13,6 +13,7 @@ import { IosDateTimePicker } from './IosDateTimePicker';
 import { location } from './location';
 import { DeviceMapView } from './map/DeviceMapView';
 import { createNetworkGateway } from './network';
+import { createPushGateway } from './push';
 import { secureStore } from './secureStore';
 import { createSystemGateway } from './system';
 
@@ -28,6 +29,7 @@ export const deviceAdapters: PlatformAdapters = {
   haptics,
   location,
   network: createNetworkGateway(),
+  push: createPushGateway(),
   secureStore,
   system: createSystemGateway(),
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GuestTab } from '../../components/guest/GuestTab';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { ProfileContent } from '../../components/profile/ProfileContent';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { SettingsButton } from '../../components/profile/SettingsButton';
@@ -30,7 +31,12 @@ function SignedInProfile(): ReactElement {
   return (
     <TabScreen
       title={t('tabs.profile.title')}
-      headerActions={<SettingsButton />}
+      headerActions={
+        <>
+          <NotificationBell />
+          <SettingsButton />
+        </>
+      }
       onRefresh={refetchProfile}
     >
       <QueryContent query={accountQuery} skeleton={<ProfileSkeleton />}>

@@ -5,6 +5,7 @@ import { AboutSection } from '../../components/settings/AboutSection';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { LocationPermissionRow } from '../../components/settings/LocationPermissionRow';
+import { PushPermissionRow } from '../../components/settings/PushPermissionRow';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Section } from '../../components/ui/Section';
 import { StackScreen } from '../../components/ui/StackScreen';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
         <ListGroup>
           <LanguageRow />
           <LocationPermissionRow />
+          {session && <PushPermissionRow />}
         </ListGroup>
       </Section>
       {session && <AccountSection email={session.email} />}

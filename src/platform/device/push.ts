@@ -1,0 +1,82 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { i18n } from '../../i18n';
+import type { NotificationKind } from '../../types/api';
+import type { PushGateway } from '../adapters';
+import type { PushData, PushNotification } from '../push';
+
+/** The server addresses an Android channel by the notification's kind. */
+const CHANNEL_IDS: NotificationKind[] = ['planStatus', 'clearance', 'zoneCritical', 'message'];
+
+/** In the foreground the app shows its own toast. */
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: false,
+  shouldShowList: false,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
+function createChannel(kind: NotificationKind): Promise<unknown> {
+  return Notifications.setNotificationChannelAsync(kind, {
+    name: i18n.t(`notifications.kinds.${kind}`),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function forwardNotification(
+  { request }: Notifications.Notification,
+  handler: (notification: PushNotification) => void,
+): void {
+  // expo-notifications reads `data` from the payload's `body` key, where the server puts it.
+  const { data, title, body } = request.content;
+  if (data?.notificationId === undefined) return;
+
+  const { notificationId: id, kind, targetType, targetId } = data as unknown as PushData;
+  handler({ id, kind, targetType, targetId, title: title ?? '', body: body ?? '' });
+}
+
+export function createPushGateway(): PushGateway {
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  let permissionPrompt: Promise<unknown> | undefined;
+
+  async function requestPermission(): Promise<boolean> {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted || !canAskAgain) return granted;
+    // One prompt per launch: closing Android's dialog resumes the app, which registers again.
+    permissionPrompt ??= Notifications.requestPermissionsAsync();
+    await permissionPrompt;
+    return (await Notifications.getPermissionsAsync()).granted;
+  }
+
+  async function fetchToken(): Promise<string | null> {
+    // Android 13 shows the permission prompt only once a channel exists.
+    if (Platform.OS === 'android') await Promise.all(CHANNEL_IDS.map(createChannel));
+    if (!(await requestPermission())) return null;
+    return (await Notifications.getDevicePushTokenAsync()).data as string;
+  }
+
+  return {
+    // The token request rejects without Google Play services, a Firebase file or a connection.
+    register: () => fetchToken().catch(() => null),
+
+    onReceive(handler) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) =>
+        forwardNotification(notification, handler),
+      );
+      return () => subscription.remove();
+    },
+
+    onOpen(handler) {
+      function handleResponse({ notification }: Notifications.NotificationResponse): void {
+        Notifications.clearLastNotificationResponse();
+        forwardNotification(notification, handler);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -7,6 +7,8 @@ import pytest
 
 from clearway.app import create_openapi_document
 from tests.support.accounts import DRONE, PDF, PILOT, REGISTRATION, create_id, read_body
+from tests.support.factories import create_circle
+from tests.support.plan_requests import APPROVAL_RECORD, activate_owner, submit_plan
 
 
 class Statuses(NamedTuple):
@@ -36,6 +38,8 @@ MEMBER = Statuses(401, 409, 404, 404, 409, 200, 200)
 MEMBER_OR_APPROVER = Statuses(401, 404, 404, 404, 200, 200, 200)
 OWNER = Statuses(401, 409, 404, 404, 409, 403, 200)
 ORG_ADMIN = Statuses(401, 409, 403, 404, 409, 403, 200)
+PLAN_OWNER = Statuses(401, 409, 404, 404, 409, 404, 200)
+PLAN_OWNER_OR_APPROVER = Statuses(401, 404, 404, 404, 200, 404, 200)
 INVITEE = Statuses(401, 404, 404, 404, 404, 200, 404)
 
 CHECK = {
@@ -98,6 +102,35 @@ ROUTE_CASES = {
     "PUT /pilots/{id}/drones": RouteCase(ORG_ADMIN, {"json": {"droneIds": []}}),
     "POST /pilots/{id}/accept": RouteCase(INVITEE),
     "POST /pilots/{id}/decline": RouteCase(INVITEE._replace(org_pilot=409)),
+    "GET /plans": RouteCase(SIGNED_IN, {"params": {"tab": "pending"}}),
+    "POST /plans/preflight": RouteCase(SIGNED_IN, {"json": CHECK}),
+    "GET /queue/plans": RouteCase(APPROVER),
+    "GET /notifications": RouteCase(SIGNED_IN),
+    "POST /notifications/read": RouteCase(SIGNED_IN_NO_CONTENT),
+    "PUT /account/push-token": RouteCase(
+        SIGNED_IN_NO_CONTENT, {"json": {"token": "sample", "platform": "ios"}}
+    ),
+}
+# These run on a submitted plan that the admin created and flies.
+PLAN_ROUTE_CASES = {
+    "GET /plans/{id}": RouteCase(PLAN_OWNER_OR_APPROVER),
+    "PUT /plans/{id}": RouteCase(PLAN_OWNER, {"json": CHECK}),
+    # The other operators are drafts, and registration is checked first.
+    "POST /plans/{id}/submit": RouteCase(Statuses(401, 409, 409, 409, 409, 404, 200)),
+    "POST /plans/{id}/cancel": RouteCase(PLAN_OWNER),
+    "GET /plans/{id}/review": RouteCase(APPROVER),
+    "POST /plans/{id}/approve": RouteCase(APPROVER, {"json": {"expectedVersion": 2}}),
+    "POST /plans/{id}/reject": RouteCase(
+        APPROVER, {"json": {"expectedVersion": 2, "reason": "Sample reason"}}
+    ),
+    "GET /plans/{id}/messages": RouteCase(PLAN_OWNER_OR_APPROVER),
+    # The approver takes the message's id first.
+    "POST /plans/{id}/messages": RouteCase(
+        PLAN_OWNER_OR_APPROVER._replace(org_admin=404),
+        {"json": {"id": create_id(), "body": "Sample text"}},
+    ),
+    "POST /plans/{id}/messages/read": RouteCase(Statuses(401, 404, 404, 404, 204, 404, 204)),
+    "POST /notifications/{id}/read": RouteCase(Statuses(401, 404, 404, 404, 404, 404, 204)),
 }
 
 
@@ -127,8 +160,18 @@ async def record_ids(callers):
     }
 
 
+@pytest.fixture
+async def plan_record_ids(callers, ingest_records):
+    admin = callers["org_admin"]
+    await ingest_records(APPROVAL_RECORD)
+    await activate_owner(admin, callers["approver"])
+    plan = read_body(await submit_plan(admin, area=create_circle()))
+    [notification_id] = await admin.list_values("/notifications")
+    return {"plans": plan["id"], "notifications": notification_id}
+
+
 async def collect_statuses(route, callers, record_ids):
-    case = ROUTE_CASES[route]
+    case = (ROUTE_CASES | PLAN_ROUTE_CASES)[route]
     method, template = route.split()
     path = template.format(id=record_ids.get(template.split("/")[1]))
     for action in case.prior_decisions:
@@ -143,13 +186,20 @@ def test_table_has_every_openapi_route():
     paths = create_openapi_document()["paths"]
 
     assert {f"{method.upper()} {path}" for path in paths for method in paths[path]} == set(
-        ROUTE_CASES
+        ROUTE_CASES | PLAN_ROUTE_CASES
     )
 
 
 @pytest.mark.parametrize("route", ROUTE_CASES)
 async def test_route_returns_expected_status_per_caller(route, callers, record_ids):
     assert await collect_statuses(route, callers, record_ids) == ROUTE_CASES[route].expected
+
+
+@pytest.mark.parametrize("route", PLAN_ROUTE_CASES)
+async def test_plan_route_returns_expected_status_per_caller(route, callers, plan_record_ids):
+    statuses = await collect_statuses(route, callers, plan_record_ids)
+
+    assert statuses == PLAN_ROUTE_CASES[route].expected
 
 
 @pytest.mark.parametrize("resource", ["documents", "drones", "pilots"])

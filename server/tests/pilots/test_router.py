@@ -1,5 +1,7 @@
 import pytest
+from sqlmodel import select
 
+from clearway.operators.models import OperatorRow
 from tests.support.accounts import PILOT, create_id
 from tests.support.responses import list_field_errors
 
@@ -28,6 +30,16 @@ async def test_retried_invitation_sends_one_mail(admin, mail_sender):
     response = await admin.invite_pilot(EMAIL, id=pilot_id)
 
     assert (response.json()["status"], len(mail_sender.mails)) == ("invited", 1)
+
+
+async def test_invitation_mail_holds_no_operator_lock(admin, database, mail_sender):
+    async def lock_operators_without_waiting(_mail):
+        async with database.create_session() as session:
+            await session.exec(select(OperatorRow).with_for_update(nowait=True))
+
+    mail_sender.send_mail = lock_operators_without_waiting
+
+    assert (await admin.invite_pilot(EMAIL)).status_code == 200
 
 
 async def test_duplicate_invitation_is_rejected(admin):

@@ -2,6 +2,9 @@ import asyncio
 
 import pytest
 
+from clearway.context import get_app_context
+from clearway.notifications.delivery import deliver_batch
+from clearway.notifications.enums import DeliveryChannel
 from tests.support.responses import list_field_errors
 
 
@@ -37,21 +40,22 @@ async def test_return_requires_reason(approver, owner):
     assert list_field_errors(response) == [("reason", "missing")]
 
 
-async def test_decision_mail_uses_owner_language(approver, owner, mail_sender):
+async def test_decision_mail_uses_owner_language(app, approver, owner, mail_sender):
     await owner.patch("/account", json={"language": "fr"})
 
     await approver.decide_operator(owner, "activate")
+    await deliver_batch(get_app_context(app), DeliveryChannel.EMAIL)
 
     assert mail_sender.mails[0].subject == "Votre enregistrement d’exploitant est actif"
 
 
 @pytest.mark.parametrize("action", ["activate", "return"])
-async def test_retried_decision_sends_one_mail(approver, owner, mail_sender, action):
+async def test_retried_decision_notifies_once(approver, owner, action):
     await approver.decide_operator(owner, action, expectedVersion=2)
 
     response = await approver.decide_operator(owner, action, expectedVersion=2)
 
-    assert (response.status_code, len(mail_sender.mails)) == (200, 1)
+    assert (response.status_code, len(await owner.list_values("/notifications"))) == (200, 1)
 
 
 async def test_mail_failure_does_not_block_suspension(approver, owner, mail_sender):

@@ -10,12 +10,13 @@ from clearway.accounts.schemas import SignIn
 from clearway.accounts.service import get_account
 from clearway.auth.models import UserRow
 from clearway.auth.sessions import create_session_token
-from clearway.context import ContextDependency, get_app_context
+from clearway.context import AppContext, ContextDependency, get_app_context
 from clearway.dependencies import SessionDependency
 from clearway.errors import DomainError, ErrorCode
 from clearway.schemas import ApiModel
 from dev.server.seed import samples
 from dev.server.seed.operators import seed_missing_accounts
+from dev.server.seed.plans import seed_missing_plans
 from dev.server.seed.seeder import Seeder
 from dev.server.seed.users import UserKind, seed_user
 
@@ -27,6 +28,7 @@ class Login(ApiModel):
 
 class UserRequest(ApiModel):
     kind: UserKind
+    with_plans: bool = False
 
 
 LOGINS = [
@@ -37,12 +39,17 @@ LOGINS = [
 ]
 
 
+async def seed_logins(context: AppContext) -> None:
+    async with context.database.create_session() as session:
+        seeder = Seeder(session, context)
+        await seed_missing_accounts(seeder)
+        await seed_missing_plans(seeder)
+        await session.commit()
+
+
 @asynccontextmanager
 async def _seed_before_serving(app: FastAPI) -> AsyncIterator[None]:
-    context = get_app_context(app)
-    async with context.database.create_session() as session:
-        await seed_missing_accounts(Seeder(session, context))
-        await session.commit()
+    await seed_logins(get_app_context(app))
     yield
 
 
@@ -69,7 +76,10 @@ async def create_user(
     request: UserRequest, context: ContextDependency, session: SessionDependency
 ) -> SignIn:
     seeder = Seeder(session, context, subaddress=secrets.token_hex(4))
-    return await _start_session(seeder, await seed_user(seeder, request.kind))
+    user = await seed_user(seeder, request.kind)
+    if request.with_plans:
+        await seed_missing_plans(seeder)
+    return await _start_session(seeder, user)
 
 
 async def _start_session(seeder: Seeder, user: UserRow) -> SignIn:

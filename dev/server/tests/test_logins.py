@@ -1,15 +1,11 @@
 import pytest
 
 from clearway.context import get_app_context
-from dev.server.seed.operators import seed_missing_accounts
-from dev.server.seed.seeder import Seeder
+from dev.server.logins import seed_logins
 
 
 async def run_seed(app):
-    context = get_app_context(app)
-    async with context.database.create_session() as session:
-        await seed_missing_accounts(Seeder(session, context))
-        await session.commit()
+    await seed_logins(get_app_context(app))
 
 
 async def sign_in(client, email):

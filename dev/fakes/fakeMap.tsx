@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { EdgePadding, MapViewProps } from '../../src/platform/map';
@@ -7,24 +7,37 @@ import type { Bounds } from '../../src/types/geometry';
 
 export interface FakeMap {
   MapView: ComponentType<MapViewProps>;
-  /** The props of the latest render. Tests read the shapes and call the gesture handlers. */
-  getProps(): MapViewProps;
+  /** The props of the topmost interactive map. Tests read its shapes and call its handlers. */
+  getProps(): MapViewProps & Required<Pick<MapViewProps, 'onPress' | 'onLongPress'>>;
+  /** The props of the topmost non-interactive map. */
+  getStaticProps(): MapViewProps;
   fitBoundsCalls: { bounds: Bounds; paddingPx: EdgePadding }[];
 }
 
 /** The viewport is `initialBounds`, then the bounds of each `fitBounds` call. */
 export function createFakeMap(widthPx: number): FakeMap {
   const fitBoundsCalls: FakeMap['fitBoundsCalls'] = [];
-  let latestProps: MapViewProps | null = null;
+  /** In mount order. */
+  const propsByMapId = new Map<string, MapViewProps>();
+
+  function getTopmostProps(isInteractive: boolean): MapViewProps {
+    const props = [...propsByMapId.values()].findLast(
+      (candidate) => (candidate.isInteractive ?? true) === isInteractive,
+    );
+    if (!props) throw new Error(`No MapView with isInteractive=${isInteractive} is mounted`);
+    return props;
+  }
 
   function FakeMapView(props: MapViewProps) {
     const { ref, accessibilityLabel, initialBounds, markers, onPress, onViewportChange } = props;
     const [visibleBounds, setVisibleBounds] = useState(initialBounds);
     const reportViewport = useEffectEvent(onViewportChange);
+    const mapId = useId();
 
     useEffect(() => {
-      latestProps = props;
+      propsByMapId.set(mapId, props);
     });
+    useEffect(() => () => void propsByMapId.delete(mapId), [mapId]);
     useEffect(() => {
       reportViewport({ bounds: visibleBounds, widthPx });
     }, [visibleBounds]);
@@ -46,7 +59,9 @@ export function createFakeMap(widthPx: number): FakeMap {
             key={marker.key}
             accessibilityLabel={marker.accessibilityLabel}
             accessibilityRole={marker.onPress || marker.onDrag ? 'button' : 'image'}
-            onPress={marker.onPress ?? (marker.onDrag ? undefined : () => onPress(marker.position))}
+            onPress={
+              marker.onPress ?? (marker.onDrag ? undefined : () => onPress?.(marker.position))
+            }
           >
             {marker.content}
           </Pressable>
@@ -57,10 +72,8 @@ export function createFakeMap(widthPx: number): FakeMap {
 
   return {
     MapView: FakeMapView,
-    getProps() {
-      if (latestProps === null) throw new Error('getProps was called before MapView rendered');
-      return latestProps;
-    },
+    getProps: () => ({ onPress() {}, onLongPress() {}, ...getTopmostProps(true) }),
+    getStaticProps: () => getTopmostProps(false),
     fitBoundsCalls,
   };
 }

@@ -18,6 +18,7 @@ import type {
   ReviewAction,
 } from '../types/api';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { QUEUE_KEY } from './planReviewQueries';
 import { useServices } from './useServices';
 
 const LIST_REFETCH_INTERVAL_MS = millisecondsInMinute;
@@ -44,7 +45,7 @@ export function useOperatorsQuery(
 
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: ['operators', 'list', filter],
+    queryKey: [...QUEUE_KEY, 'operators', filter],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((signal) =>
         api.GET('/operators', { params: { query: { ...filter, cursor } }, signal }),

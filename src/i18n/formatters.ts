@@ -24,6 +24,10 @@ export interface Formatters {
   formatTimeZone: (timeMs: number) => string;
   /** "Sat 9 Jan" */
   formatWeekdayDate: (timeMs: number) => string;
+  /** "Sat" */
+  formatWeekday: (timeMs: number) => string;
+  /** "January 2027" */
+  formatMonth: (timeMs: number) => string;
   /** "27 Jan 2027" for "2027-01-27", in every time zone. */
   formatCalendarDate: (isoDate: string) => string;
   /** "21:00" today, "Sun 06:00" within six days, otherwise "14 Feb 18:00". */
@@ -58,6 +62,14 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
 
   function formatWeekdayDate(timeMs: number): string {
     return format(timeMs, t('common.datePatterns.weekdayDate'), { locale });
+  }
+
+  function formatWeekday(timeMs: number): string {
+    return format(timeMs, 'EEE', { locale });
+  }
+
+  function formatMonth(timeMs: number): string {
+    return format(timeMs, 'LLLL yyyy', { locale });
   }
 
   function formatCalendarDate(isoDate: string): string {
@@ -129,6 +141,8 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     formatTime,
     formatTimeZone,
     formatWeekdayDate,
+    formatWeekday,
+    formatMonth,
     formatCalendarDate,
     formatInstant,
     formatTimeRange,

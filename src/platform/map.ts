@@ -64,8 +64,10 @@ export interface MapViewProps {
   markers: MapMarker[];
   /** Height covered by the app's controls, above which the map provider's attribution must stay. */
   attributionOffsetPx: number;
-  onPress: (position: Position) => void;
-  onLongPress: (position: Position) => void;
+  /** False for a map inside a card. It ignores touches, so that the screen around it scrolls. */
+  isInteractive?: boolean;
+  onPress?: (position: Position) => void;
+  onLongPress?: (position: Position) => void;
   /** Called once the map is ready and after every camera movement. */
   onViewportChange: (viewport: Viewport) => void;
 }

@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { preinit } from 'react-dom';
 
 import type { EdgePadding, MapViewProps } from '../../../src/platform/map';
-import type { Bounds } from '../../../src/types/geometry';
+import type { Bounds, Position } from '../../../src/types/geometry';
 import { Chart } from '../chart/Chart';
 import { CHART_PALETTES } from '../chart/palettes';
 import { convertToBounds, convertToLatLngBounds } from './coordinates';
@@ -43,15 +43,16 @@ export function LeafletMapView({
   polylines,
   markers,
   attributionOffsetPx,
+  isInteractive = true,
   onPress,
   onLongPress,
   onViewportChange,
 }: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
-  const map = useLeafletMap(containerRef, initialBounds);
+  const map = useLeafletMap(containerRef, initialBounds, isInteractive);
   const [cameraTarget, setCameraTarget] = useState<CameraTarget | null>(null);
-  const reportPress = useEffectEvent(onPress);
-  const reportLongPress = useEffectEvent(onLongPress);
+  const reportPress = useEffectEvent((position: Position) => onPress?.(position));
+  const reportLongPress = useEffectEvent((position: Position) => onLongPress?.(position));
   const reportViewport = useEffectEvent(onViewportChange);
   const palette = CHART_PALETTES[mapStyle];
 
@@ -85,8 +86,17 @@ export function LeafletMapView({
   }, [map, cameraTarget]);
 
   return (
-    <div className="map-view" style={{ backgroundColor: palette.land }} data-map-style={mapStyle}>
-      <div ref={containerRef} role="application" aria-label={accessibilityLabel} />
+    <div
+      className="map-view"
+      style={{ backgroundColor: palette.land }}
+      data-map-style={mapStyle}
+      data-interactive={isInteractive}
+    >
+      <div
+        ref={containerRef}
+        role={isInteractive ? 'application' : 'img'}
+        aria-label={accessibilityLabel}
+      />
       <p className="map-attribution" style={{ bottom: attributionOffsetPx }}>
         Illustrative map · GeoNames
       </p>

@@ -59,3 +59,11 @@
   opacity: 0.8;
   pointer-events: none;
 }
+
+.map-view[data-interactive='false'] {
+  pointer-events: none;
+}
+
+.map-view[data-interactive='false'] .map-attribution {
+  left: 4px;
+}

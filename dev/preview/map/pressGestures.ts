@@ -9,7 +9,7 @@ const LONG_PRESS_DURATION_MS = 500;
 /** Reports each press once, as either a press or a long press, for both mouse and touch. */
 export function watchPressGestures(
   map: LeafletMap,
-  { onPress, onLongPress }: Pick<MapViewProps, 'onPress' | 'onLongPress'>,
+  { onPress, onLongPress }: Required<Pick<MapViewProps, 'onPress' | 'onLongPress'>>,
 ): Unsubscribe {
   let timeoutId: number | undefined;
   let isLongPress = false;

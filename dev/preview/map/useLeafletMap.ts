@@ -30,10 +30,13 @@ class SubpixelMap extends LeafletMap {
 export function useLeafletMap(
   containerRef: RefObject<HTMLElement | null>,
   initialBounds: Bounds,
+  isInteractive: boolean,
 ): LeafletMap | null {
   const [map, setMap] = useState<LeafletMap | null>(null);
   const createMap = useEffectEvent((container: HTMLElement) =>
-    new SubpixelMap(container, MAP_OPTIONS).fitBounds(convertToLatLngBounds(initialBounds)),
+    new SubpixelMap(container, { ...MAP_OPTIONS, keyboard: isInteractive }).fitBounds(
+      convertToLatLngBounds(initialBounds),
+    ),
   );
 
   useEffect(() => {
@@ -44,7 +47,7 @@ export function useLeafletMap(
       if (container.clientWidth === 0 || container.clientHeight === 0) return;
       createdMap ??= createMap(container);
       createdMap.invalidateSize();
-      mountedMaps.add(createdMap);
+      if (isInteractive) mountedMaps.add(createdMap);
       setMap(createdMap);
     });
 
@@ -55,7 +58,7 @@ export function useLeafletMap(
       mountedMaps.delete(createdMap);
       createdMap.remove();
     };
-  }, [containerRef]);
+  }, [containerRef, isInteractive]);
 
   return map;
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 
 import type { OperatorStatus } from '../../types/api';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 
 const STATUSES = ['submitted', 'active', 'suspended'] as const;
 
@@ -17,28 +17,20 @@ export function OperatorStatusFilter({ value, onChange }: OperatorStatusFilterPr
   const { t } = useTranslation();
 
   return (
-    <View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-      >
-        <View className="flex-row gap-2 px-5">
-          <Chip
-            label={t('approver.operators.filters.all')}
-            isHighlighted={value === undefined}
-            onPress={() => onChange(undefined)}
-          />
-          {STATUSES.map((status) => (
-            <Chip
-              key={status}
-              label={t(`profile.statuses.${status}`)}
-              isHighlighted={value === status}
-              onPress={() => onChange(status)}
-            />
-          ))}
-        </View>
-      </ScrollView>
-    </View>
+    <ChipRow>
+      <Chip
+        label={t('approver.operators.filters.all')}
+        isHighlighted={value === undefined}
+        onPress={() => onChange(undefined)}
+      />
+      {STATUSES.map((status) => (
+        <Chip
+          key={status}
+          label={t(`profile.statuses.${status}`)}
+          isHighlighted={value === status}
+          onPress={() => onChange(status)}
+        />
+      ))}
+    </ChipRow>
   );
 }

@@ -14,22 +14,31 @@ interface ReasonDialogProps {
   confirmLabel: string;
   suggestions: ReasonSuggestion[];
   maxLength: number;
+  /** Replaces the required reason with another field, such as optional conditions. */
+  field?: { label: string; isOptional: boolean };
+  /** The text of an earlier attempt. */
+  initialText?: string;
+  isDestructive?: boolean;
   mutation: { error: Error | null; isPending: boolean };
   onConfirm: (reason: string) => void;
   onCancel: () => void;
 }
 
-/** Confirms a decision that requires a written reason. */
+/** Confirms a decision with a text for its recipient, by default a required reason. */
 export function ReasonDialog({
   suggestions,
   maxLength,
+  field,
+  initialText = '',
   mutation,
   onConfirm,
   onCancel,
   ...texts
 }: ReasonDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setValue, formState } = useForm({ defaultValues: { reason: '' } });
+  const { control, handleSubmit, setValue, formState } = useForm({
+    defaultValues: { reason: initialText },
+  });
   const { isSubmitted } = formState;
   const reason = useWatch({ control, name: 'reason' });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -60,7 +69,12 @@ export function ReasonDialog({
       <FormTextField
         control={control}
         name="reason"
-        label={t('approver.reason')}
+        label={field?.label ?? t('approver.reason')}
+        isOptional={field?.isOptional}
+        // A suggestion can extend the text beyond the input's own limit.
+        findError={(text) =>
+          text.length > maxLength ? t('errors.fields.stringTooLong') : undefined
+        }
         maxLength={maxLength}
         multiline
       />

@@ -6,7 +6,13 @@ import { ScrollView, View } from 'react-native';
 import { applyOpacity, COLORS } from '../../constants/theme';
 import type { ZoneLayer } from '../../domain/map/zoneLayer';
 import { useBackButton } from '../../hooks/useBackButton';
-import { setMapStyle, toggleLayer, useMapSettingsStore } from '../../store/mapSettingsStore';
+import {
+  setMapStyle,
+  toggleLayer,
+  togglePlanLayer,
+  useMapSettingsStore,
+} from '../../store/mapSettingsStore';
+import { useIsSignedIn } from '../../store/sessionStore';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
@@ -14,7 +20,7 @@ import { FLOATING_CLASSES } from '../ui/tones';
 
 const LAYERS: ZoneLayer[] = ['prohibited', 'approvalRequired', 'notice'];
 
-function LayerSwatch({ layer }: { layer: ZoneLayer }): ReactElement {
+function LayerSwatch({ layer }: { layer: ZoneLayer | 'plan' }): ReactElement {
   return (
     <View
       className="h-4 w-4 rounded-[5px] border"
@@ -25,7 +31,8 @@ function LayerSwatch({ layer }: { layer: ZoneLayer }): ReactElement {
 
 export function LayersPanel({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { mapStyle, visibleLayers } = useMapSettingsStore();
+  const { mapStyle, visibleLayers, isPlanLayerVisible } = useMapSettingsStore();
+  const isSignedIn = useIsSignedIn();
   useBackButton(onClose);
 
   return (
@@ -43,6 +50,14 @@ export function LayersPanel({ onClose }: { onClose: () => void }): ReactElement 
             onToggle={() => toggleLayer(layer)}
           />
         ))}
+        {isSignedIn && (
+          <SwitchRow
+            label={t('map.layers.plans')}
+            leading={<LayerSwatch layer="plan" />}
+            isOn={isPlanLayerVisible}
+            onToggle={togglePlanLayer}
+          />
+        )}
         <Text variant="caption" color="textSecondary" className="mb-3">
           {t('map.layers.hint')}
         </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Country } from '../../types/api';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { Icon } from '../ui/Icon';
 import { COMPACT_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { FLOATING_CLASSES } from '../ui/tones';
@@ -42,24 +43,27 @@ export function MapOverlay({ country, onOpenSearch }: MapOverlayProps): ReactEle
           className="absolute inset-0"
         />
       )}
-      <Pressable
-        role="button"
-        onPress={onOpenSearch}
-        className={clsx(
-          'h-11 flex-row items-center gap-2 rounded-full px-4 active:bg-surfaceRaised',
-          FLOATING_CLASSES,
-        )}
-      >
-        <Icon name="search" color="textSecondary" sizePx={18} />
-        <Text
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          className="flex-1"
+      <View pointerEvents="box-none" className="flex-row gap-2">
+        <Pressable
+          role="button"
+          onPress={onOpenSearch}
+          className={clsx(
+            'h-11 flex-1 flex-row items-center gap-2 rounded-full px-4 active:bg-surfaceRaised',
+            FLOATING_CLASSES,
+          )}
         >
-          {t('map.search.placeholder')}
-        </Text>
-      </Pressable>
+          <Icon name="search" color="textSecondary" sizePx={18} />
+          <Text
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="flex-1"
+          >
+            {t('map.search.placeholder')}
+          </Text>
+        </Pressable>
+        <NotificationBell />
+      </View>
       <View pointerEvents="box-none" className="mb-3 mt-2 flex-1">
         <FreshnessBanner />
         <View pointerEvents="box-none" className="flex-row flex-wrap items-center gap-x-1.5">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { applyOpacity, COLORS } from '../../constants/theme';
 import type { ZoneLayer } from '../../domain/map/zoneLayer';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export function UserPositionDot(): ReactElement {
@@ -22,6 +23,20 @@ export function DragHandle({ isSmall = false }: { isSmall?: boolean }): ReactEle
         isSmall ? 'h-2.5 w-2.5' : 'h-[18px] w-[18px] border-[3px] border-accent',
       )}
     />
+  );
+}
+
+export function PlanPin({ planCount }: { planCount: number }): ReactElement {
+  return (
+    <View className="h-6 min-w-6 items-center justify-center rounded-full border-[1.5px] border-background bg-plan px-1">
+      {planCount === 1 ? (
+        <Icon name="paper-plane" color="background" sizePx={13} />
+      ) : (
+        <Text variant="badge" color="background" maxFontSizeMultiplier={1}>
+          {planCount}
+        </Text>
+      )}
+    </View>
   );
 }
 

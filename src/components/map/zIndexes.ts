@@ -3,8 +3,11 @@ export const Z_INDEXES = {
   notice: 1,
   approvalRequired: 2,
   prohibited: 3,
+  plan: 8,
+  otherPlan: 9,
   area: 10,
   cluster: 11,
   userPosition: 12,
-  dragHandle: 13,
+  planMarker: 13,
+  dragHandle: 14,
 } as const;

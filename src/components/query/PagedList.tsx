@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -8,9 +7,18 @@ import { ListGroupItem } from '../ui/ListGroupItem';
 import { type RefreshHandler, useRefreshControl } from '../ui/useRefreshControl';
 import { useScreenInsets } from '../ui/useScreenInsets';
 import { QueryContent } from './QueryContent';
+import type { QueryStatus } from './StaleDataBanner';
+
+/** The part of an infinite query that a list reads. */
+export interface PagedQuery<Item> extends QueryStatus {
+  data: Item[] | undefined;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
 
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: PagedQuery<Item>;
   /** Scrolls with the list and shows in every state. */
   header?: ReactNode;
   emptyState: ReactNode;

@@ -12,6 +12,7 @@ const DAYS_PER_YEAR = 365;
 const CONSEQUENCE_ICONS = {
   account: 'person',
   operator: 'documents',
+  plans: 'paper-plane',
   team: 'people',
   membership: 'business',
   approver: 'shield-checkmark',
@@ -27,7 +28,7 @@ function listConsequences({ user, operator, pilot }: Account): Consequence[] {
 
   consequences.push(pilot?.isOwner ? 'operator' : 'membership');
   if (pilot?.isOwner && operator.type === 'organization') consequences.push('team');
-  return [...consequences, 'retention'];
+  return [...consequences, 'plans', 'retention'];
 }
 
 export function DeletionConsequences({ account }: { account: Account }): ReactElement {

@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { COMPACT_MAX_FONT_SCALE } from './Text';
 import { FLOATING_CLASSES } from './tones';
 
+/** The pause in typing after which a search is sent to the server. */
+export const SEARCH_DEBOUNCE_MS = 250;
+
 const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {

@@ -10,12 +10,10 @@ import { OperatorStatusBadge } from '../../components/profile/OperatorStatusBadg
 import { PagedList } from '../../components/query/PagedList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { SearchField } from '../../components/ui/SearchField';
+import { SEARCH_DEBOUNCE_MS, SearchField } from '../../components/ui/SearchField';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
 import type { OperatorStatus } from '../../types/api';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 export function OperatorListScreen(): ReactElement {
   const { t } = useTranslation();

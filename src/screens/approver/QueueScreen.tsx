@@ -1,47 +1,103 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
-import { OperatorRow } from '../../components/approver/OperatorRow';
-import { WaitingTime } from '../../components/approver/WaitingTime';
-import { PagedList } from '../../components/query/PagedList';
-import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { QueueFilterDialog } from '../../components/approver/QueueFilterDialog';
+import { QueueList } from '../../components/approver/QueueList';
+import { type QueueSection, useQueue } from '../../components/approver/useQueue';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { Chip } from '../../components/ui/Chip';
+import { ChipRow } from '../../components/ui/ChipRow';
+import { IconButton } from '../../components/ui/IconButton';
+import { SEARCH_DEBOUNCE_MS, SearchField } from '../../components/ui/SearchField';
 import { TabScreen } from '../../components/ui/TabScreen';
-import { Text } from '../../components/ui/Text';
-import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { PlanQueueFilter } from '../../hooks/planReviewQueries';
+
+const SECTIONS: QueueSection[] = ['all', 'plans', 'operators'];
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const operatorsQuery = useOperatorsQuery({ status: 'submitted' }, useIsFocused());
+  const [section, setSection] = useState<QueueSection>('all');
+  const [planFilter, setPlanFilter] = useState<PlanQueueFilter>({});
+  const [isFilterDialogOpen, setIsFilterDialogOpen] = useState(false);
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [search] = useDebounce(searchText?.trim() || undefined, SEARCH_DEBOUNCE_MS);
+  const queue = useQueue(search, planFilter);
+  const isSearchOpen = searchText !== null;
+  const filterCount = Object.values(planFilter).filter(Boolean).length;
+
+  function changePlanFilter(filter: PlanQueueFilter): void {
+    setPlanFilter(filter);
+    setSection('plans');
+  }
+
+  function clearFilters(): void {
+    setSection('all');
+    setPlanFilter({});
+    setSearchText(null);
+  }
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon={isSearchOpen ? 'close' : 'search'}
+        accessibilityLabel={t(`approver.queue.search.${isSearchOpen ? 'close' : 'open'}`)}
+        onPress={() => setSearchText(isSearchOpen ? null : '')}
+      />
+      <IconButton
+        icon="options-outline"
+        accessibilityLabel={t('approver.queue.filters.title')}
+        onPress={() => setIsFilterDialogOpen(true)}
+      />
+      <NotificationBell />
+    </>
+  );
 
   return (
-    <TabScreen title={t('tabs.queue.label')} isScrollable={false}>
-      <PagedList
-        query={operatorsQuery}
-        renderGroupHeader={() => (
-          <Text role="heading" variant="label" color="textTertiary">
-            {t('approver.queue.operators')}
-          </Text>
-        )}
-        renderRow={(operator) => (
-          <OperatorRow
-            operator={operator}
-            trailing={operator.submittedAt && <WaitingTime submittedAt={operator.submittedAt} />}
+    <TabScreen title={t('tabs.queue.label')} headerActions={headerActions} isScrollable={false}>
+      {isSearchOpen && (
+        <View className="mb-1.5 flex-row px-5">
+          <SearchField
+            placeholder={t('approver.queue.search.placeholder')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </View>
+      )}
+      <ChipRow>
+        {filterCount > 0 && (
+          <Chip
+            isHighlighted
+            icon="close"
+            label={t('approver.queue.filters.active', { count: filterCount })}
+            accessibilityLabel={t('approver.queue.filters.remove', { count: filterCount })}
+            onPress={() => setPlanFilter({})}
           />
         )}
-        emptyState={
-          <EmptyState icon="checkmark-done" {...t('approver.queue.empty', { returnObjects: true })}>
-            <Button
-              variant="secondary"
-              label={t('approver.queue.showOperators')}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Operators' })}
-            />
-          </EmptyState>
-        }
+        {SECTIONS.map((option) => (
+          <Chip
+            key={option}
+            label={`${t(`approver.queue.sections.${option}`)} ${queue[option].countText}`.trim()}
+            isHighlighted={option === section}
+            onPress={() => setSection(option)}
+          />
+        ))}
+      </ChipRow>
+      <QueueList
+        key={section}
+        query={queue[section].query}
+        isFiltered={section !== 'all' || filterCount > 0 || search !== undefined}
+        onClearFilters={clearFilters}
       />
+      {isFilterDialogOpen && (
+        <QueueFilterDialog
+          filter={planFilter}
+          onChange={changePlanFilter}
+          onClose={() => setIsFilterDialogOpen(false)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -32,6 +32,7 @@ export function DeviceMapView({
   polylines,
   markers,
   attributionOffsetPx,
+  isInteractive = true,
   onPress,
   onLongPress,
   onViewportChange,
@@ -42,7 +43,9 @@ export function DeviceMapView({
   const [widthPx, setWidthPx] = useState(0);
   // Google Maps throws when it fits bounds before its first layout.
   const isReady = isMapCreated && widthPx > 0;
-  const { mapPaddingPx, insetsPx } = useMapInsets(attributionOffsetPx);
+  const { mapPaddingPx, insetsPx } = useMapInsets(attributionOffsetPx, {
+    isFullScreen: isInteractive,
+  });
   const setCameraTarget = useCameraTarget(mapRef, isReady, insetsPx);
 
   useImperativeHandle(
@@ -71,18 +74,19 @@ export function DeviceMapView({
   // Apple Maps can report a press on a marker a second time, as a press on the map.
   function handlePress(event: MapPressEvent): void {
     const position = convertToPosition(event.nativeEvent.coordinate);
-    if (findMarkersAt(position).length === 0) onPress(position);
+    if (findMarkersAt(position).length === 0) onPress?.(position);
   }
 
   // On iOS, the long press that starts a marker's drag also reaches the map.
   function handleLongPress(event: LongPressEvent): void {
     const position = convertToPosition(event.nativeEvent.coordinate);
-    if (!findMarkersAt(position).some((marker) => marker.onDrag)) onLongPress(position);
+    if (!findMarkersAt(position).some((marker) => marker.onDrag)) onLongPress?.(position);
   }
 
   return (
     <View
       className="absolute inset-0"
+      pointerEvents={isInteractive ? 'auto' : 'none'}
       onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)}
       onTouchStart={() => setCameraTarget(null)}
     >
@@ -118,7 +122,11 @@ export function DeviceMapView({
           <PolylineShape key={polyline.key} shape={polyline} />
         ))}
         {markers.map((marker) => (
-          <DeviceMarker key={marker.key} marker={marker} onMapPress={onPress} />
+          <DeviceMarker
+            key={marker.key}
+            marker={marker}
+            onMapPress={(position) => onPress?.(position)}
+          />
         ))}
       </MapView>
     </View>

@@ -13,10 +13,13 @@ interface MapInsets {
   insetsPx: EdgePadding;
 }
 
-/** For a full-screen map. On iOS, `mapPadding` sets layout margins, which add to the safe area. */
-export function useMapInsets(attributionOffsetPx: number): MapInsets {
+/** On iOS, `mapPadding` sets layout margins, which add to the safe area. */
+export function useMapInsets(
+  attributionOffsetPx: number,
+  { isFullScreen }: { isFullScreen: boolean },
+): MapInsets {
   const safeAreaInsets = useSafeAreaInsets();
-  const { top, bottom } = Platform.OS === 'ios' ? safeAreaInsets : NO_PADDING;
+  const { top, bottom } = isFullScreen && Platform.OS === 'ios' ? safeAreaInsets : NO_PADDING;
 
   return useMemo(() => {
     const bottomInsetPx = Math.max(attributionOffsetPx, bottom);

@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+import { addDays, startOfHour } from 'date-fns';
+
+import { createUser, launchAs } from '../support/accounts';
+import { setDeviceState } from '../support/device';
+import { createPlan } from '../support/plans';
+import { selectGerman } from '../support/settings';
+import { captureScreens } from './captureScreens';
+
+type PlanOptions = Parameters<typeof createPlan>[2];
+
+const PLAN_LIST_URL = /\/plans\?/;
+const LONG_PURPOSE =
+  'Thermal survey of the northern roofs, facades and chimneys of the old town centre';
+
+function getStartInDays(dayCount: number): string {
+  return addDays(startOfHour(new Date()), dayCount).toISOString();
+}
+
+const FACADE_SURVEY: PlanOptions = {
+  site: 'heliport',
+  status: 'approved',
+  purpose: 'Facade survey',
+  conditions: 'Stay west of the hospital. Land at once if you see or hear a helicopter.',
+};
+
+const SAMPLE_PLANS: PlanOptions[] = [
+  FACADE_SURVEY,
+  { site: 'open', status: 'approved', purpose: 'Bridge inspection', start: getStartInDays(2) },
+  { site: 'open', status: 'approved', purpose: 'Quarry mapping', start: getStartInDays(3) },
+  { site: 'open', status: 'approved', purpose: 'Solar farm thermals', start: getStartInDays(5) },
+  { site: 'heliport', status: 'submitted', purpose: LONG_PURPOSE, start: getStartInDays(1) },
+  { site: 'open', status: 'draft', purpose: '', start: getStartInDays(30) },
+];
+
+async function launchWithPlans(page: Page, plans: PlanOptions[]): Promise<void> {
+  const owner = await createUser(page.request, 'operator');
+  for (const plan of plans) await createPlan(page.request, owner, plan);
+  await launchAs(page, owner);
+}
+
+async function openPlans(page: Page, plans = SAMPLE_PLANS, tab = 'Upcoming'): Promise<void> {
+  await launchWithPlans(page, plans);
+  await page.getByRole('tab', { name: 'Plans' }).click();
+  await page.getByRole('radio', { name: tab }).click();
+}
+
+async function openPlan(page: Page, status: PlanOptions['status'], tab: string): Promise<void> {
+  await openPlans(page, [{ ...FACADE_SURVEY, status }], tab);
+  await page.getByText('Facade survey').click();
+}
+
+captureScreens({
+  'plans-upcoming': (page) => openPlans(page),
+  'plans-pending-german': async (page) => {
+    await openPlans(page, SAMPLE_PLANS, 'Pending');
+    await selectGerman(page);
+    await page.getByRole('button', { name: 'Zurück', exact: true }).click();
+    await page.getByRole('tab', { name: 'Pläne' }).click();
+  },
+  'plans-empty': (page) => openPlans(page, []),
+  'plans-loading': async (page) => {
+    await page.route(PLAN_LIST_URL, () => undefined);
+    await openPlans(page, []);
+  },
+  'plans-error': async (page) => {
+    await page.route(PLAN_LIST_URL, (route) => route.abort());
+    await openPlans(page, []);
+  },
+  'plans-offline': async (page) => {
+    await openPlans(page);
+    await page.getByText('Facade survey').waitFor();
+    await setDeviceState(page, { isOnline: false });
+  },
+  'plans-calendar': async (page) => {
+    await openPlans(page, []);
+    await page.getByRole('button', { name: 'Filter by date' }).click();
+    await page.getByRole('button', { name: /^12 / }).click();
+    await page.getByRole('button', { name: /^20 / }).click();
+  },
+  'plans-map-layer': async (page) => {
+    await launchWithPlans(page, [FACADE_SURVEY]);
+    await page.getByRole('button', { name: 'Layers' }).click();
+  },
+  'plan-approved': (page) => openPlan(page, 'approved', 'Upcoming'),
+  'plan-approved-end': async (page) => {
+    await openPlan(page, 'approved', 'Upcoming');
+    await page.getByRole('button', { name: 'Cancel plan' }).scrollIntoViewIfNeeded();
+  },
+  'plan-cancel': async (page) => {
+    await openPlan(page, 'submitted', 'Pending');
+    await page.getByRole('button', { name: 'Cancel plan' }).click();
+  },
+  'plan-rejected': (page) => openPlan(page, 'rejected', 'Past'),
+  'plan-draft': (page) => openPlan(page, 'draft', 'Pending'),
+});

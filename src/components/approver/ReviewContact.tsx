@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import type { OwnerContact } from '../../types/api';
+import { CertificateSummary } from '../pilots/CertificateSummary';
+import { ContactCard } from '../settings/ContactCard';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
+
+/** A pilot's contact details and certificate. */
+export function ReviewContact({
+  title,
+  contact,
+}: {
+  title: string;
+  contact: OwnerContact;
+}): ReactElement {
+  return (
+    <Section title={title}>
+      <ContactCard {...contact} />
+      <Card className="flex-row px-3.5 py-3">
+        <CertificateSummary pilot={contact} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
+import { type PlanQueueFilter, usePlanQueueQuery } from '../../hooks/planReviewQueries';
+import type { Operator, QueuePlan } from '../../types/api';
+import type { PagedQuery } from '../query/PagedList';
+
+export type QueueItem =
+  | { id: string; section: 'plans'; plan: QueuePlan }
+  | { id: string; section: 'operators'; operator: Operator };
+
+export type QueueSection = 'all' | QueueItem['section'];
+
+/** Appends the items of `second` once `first` has no more pages. */
+function concatenateQueries<Item>(
+  first: PagedQuery<Item>,
+  second: PagedQuery<Item>,
+): PagedQuery<Item> {
+  return {
+    data:
+      first.data &&
+      second.data &&
+      (first.hasNextPage ? first.data : [...first.data, ...second.data]),
+    error: first.error ?? second.error,
+    isFetching: first.isFetching || second.isFetching,
+    isFetchingNextPage: first.isFetchingNextPage || second.isFetchingNextPage,
+    hasNextPage: first.hasNextPage || second.hasNextPage,
+    fetchNextPage: first.hasNextPage ? first.fetchNextPage : second.fetchNextPage,
+    refetch: () => Promise.all([first.refetch(), second.refetch()]),
+  };
+}
+
+function formatCount(count: number, isLowerBound = false): string {
+  if (count === 0) return '';
+  return isLowerBound ? `${count}+` : String(count);
+}
+
+/** The items that wait for a decision and match the filters, by section. */
+export function useQueue(
+  search: string | undefined,
+  planFilter: PlanQueueFilter,
+): Record<QueueSection, { query: PagedQuery<QueueItem>; countText: string }> {
+  const isFocused = useIsFocused();
+  const plansQuery = usePlanQueueQuery({ ...planFilter, search }, isFocused);
+  const operatorsQuery = useOperatorsQuery({ status: 'submitted', search }, isFocused);
+  const planCount = plansQuery.data?.totalCount ?? 0;
+  const operatorCount = operatorsQuery.data?.length ?? 0;
+
+  const plans: PagedQuery<QueueItem> = {
+    ...plansQuery,
+    data: plansQuery.data?.plans.map((plan) => ({ id: plan.id, section: 'plans', plan })),
+  };
+  const operators: PagedQuery<QueueItem> = {
+    ...operatorsQuery,
+    data: operatorsQuery.data?.map((operator) => ({
+      id: operator.id,
+      section: 'operators',
+      operator,
+    })),
+  };
+
+  return {
+    all: {
+      query: concatenateQueries(plans, operators),
+      countText: formatCount(planCount + operatorCount, operators.hasNextPage),
+    },
+    plans: { query: plans, countText: formatCount(planCount) },
+    operators: { query: operators, countText: formatCount(operatorCount, operators.hasNextPage) },
+  };
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getAreaBounds } from '../../domain/geometry/area';
+import { expandBounds } from '../../domain/geometry/bounds';
+import { ALL_LAYERS, createZoneScene } from '../../domain/map/zoneScene';
+import { useAdapters } from '../../platform/AdaptersContext';
+import { useAirspaceStore } from '../../store/airspaceStore';
+import { useMapSettingsStore } from '../../store/mapSettingsStore';
+import type { Area } from '../../types/api';
+import type { Viewport } from '../../types/geometry';
+import { createPlanPolygon } from '../map/planPolygons';
+import { createZoneShapes } from '../map/zoneShapes';
+
+const MARGIN_RATIO = 0.5;
+
+interface AreaMapProps {
+  area: Area;
+  maxHeightM: number;
+  startMs: number;
+  endMs: number;
+  /** Drawn as dashed white outlines. */
+  otherAreas?: Area[];
+  heightPx: number;
+}
+
+/** A non-interactive map of `area` over the zones at its time and height. */
+export function AreaMap({
+  area,
+  maxHeightM,
+  startMs,
+  endMs,
+  otherAreas = [],
+  heightPx,
+}: AreaMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useAdapters();
+  const airspace = useAirspaceStore((state) => state.airspace);
+  const mapStyle = useMapSettingsStore((state) => state.mapStyle);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const bounds = expandBounds(getAreaBounds(area), MARGIN_RATIO);
+
+  const zoneShapes = useMemo(() => {
+    const filter = { visibleLayers: ALL_LAYERS, maxHeightM, startMs, endMs };
+    return createZoneShapes(createZoneScene(airspace, filter), viewport, t);
+  }, [airspace, endMs, maxHeightM, startMs, t, viewport]);
+
+  return (
+    <View className="overflow-hidden bg-background" style={{ height: heightPx }}>
+      <MapView
+        // The map reads `initialBounds` only when it mounts.
+        key={bounds.join()}
+        isInteractive={false}
+        accessibilityLabel={t('map.areaLabel')}
+        initialBounds={bounds}
+        mapStyle={mapStyle}
+        polygons={[
+          ...zoneShapes.polygons,
+          createPlanPolygon('plan-area', area, 'filled'),
+          ...otherAreas.map((otherArea, index) =>
+            createPlanPolygon(
+              `other-area:${index}:${getAreaBounds(otherArea).join()}`,
+              otherArea,
+              'other',
+            ),
+          ),
+        ]}
+        polylines={[]}
+        markers={zoneShapes.markers}
+        attributionOffsetPx={0}
+        onViewportChange={setViewport}
+      />
+    </View>
+  );
+}

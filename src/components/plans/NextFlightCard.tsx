@@ -1,0 +1,82 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Plan } from '../../types/api';
+import { Badge } from '../ui/Badge';
+import { DataStrip } from '../ui/DataStrip';
+import { Text } from '../ui/Text';
+import { TintedCard } from '../ui/TintedCard';
+import { RequirementBadges } from '../zones/RequirementBadges';
+import { PlanStatusBadge } from './PlanStatusBadge';
+import { getPlanTitle } from './planTitle';
+import { UnreadMessagesBadge } from './UnreadMessagesBadge';
+import { useFlightCells } from './useFlightCells';
+
+export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration, formatWeekdayDate } = useFormatters();
+  const navigation = useRootNavigation();
+  const nowMs = useCurrentMinuteMs();
+  const flightCells = useFlightCells(plan);
+  const { atsCoordination, conditions, needsClearance, unreadMessageCount } = plan;
+  const hasBadges =
+    atsCoordination || needsClearance || conditions !== null || unreadMessageCount > 0;
+
+  function getHeading(): string {
+    const startMs = Date.parse(plan.start);
+    if (startMs <= nowMs) {
+      return t('plans.next.now', { duration: formatDuration(Date.parse(plan.end) - nowMs) });
+    }
+    return startMs - nowMs < millisecondsInDay
+      ? t('plans.next.countdown', { duration: formatDuration(startMs - nowMs) })
+      : t('plans.next.date', { date: formatWeekdayDate(startMs) });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Plan', { planId: plan.id })}
+      className="active:opacity-70"
+    >
+      <TintedCard tone="accent">
+        <View className="gap-1 px-4 py-3.5">
+          <View className="mb-0.5 flex-row flex-wrap items-center justify-between gap-2">
+            <Text variant="label" color="accent">
+              {getHeading()}
+            </Text>
+            <PlanStatusBadge status={plan.status} />
+          </View>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {getPlanTitle(plan, t)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {[plan.zones[0]?.name, plan.drone?.name].filter(Boolean).join(' · ')}
+          </Text>
+          {hasBadges && (
+            <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+              {conditions !== null && (
+                <Badge tone="approvalRequired" label={t('plans.next.conditions')} />
+              )}
+              <RequirementBadges
+                atsCoordination={atsCoordination}
+                needsClearance={needsClearance}
+              />
+              <UnreadMessagesBadge count={unreadMessageCount} />
+            </View>
+          )}
+        </View>
+        <DataStrip
+          cells={[
+            ...flightCells,
+            { label: t('plans.fields.category'), value: t(`plans.categories.${plan.category}`) },
+          ]}
+        />
+      </TintedCard>
+    </Pressable>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import type { Plan } from '../../types/api';
+import { DateRow } from '../ui/DateRow';
+import { PlanStatusBadge } from './PlanStatusBadge';
+import { getPlanTitle } from './planTitle';
+import { UnreadMessagesBadge } from './UnreadMessagesBadge';
+
+export function PlanRow({ plan, onPress }: { plan: Plan; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { formatHeight, formatTime } = useFormatters();
+  const startMs = Date.parse(plan.start);
+
+  return (
+    <DateRow
+      timeMs={startMs}
+      title={getPlanTitle(plan, t)}
+      details={`${formatTime(startMs)}–${formatTime(Date.parse(plan.end))} · ${formatHeight(plan.maxHeightM)}`}
+      onPress={onPress}
+    >
+      <PlanStatusBadge status={plan.status} hasIcon={false} />
+      <UnreadMessagesBadge count={plan.unreadMessageCount} />
+    </DateRow>
+  );
+}

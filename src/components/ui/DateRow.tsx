@@ -1,0 +1,48 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
+
+interface DateRowProps extends PropsWithChildren {
+  timeMs: number;
+  title: string;
+  /** Short values such as times and heights. */
+  details: string;
+  onPress: () => void;
+}
+
+/** A row that starts with its day. `children` are badges or a value at its end. */
+export function DateRow({ timeMs, title, details, onPress, children }: DateRowProps): ReactElement {
+  const { formatWeekday, formatWeekdayDate } = useFormatters();
+
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5 active:bg-surfaceRaised"
+    >
+      <View aria-label={formatWeekdayDate(timeMs)} className="min-w-[34px] items-center">
+        <Text variant="navigationTitle" className="-mb-0.5">
+          {new Date(timeMs).getDate()}
+        </Text>
+        <Text variant="label" color="textTertiary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatWeekday(timeMs)}
+        </Text>
+      </View>
+      <View className="flex-1 flex-row items-center gap-x-2 gap-y-1.5 narrow:flex-col narrow:items-stretch">
+        <View className="shrink grow gap-0.5">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="data" color="textSecondary">
+            {details}
+          </Text>
+        </View>
+        <View className="max-w-[45%] items-end gap-1 narrow:max-w-full narrow:flex-row narrow:flex-wrap">
+          {children}
+        </View>
+      </View>
+    </Pressable>
+  );
+}

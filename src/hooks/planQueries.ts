@@ -1,0 +1,150 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { addDays, parseISO } from 'date-fns';
+import { useEffect, useMemo } from 'react';
+
+import { type ApiClient, sendRequest } from '../services/api/client';
+import { refreshQueries } from '../services/live/refreshQueries';
+import { useIsSignedIn } from '../store/sessionStore';
+import type { Plan, PlanDetail, PlanPage, PlanTab } from '../types/api';
+import type { DateRange } from '../types/dates';
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { useServices } from './useServices';
+
+export const PLANS_KEY = ['plans'];
+export const PLAN_DETAILS_KEY = [...PLANS_KEY, 'detail'];
+
+interface PlanList {
+  plans: Plan[];
+  pendingCount: number;
+}
+
+function selectPlanList(data: InfiniteData<PlanPage>): PlanList {
+  return { plans: flattenPages(data), pendingCount: data.pages[0]?.counts.pending ?? 0 };
+}
+
+function convertToTimeFilter({ firstDate, lastDate }: DateRange): { from: string; to: string } {
+  return {
+    from: parseISO(firstDate).toISOString(),
+    to: addDays(parseISO(lastDate), 1).toISOString(),
+  };
+}
+
+export function usePlansQuery(
+  tab: PlanTab,
+  dateRange: DateRange | null = null,
+): UseInfiniteQueryResult<PlanList> {
+  const { api } = useServices();
+  const filter = { tab, ...(dateRange && convertToTimeFilter(dateRange)) };
+
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: [...PLANS_KEY, 'list', filter],
+    queryFn: ({ pageParam: cursor }) =>
+      sendRequest((signal) =>
+        api.GET('/plans', { params: { query: { ...filter, cursor } }, signal }),
+      ),
+    select: selectPlanList,
+    enabled: useIsSignedIn(),
+    meta: { isPersisted: tab !== 'past' && dateRange === null },
+  });
+}
+
+function getPlanQueryOptions(api: ApiClient, planId: string): UseQueryOptions<PlanDetail> {
+  return {
+    queryKey: [...PLAN_DETAILS_KEY, planId],
+    queryFn: () =>
+      sendRequest((signal) => api.GET('/plans/{id}', { params: { path: { id: planId } }, signal })),
+    meta: { isPersisted: true },
+  };
+}
+
+export function usePlanQuery(planId: string): UseQueryResult<PlanDetail> {
+  return useQuery(getPlanQueryOptions(useServices().api, planId));
+}
+
+/** Loads every page of `tab`. */
+function useCompleteTab(tab: PlanTab): { plans: Plan[] | undefined; isCurrent: boolean } {
+  const { data, fetchNextPage, hasNextPage, isFetching, isSuccess } = usePlansQuery(tab);
+  const isLoaded = isSuccess && !isFetching;
+
+  useEffect(() => {
+    if (isLoaded && hasNextPage) void fetchNextPage();
+  }, [data, fetchNextPage, hasNextPage, isLoaded]);
+
+  return { plans: data?.plans, isCurrent: isLoaded && !hasNextPage };
+}
+
+/** Without this, a plan that was rejected since its last visit would open offline as approved. */
+function removeOutdatedDetails(queryClient: QueryClient, plans: Plan[]): void {
+  const versionsByPlanId = new Map(plans.map(({ id, version }) => [id, version]));
+  const details = queryClient.getQueriesData<PlanDetail>({
+    queryKey: PLAN_DETAILS_KEY,
+    type: 'inactive',
+  });
+
+  for (const [queryKey, detail] of details) {
+    if (detail && detail.version !== versionsByPlanId.get(detail.id)) {
+      queryClient.removeQueries({ queryKey });
+    }
+  }
+}
+
+/** Sends one request at a time, so that a long list does not delay the user's own requests. */
+async function fetchMissingDetails(
+  queryClient: QueryClient,
+  api: ApiClient,
+  plans: Plan[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const plan of plans) {
+    if (signal.aborted) return;
+    await queryClient.prefetchQuery({ ...getPlanQueryOptions(api, plan.id), staleTime: 'static' });
+  }
+}
+
+/** Returns the user's unfinished plans, and keeps them and their details available offline. */
+export function useUnfinishedPlans(): Plan[] {
+  const { api, queryClient } = useServices();
+  const isSignedIn = useIsSignedIn();
+  const upcoming = useCompleteTab('upcoming');
+  const pending = useCompleteTab('pending');
+  const isCurrent = upcoming.isCurrent && pending.isCurrent;
+  const plans = useMemo(
+    () => (isSignedIn ? [...(upcoming.plans ?? []), ...(pending.plans ?? [])] : []),
+    [isSignedIn, pending.plans, upcoming.plans],
+  );
+
+  useEffect(() => {
+    if (!isCurrent) return;
+    const controller = new AbortController();
+    removeOutdatedDetails(queryClient, plans);
+    void fetchMissingDetails(queryClient, api, plans, controller.signal);
+    return () => controller.abort();
+  }, [api, isCurrent, plans, queryClient]);
+
+  return plans;
+}
+
+export function useCancelPlanMutation(planId: string): UseMutationResult<PlanDetail, Error, void> {
+  const { api, queryClient } = useServices();
+
+  return useMutation({
+    mutationFn: () =>
+      sendRequest((signal) =>
+        api.POST('/plans/{id}/cancel', { params: { path: { id: planId } }, signal }),
+      ),
+    onSuccess: (plan) => queryClient.setQueryData([...PLAN_DETAILS_KEY, planId], plan),
+    // After a refusal, the plan on screen is outdated too.
+    onSettled: () => void refreshQueries(queryClient, PLANS_KEY),
+  });
+}

@@ -1,0 +1,108 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { hasErrorCode } from '../services/api/ApiError';
+import { sendRequest } from '../services/api/client';
+import { refreshQueries } from '../services/live/refreshQueries';
+import type { Category, PlanDetail, PlanReview, QueuePage, QueuePlan } from '../types/api';
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { PLANS_KEY } from './planQueries';
+import { useServices } from './useServices';
+
+export const QUEUE_KEY = ['queue'];
+
+/** An absent field matches every plan. */
+export interface PlanQueueFilter {
+  category?: Category;
+  atsCoordination?: true;
+  needsClearance?: true;
+}
+
+interface PlanQueue {
+  plans: QueuePlan[];
+  totalCount: number;
+}
+
+export interface PlanDecision {
+  action: 'approve' | 'reject';
+  expectedVersion: number;
+  /** The conditions of an approval, or the reason for a rejection. */
+  text: string;
+}
+
+function selectPlanQueue(data: InfiniteData<QueuePage>): PlanQueue {
+  return { plans: flattenPages(data), totalCount: data.pages[0]?.totalCount ?? 0 };
+}
+
+/** Fetches only while `isEnabled`, and at once when it becomes true again. */
+export function usePlanQueueQuery(
+  filter: PlanQueueFilter & { search?: string },
+  isEnabled: boolean,
+): UseInfiniteQueryResult<PlanQueue> {
+  const { api } = useServices();
+
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: [...QUEUE_KEY, 'plans', filter],
+    queryFn: ({ pageParam: cursor }) =>
+      sendRequest((signal) =>
+        api.GET('/queue/plans', { params: { query: { ...filter, cursor } }, signal }),
+      ),
+    select: selectPlanQueue,
+    placeholderData: keepPreviousData,
+    enabled: isEnabled,
+  });
+}
+
+export function usePlanReviewQuery(planId: string): UseQueryResult<PlanReview> {
+  const { api } = useServices();
+
+  return useQuery({
+    queryKey: [...PLANS_KEY, 'review', planId],
+    queryFn: () =>
+      sendRequest((signal) =>
+        api.GET('/plans/{id}/review', { params: { path: { id: planId } }, signal }),
+      ),
+  });
+}
+
+/** True when the plan changed after the version that the decision was based on. */
+export function isPlanConflictError(error: unknown): boolean {
+  return hasErrorCode(error, 'versionConflict') || hasErrorCode(error, 'invalidStatus');
+}
+
+export function usePlanDecisionMutation(
+  planId: string,
+): UseMutationResult<PlanDetail, Error, PlanDecision> {
+  const { api, queryClient } = useServices();
+  const params = { path: { id: planId } };
+
+  return useMutation({
+    mutationFn: ({ action, expectedVersion, text }) =>
+      sendRequest((signal) =>
+        action === 'approve'
+          ? api.POST('/plans/{id}/approve', {
+              params,
+              body: { expectedVersion, conditions: text || null },
+              signal,
+            })
+          : api.POST('/plans/{id}/reject', {
+              params,
+              body: { expectedVersion, reason: text },
+              signal,
+            }),
+      ),
+    onSuccess: () => void refreshQueries(queryClient, PLANS_KEY),
+    onError: async (error) => {
+      if (isPlanConflictError(error)) await refreshQueries(queryClient, PLANS_KEY);
+    },
+  });
+}

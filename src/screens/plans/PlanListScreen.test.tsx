@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPlan } from '../../../dev/fakes/planFactory';
+import { createStubApi } from '../../../dev/stub-api/stubApi';
+import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import type { PlanDetail } from '../../types/api';
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
+
+async function openPlans(plans: PlanDetail[]) {
+  const api = createStubApi({ plans });
+  await launchSignedIn(api);
+  await openTab('Plans');
+  return api;
+}
+
+async function selectPlanTab(name: RegExp) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceClock();
+}
+
+test('the earliest approved plan is the next flight', async () => {
+  await openPlans([
+    buildPlan({
+      purpose: 'Bridge inspection',
+      start: '2027-01-11T08:00:00Z',
+      end: '2027-01-11T10:00:00Z',
+    }),
+    buildPlan({ purpose: 'Facade survey', start: '2027-01-09T13:45:00Z' }),
+  ]);
+
+  expect(screen.getByRole('button', { name: 'Next flight · in 13 min' })).toHaveTextContent(
+    /Facade survey/,
+  );
+});
+
+test('the Pending tab counts drafts and submitted plans', async () => {
+  await openPlans([
+    buildPlan({ status: 'draft' }),
+    buildPlan({ status: 'submitted' }),
+    buildPlan(),
+  ]);
+
+  expect(screen.getByText('Pending · 2')).toBeOnTheScreen();
+});
+
+test('a row shows its unread messages', async () => {
+  await openPlans([buildPlan({ status: 'rejected', unreadMessageCount: 2 })]);
+
+  await selectPlanTab(/Past/);
+
+  expect(screen.getByText('2 new')).toBeOnTheScreen();
+});
+
+test.each([
+  ['11 Jan 2027', '14 Jan 2027'],
+  ['14 Jan 2027', '11 Jan 2027'],
+])('selecting %s and %s filters by whole local days', async (firstLabel, secondLabel) => {
+  const api = await openPlans([]);
+  await pressButton('Filter by date');
+  fireEvent.press(screen.getByLabelText(firstLabel));
+  fireEvent.press(screen.getByLabelText(secondLabel));
+
+  await pressButton('Apply');
+
+  expect(api.requests.at(-1)?.query).toMatchObject({
+    from: '2027-01-10T23:00:00.000Z',
+    to: '2027-01-14T23:00:00.000Z',
+  });
+});
+
+test('Retry loads a tab that failed', async () => {
+  const api = await openPlans([buildPlan({ status: 'completed', purpose: 'Mast inspection' })]);
+  api.failNextRequest('GET', '/plans', 'network');
+  await selectPlanTab(/Past/);
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Mast inspection')).toBeOnTheScreen();
+});
+
+test('a tab that was never opened is available offline after a restart', async () => {
+  const api = createStubApi({ plans: [buildPlan({ status: 'draft', purpose: '' })] });
+  const { adapters } = await launchSignedIn(api);
+  await launchSignedIn(api, { fileStore: adapters.fileStore, deviceState: { isOnline: false } });
+  await openTab('Plans');
+
+  await selectPlanTab(/Pending/);
+
+  expect(screen.getByText('Untitled draft')).toBeOnTheScreen();
+});

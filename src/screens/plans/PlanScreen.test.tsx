@@ -1,0 +1,82 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildNotification, buildPlan } from '../../../dev/fakes/planFactory';
+import { createStubApi } from '../../../dev/stub-api/stubApi';
+import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { pressButton } from '../../../dev/testing/profileSteps';
+import type { PlanDetail } from '../../types/api';
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
+
+async function openPlan(plan: PlanDetail, options: Parameters<typeof launchSignedIn>[1] = {}) {
+  const api = createStubApi({ plans: [plan] });
+  const launchPush = buildNotification({ targetId: plan.id });
+  const fakes = await launchSignedIn(api, { launchPush, ...options });
+  await advanceClock();
+  return { api, ...fakes };
+}
+
+test.each<[Partial<PlanDetail>, string | RegExp]>([
+  [{ status: 'approved', conditions: 'Stay below 60 m.' }, 'Stay below 60 m.'],
+  [{ status: 'approved', needsClearance: true }, 'Do not take off until it is granted'],
+  [{ status: 'approved', atsCoordination: true }, 'ATS coordination required'],
+  [{ status: 'submitted', statusReason: 'zonesChanged' }, /zones over this area have changed/],
+  [{ status: 'rejected', rejectReason: 'The helipad is in use.' }, 'The helipad is in use.'],
+  [{ status: 'rejected', statusReason: 'zoneProhibited' }, /prohibited zone now covers/],
+  [{ status: 'cancelled', statusReason: 'droneArchived' }, /The drone was archived/],
+])('a plan with %j shows %s', async (overrides, expectedText) => {
+  await openPlan(buildPlan(overrides));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a plan without the cancel action has no cancel button', async () => {
+  await openPlan(buildPlan({ status: 'active' }));
+
+  expect(screen.getByText('Land by')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel plan')).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Yes, cancel it', 'cancelled'],
+  ['Keep plan', 'approved'],
+])('answering "%s" leaves the plan %s', async (answer, expectedStatus) => {
+  const { api } = await openPlan(buildPlan());
+  await pressButton('Cancel plan');
+
+  await pressButton(answer);
+
+  expect(api.records.plans).toMatchObject([{ status: expectedStatus }]);
+});
+
+test('a cancellation fails at once while offline', async () => {
+  const { device } = await openPlan(buildPlan());
+  act(() => device.setState({ isOnline: false }));
+  await pressButton('Cancel plan');
+
+  await pressButton('Yes, cancel it');
+
+  expect(screen.getByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+});
+
+test('a plan that was never opened shows its conditions offline', async () => {
+  const plan = buildPlan({ conditions: 'Stay below 60 m.' });
+  const { adapters } = await launchSignedIn(createStubApi({ plans: [plan] }));
+  await advanceClock();
+  await advanceClock();
+
+  await openPlan(plan, { fileStore: adapters.fileStore, deviceState: { isOnline: false } });
+
+  expect(screen.getByText('Stay below 60 m.')).toBeOnTheScreen();
+});
+
+test('a plan that has left the unfinished plans does not open offline as approved', async () => {
+  const plan = buildPlan({ status: 'approved' });
+  const { fileStore } = (await openPlan(plan)).adapters;
+  await launchSignedIn(createStubApi({ plans: [{ ...plan, status: 'rejected' }] }), { fileStore });
+  await advanceClock();
+
+  await openPlan(plan, { fileStore, deviceState: { isOnline: false } });
+
+  expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MessagesRow } from '../../components/messages/MessagesRow';
+import { CancelPlanButton } from '../../components/plans/CancelPlanButton';
+import { FlightSection } from '../../components/plans/FlightSection';
+import { PlanRequirements } from '../../components/plans/PlanRequirements';
+import { PlanSkeleton } from '../../components/plans/PlanSkeleton';
+import { PlanStatusNotice } from '../../components/plans/PlanStatusNotice';
+import { PlanSummaryCard } from '../../components/plans/PlanSummaryCard';
+import { PlanTimeline } from '../../components/plans/PlanTimeline';
+import { getPlanTitle } from '../../components/plans/planTitle';
+import { PlanZones } from '../../components/plans/PlanZones';
+import { QueryContent } from '../../components/query/QueryContent';
+import { Button } from '../../components/ui/Button';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { StackScreen } from '../../components/ui/StackScreen';
+import { usePlanQuery } from '../../hooks/planQueries';
+import type { RootScreenProps } from '../../types/navigation';
+
+export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): ReactElement {
+  const { t } = useTranslation();
+  const { planId } = route.params;
+  const planQuery = usePlanQuery(planId);
+
+  return (
+    <StackScreen
+      title={planQuery.data ? getPlanTitle(planQuery.data, t) : t('plans.title')}
+      footer={
+        planQuery.data?.availableActions.includes('edit') && (
+          <Button
+            icon="create-outline"
+            label={t('plans.edit')}
+            onPress={() => navigation.navigate('PlanForm', { planId })}
+          />
+        )
+      }
+      onRefresh={planQuery.refetch}
+    >
+      <QueryContent query={planQuery} skeleton={<PlanSkeleton />}>
+        {(plan) => (
+          <>
+            <PlanSummaryCard plan={plan} />
+            <PlanRequirements plan={plan} />
+            <PlanStatusNotice plan={plan} />
+            <PlanTimeline plan={plan} />
+            {plan.availableActions.includes('message') && (
+              <ListGroup>
+                <MessagesRow plan={plan} />
+              </ListGroup>
+            )}
+            <PlanZones plan={plan} />
+            <FlightSection plan={plan} />
+            <CancelPlanButton plan={plan} />
+          </>
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}

@@ -17,6 +17,7 @@ from tests.support.factories import encode_feed, write_country_config
 from tests.support.feed_server import run_feed_server
 from tests.support.mail import RecordingMailSender
 from tests.support.postgres import create_temporary_database, reset_tables
+from tests.support.push_relay import run_push_relay
 from tests.support.settings import create_settings
 
 
@@ -87,6 +88,12 @@ async def client(app):
 def feed_server():
     with run_feed_server() as server:
         yield server
+
+
+@pytest.fixture
+def push_relay():
+    with run_push_relay() as relay:
+        yield relay
 
 
 @pytest.fixture

@@ -16,7 +16,8 @@ async def queue_orphaned_files(
 ) -> None:
     """Queue for deletion the files of uploads whose transaction never committed."""
     file_refs = await file_storage.list_files(saved_before=now - MIN_ORPHAN_AGE)
-    for file_ref in file_refs.difference(await session.exec(select(DocumentRow.file_ref))):
+    document_file_refs = await session.exec(select(DocumentRow.file_ref))
+    for file_ref in file_refs.difference(document_file_refs):
         await session.exec(
             insert(ObsoleteFileRow).values(file_ref=file_ref).on_conflict_do_nothing()
         )

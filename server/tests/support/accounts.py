@@ -50,6 +50,7 @@ class UserClient(AsyncClient):
             headers={"Authorization": f"Bearer {token}"},
         )
         self.email = email
+        self.token = token
         self.operator_id = create_id()
         self.pilot_id = None
 

@@ -1,0 +1,16 @@
+from uuid import uuid4
+
+from clearway.live.hub import LiveHub
+from clearway.live.schemas import CloseCode, PingEvent, ReadyEvent
+
+
+async def test_full_queue_closes_its_socket_without_blocking_others(monkeypatch):
+    monkeypatch.setattr("clearway.live.hub.MAX_QUEUED_EVENT_COUNT", 1)
+    hub = LiveHub()
+
+    with hub.open_subscription(uuid4()) as stalled, hub.open_subscription(uuid4()) as responsive:
+        stalled.add_event(ReadyEvent())
+        hub.send_to_everyone(PingEvent())
+
+    assert await stalled.wait_for_close() == CloseCode.TRY_AGAIN_LATER
+    assert responsive.events.get_nowait() == PingEvent()

@@ -1,0 +1,190 @@
+import asyncio
+import json
+from datetime import timedelta
+
+import pytest
+
+from clearway.context import get_app_context
+from clearway.notifications.delivery import DELIVERY_LIFETIME, deliver_batch, run_delivery_loops
+from clearway.notifications.enums import DeliveryChannel
+from clearway.notifications.outbox import LEASE_DURATION, claim_deliveries
+from tests.support.clock import NOW
+from tests.support.notifications import TARGET_ID, notify_user
+
+PUSH, EMAIL = DeliveryChannel.PUSH, DeliveryChannel.EMAIL
+
+
+async def register_token(user, token):
+    response = await user.put("/account/push-token", json={"token": token, "platform": "ios"})
+    response.raise_for_status()
+
+
+@pytest.fixture
+def settings(settings, push_relay):
+    return settings.model_copy(update={"push_relay_url": push_relay.url})
+
+
+@pytest.fixture
+def context(app):
+    return get_app_context(app)
+
+
+@pytest.fixture
+async def user(users):
+    user = await users.create_user()
+    await register_token(user, "phone")
+    return user
+
+
+async def test_running_loop_pushes_notification_target(context, database, user, push_relay):
+    async with run_delivery_loops(context):
+        await notify_user(database, user)
+        await asyncio.to_thread(push_relay.request_received.wait, 60)
+
+    [notification_id] = await user.list_values("/notifications")
+    assert push_relay.notifications[0]["data"]["body"] == {
+        "notificationId": notification_id,
+        "kind": "message",
+        "targetType": "messages",
+        "targetId": TARGET_ID,
+    }
+
+
+async def test_sent_push_leaves_outbox(context, database, user, clock):
+    await notify_user(database, user)
+    await deliver_batch(context, PUSH)
+    clock.advance_time(LEASE_DURATION)
+
+    assert await deliver_batch(context, PUSH) == 0
+
+
+@pytest.mark.parametrize(("delay_s", "expected_count"), [(3, 0), (4, 1)])
+async def test_second_failure_doubles_retry_delay(
+    context, database, user, clock, push_relay, delay_s, expected_count
+):
+    push_relay.stop_serving()
+    await notify_user(database, user)
+    await deliver_batch(context, PUSH)
+    clock.advance_time(timedelta(seconds=2))
+    await deliver_batch(context, PUSH)
+    clock.advance_time(timedelta(seconds=delay_s))
+
+    assert await deliver_batch(context, PUSH) == expected_count
+
+
+async def test_push_is_retried_after_server_error(context, database, user, clock, push_relay):
+    push_relay.status_code = 503
+    await notify_user(database, user)
+    await deliver_batch(context, PUSH)
+    clock.advance_time(timedelta(seconds=2))
+
+    await deliver_batch(context, PUSH)
+
+    assert push_relay.list_tokens() == ["phone", "phone"]
+
+
+async def test_expired_push_is_not_sent(context, database, user, push_relay):
+    await notify_user(database, user, now=NOW - DELIVERY_LIFETIME)
+
+    await deliver_batch(context, PUSH)
+
+    assert push_relay.notifications == []
+
+
+async def test_invalid_token_is_removed(context, database, user, push_relay):
+    push_relay.set_push_error("BadDeviceToken")
+    await notify_user(database, user)
+    await deliver_batch(context, PUSH)
+
+    await notify_user(database, user)
+
+    assert await deliver_batch(context, PUSH) == 0
+
+
+async def test_entry_locked_by_another_worker_is_skipped(context, database, user):
+    await notify_user(database, user)
+
+    async with database.create_session() as session:
+        await claim_deliveries(session, PUSH, max_count=1, now=NOW)
+
+        assert await deliver_batch(context, PUSH) == 0
+
+
+@pytest.mark.parametrize(("delay", "expected_count"), [(timedelta(0), 0), (LEASE_DURATION, 1)])
+async def test_entry_of_crashed_worker_is_due_after_lease(
+    context, database, user, clock, delay, expected_count
+):
+    await notify_user(database, user)
+    async with database.create_session() as session:
+        await claim_deliveries(session, PUSH, max_count=1, now=NOW)
+        await session.commit()
+    clock.advance_time(delay)
+
+    assert await deliver_batch(context, PUSH) == expected_count
+
+
+async def test_each_session_gets_push(context, database, users, user, push_relay):
+    await register_token(await users.create_user(user.email), "tablet")
+    await notify_user(database, user)
+
+    await deliver_batch(context, PUSH)
+
+    assert sorted(push_relay.list_tokens()) == ["phone", "tablet"]
+
+
+async def test_new_token_replaces_token_of_session(context, database, user, push_relay):
+    await register_token(user, "rotated")
+    await notify_user(database, user)
+
+    await deliver_batch(context, PUSH)
+
+    assert push_relay.list_tokens() == ["rotated"]
+
+
+async def test_token_moves_to_latest_session(context, database, users, user, push_relay):
+    next_user = await users.create_user()
+    await notify_user(database, user, body="For the previous user")
+    await register_token(next_user, "phone")
+    await notify_user(database, next_user, body="For the next user")
+
+    await deliver_batch(context, PUSH)
+
+    [push] = push_relay.notifications
+    assert "For the next user" in push["message"]
+
+
+async def test_sign_out_drops_queued_push(context, database, user, push_relay):
+    await notify_user(database, user)
+    await user.delete("/auth/session")
+
+    await deliver_batch(context, PUSH)
+
+    assert push_relay.notifications == []
+
+
+async def test_long_text_fits_push_payload(context, database, user, push_relay):
+    await notify_user(database, user, body="🚁" * 2000)
+
+    await deliver_batch(context, PUSH)
+
+    assert len(json.dumps(push_relay.notifications[0], ensure_ascii=False).encode()) < 4096
+
+
+async def test_email_is_retried_after_failure(context, database, user, clock, mail_sender):
+    mail_sender.is_available = False
+    await notify_user(database, user, body="Land {now}", sends_email=True)
+    await deliver_batch(context, EMAIL)
+    mail_sender.is_available = True
+    clock.advance_time(timedelta(seconds=2))
+
+    await deliver_batch(context, EMAIL)
+
+    [mail] = mail_sender.mails
+    assert mail.recipient == user.email
+    assert "Land {now}" in mail.body
+
+
+async def test_ordinary_notice_queues_no_email(context, database, user):
+    await notify_user(database, user)
+
+    assert await deliver_batch(context, EMAIL) == 0

@@ -9,12 +9,13 @@ import { useCallback } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { sendRequest } from '../services/api/client';
+import { refreshQueries } from '../services/live/refreshQueries';
 import { showStorageErrorToast } from '../services/toasts';
 import type { Drone, Pilot, PlanDetail, PlanRequest, Preflight } from '../types/api';
 import { ACCOUNT_KEY, useAccountQuery } from './accountQueries';
 import { useDronesQuery } from './droneQueries';
 import { usePilotsQuery } from './pilotQueries';
-import { PLANS_KEY } from './planQueries';
+import { PLAN_DETAILS_KEY, PLANS_KEY } from './planQueries';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useServices } from './useServices';
 
@@ -65,9 +66,12 @@ export function useSubmitPlanMutation(
       sendRequest((signal) =>
         api.POST('/plans/{id}/submit', { params: { path: { id: planId } }, body, signal }),
       ),
-    onSuccess: () => outbox.removeItem(planId).catch(showStorageErrorToast),
+    onSuccess: async (plan) => {
+      queryClient.setQueryData([...PLAN_DETAILS_KEY, planId], plan);
+      await outbox.removeItem(planId).catch(showStorageErrorToast);
+    },
     onError: () => void queryClient.invalidateQueries({ queryKey: PREFLIGHT_KEY }),
     // A request whose response was lost has created the plan too.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: PLANS_KEY }),
+    onSettled: () => void refreshQueries(queryClient, PLANS_KEY),
   });
 }

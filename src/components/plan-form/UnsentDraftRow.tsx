@@ -28,7 +28,7 @@ export function UnsentDraftRow({ draft }: { draft: OutboxItem }): ReactElement {
     <View className="flex-row items-center pr-2.5">
       <View className="flex-1">
         <ListRow
-          title={purpose || t('planForm.unsent.untitled')}
+          title={purpose || t('plans.untitled')}
           hasChevron={false}
           onPress={() => navigation.navigate('PlanForm', { planId: draft.id })}
         >

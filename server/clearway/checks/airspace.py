@@ -80,6 +80,10 @@ class Airspace:
         """Return the volumes whose bounding box intersects that of `shape`."""
         return [self._volumes[index] for index in self._tree.query(shape.envelope)]
 
+    def has_candidate_volume(self, bounds: Sequence[float]) -> bool:
+        """Return whether a volume's bounding box intersects (west, south, east, north)."""
+        return len(self._tree.query(shapely.box(*bounds))) > 0
+
     def covers_shape(self, shape: Shape) -> bool:
         return any(is_shape_inside_polygon(shape, polygon) for polygon in self._coverage_polygons)
 

@@ -20,6 +20,11 @@ from clearway.plans.models import PlanRow
 WAS_SUBMITTED = col(PlanRow.submitted_at).is_not(None)
 
 
+def build_id_filter(plan_ids: list[UUID]) -> ColumnElement[bool]:
+    # One array parameter, because a statement takes at most 65,535 parameters.
+    return col(PlanRow.id) == any_(literal(plan_ids, ARRAY(Uuid)))
+
+
 def build_ownership_filter(member: Member | None) -> ColumnElement[bool]:
     if member is None:
         return false()
@@ -51,8 +56,6 @@ async def list_owner_user_ids(session: AsyncSession, plan: PlanRow) -> set[UUID]
 async def get_owner_ids_by_plan_id(
     session: AsyncSession, plans: Sequence[PlanRow]
 ) -> defaultdict[UUID, set[UUID]]:
-    # One array parameter, because a statement takes at most 65,535 parameters.
-    plan_ids = literal([plan.id for plan in plans], ARRAY(Uuid))
     rows = await session.exec(
         select(PlanRow.id, UserRow.id)
         .select_from(PlanRow)
@@ -60,7 +63,7 @@ async def get_owner_ids_by_plan_id(
         .join(PilotRow, col(PilotRow.operator_id) == PlanRow.operator_id)
         .join(UserRow, col(UserRow.id) == PilotRow.user_id)
         .where(
-            col(PlanRow.id) == any_(plan_ids),
+            build_id_filter([plan.id for plan in plans]),
             PilotRow.status == PilotStatus.ACTIVE,
             (col(UserRow.id) == OperatorRow.owner_user_id)
             | (col(UserRow.id) == PlanRow.creator_id)

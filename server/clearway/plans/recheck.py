@@ -4,17 +4,19 @@ An open plan stores every zone that counts for it, so only the revision's own zo
 """
 
 import asyncio
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col
+from sqlalchemy.dialects.postgresql import JSONPATH
+from sqlmodel import col, func, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.airspace import Airspace, get_zone_sort_key
 from clearway.checks.enums import Verdict
+from clearway.database import count_rows
 from clearway.notifications.service import notify_users
-from clearway.plans.access import get_owner_ids_by_plan_id
+from clearway.plans.access import build_id_filter, get_owner_ids_by_plan_id
 from clearway.plans.airspace import (
     check_flight,
     create_zone_snapshots,
@@ -33,19 +35,22 @@ from clearway.plans.transitions import (
 from clearway.plans.zone_alerts import ZoneUpdate, create_zone_alerts
 from clearway.zones.enums import Restriction
 from clearway.zones.models import ZoneRow
-from clearway.zones.schemas import Zone
 from clearway.zones.service import list_zones
+
+IS_UNFINISHED = col(PlanRow.status).in_((PlanStatus.DRAFT, *OPEN_STATUSES))
 
 
 async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> None:
     """`session` must have written `revision` at `now`, and so hold the revision lock."""
-    is_unfinished = col(PlanRow.status).in_((PlanStatus.DRAFT, *OPEN_STATUSES))
-    plans = await lock_plans(session, is_unfinished & (col(PlanRow.end) > now), now)
-    if not plans:
+    if await count_rows(session, select(PlanRow).where(IS_UNFINISHED)) == 0:
+        # Decoding the first revision of a national feed takes seconds.
         return
     zones = await list_zones(session, after_revision=revision - 1)
     hashes_by_zone_id = await get_content_hashes(session, col(ZoneRow.revision) == revision)
-    updates = await asyncio.to_thread(_list_updates, plans, zones, hashes_by_zone_id, now)
+    airspace = await asyncio.to_thread(Airspace, zones, coverage=None, has_zone_data=True)
+    candidate_ids = await _list_candidate_ids(session, airspace, hashes_by_zone_id, now)
+    plans = await lock_plans(session, build_id_filter(candidate_ids) & IS_UNFINISHED, now)
+    updates = await asyncio.to_thread(_list_updates, plans, airspace, hashes_by_zone_id, now)
 
     owner_ids_by_plan_id = await get_owner_ids_by_plan_id(
         session, [update.plan for update in updates]
@@ -65,14 +70,30 @@ async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> 
     await publish_plan_changes(session, plans_without_transition, owner_ids_by_plan_id)
 
 
+async def _list_candidate_ids(
+    session: AsyncSession, airspace: Airspace, zone_ids: Iterable[UUID], now: datetime
+) -> list[UUID]:
+    """Return the plans that store one of `zone_ids` or lie near a zone of `airspace`."""
+    bounds = func.jsonb_build_array(PlanRow.west, PlanRow.south, PlanRow.east, PlanRow.north)
+    stored_zone_ids = func.jsonb_path_query_array(PlanRow.zones, literal("$[*].id", JSONPATH))
+    rows = await session.exec(
+        select(PlanRow.id, bounds, stored_zone_ids).where(IS_UNFINISHED, PlanRow.end > now)
+    )
+    zone_id_texts = set(map(str, zone_ids))
+    return [
+        plan_id
+        for plan_id, plan_bounds, plan_zone_ids in rows
+        if zone_id_texts.intersection(plan_zone_ids) or airspace.has_candidate_volume(plan_bounds)
+    ]
+
+
 def _list_updates(
     plans: Sequence[PlanRow],
-    zones: Sequence[Zone],
+    airspace: Airspace,
     hashes_by_zone_id: Mapping[UUID, str],
     now: datetime,
 ) -> list[ZoneUpdate]:
-    """`hashes_by_zone_id` has the revision's `zones` and the zones that it removed."""
-    airspace = Airspace(zones, coverage=None, has_zone_data=True)
+    """`hashes_by_zone_id` has the zones of `airspace` and those that the revision removed."""
     updates = []
     for plan in plans:
         matched_zones = check_flight(airspace, plan).zones

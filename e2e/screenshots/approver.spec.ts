@@ -30,6 +30,9 @@ async function openGermanOperatorList(page: Page): Promise<void> {
 captureScreens({
   'queue-operators': openQueue,
   'queue-empty': async (page) => {
+    await page.route('**/queue/plans*', (route) =>
+      route.fulfill({ json: { items: [], nextCursor: null, totalCount: 0 } }),
+    );
     await page.route(OPERATOR_LIST_URL, (route) =>
       route.fulfill({ json: { items: [], nextCursor: null } }),
     );
@@ -67,6 +70,7 @@ captureScreens({
   'review-reason-german': async (page) => {
     await openGermanOperatorList(page);
     await page.getByRole('tab', { name: 'Eingang' }).click();
+    await page.getByRole('button', { name: /^Betreiber \d/ }).click();
     await page.getByRole('button', { name: 'Wartezeit' }).first().click();
     await page.getByRole('button', { name: 'Zurückgeben', exact: true }).click();
     await page.getByRole('button', { name: 'Unleserlich' }).click();

@@ -80,7 +80,7 @@ captureScreens({
   },
   'plans-map-layer': async (page) => {
     await launchWithPlans(page, [FACADE_SURVEY]);
-    await page.getByRole('button', { name: 'Layers' }).click();
+    await page.getByRole('button', { name: 'Your plan' }).waitFor();
   },
   'plan-approved': (page) => openPlan(page, 'approved', 'Upcoming'),
   'plan-approved-end': async (page) => {

@@ -1,3 +1,4 @@
+// The responses are cast because openapi-fetch widens the tuple type of a position to number[].
 import {
   type InfiniteData,
   type QueryClient,
@@ -52,7 +53,7 @@ export function usePlansQuery(
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((signal) =>
         api.GET('/plans', { params: { query: { ...filter, cursor } }, signal }),
-      ),
+      ) as Promise<PlanPage>,
     select: selectPlanList,
     enabled: useIsSignedIn(),
     meta: { isPersisted: tab !== 'past' && dateRange === null },
@@ -63,7 +64,9 @@ function getPlanQueryOptions(api: ApiClient, planId: string): UseQueryOptions<Pl
   return {
     queryKey: [...PLAN_DETAILS_KEY, planId],
     queryFn: () =>
-      sendRequest((signal) => api.GET('/plans/{id}', { params: { path: { id: planId } }, signal })),
+      sendRequest((signal) =>
+        api.GET('/plans/{id}', { params: { path: { id: planId } }, signal }),
+      ) as Promise<PlanDetail>,
     meta: { isPersisted: true },
   };
 }
@@ -142,7 +145,7 @@ export function useCancelPlanMutation(planId: string): UseMutationResult<PlanDet
     mutationFn: () =>
       sendRequest((signal) =>
         api.POST('/plans/{id}/cancel', { params: { path: { id: planId } }, signal }),
-      ),
+      ) as Promise<PlanDetail>,
     onSuccess: (plan) => queryClient.setQueryData([...PLAN_DETAILS_KEY, planId], plan),
     // After a refusal, the plan on screen is outdated too.
     onSettled: () => void refreshQueries(queryClient, PLANS_KEY),

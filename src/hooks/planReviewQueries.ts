@@ -1,3 +1,4 @@
+// The responses are cast because openapi-fetch widens the tuple type of a position to number[].
 import {
   type InfiniteData,
   keepPreviousData,
@@ -55,7 +56,7 @@ export function usePlanQueueQuery(
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((signal) =>
         api.GET('/queue/plans', { params: { query: { ...filter, cursor } }, signal }),
-      ),
+      ) as Promise<QueuePage>,
     select: selectPlanQueue,
     placeholderData: keepPreviousData,
     enabled: isEnabled,
@@ -70,7 +71,7 @@ export function usePlanReviewQuery(planId: string): UseQueryResult<PlanReview> {
     queryFn: () =>
       sendRequest((signal) =>
         api.GET('/plans/{id}/review', { params: { path: { id: planId } }, signal }),
-      ),
+      ) as Promise<PlanReview>,
   });
 }
 
@@ -99,7 +100,7 @@ export function usePlanDecisionMutation(
               body: { expectedVersion, reason: text },
               signal,
             }),
-      ),
+      ) as Promise<PlanDetail>,
     onSuccess: () => void refreshQueries(queryClient, PLANS_KEY),
     onError: async (error) => {
       if (isPlanConflictError(error)) await refreshQueries(queryClient, PLANS_KEY);

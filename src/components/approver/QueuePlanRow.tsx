@@ -31,11 +31,7 @@ export function QueuePlanRow({ plan }: { plan: QueuePlan }): ReactElement {
       {hasBadges && (
         <View className="mb-0.5 mt-2 flex-row flex-wrap gap-1.5">
           {atsCoordination && (
-            <Badge
-              tone="approvalRequired"
-              icon="radio-outline"
-              label={t('approver.queue.badges.ats')}
-            />
+            <Badge tone="approvalRequired" icon="radio-outline" label={t('plans.ats')} />
           )}
           {/* In the open category, only a heliport makes a clearance necessary. */}
           {needsClearance && category === 'open' && (

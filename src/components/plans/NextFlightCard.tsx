@@ -63,6 +63,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
                 <Badge tone="approvalRequired" label={t('plans.next.conditions')} />
               )}
               <RequirementBadges
+                isCompact
                 atsCoordination={atsCoordination}
                 needsClearance={needsClearance}
               />

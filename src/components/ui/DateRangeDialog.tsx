@@ -36,7 +36,7 @@ export function DateRangeDialog({ value, onChange, onClose }: DateRangeDialogPro
     <Dialog title={t('calendar.title')} onClose={onClose}>
       <Text color="textSecondary">{t('calendar.hint')}</Text>
       {/* The height of six weeks keeps the month buttons in the same position for every month. */}
-      <View className="-mx-5 min-h-[340px]">
+      <View className="-mx-1 min-h-[340px] narrow:-mx-5">
         <RangeCalendar
           initialDate={value?.firstDate}
           range={range}

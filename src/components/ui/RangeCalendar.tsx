@@ -44,7 +44,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactElement {
 
   return (
     <View className="mb-1 gap-3">
-      <View className="flex-row items-center gap-2 px-3.5">
+      <View className="flex-row items-center gap-2 narrow:px-3.5">
         <IconButton
           icon="chevron-back"
           accessibilityLabel={t('calendar.previousMonth')}

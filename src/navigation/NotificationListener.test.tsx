@@ -35,6 +35,22 @@ test('a push shows no second toast for a notification from the socket', async ()
   expect(screen.queryByText('Plan approved')).toBeNull();
 });
 
+test.each([
+  { elapsedMs: 2000, expected: 'Plan rejected' },
+  { elapsedMs: 4000, expected: 'Airspace changed' },
+])(
+  'two simultaneous pushes show $expected after $elapsedMs ms',
+  async ({ elapsedMs, expected }) => {
+    const { push } = await launchSignedIn(createStubApi());
+
+    act(() => push.emitReceive(buildNotification({ title: 'Plan rejected' })));
+    act(() => push.emitReceive(buildNotification({ title: 'Airspace changed' })));
+    await advanceClock(elapsedMs);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
 test('a change of zones starts the airspace sync', async () => {
   const stubApi = createStubApi();
   const { sockets } = await launchSignedIn(stubApi);

@@ -1,12 +1,17 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useThrottledCallback } from 'use-debounce';
 
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOpenNotification } from '../hooks/useOpenNotification';
+import { useSessionToken } from '../hooks/useSessionToken';
 import { useAdapters } from '../platform/AdaptersContext';
 import type { PushNotification } from '../platform/push';
 import { showNotificationToast } from '../services/toasts';
 import type { RootStackParamList } from '../types/navigation';
+
+/** A toast replaces the previous one, and one zone change can send two notifications at once. */
+const MIN_TOAST_INTERVAL_MS = 3000;
 
 interface NotificationListenerProps {
   container: NavigationContainerRef<RootStackParamList>;
@@ -17,6 +22,11 @@ export function NotificationListener({ container }: NotificationListenerProps): 
   const { push } = useAdapters();
   const openNotification = useOpenNotification();
   const receivedIdsRef = useRef(new Set<string>());
+  const sessionToken = useSessionToken();
+  const showToast = useThrottledCallback((notification: PushNotification) => {
+    if (sessionToken === null) return;
+    showNotificationToast(notification, () => openNotification(notification));
+  }, MIN_TOAST_INTERVAL_MS);
 
   function isThreadOpen(planId: string): boolean {
     const route = container.getCurrentRoute();
@@ -28,7 +38,7 @@ export function NotificationListener({ container }: NotificationListenerProps): 
     if (receivedIdsRef.current.has(notification.id)) return;
     receivedIdsRef.current.add(notification.id);
     if (notification.targetType === 'messages' && isThreadOpen(notification.targetId)) return;
-    showNotificationToast(notification, () => openNotification(notification));
+    showToast(notification);
   });
 
   const handleOpen = useEffectEvent(openNotification);

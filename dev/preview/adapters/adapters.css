@@ -27,3 +27,8 @@
   min-height: 0;
   border: 0;
 }
+
+/* A phone's multiline TextInput starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -8,32 +8,35 @@ import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import type { Tone } from '../ui/tones';
 
-const KIND_ICONS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+const ICONS: Record<NotificationKind | 'profile', { icon: IconName; tone: Tone }> = {
   planStatus: { icon: 'paper-plane', tone: 'plan' },
   clearance: { icon: 'radio', tone: 'approvalRequired' },
   zoneCritical: { icon: 'warning', tone: 'prohibited' },
   message: { icon: 'chatbubbles', tone: 'accent' },
+  profile: { icon: 'person', tone: 'notice' },
 };
 
 interface NotificationSummaryProps {
   notification: PushNotification;
   isRead?: boolean;
+  maxBodyLineCount?: number;
   trailing: ReactNode;
 }
 
 export function NotificationSummary({
   notification,
   isRead = false,
+  maxBodyLineCount,
   trailing,
 }: NotificationSummaryProps): ReactElement {
   return (
     <View className="flex-row gap-3 px-3.5 py-3">
-      <IconTile {...KIND_ICONS[notification.kind]} />
+      <IconTile {...ICONS[notification.targetType === 'profile' ? 'profile' : notification.kind]} />
       <View className="flex-1 gap-0.5">
         <Text variant="bodyStrong" color={isRead ? 'textSecondary' : 'text'}>
           {notification.title}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={3}>
+        <Text variant="caption" color="textSecondary" numberOfLines={maxBodyLineCount}>
           {notification.body}
         </Text>
       </View>

@@ -21,6 +21,7 @@ export function NotificationToast({
       >
         <NotificationSummary
           notification={notification}
+          maxBodyLineCount={3}
           trailing={
             <View className="justify-center">
               <Icon name="chevron-forward" color="textTertiary" sizePx={18} />

@@ -65,7 +65,7 @@ export function useSubmitPlanMutation(
     mutationFn: (body) =>
       sendRequest((signal) =>
         api.POST('/plans/{id}/submit', { params: { path: { id: planId } }, body, signal }),
-      ),
+      ) as Promise<PlanDetail>,
     onSuccess: async (plan) => {
       queryClient.setQueryData([...PLAN_DETAILS_KEY, planId], plan);
       await outbox.removeItem(planId).catch(showStorageErrorToast);

@@ -19,7 +19,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
   return (
-    <View className="gap-1.5">
+    <View className="grow gap-1.5">
       <Text aria-hidden variant="label" color="textTertiary">
         {label}
       </Text>

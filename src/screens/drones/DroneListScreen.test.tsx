@@ -39,6 +39,8 @@ test('the list is read-only for an organization pilot', async () => {
 
 test('Retry loads the list after a failure', async () => {
   const stubApi = createStubApi({ drones: [buildDrone()] });
+  // The list is requested at launch and again when its screen opens.
+  stubApi.failNextRequest('GET', '/drones', 'network');
   stubApi.failNextRequest('GET', '/drones', 'network');
   await openDrones(stubApi);
 

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Uuid, any_, literal
 from sqlmodel import col, select
@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow, UserSessionRow
 from clearway.broadcasts import publish_broadcasts, split_ids
+from clearway.bulk_writes import ColumnValues, insert_rows
 from clearway.notifications.enums import DeliveryChannel, NotificationKind, NotificationTargetType
 from clearway.notifications.models import DeliveryRow, NotificationRow, PushTokenRow
 from clearway.notifications.schemas import NotificationBroadcast
@@ -36,23 +37,19 @@ async def notify_users(session: AsyncSession, notices: Sequence[Notice], *, now:
     if not user_ids:
         return
     push_session_ids = await _lock_recipients(session, user_ids)
-    notifications: list[NotificationRow] = []
-    deliveries: list[DeliveryRow] = []
+    notifications_by_id: dict[UUID, ColumnValues] = {}
+    deliveries: list[ColumnValues] = []
     for notice in notices:
         for user_id in push_session_ids.keys() & notice.user_ids:
-            notification = _create_notification(notice, user_id, now)
-            notifications.append(notification)
-            deliveries += [
-                _create_delivery(notification, DeliveryChannel.PUSH, session_id)
-                for session_id in push_session_ids[user_id]
-            ]
-            if notice.sends_email:
-                deliveries.append(_create_delivery(notification, DeliveryChannel.EMAIL))
+            notification_id = uuid4()
+            notifications_by_id[notification_id] = _build_notification(
+                notice, notification_id, user_id, now
+            )
+            deliveries += _build_deliveries(notice, notification_id, push_session_ids[user_id], now)
 
-    session.add_all(notifications)
-    await session.flush()
-    session.add_all(deliveries)
-    batches = split_ids(notification.id for notification in notifications)
+    await insert_rows(session, NotificationRow, list(notifications_by_id.values()))
+    await insert_rows(session, DeliveryRow, deliveries)
+    batches = split_ids(notifications_by_id)
     await publish_broadcasts(
         session, (NotificationBroadcast(notification_ids=batch) for batch in batches)
     )
@@ -77,24 +74,38 @@ async def _lock_recipients(session: AsyncSession, user_ids: set[UUID]) -> dict[U
     return push_session_ids
 
 
-def _create_notification(notice: Notice, user_id: UUID, now: datetime) -> NotificationRow:
-    return NotificationRow(
-        user_id=user_id,
-        kind=notice.kind,
-        template=notice.template,
-        parameters=notice.parameters,
-        target_type=notice.target_type,
-        target_id=str(notice.target_id),
-        sent_at=now,
-    )
+def _build_notification(
+    notice: Notice, notification_id: UUID, user_id: UUID, now: datetime
+) -> ColumnValues:
+    return {
+        "id": notification_id,
+        "user_id": user_id,
+        "kind": notice.kind,
+        "template": notice.template,
+        "parameters": notice.parameters,
+        "target_type": notice.target_type,
+        "target_id": str(notice.target_id),
+        "sent_at": now,
+        "read": False,
+    }
 
 
-def _create_delivery(
-    notification: NotificationRow, channel: DeliveryChannel, session_id: UUID | None = None
-) -> DeliveryRow:
-    return DeliveryRow(
-        notification_id=notification.id,
-        channel=channel,
-        session_id=session_id,
-        next_attempt_at=notification.sent_at,
-    )
+def _build_deliveries(
+    notice: Notice, notification_id: UUID, push_session_ids: Sequence[UUID], now: datetime
+) -> list[ColumnValues]:
+    destinations: list[tuple[DeliveryChannel, UUID | None]] = [
+        (DeliveryChannel.PUSH, session_id) for session_id in push_session_ids
+    ]
+    if notice.sends_email:
+        destinations.append((DeliveryChannel.EMAIL, None))
+    return [
+        {
+            "id": uuid4(),
+            "notification_id": notification_id,
+            "channel": channel,
+            "session_id": session_id,
+            "attempt_count": 0,
+            "next_attempt_at": now,
+        }
+        for channel, session_id in destinations
+    ]

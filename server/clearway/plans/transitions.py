@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.bulk_writes import ColumnValues, flush_rows, insert_rows
 from clearway.errors import DomainError, ErrorCode
 from clearway.live.events import LiveResource, publish_change
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
@@ -48,10 +49,11 @@ async def transition_plans(
     """
     if not transitions:
         return
-    for transition in transitions:
-        session.add(_apply_transition(transition))
+    events = [_apply_transition(transition) for transition in transitions]
     last_transitions = {transition.plan.id: transition for transition in transitions}.values()
     plans = [transition.plan for transition in last_transitions]
+    await flush_rows(session, plans)
+    await insert_rows(session, PlanEventRow, events)
     owner_ids_by_plan_id = await get_owner_ids_by_plan_id(session, plans)
     notices = [
         _create_notice(transition, owner_ids_by_plan_id[transition.plan.id])
@@ -86,7 +88,8 @@ def require_plan_status(plan: PlanRow, *expected_statuses: PlanStatus) -> None:
         )
 
 
-def _apply_transition(transition: Transition) -> PlanEventRow:
+def _apply_transition(transition: Transition) -> ColumnValues:
+    """Modify the plan and return the values of its `PlanEventRow`."""
     plan = transition.plan
     require_plan_status(plan, *SOURCE_STATUSES_BY_TARGET[transition.to_status])
     from_status = plan.status
@@ -104,18 +107,18 @@ def _apply_transition(transition: Transition) -> PlanEventRow:
         case PlanStatus.REJECTED:
             plan.conditions = None
             plan.reject_reason = transition.note
-    return PlanEventRow(
-        plan_id=plan.id,
-        version=plan.version,
-        from_status=from_status,
-        to_status=transition.to_status,
-        actor=transition.actor,
-        actor_id=transition.actor_id,
-        reason=transition.reason,
-        note=transition.note,
-        zone_revision=plan.zone_revision,
-        occurred_at=transition.occurred_at,
-    )
+    return {
+        "plan_id": plan.id,
+        "version": plan.version,
+        "from_status": from_status,
+        "to_status": transition.to_status,
+        "actor": transition.actor,
+        "actor_id": transition.actor_id,
+        "reason": transition.reason,
+        "note": transition.note,
+        "zone_revision": plan.zone_revision,
+        "occurred_at": transition.occurred_at,
+    }
 
 
 def _create_notice(transition: Transition, owner_ids: set[UUID]) -> Notice:

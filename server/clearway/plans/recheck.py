@@ -25,6 +25,7 @@ from clearway.plans.airspace import (
 )
 from clearway.plans.enums import PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanRow
+from clearway.plans.review_requests import notify_approvers
 from clearway.plans.schedule import lock_plans
 from clearway.plans.transitions import (
     OPEN_STATUSES,
@@ -68,6 +69,12 @@ async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> 
             plans_without_transition.append(update.plan)
     await transition_plans(session, transitions, now)
     await publish_plan_changes(session, plans_without_transition, owner_ids_by_plan_id)
+    requeued_plans = [
+        transition.plan
+        for transition in transitions
+        if transition.to_status == PlanStatus.SUBMITTED
+    ]
+    await notify_approvers(session, requeued_plans, now)
 
 
 async def _list_candidate_ids(

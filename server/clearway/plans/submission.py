@@ -1,18 +1,14 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.auth.models import UserRow
 from clearway.checks.enums import Verdict
 from clearway.checks.limits import START_TOLERANCE
 from clearway.context import AppContext
 from clearway.errors import DomainError, ErrorCode
-from clearway.notifications.enums import NotificationKind, NotificationTargetType
-from clearway.notifications.service import Notice, notify_users
 from clearway.pilots.membership import Member
-from clearway.plans.access import list_owner_user_ids
 from clearway.plans.airspace import (
     check_flight,
     create_zone_snapshots,
@@ -23,6 +19,7 @@ from clearway.plans.blockers import list_submission_blockers, require_no_blocker
 from clearway.plans.drafts import lock_owned_plan, save_draft
 from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanRow
+from clearway.plans.review_requests import notify_approvers
 from clearway.plans.schemas import PlanRequest
 from clearway.plans.transitions import Transition, require_plan_status, transition_plans
 from clearway.zones.models import ZoneRow
@@ -46,7 +43,7 @@ async def submit_plan(
     # Saving also refreshes the drone and pilot snapshots.
     plan = await save_draft(session, member, plan_id, request, now)
     if plan.submitted_at is not None:
-        _require_same_content(plan, request)
+        _require_same_content(plan, request, plan.submitted_at)
         return plan
     require_plan_status(plan, PlanStatus.DRAFT)
     if now - START_TOLERANCE <= plan.start < now < plan.end:
@@ -65,17 +62,19 @@ async def submit_plan(
     transitions = _list_transitions(plan, member, snapshot.freshness.is_stale(now), now)
     await transition_plans(session, transitions, now)
     if plan.status == PlanStatus.SUBMITTED:
-        await _notify_approvers(session, plan, now)
+        await notify_approvers(session, [plan], now)
     return plan
 
 
-def _require_same_content(plan: PlanRow, request: PlanRequest) -> None:
+def _require_same_content(plan: PlanRow, request: PlanRequest, submitted_at: datetime) -> None:
     """An edited retry must not succeed, or its sender would take the edits as submitted."""
     stored_request = PlanRequest.model_validate(plan, from_attributes=True)
     time_fields = {"start", "end"}
     # A flight that starts "now" has later times in each retry.
+    starts_immediately = plan.start - submitted_at <= START_TOLERANCE
+    max_time_shift = START_TOLERANCE if starts_immediately else timedelta(0)
     time_shift = max(abs(request.start - plan.start), abs(request.end - plan.end))
-    if time_shift > START_TOLERANCE or (
+    if time_shift > max_time_shift or (
         request.model_dump(exclude=time_fields) != stored_request.model_dump(exclude=time_fields)
     ):
         raise DomainError(
@@ -94,16 +93,3 @@ def _list_transitions(
     if is_allowed and not is_data_stale:
         transitions.append(Transition(plan, PlanStatus.APPROVED, now))
     return transitions
-
-
-async def _notify_approvers(session: AsyncSession, plan: PlanRow, now: datetime) -> None:
-    approver_ids = set(await session.exec(select(UserRow.id).where(UserRow.is_approver)))
-    notice = Notice(
-        user_ids=approver_ids - await list_owner_user_ids(session, plan),
-        kind=NotificationKind.PLAN_STATUS,
-        template="review_requested",
-        parameters={"purpose": plan.purpose},
-        target_type=NotificationTargetType.PLAN_REVIEW,
-        target_id=plan.id,
-    )
-    await notify_users(session, [notice], now=now)

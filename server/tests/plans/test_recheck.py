@@ -15,6 +15,7 @@ from tests.support.plan_requests import (
     fetch_status,
     list_notification_titles,
     save_draft,
+    submit_plan,
 )
 
 
@@ -47,6 +48,16 @@ async def test_new_flag_returns_plan_to_queue(
     assert await fetch_status(owner, approved_plan) == ("submitted", "zonesChanged")
 
 
+@pytest.mark.usefixtures("approved_plan")
+async def test_requeued_plans_notify_approver_once(owner, approver, ingest_records):
+    read_body(await submit_plan(owner))
+
+    await ingest_records(create_covering_record(restriction="REQ_AUTHORISATION"))
+
+    notifications = read_body(await approver.get("/notifications"))["items"]
+    assert [notification["targetType"] for notification in notifications] == ["planReview"]
+
+
 async def test_changed_zone_withdraws_approval(approver, submitted_plan, ingest_records):
     await decide_plan(approver, submitted_plan, conditions="Stay below 40 m")
 
@@ -54,6 +65,18 @@ async def test_changed_zone_withdraws_approval(approver, submitted_plan, ingest_
 
     plan = await fetch_plan(approver, submitted_plan)
     assert (plan["statusReason"], plan["conditions"]) == ("zonesChanged", None)
+
+
+async def test_revision_stores_each_plans_own_result(
+    owner, approved_plan, submitted_plan, ingest_records
+):
+    await ingest_records(
+        create_covering_record(restriction="REQ_AUTHORISATION"),
+        APPROVAL_RECORD | {"restriction": "PROHIBITED"},
+    )
+
+    assert await fetch_status(owner, approved_plan) == ("submitted", "zonesChanged")
+    assert await fetch_status(owner, submitted_plan) == ("rejected", "zoneProhibited")
 
 
 async def test_changed_zone_invalidates_open_review(approver, submitted_plan, ingest_records):

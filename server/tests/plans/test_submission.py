@@ -177,3 +177,20 @@ async def test_plan_keeps_drone_details_after_rename(owner, approved_plan):
     read_body(await owner.put(f"/drones/{owner.drone_id}", json=DRONE | {"name": "Renamed"}))
 
     assert (await fetch_plan(owner, approved_plan))["drone"]["name"] == "Survey"
+
+
+async def test_retry_with_edited_future_start_is_refused(owner, approved_plan):
+    window = create_window(timedelta(hours=2, minutes=5))
+
+    response = await submit_plan(owner, approved_plan["id"], **window)
+
+    assert response.json()["code"] == "planAlreadySubmitted"
+
+
+async def test_retry_of_immediate_flight_accepts_later_times(owner, clock):
+    plan = read_body(await submit_plan(owner, **create_window()))
+    clock.advance_time(timedelta(minutes=1))
+
+    response = await submit_plan(owner, plan["id"], **create_window(timedelta(minutes=1)))
+
+    assert read_body(response)["start"] == plan["start"]

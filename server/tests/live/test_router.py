@@ -10,10 +10,17 @@ from clearway.auth.sessions import SESSION_LIFETIME
 from clearway.auth.users import revoke_approver
 from clearway.live.events import LiveResource, publish_change
 from tests.support.accounts import create_id, read_body
+from tests.support.factories import create_circle
 from tests.support.notifications import (
     commit_change,
     get_user_id,
     notify_user,
+)
+from tests.support.plan_requests import (
+    APPROVAL_RECORD,
+    create_active_owner,
+    decide_plan,
+    submit_plan,
 )
 from tests.support.threads import create_thread
 
@@ -59,6 +66,20 @@ async def test_event_raised_on_one_worker_reaches_socket_on_another(
     notification = (await receive_event(websocket))["notification"]
     assert notification["targetId"] == thread.plan["id"]
     assert "Call the tower" in notification["body"]
+
+
+async def test_plan_decision_reaches_owner(users, ingest_records, connect_user):
+    await ingest_records(APPROVAL_RECORD)
+    approver = await users.create_user(is_approver=True)
+    owner = await create_active_owner(users, approver)
+    plan = read_body(await submit_plan(owner, area=create_circle()))
+    websocket = await connect_user(owner)
+
+    read_body(await decide_plan(approver, plan, conditions="Stay below 40 m"))
+
+    assert "Stay below 40 m" in (await receive_event(websocket))["notification"]["body"]
+    expected_event = {"type": "changed", "resource": "plans", "id": plan["id"]}
+    assert await receive_event(websocket) == expected_event
 
 
 async def test_notification_reaches_no_other_user(database, users, websocket):

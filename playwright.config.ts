@@ -41,7 +41,7 @@ export default defineConfig({
     timezoneId: 'Europe/Luxembourg',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    trace: 'retain-on-failure',
+    trace: process.env.CI ? 'off' : 'retain-on-failure',
   },
   webServer: [
     {

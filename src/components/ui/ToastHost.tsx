@@ -5,18 +5,21 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Banner } from './Banner';
 import { useScreenInsets } from './useScreenInsets';
 
+/** The library keeps a hidden toast mounted, where a screen reader would still find it. */
 const TOAST_CONFIG: ToastConfig = {
   // Narrow, so that the header's buttons stay within reach.
-  success: ({ text1 = '' }) => (
-    <View className="w-[58%]">
-      <Banner severity="info" icon="checkmark-circle" title={text1} />
-    </View>
-  ),
-  error: ({ text1 = '', text2 }) => (
-    <View className="w-full px-4">
-      <Banner severity="error" icon="alert-circle" title={text1} message={text2} />
-    </View>
-  ),
+  success: ({ isVisible, text1 = '' }) =>
+    isVisible && (
+      <View className="w-[58%]">
+        <Banner severity="info" icon="checkmark-circle" title={text1} />
+      </View>
+    ),
+  error: ({ isVisible, text1 = '', text2 }) =>
+    isVisible && (
+      <View className="w-full px-4">
+        <Banner severity="error" icon="alert-circle" title={text1} message={text2} />
+      </View>
+    ),
 };
 
 /** `extraConfig` adds the toast types that belong to a feature. */

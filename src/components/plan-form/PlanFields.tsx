@@ -54,9 +54,9 @@ export function PlanFields({ state, onOpenPicker }: PlanFieldsProps): ReactEleme
           onChange={(heightM) => form.setValue('maxHeightM', heightM, { shouldDirty: true })}
         />
       </View>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-x-2.5 gap-y-4">
         {PICKERS.map((picker) => (
-          <View key={picker} className="flex-1">
+          <View key={picker} className="min-w-[160px] flex-1">
             <Field label={t(`planForm.labels.${picker}`)}>
               <PickerButton
                 label={t(`planForm.labels.${picker}`)}

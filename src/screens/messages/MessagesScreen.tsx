@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MessageComposer } from '../../components/messages/MessageComposer';
 import { MessageList } from '../../components/messages/MessageList';
@@ -25,6 +25,8 @@ export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'
   const { planId } = route.params;
   const { t } = useTranslation();
   const { bottomPx } = useScreenInsets();
+  // A small phone has no room for the plan above the keyboard and a full composer.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isApproverMode = useIsApproverMode();
   const plan = usePlanQuery(planId).data;
   const messagesQuery = useMessagesQuery(planId);
@@ -59,7 +61,7 @@ export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'
         style={StyleSheet.absoluteFill}
       >
         <ScreenHeader title={t('messages.title')} />
-        {plan && (
+        {plan && !isKeyboardVisible && (
           <ThreadSubject
             plan={plan}
             onPress={() => navigation.popTo(isApproverMode ? 'PlanReview' : 'Plan', { planId })}

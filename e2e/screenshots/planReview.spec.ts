@@ -38,7 +38,7 @@ async function openReview(page: Page): Promise<void> {
   await clickButton(page, 'Search the queue');
   await page.getByRole('searchbox').fill(plan.reference);
   await clickButton(page, 'Plans 1');
-  await page.getByText(plan.purpose).click();
+  await page.getByText(plan.purpose, { exact: true }).click();
   await page.getByText(plan.reference).waitFor();
 }
 

@@ -27,6 +27,13 @@ async function activateOperator(browser: Browser, request: APIRequestContext, ow
   await context.close();
 }
 
+async function openPilotPicker(page: Page) {
+  await openTab(page, 'Plans');
+  await pressButton(page, 'New flight plan');
+  await pressButton(page, /^Pilot: /);
+  await expect(page.getByRole('radio', { name: 'Sample Pilot' })).toBeVisible();
+}
+
 test('a new email address becomes an active operator with a drone', async ({
   browser,
   page,
@@ -65,11 +72,12 @@ test('a wrong code returns 401 and stays in the form', async ({ page, request })
 });
 
 test(
-  '12. a pilot shows as invited, then as removed',
+  '12. an invited pilot is removed, also from the plan form',
   { tag: '@acceptance' },
   async ({ page, request }) => {
     const inviteEmail = `invitee-${crypto.randomUUID()}@example.org`;
     const pilotCard = page.getByRole('button', { name: inviteEmail });
+    const pilotOption = page.getByRole('radio', { name: inviteEmail });
     await launchAs(page, await createUser(request, 'orgAdmin'));
     await openTab(page, 'Profile');
     await pressButton(page, /^Pilots/);
@@ -78,11 +86,21 @@ test(
     await fillField(page, 'Email address', inviteEmail);
     await pressButton(page, 'Send invitation');
     await expect(pilotCard).toContainText('Invited');
+    await pressButton(page, 'Back');
+    await openPilotPicker(page);
+    await expect(pilotOption).toBeDisabled();
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+    await pressButton(page, 'Close');
 
+    await openTab(page, 'Profile');
+    await pressButton(page, /^Pilots/);
     await pilotCard.click();
     await pressButton(page, 'Remove pilot');
     await pressButton(page, 'Remove');
     await pressButton(page, 'Back');
     await expect(pilotCard).toContainText('Removed');
+    await pressButton(page, 'Back');
+    await openPilotPicker(page);
+    await expect(pilotOption).toBeHidden();
   },
 );

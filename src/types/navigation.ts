@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { Area, DocumentType } from './api';
+import type { Area, DocumentType, PlanTab } from './api';
 
 /** What a quick check hands to the plan form. A null `startMs` means now. */
 export interface CheckedFlight {
@@ -13,7 +13,7 @@ export interface CheckedFlight {
 
 export type TabParamList = {
   Map: undefined;
-  Plans: undefined;
+  Plans: { tab: PlanTab } | undefined;
   Logbook: undefined;
   Queue: undefined;
   Operators: undefined;

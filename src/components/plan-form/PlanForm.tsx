@@ -79,7 +79,11 @@ export function PlanForm({
 
   function handleDraftSaved(): void {
     showSuccessToast(t('planForm.draftSaved'));
-    closeForm(draftId ? undefined : StackActions.popTo('Tabs', { screen: 'Plans' }));
+    closeForm(
+      draftId
+        ? undefined
+        : StackActions.popTo('Tabs', { screen: 'Plans', params: { tab: 'pending' } }),
+    );
   }
 
   function saveDraft(): void {

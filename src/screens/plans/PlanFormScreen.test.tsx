@@ -6,6 +6,7 @@ import {
   buildPilot,
   buildUnregisteredAccount,
 } from '../../../dev/fakes/accountFactory';
+import { buildPlan } from '../../../dev/fakes/planFactory';
 import { buildZone } from '../../../dev/fakes/zoneFactory';
 import { buildZoneDelta, type StubRecords } from '../../../dev/stub-api/records';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
@@ -180,4 +181,46 @@ test('the sign-out dialog warns about an unsent draft', async () => {
   await pressButton('Sign out');
 
   expect(screen.getByText('1 item has not been sent')).toBeOnTheScreen();
+});
+
+test('"Plan here" starts the plan at the tapped position of the zone', async () => {
+  const zoneDelta = buildZoneDelta({ zones: [buildZone({ restriction: 'info' })] });
+  const stubApi = createStubApi({ drones: [DRONE], pilots: [PILOT], zoneDelta });
+  const { map } = await launchSignedIn(stubApi);
+  act(() => map.getProps().onPress([6.125, 49.605]));
+
+  await pressButton('Plan here');
+  await submitForm();
+
+  expect(stubApi.records.plans).toMatchObject([{ area: { center: [6.125, 49.605] } }]);
+});
+
+test('a draft begun from My plans is shown under Pending once saved', async () => {
+  await launchSignedIn(createStubApi({ drones: [DRONE], pilots: [PILOT], plans: [buildPlan()] }));
+  await openTab('Plans');
+  await pressButton('New flight plan');
+
+  await pressButton('Save draft');
+
+  expect(screen.getByRole('radio', { name: /Pending/ })).toBeChecked();
+});
+
+test('a draft from the server is submitted under its own id', async () => {
+  const draft = buildPlan({
+    status: 'draft',
+    purpose: 'Mast inspection',
+    droneId: DRONE.id,
+    pilotId: PILOT.id,
+    availableActions: ['edit', 'submit'],
+  });
+  const stubApi = createStubApi({ drones: [DRONE], pilots: [PILOT], plans: [draft] });
+  await launchSignedIn(stubApi);
+  await openTab('Plans');
+  fireEvent.press(screen.getByRole('radio', { name: /Pending/ }));
+  await pressButton(/Mast inspection/);
+
+  await pressButton('Edit and submit');
+  await submitForm();
+
+  expect(stubApi.records.plans).toMatchObject([{ id: draft.id, purpose: 'Roof inspection' }]);
 });

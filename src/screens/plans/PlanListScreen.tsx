@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,13 +13,15 @@ import { usePlansQuery } from '../../hooks/planQueries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useIsSignedIn } from '../../store/sessionStore';
-import type { PlanTab } from '../../types/api';
 import type { DateRange } from '../../types/dates';
+import type { TabParamList } from '../../types/navigation';
 
-function SignedInPlanList(): ReactElement {
+type PlanListScreenProps = BottomTabScreenProps<TabParamList, 'Plans'>;
+
+function SignedInPlanList({ route, navigation: tabNavigation }: PlanListScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const [tab, setTab] = useState<PlanTab>('upcoming');
+  const tab = route.params?.tab ?? 'upcoming';
   const [dateRange, setDateRange] = useState<DateRange | null>(null);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const plansQuery = usePlansQuery(tab, dateRange);
@@ -56,7 +59,7 @@ function SignedInPlanList(): ReactElement {
             { value: 'past', label: t('plans.tabs.past') },
           ]}
           value={tab}
-          onChange={setTab}
+          onChange={(selectedTab) => tabNavigation.setParams({ tab: selectedTab })}
         />
       </View>
       <PlanList
@@ -77,6 +80,6 @@ function SignedInPlanList(): ReactElement {
   );
 }
 
-export function PlanListScreen(): ReactElement {
-  return useIsSignedIn() ? <SignedInPlanList /> : <GuestTab name="plans" />;
+export function PlanListScreen(props: PlanListScreenProps): ReactElement {
+  return useIsSignedIn() ? <SignedInPlanList {...props} /> : <GuestTab name="plans" />;
 }

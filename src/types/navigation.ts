@@ -40,6 +40,11 @@ export type RootStackParamList = {
   PlanReview: { planId: string };
   Messages: { planId: string };
   Notifications: undefined;
+  Clearance: { planId: string };
+  ClearanceReview: { planId: string };
+  TemporaryZoneForm: undefined;
+  FlightLog: { logId: string };
+  FlightLogForm: { logId?: string; planId?: string };
   OperatorReview: { operatorId: string };
 };
 

@@ -13,6 +13,7 @@ from clearway.accounts.router import router as accounts_router
 from clearway.accounts.sign_in_router import router as sign_in_router
 from clearway.body_limit import BodyLimitMiddleware
 from clearway.checks.router import router as checks_router
+from clearway.clearance_api.router import router as clearances_router
 from clearway.context import create_context, get_app_context
 from clearway.country.router import router as country_router
 from clearway.documents.router import router as documents_router
@@ -20,6 +21,7 @@ from clearway.documents.router import upload_router
 from clearway.drones.router import router as drones_router
 from clearway.error_handlers import register_error_handlers
 from clearway.errors import ErrorResponse
+from clearway.flight_logs.router import router as flight_logs_router
 from clearway.gateways import Gateways, create_gateways
 from clearway.gateways.clock import SystemClock
 from clearway.jobs import run_scheduler
@@ -34,6 +36,7 @@ from clearway.pilots.router import router as pilots_router
 from clearway.plan_api.routers import plan_routers
 from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
+from clearway.temporary_zones.router import router as temporary_zones_router
 from clearway.zones.cache import GZIP_LEVEL
 from clearway.zones.router import router as zones_router
 
@@ -89,6 +92,9 @@ def _create_api() -> FastAPI:
     app.include_router(pilots_router)
     for plan_router in plan_routers:
         app.include_router(plan_router)
+    app.include_router(flight_logs_router)
+    app.include_router(clearances_router)
+    app.include_router(temporary_zones_router)
     app.include_router(messages_router)
     app.include_router(notifications_router)
     app.include_router(live_router)

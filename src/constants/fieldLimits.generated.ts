@@ -64,6 +64,18 @@ export const FIELD_LIMITS = {
       "maxLength": 40
     }
   },
+  "FlightLogRequest": {
+    "maxHeightM": {
+      "maximum": 10000,
+      "minimum": 0
+    },
+    "notes": {
+      "maxLength": 2000
+    },
+    "purpose": {
+      "maxLength": 120
+    }
+  },
   "InvitationRequest": {
     "inviteEmail": {
       "maxLength": 254

@@ -5,13 +5,16 @@ from sqlalchemy import Connection
 from sqlmodel import SQLModel
 
 import clearway.auth.models
+import clearway.clearances.models
 import clearway.documents.models
 import clearway.drones.models
+import clearway.flight_logs.models
 import clearway.messages.models
 import clearway.notifications.models
 import clearway.operators.models
 import clearway.pilots.models
 import clearway.plans.models
+import clearway.temporary_zones.models
 import clearway.zones.models  # noqa: F401
 from clearway.database import open_blocking_connection
 from clearway.settings import DatabaseSettings, load_settings

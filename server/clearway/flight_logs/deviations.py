@@ -1,0 +1,59 @@
+"""Compares a flight with its plan, and with the decisions that applied at its take-off."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.checks.limits import MAX_HEIGHT_M
+from clearway.flight_logs.enums import Deviation
+from clearway.flight_logs.schemas import FlightLogRequest
+from clearway.operators.enums import ReviewAction
+from clearway.operators.models import OperatorDecisionRow
+from clearway.plans.enums import PlanStatus
+from clearway.plans.models import PlanEventRow, PlanRow
+
+# Pilots enter whole minutes, while decisions and windows have seconds.
+TIME_TOLERANCE = timedelta(minutes=1)
+APPROVED_STATUSES = (PlanStatus.APPROVED, PlanStatus.ACTIVE, PlanStatus.COMPLETED)
+
+
+async def list_deviations(
+    session: AsyncSession, operator_id: UUID, flight: FlightLogRequest, plan: PlanRow | None
+) -> list[Deviation]:
+    start = flight.actual_start + TIME_TOLERANCE
+    end = flight.actual_end - TIME_TOLERANCE
+    results = {
+        Deviation.ABOVE_HEIGHT_LIMIT: flight.max_height_m > MAX_HEIGHT_M,
+        Deviation.OPERATOR_SUSPENDED: await _was_suspended(session, operator_id, start),
+    }
+    if plan is not None:
+        results |= {
+            Deviation.NOT_APPROVED: not await _was_approved(session, plan, start),
+            Deviation.ABOVE_PLANNED_HEIGHT: flight.max_height_m > plan.max_height_m,
+            Deviation.OUTSIDE_WINDOW: start < plan.start or end > plan.end,
+            Deviation.DIFFERENT_DRONE: plan.drone_id not in (None, flight.drone_id),
+            Deviation.DIFFERENT_PILOT: plan.pilot_id not in (None, flight.pilot_id),
+        }
+    return [deviation for deviation in Deviation if results.get(deviation)]
+
+
+async def _was_suspended(session: AsyncSession, operator_id: UUID, time: datetime) -> bool:
+    latest_action = await session.scalar(
+        select(OperatorDecisionRow.action)
+        .where(
+            OperatorDecisionRow.operator_id == operator_id, OperatorDecisionRow.decided_at < time
+        )
+        .order_by(col(OperatorDecisionRow.reviewed_version).desc())
+    )
+    return latest_action == ReviewAction.SUSPEND
+
+
+async def _was_approved(session: AsyncSession, plan: PlanRow, time: datetime) -> bool:
+    latest_status = await session.scalar(
+        select(PlanEventRow.to_status)
+        .where(PlanEventRow.plan_id == plan.id, PlanEventRow.occurred_at < time)
+        .order_by(col(PlanEventRow.version).desc())
+    )
+    return latest_status in APPROVED_STATUSES

@@ -1,0 +1,101 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+from sqlmodel import col, select
+
+from clearway.context import ContextDependency
+from clearway.dependencies import NowDependency, SessionDependency
+from clearway.flight_logs.access import build_log_filter, get_log
+from clearway.flight_logs.enums import ExportFormat
+from clearway.flight_logs.export.csv_file import create_csv_file
+from clearway.flight_logs.export.report import create_report
+from clearway.flight_logs.models import FlightLogRow
+from clearway.flight_logs.schemas import (
+    ExportQuery,
+    FlightLog,
+    FlightLogPage,
+    FlightLogQuery,
+    FlightLogRequest,
+    FlightLogSummary,
+    SummaryQuery,
+)
+from clearway.flight_logs.service import save_log, serialize_log
+from clearway.flight_logs.summary import summarize_logs
+from clearway.pagination import fetch_page
+from clearway.pilots.dependencies import MemberDependency, OptionalMemberDependency
+
+router = APIRouter(prefix="/flight-logs", tags=["flight logs"])
+
+MEDIA_TYPES = {ExportFormat.CSV: "text/csv", ExportFormat.HTML: "text/html"}
+EXPORT_CONTENT = {media_type: {"schema": {"type": "string"}} for media_type in MEDIA_TYPES.values()}
+
+
+@router.get("")
+async def list_flight_logs(
+    query: Annotated[FlightLogQuery, Query()],
+    member: OptionalMemberDependency,
+    session: SessionDependency,
+) -> FlightLogPage:
+    """The latest take-off comes first."""
+    logs, next_cursor = await fetch_page(
+        session,
+        select(FlightLogRow).where(build_log_filter(member, query)),
+        query,
+        time_column=col(FlightLogRow.actual_start),
+        id_column=col(FlightLogRow.id),
+        is_descending=True,
+    )
+    return FlightLogPage(items=[serialize_log(log) for log in logs], next_cursor=next_cursor)
+
+
+@router.get("/summary")
+async def get_flight_log_summary(
+    query: Annotated[SummaryQuery, Query()],
+    member: OptionalMemberDependency,
+    session: SessionDependency,
+) -> FlightLogSummary:
+    return await summarize_logs(session, build_log_filter(member, query), query.time_zone)
+
+
+@router.get("/export", response_class=Response, responses={200: {"content": EXPORT_CONTENT}})
+async def export_flight_logs(
+    query: Annotated[ExportQuery, Query()],
+    member: MemberDependency,
+    session: SessionDependency,
+    context: ContextDependency,
+    now: NowDependency,
+) -> Response:
+    # Returns the connection to the pool, so that a request never holds two.
+    await session.close()
+    async with context.database.create_snapshot_session() as snapshot_session:
+        if query.format == ExportFormat.CSV:
+            content = await create_csv_file(snapshot_session, member, query)
+        else:
+            content = await create_report(snapshot_session, member, query, now)
+    headers = {
+        "Cache-Control": "no-store",
+        "Content-Disposition": f'attachment; filename="flight-log.{query.format}"',
+    }
+    return Response(content, headers=headers, media_type=MEDIA_TYPES[query.format])
+
+
+@router.get("/{id}")
+async def get_flight_log(
+    id: UUID, member: MemberDependency, session: SessionDependency
+) -> FlightLog:
+    return serialize_log(await get_log(session, member, id))
+
+
+@router.put("/{id}")
+async def save_flight_log(
+    id: UUID,
+    request: FlightLogRequest,
+    member: MemberDependency,
+    session: SessionDependency,
+    now: NowDependency,
+) -> FlightLog:
+    """Create or correct a log. A new log completes its plan if that is active."""
+    log = await save_log(session, member, id, request, now)
+    await session.commit()
+    return serialize_log(log)

@@ -1,0 +1,149 @@
+from datetime import datetime
+from math import ceil
+from typing import Any
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.database import count_rows
+from clearway.drones.models import DroneRow
+from clearway.errors import DomainError, ErrorCode, NotFoundError
+from clearway.flight_logs.access import get_log
+from clearway.flight_logs.deviations import list_deviations
+from clearway.flight_logs.enums import FlightLogAction
+from clearway.flight_logs.flight_times import validate_flight_times
+from clearway.flight_logs.models import FlightLogRow
+from clearway.flight_logs.schemas import FlightLog, FlightLogRequest
+from clearway.pilots.membership import Member
+from clearway.pilots.models import PilotRow
+from clearway.plans.access import build_id_filter, build_ownership_filter, get_plan
+from clearway.plans.enums import PlanStatus
+from clearway.plans.models import PlanRow
+from clearway.plans.schedule import lock_plans
+from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
+
+
+async def save_log(
+    session: AsyncSession, member: Member, log_id: UUID, request: FlightLogRequest, now: datetime
+) -> FlightLogRow:
+    """The caller holds the operator's lock, which serializes retries of one `log_id`."""
+    validate_flight_times(request.actual_start, request.actual_end, now=now)
+    if await session.get(FlightLogRow, log_id) is None:
+        return await _create_log(session, member, log_id, request, now)
+    log = await get_log(session, member, log_id)
+    await _correct_log(session, member, log, request, now)
+    return log
+
+
+def serialize_log(log: FlightLogRow) -> FlightLog:
+    return FlightLog(**dict(log), available_actions=[FlightLogAction.EDIT])
+
+
+async def _create_log(
+    session: AsyncSession, member: Member, log_id: UUID, request: FlightLogRequest, now: datetime
+) -> FlightLogRow:
+    plan = await _get_loggable_plan(session, member, request.plan_id)
+    await _lock_plans(session, [request.plan_id], now)
+    log = FlightLogRow(
+        **_get_column_values(request, plan, stored_purpose=""),
+        id=log_id,
+        operator_id=member.operator.id,
+        drone=await _get_drone_snapshot(session, member, request.drone_id),
+        pilot=await _get_pilot_snapshot(session, member, request.pilot_id),
+        deviations=await list_deviations(session, member.operator.id, request, plan),
+        created_at=now,
+    )
+    session.add(log)
+    await _update_plans(session, member, None, request.plan_id, now)
+    return log
+
+
+async def _correct_log(
+    session: AsyncSession,
+    member: Member,
+    log: FlightLogRow,
+    request: FlightLogRequest,
+    now: datetime,
+) -> None:
+    previous_plan_id = log.plan_id
+    if log.plan_id is not None and log.plan_id == request.plan_id:
+        # The log's pilot need not be an owner of its plan.
+        plan = await session.get(PlanRow, log.plan_id)
+    else:
+        plan = await _get_loggable_plan(session, member, request.plan_id)
+    values = _get_column_values(request, plan, stored_purpose=log.purpose)
+    if all(getattr(log, name) == value for name, value in values.items()):
+        return
+
+    await _lock_plans(session, [previous_plan_id, request.plan_id], now)
+    if request.drone_id != log.drone_id:
+        log.drone = await _get_drone_snapshot(session, member, request.drone_id)
+    if request.pilot_id != log.pilot_id:
+        log.pilot = await _get_pilot_snapshot(session, member, request.pilot_id)
+    log.deviations = await list_deviations(session, member.operator.id, request, plan)
+    log.corrected_at = now
+    log.sqlmodel_update(values)
+    if request.plan_id != previous_plan_id:
+        await _update_plans(session, member, previous_plan_id, request.plan_id, now)
+
+
+def _get_column_values(
+    request: FlightLogRequest, plan: PlanRow | None, *, stored_purpose: str
+) -> dict[str, Any]:
+    own_purpose = stored_purpose if request.purpose is None else request.purpose
+    return dict(request) | {
+        "purpose": plan.purpose if plan else own_purpose,
+        "plan_reference": plan.reference if plan else None,
+        "duration_s": ceil((request.actual_end - request.actual_start).total_seconds()),
+    }
+
+
+async def _get_loggable_plan(
+    session: AsyncSession, member: Member, plan_id: UUID | None
+) -> PlanRow | None:
+    if plan_id is None:
+        return None
+    plan = await get_plan(session, plan_id, build_ownership_filter(member))
+    if plan.status == PlanStatus.DRAFT:
+        raise DomainError(ErrorCode.INVALID_STATUS, f"plan_id={plan_id} has status=draft")
+    return plan
+
+
+async def _lock_plans(session: AsyncSession, plan_ids: list[UUID | None], now: datetime) -> None:
+    if present_ids := [plan_id for plan_id in plan_ids if plan_id is not None]:
+        await lock_plans(session, build_id_filter(present_ids), now)
+
+
+async def _update_plans(
+    session: AsyncSession,
+    member: Member,
+    previous_plan_id: UUID | None,
+    plan_id: UUID | None,
+    now: datetime,
+) -> None:
+    raise NotImplementedError
+
+
+async def _get_drone_snapshot(
+    session: AsyncSession, member: Member, drone_id: UUID
+) -> DroneSnapshot:
+    """Accepts a drone that has been archived or reassigned since the flight."""
+    drone = await session.get(DroneRow, drone_id)
+    if drone is None or drone.operator_id != member.operator.id:
+        raise NotFoundError("drone", drone_id)
+    return DroneSnapshot(**drone.model_dump())
+
+
+async def _get_pilot_snapshot(
+    session: AsyncSession, member: Member, pilot_id: UUID
+) -> PilotSnapshot | None:
+    """Accepts a removed pilot. Returns None for one whose account is deleted."""
+    pilot = await session.get(PilotRow, pilot_id)
+    is_permitted = member.is_owner or pilot_id == member.pilot.id
+    if pilot is None or pilot.operator_id != member.operator.id or not is_permitted:
+        raise NotFoundError("pilot", pilot_id)
+    name = pilot.name or pilot.invite_email
+    if not name:
+        return None
+    return PilotSnapshot(name=name, cert_no=pilot.cert_no, cert_expires=pilot.cert_expires)

@@ -9,11 +9,20 @@ interface DateRowProps extends PropsWithChildren {
   title: string;
   /** Short values such as times and heights. */
   details: string;
+  /** Stays at the end of the row on a narrow screen too. */
+  value?: string;
   onPress: () => void;
 }
 
-/** A row that starts with its day. `children` are badges or a value at its end. */
-export function DateRow({ timeMs, title, details, onPress, children }: DateRowProps): ReactElement {
+/** A row that starts with its day. `children` are badges at its end. */
+export function DateRow({
+  timeMs,
+  title,
+  details,
+  value,
+  onPress,
+  children,
+}: DateRowProps): ReactElement {
   const { formatWeekday, formatWeekdayDate } = useFormatters();
 
   return (
@@ -39,10 +48,13 @@ export function DateRow({ timeMs, title, details, onPress, children }: DateRowPr
             {details}
           </Text>
         </View>
-        <View className="max-w-[45%] items-end gap-1 narrow:max-w-full narrow:flex-row narrow:flex-wrap">
-          {children}
-        </View>
+        {children ? (
+          <View className="max-w-[45%] items-end gap-1 narrow:max-w-full narrow:flex-row narrow:flex-wrap">
+            {children}
+          </View>
+        ) : null}
       </View>
+      {value ? <Text variant="dataValue">{value}</Text> : null}
     </Pressable>
   );
 }

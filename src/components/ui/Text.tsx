@@ -23,6 +23,7 @@ const VARIANT_CLASSES = {
   axis: 'font-data text-[11px] leading-[14px]',
   label: 'font-dataBold text-[11px] uppercase leading-[16px] tracking-[0.9px]',
   badge: 'font-dataBold text-[11px] uppercase leading-[14px]',
+  segmentTotal: 'font-segment text-[32px] leading-[40px]',
   segment: 'font-segment text-[20px] leading-[26px]',
 } as const;
 

@@ -25,8 +25,8 @@ export const OWNER_ACTIONS_BY_STATUS: Record<PlanStatus, PlanAction[]> = {
   approved: ['cancel', 'message'],
   rejected: ['message'],
   cancelled: ['message'],
-  active: ['message'],
-  completed: ['message'],
+  active: ['message', 'logFlight'],
+  completed: ['message', 'logFlight'],
 };
 
 /** The owner's submission. */
@@ -96,9 +96,15 @@ export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
     updatedAt: SUBMITTED_AT,
     unreadMessageCount: 0,
     lastMessage: null,
+    clearance: null,
+    clearanceOpensAt: null,
+    landingOrder: null,
+    logCount: 0,
     availableActions: OWNER_ACTIONS_BY_STATUS[status],
     events,
     submissionBlockers: [],
+    reviewerId: null,
+    serverTime: '2027-01-09T13:32:00Z',
     ...overrides,
   };
 }

@@ -4,23 +4,17 @@ from datetime import timedelta
 
 from fastapi import APIRouter, FastAPI, status
 from fastapi.middleware.cors import CORSMiddleware
-from pydantic import Field
 from starlette.types import ASGIApp
 
 from clearway.app import create_app
 from clearway.gateways import create_gateways
-from clearway.schemas import ApiModel
 from clearway.settings import Settings
 from dev.server.airspace import create_airspace_router
-from dev.server.clock import AdjustableClock
+from dev.server.clock import AdjustableClock, TimeOffset
 from dev.server.logins import router as logins_router
+from dev.server.plans import router as plans_router
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
-MAX_CLOCK_OFFSET_S = timedelta(days=3650).total_seconds()
-
-
-class ClockUpdate(ApiModel):
-    offset_s: float = Field(ge=-MAX_CLOCK_OFFSET_S, le=MAX_CLOCK_OFFSET_S)
 
 
 def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
@@ -29,6 +23,7 @@ def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
     # The routers' lifespans run in this order, and the sample plans need the ingested zones.
     app.include_router(create_airspace_router())
     app.include_router(logins_router)
+    app.include_router(plans_router)
     return app
 
 
@@ -47,7 +42,7 @@ def _create_clock_router(clock: AdjustableClock) -> APIRouter:
     router = APIRouter(prefix="/dev")
 
     @router.put("/clock", status_code=status.HTTP_204_NO_CONTENT)
-    async def set_clock_offset(update: ClockUpdate) -> None:
+    async def set_clock_offset(update: TimeOffset) -> None:
         clock.offset = timedelta(seconds=update.offset_s)
 
     return router

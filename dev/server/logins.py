@@ -15,6 +15,7 @@ from clearway.dependencies import SessionDependency
 from clearway.errors import DomainError, ErrorCode
 from clearway.schemas import ApiModel
 from dev.server.seed import samples
+from dev.server.seed.current_flights import seed_current_flights
 from dev.server.seed.operators import seed_missing_accounts
 from dev.server.seed.plans import seed_missing_plans
 from dev.server.seed.seeder import Seeder
@@ -44,6 +45,7 @@ async def seed_logins(context: AppContext) -> None:
         seeder = Seeder(session, context)
         await seed_missing_accounts(seeder)
         await seed_missing_plans(seeder)
+        await seed_current_flights(seeder)
         await session.commit()
 
 

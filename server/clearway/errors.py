@@ -43,6 +43,13 @@ class ErrorCode(StrEnum):
     START_IN_PAST = "startInPast"
     START_TOO_SOON = "startTooSoon"
     PURPOSE_REQUIRED = "purposeRequired"
+    NOT_PLAN_PILOT = "notPlanPilot"
+    CLEARANCE_TOO_EARLY = "clearanceTooEarly"
+    CLEARANCE_ALREADY_REQUESTED = "clearanceAlreadyRequested"
+    CLEARANCE_EXPIRED = "clearanceExpired"
+    POSITION_STALE = "positionStale"
+    POSITION_IMPRECISE = "positionImprecise"
+    POSITION_TOO_FAR = "positionTooFar"
     FILE_TOO_LARGE = "fileTooLarge"
     UNSUPPORTED_FILE_TYPE = "unsupportedFileType"
     FILE_EMPTY = "fileEmpty"
@@ -84,6 +91,13 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.START_IN_PAST: HTTPStatus.CONFLICT,
     ErrorCode.START_TOO_SOON: HTTPStatus.CONFLICT,
     ErrorCode.PURPOSE_REQUIRED: HTTPStatus.CONFLICT,
+    ErrorCode.NOT_PLAN_PILOT: HTTPStatus.FORBIDDEN,
+    ErrorCode.CLEARANCE_TOO_EARLY: HTTPStatus.CONFLICT,
+    ErrorCode.CLEARANCE_ALREADY_REQUESTED: HTTPStatus.CONFLICT,
+    ErrorCode.CLEARANCE_EXPIRED: HTTPStatus.CONFLICT,
+    ErrorCode.POSITION_STALE: HTTPStatus.CONFLICT,
+    ErrorCode.POSITION_IMPRECISE: HTTPStatus.CONFLICT,
+    ErrorCode.POSITION_TOO_FAR: HTTPStatus.CONFLICT,
     ErrorCode.FILE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.UNSUPPORTED_FILE_TYPE: HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
     ErrorCode.FILE_EMPTY: HTTPStatus.UNPROCESSABLE_ENTITY,

@@ -16,6 +16,7 @@ from clearway.context import AppContext
 from clearway.database import Database, get_advisory_lock_key
 from clearway.ingestion.service import ingest_feeds
 from clearway.plans.schedule import advance_plans
+from clearway.temporary_zones.service import remove_expired_zones
 
 # Intervals count from a fixed time, so all workers contend for a job's lock at the same moment.
 SCHEDULE_EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
@@ -81,6 +82,11 @@ def _list_jobs(context: AppContext) -> list[Job]:
             name="advance_plans",
             interval_s=PLAN_ADVANCE_INTERVAL_S,
             action=partial(advance_plans, context.database, context.gateways.clock),
+        ),
+        Job(
+            name="remove_expired_zones",
+            interval_s=CLEANUP_INTERVAL_S,
+            action=partial(remove_expired_zones, context.database, context.gateways.clock),
         ),
         Job(
             name="delete_expired_records",

@@ -21,6 +21,22 @@ export const FIELD_LIMITS = {
       "minimum": 50
     }
   },
+  "ClearanceRequest": {
+    "lat": {
+      "maximum": 90,
+      "minimum": -90
+    },
+    "lng": {
+      "maximum": 180,
+      "minimum": -180
+    },
+    "accuracyM": {
+      "minimum": 0
+    },
+    "positionAgeS": {
+      "minimum": 0
+    }
+  },
   "CodeRequest": {
     "email": {
       "maxLength": 254
@@ -84,6 +100,11 @@ export const FIELD_LIMITS = {
       "maxLength": 120
     }
   },
+  "LandingOrderRequest": {
+    "reason": {
+      "maxLength": 1000
+    }
+  },
   "MessageRequest": {
     "body": {
       "maxLength": 2000
@@ -128,9 +149,46 @@ export const FIELD_LIMITS = {
       "maxLength": 1024
     }
   },
+  "ReasonRequest": {
+    "reason": {
+      "maxLength": 1000
+    }
+  },
   "RejectionRequest": {
     "expectedVersion": {
       "maximum": 2147483647,
+      "minimum": 1
+    },
+    "reason": {
+      "maxLength": 1000
+    }
+  },
+  "TemporaryZone": {
+    "name": {
+      "maxLength": 120
+    },
+    "lowerM": {
+      "maximum": 10000,
+      "minimum": 0
+    },
+    "upperM": {
+      "maximum": 10000,
+      "minimum": 1
+    },
+    "reason": {
+      "maxLength": 1000
+    }
+  },
+  "TemporaryZoneRequest": {
+    "name": {
+      "maxLength": 120
+    },
+    "lowerM": {
+      "maximum": 10000,
+      "minimum": 0
+    },
+    "upperM": {
+      "maximum": 10000,
       "minimum": 1
     },
     "reason": {

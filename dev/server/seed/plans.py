@@ -1,6 +1,9 @@
 """Selects the sample plans that are missing, and dates them."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlmodel import select
 
@@ -24,7 +27,7 @@ async def seed_missing_plans(seeder: Seeder) -> None:
     if not seeder.context.country_config.country.is_sample_data:
         return
     for owner_email, samples in PLANS_BY_OWNER_EMAIL.items():
-        owner = await _find_sample_member(seeder, owner_email)
+        owner = await find_sample_member(seeder, owner_email)
         if owner is None:
             continue
         for sample in samples:
@@ -32,7 +35,7 @@ async def seed_missing_plans(seeder: Seeder) -> None:
                 await _seed_plan(seeder, owner, sample)
 
 
-async def _find_sample_member(seeder: Seeder, sample_email: str) -> Member | None:
+async def find_sample_member(seeder: Seeder, sample_email: str) -> Member | None:
     user = await find_user(seeder.session, seeder.resolve_email(sample_email))
     return None if user is None else await find_member(seeder.session, user, for_update=True)
 
@@ -45,20 +48,30 @@ async def _is_stored(seeder: Seeder, owner: Member, sample: SamplePlan) -> bool:
 
 
 async def _seed_plan(seeder: Seeder, owner: Member, sample: SamplePlan) -> None:
-    """Skip a sample that the operator can no longer submit, as with an archived drone."""
-    creator = await _find_sample_member(seeder, sample.pilot.email)
+    creator = await find_sample_member(seeder, sample.pilot.email)
     if creator is None or creator.operator.id != owner.operator.id:
         return
     request = await _build_request(seeder, creator, sample)
+    async with skip_refused_sample(seeder, sample.purpose):
+        await seed_plan_history(seeder, creator, sample, request)
+
+
+@asynccontextmanager
+async def skip_refused_sample(seeder: Seeder, purpose: str) -> AsyncIterator[None]:
+    """Roll back a sample that the operator can no longer submit, as with an archived drone."""
     try:
         async with seeder.session.begin_nested():
-            await seed_plan_history(seeder, creator, sample, request)
+            yield
     except DomainError as error:
-        logger.warning("sample_plan_skipped", purpose=sample.purpose, reason=error.detail)
+        logger.warning("sample_plan_skipped", purpose=purpose, reason=error.detail)
+
+
+async def find_drone_id(seeder: Seeder, member: Member, drone_name: str) -> UUID | None:
+    drones = await seeder.session.exec(select_visible_drones(member))
+    return {drone.name: drone.id for drone in drones}.get(drone_name)
 
 
 async def _build_request(seeder: Seeder, creator: Member, sample: SamplePlan) -> PlanRequest:
-    drones = await seeder.session.exec(select_visible_drones(creator))
     start, end = _resolve_window(seeder, sample.window)
     return PlanRequest(
         area=sample.area,
@@ -68,7 +81,7 @@ async def _build_request(seeder: Seeder, creator: Member, sample: SamplePlan) ->
         category=sample.category,
         purpose=sample.purpose,
         notes=sample.notes,
-        drone_id={drone.name: drone.id for drone in drones}.get(sample.drone.name),
+        drone_id=await find_drone_id(seeder, creator, sample.drone.name),
         pilot_id=creator.pilot.id,
     )
 

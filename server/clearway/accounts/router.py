@@ -9,6 +9,7 @@ from clearway.auth.dependencies import UserDependency
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency, TodayDependency
 from clearway.documents.service import delete_obsolete_files
+from clearway.live.events import LiveResource, publish_change
 from clearway.operators.schemas import Operator, OperatorRequest
 from clearway.operators.service import serialize_operator, submit_operator
 from clearway.pilots.dependencies import OwnerDependency
@@ -64,6 +65,7 @@ async def submit_registration(
     owner: OwnerDependency, session: SessionDependency, now: NowDependency
 ) -> Operator:
     submit_operator(owner.operator, now)
+    await publish_change(session, LiveResource.QUEUE, to_approvers=True)
     await session.commit()
     return serialize_operator(owner.operator)
 

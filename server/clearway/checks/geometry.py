@@ -57,6 +57,10 @@ class CircleShape:
         )
         return bool(shapely.dwithin(projected_geometry, ORIGIN, self._radius_m))
 
+    def is_within_distance(self, position: Position, distance_m: float) -> bool:
+        expanded_circle = CircleShape(self._center, self._radius_m + distance_m)
+        return expanded_circle.intersects(shapely.points(position))
+
 
 class PolygonShape:
     def __init__(self, rings: Sequence[Ring]) -> None:
@@ -66,6 +70,9 @@ class PolygonShape:
 
     def intersects(self, geometry: shapely.Geometry) -> bool:
         return bool(self._polygon.intersects(geometry))
+
+    def is_within_distance(self, position: Position, distance_m: float) -> bool:
+        return CircleShape(position, distance_m).intersects(self._polygon)
 
 
 Shape = CircleShape | PolygonShape

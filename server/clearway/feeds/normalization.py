@@ -48,7 +48,7 @@ def normalize_record(
         contacts=record.contacts,
     )
     content = apply_overrides(published_content, matching_rules)
-    return ParsedZone(key=key, content=content, content_hash=_hash_content(content, periods))
+    return ParsedZone(key=key, content=content, content_hash=hash_content(content, periods))
 
 
 def _build_volumes(source: SourceVolume, terrain: TerrainConfig) -> list[Volume]:
@@ -67,6 +67,6 @@ def _build_volumes(source: SourceVolume, terrain: TerrainConfig) -> list[Volume]
     ]
 
 
-def _hash_content(content: ZoneContent, periods: list[TimePeriod]) -> str:
+def hash_content(content: ZoneContent, periods: list[TimePeriod]) -> str:
     content_json = content.model_dump_json(exclude={"inactive_intervals"})
     return hashlib.sha256(content_json.encode() + PERIODS_ADAPTER.dump_json(periods)).hexdigest()

@@ -1,4 +1,4 @@
-"""Queries on one feed's zones. The caller holds the feed's `FeedStatus` row lock and commits."""
+"""Queries on one feed's zones. The caller holds the feed's lock and commits."""
 
 import asyncio
 from collections.abc import Sequence

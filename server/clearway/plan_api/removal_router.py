@@ -41,7 +41,7 @@ async def remove_pilot(
     now: NowDependency,
     today: TodayDependency,
 ) -> Pilot:
-    """Remove a pilot or withdraw an invitation, and cancel their plans that are not yet active."""
+    """Remove a pilot or withdraw an invitation. Their plans are cancelled, or ordered to land."""
     pilot = await get_removable_pilot(session, admin, id)
     # The cancellation comes first, because only an active pilot is notified.
     reason = PlanStatusReason.PILOT_REMOVED

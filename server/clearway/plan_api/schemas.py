@@ -7,6 +7,7 @@ from pydantic import AwareDatetime, Field
 from clearway.checks.area import Area
 from clearway.checks.enums import Category, Verdict
 from clearway.checks.schemas import ZoneSummary
+from clearway.clearances.schemas import Clearance, LandingOrder
 from clearway.documents.schemas import Document
 from clearway.drones.schemas import Drone
 from clearway.fields import BLANK_AS_NONE, OptionalName
@@ -55,6 +56,10 @@ class Plan(ApiModel):
     updated_at: datetime
     unread_message_count: int
     last_message: Message | None
+    clearance: Clearance | None = Field(description="The latest request.")
+    clearance_opens_at: datetime | None = Field(description="Null unless `needsClearance`.")
+    landing_order: LandingOrder | None = Field(description="The latest order.")
+    log_count: int
     available_actions: list[PlanAction]
 
 
@@ -71,6 +76,10 @@ class PlanEvent(ApiModel):
 class PlanDetail(Plan):
     events: list[PlanEvent] = Field(description="Oldest first; empty for a draft.")
     submission_blockers: list[SubmissionBlocker] = Field(description="Empty unless a draft.")
+    reviewer_id: UUID | None = Field(
+        description="Null while undecided, and after an automatic decision."
+    )
+    server_time: datetime
 
 
 class PlanQuery(PageQuery):

@@ -1,11 +1,15 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from sqlmodel import col, select
 
 from clearway.auth.dependencies import UserDependency
+from clearway.clearances.models import ClearanceRow
+from clearway.clearances.repository import get_latest_clearances, get_latest_landing_orders
+from clearway.clearances.serialization import serialize_clearance, serialize_landing_order
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency
 from clearway.messages.summaries import get_thread_summaries
@@ -14,9 +18,9 @@ from clearway.pilots.membership import Member, find_member
 from clearway.plan_api.preflight import run_preflight
 from clearway.plan_api.schemas import Plan, PlanDetail, PlanEvent
 from clearway.plans.access import get_owner_ids_by_plan_id
-from clearway.plans.enums import PlanAction, PlanStatus, SubmissionBlocker
+from clearway.plans.enums import PlanAction, PlanActor, PlanStatus, SubmissionBlocker
 from clearway.plans.models import PlanEventRow, PlanRow
-from clearway.plans.schedule import list_due_transitions
+from clearway.plans.schedule import get_clearance_opening_time, list_due_transitions
 from clearway.plans.transitions import CANCELLABLE_STATUSES
 
 
@@ -32,35 +36,46 @@ class PlanSerializer:
     async def serialize_plans(self, plans: Sequence[PlanRow]) -> list[Plan]:
         member = await find_member(self.session, self.viewer)
         owner_ids_by_plan_id = await get_owner_ids_by_plan_id(self.session, plans)
-        threads = await get_thread_summaries(self.session, [plan.id for plan in plans], self.viewer)
+        plan_ids = [plan.id for plan in plans]
+        threads = await get_thread_summaries(self.session, plan_ids, self.viewer)
         name_statement = select(OperatorRow.id, OperatorRow.legal_name).where(
             col(OperatorRow.id).in_({plan.operator_id for plan in plans})
         )
         names_by_operator_id = dict((await self.session.exec(name_statement)).all())
-        return [
-            Plan(
+        clearances_by_plan_id = await get_latest_clearances(self.session, plan_ids)
+        orders_by_plan_id = await get_latest_landing_orders(self.session, plan_ids)
+
+        def serialize_plan(plan: PlanRow) -> Plan:
+            clearance = clearances_by_plan_id.get(plan.id)
+            order = orders_by_plan_id.get(plan.id)
+            is_owner = self.viewer.id in owner_ids_by_plan_id[plan.id]
+            return Plan(
                 **dict(plan),
                 operator_name=names_by_operator_id[plan.operator_id],
                 unread_message_count=threads[plan.id].unread_count,
                 last_message=threads[plan.id].last_message,
-                available_actions=self._list_actions(
-                    plan, member, is_owner=self.viewer.id in owner_ids_by_plan_id[plan.id]
-                ),
+                clearance=serialize_clearance(clearance, self.now) if clearance else None,
+                clearance_opens_at=get_clearance_opening_time(plan),
+                landing_order=serialize_landing_order(order) if order else None,
+                available_actions=self._list_actions(plan, clearance, member, is_owner=is_owner),
             )
-            for plan in plans
-        ]
+
+        return [serialize_plan(plan) for plan in plans]
 
     async def serialize_detail(self, plan: PlanRow) -> PlanDetail:
         [summary] = await self.serialize_plans([plan])
-        events = await self.session.exec(
+        event_statement = (
             select(PlanEventRow)
             .where(PlanEventRow.plan_id == plan.id, PlanEventRow.version <= plan.version)
             .order_by(col(PlanEventRow.version))
         )
+        events = (await self.session.exec(event_statement)).all()
         return PlanDetail(
             **dict(summary),
             events=[PlanEvent(**event.model_dump()) for event in events],
             submission_blockers=await self._list_blockers(plan),
+            reviewer_id=_find_reviewer_id(events),
+            server_time=self.now,
         )
 
     async def _list_blockers(self, plan: PlanRow) -> list[SubmissionBlocker]:
@@ -71,7 +86,12 @@ class PlanSerializer:
         return preflight.submission_blockers
 
     def _list_actions(
-        self, plan: PlanRow, member: Member | None, *, is_owner: bool
+        self,
+        plan: PlanRow,
+        clearance: ClearanceRow | None,
+        member: Member | None,
+        *,
+        is_owner: bool,
     ) -> list[PlanAction]:
         due_transitions = list_due_transitions(plan, self.now)
         status = due_transitions[-1].to_status if due_transitions else plan.status
@@ -85,7 +105,21 @@ class PlanSerializer:
             actions.append(PlanAction.MESSAGE)
         if self.viewer.is_approver and not is_own_operator and status == PlanStatus.SUBMITTED:
             actions += [PlanAction.APPROVE, PlanAction.REJECT]
+        is_pilot = member is not None and member.pilot.id == plan.pilot_id
+        lacks_clearance = plan.needs_clearance and not (clearance and clearance.is_open(self.now))
+        if is_pilot and status == PlanStatus.APPROVED and lacks_clearance:
+            actions.append(PlanAction.REQUEST_CLEARANCE)
+        if is_owner and status in (PlanStatus.ACTIVE, PlanStatus.COMPLETED):
+            actions.append(PlanAction.LOG_FLIGHT)
         return actions
+
+
+def _find_reviewer_id(events: Sequence[PlanEventRow]) -> UUID | None:
+    """A return to the queue or an automatic rejection supersedes an approver's decision."""
+    for event in reversed(events):
+        if event.to_status in (PlanStatus.SUBMITTED, PlanStatus.APPROVED, PlanStatus.REJECTED):
+            return event.actor_id if event.actor == PlanActor.AUTHORITY else None
+    return None
 
 
 SerializerDependency = Annotated[PlanSerializer, Depends()]

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
@@ -19,7 +19,7 @@ from clearway.plans.airspace import check_flight
 from clearway.plans.blockers import list_approval_blockers, require_no_blockers
 from clearway.plans.enums import PlanActor, PlanStatus
 from clearway.plans.models import PlanEventRow, PlanRow
-from clearway.plans.schedule import lock_plans
+from clearway.plans.schedule import lock_plan
 from clearway.plans.transitions import Transition, require_plan_status, transition_plans
 from clearway.zones.revisions import lock_current_revision
 
@@ -35,13 +35,9 @@ class Decision:
 async def decide_plan(
     session: AsyncSession, context: AppContext, plan_id: UUID, decision: Decision, now: datetime
 ) -> PlanRow:
-    operator_id = (await get_plan(session, plan_id, WAS_SUBMITTED)).operator_id
-    await lock_operators(session, operator_id)
-    operator = await session.get_one(OperatorRow, operator_id)
-    if await is_own_operator(session, decision.reviewer, operator):
-        raise DomainError(ErrorCode.OWN_OPERATOR, f"reviewer belongs to operator_id={operator_id}")
+    operator = await lock_reviewed_operator(session, plan_id, decision.reviewer)
     revision = await lock_current_revision(session)
-    [plan] = await lock_plans(session, col(PlanRow.id) == plan_id, now)
+    plan = await lock_plan(session, plan_id, now)
     if await _is_recorded(session, plan, decision):
         return plan
     if plan.version != decision.expected_version:
@@ -52,11 +48,7 @@ async def decide_plan(
     require_plan_status(plan, PlanStatus.SUBMITTED)
 
     if decision.status == PlanStatus.APPROVED:
-        snapshot = await context.airspace_cache.get_current_snapshot(session, now)
-        result = check_flight(snapshot.airspace, plan)
-        time_zone = context.country_config.time_zone
-        blockers = await list_approval_blockers(session, operator, plan, result, time_zone)
-        require_no_blockers(blockers)
+        await require_eligibility(session, context, operator, plan, now)
     plan.zone_revision = revision
     transition = Transition(
         plan,
@@ -68,6 +60,28 @@ async def decide_plan(
     )
     await transition_plans(session, [transition], now)
     return plan
+
+
+async def lock_reviewed_operator(
+    session: AsyncSession, plan_id: UUID, reviewer: UserRow
+) -> OperatorRow:
+    """Lock the plan's operator, which must not be the reviewer's own."""
+    operator_id = (await get_plan(session, plan_id, WAS_SUBMITTED)).operator_id
+    await lock_operators(session, operator_id)
+    operator = await session.get_one(OperatorRow, operator_id)
+    if await is_own_operator(session, reviewer, operator):
+        raise DomainError(ErrorCode.OWN_OPERATOR, f"reviewer belongs to operator_id={operator_id}")
+    return operator
+
+
+async def require_eligibility(
+    session: AsyncSession, context: AppContext, operator: OperatorRow, plan: PlanRow, now: datetime
+) -> None:
+    """The caller holds the locks of the operator, the zone revision and the plan."""
+    snapshot = await context.airspace_cache.get_current_snapshot(session, now)
+    result = check_flight(snapshot.airspace, plan)
+    time_zone = context.country_config.time_zone
+    require_no_blockers(await list_approval_blockers(session, operator, plan, result, time_zone))
 
 
 async def _is_recorded(session: AsyncSession, plan: PlanRow, decision: Decision) -> bool:

@@ -37,6 +37,8 @@ class PlanAction(StrEnum):
     MESSAGE = "message"
     APPROVE = "approve"
     REJECT = "reject"
+    REQUEST_CLEARANCE = "requestClearance"
+    LOG_FLIGHT = "logFlight"
 
 
 class PlanTab(StrEnum):

@@ -57,6 +57,9 @@ class PlanRow(SQLModel, table=True):
     status_reason: PlanStatusReason | None = None
     conditions: str | None = None
     reject_reason: str | None = None
+    # The `valid_from` of the granted clearance, from which the plan activates.
+    cleared_from: datetime | None = None
+    log_count: int = 0
     created_at: datetime
     submitted_at: datetime | None = None
     updated_at: datetime

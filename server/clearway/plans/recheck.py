@@ -5,6 +5,7 @@ An open plan stores every zone that counts for it, so only the revision's own zo
 
 import asyncio
 from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -14,6 +15,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.airspace import Airspace, get_zone_sort_key
 from clearway.checks.enums import Verdict
+from clearway.clearances.enums import LandingCause
+from clearway.clearances.repository import get_latest_clearances
 from clearway.database import count_rows
 from clearway.notifications.service import notify_users
 from clearway.plans.access import build_id_filter, get_owner_ids_by_plan_id
@@ -24,11 +27,13 @@ from clearway.plans.airspace import (
     set_plan_zones,
 )
 from clearway.plans.enums import PlanStatus, PlanStatusReason
+from clearway.plans.landing_orders import LandingTarget, issue_landing_orders
 from clearway.plans.models import PlanRow
 from clearway.plans.review_requests import notify_approvers
 from clearway.plans.schedule import lock_plans
+from clearway.plans.snapshots import ZoneSnapshot
 from clearway.plans.transitions import (
-    OPEN_STATUSES,
+    IS_UNFINISHED,
     Transition,
     publish_plan_changes,
     transition_plans,
@@ -38,14 +43,20 @@ from clearway.zones.enums import Restriction
 from clearway.zones.models import ZoneRow
 from clearway.zones.service import list_zones
 
-IS_UNFINISHED = col(PlanRow.status).in_((PlanStatus.DRAFT, *OPEN_STATUSES))
+
+@dataclass(frozen=True)
+class RecheckResult:
+    plan_count: int = 0
+    """Plans that were rejected or returned to the queue."""
+    flight_count: int = 0
+    """Active plans that must land."""
 
 
-async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> None:
+async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> RecheckResult:
     """`session` must have written `revision` at `now`, and so hold the revision lock."""
     if await count_rows(session, select(PlanRow).where(IS_UNFINISHED)) == 0:
         # Decoding the first revision of a national feed takes seconds.
-        return
+        return RecheckResult()
     zones = await list_zones(session, after_revision=revision - 1)
     hashes_by_zone_id = await get_content_hashes(session, col(ZoneRow.revision) == revision)
     airspace = await asyncio.to_thread(Airspace, zones, coverage=None, has_zone_data=True)
@@ -58,16 +69,40 @@ async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> 
     )
     await notify_users(session, create_zone_alerts(updates, owner_ids_by_plan_id), now=now)
 
+    submitted_updates = [update for update in updates if update.plan.status != PlanStatus.DRAFT]
+    return await _apply_updates(session, submitted_updates, owner_ids_by_plan_id, revision, now)
+
+
+async def _apply_updates(
+    session: AsyncSession,
+    updates: Sequence[ZoneUpdate],
+    owner_ids_by_plan_id: Mapping[UUID, set[UUID]],
+    revision: int,
+    now: datetime,
+) -> RecheckResult:
+    clearances_by_plan_id = await get_latest_clearances(
+        session, [update.plan.id for update in updates if update.plan.needs_clearance]
+    )
     transitions = []
+    landing_targets = []
     plans_without_transition = []
     for update in updates:
-        if update.plan.status == PlanStatus.DRAFT:
-            continue
-        if transition := _apply_update(update, revision, now):
+        plan = update.plan
+        invalidating_zones = _list_invalidating_zones(update)
+        set_plan_zones(plan, update.current_zones, revision)
+        # Otherwise a lifted zone would activate a plan whose clearance was refused or revoked.
+        plan.needs_clearance |= plan.id in clearances_by_plan_id
+        # The new version invalidates a review that shows the previous zones.
+        plan.version += 1
+        plan.updated_at = now
+        if invalidating_zones and plan.status == PlanStatus.ACTIVE:
+            landing_targets.append(LandingTarget(plan, invalidating_zones))
+        elif invalidating_zones and (transition := _find_transition(plan, now)):
             transitions.append(transition)
         else:
-            plans_without_transition.append(update.plan)
+            plans_without_transition.append(plan)
     await transition_plans(session, transitions, now)
+    await issue_landing_orders(session, landing_targets, LandingCause.ZONES_CHANGED, now)
     await publish_plan_changes(session, plans_without_transition, owner_ids_by_plan_id)
     requeued_plans = [
         transition.plan
@@ -75,6 +110,7 @@ async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> 
         if transition.to_status == PlanStatus.SUBMITTED
     ]
     await notify_approvers(session, requeued_plans, now)
+    return RecheckResult(plan_count=len(transitions), flight_count=len(landing_targets))
 
 
 async def _list_candidate_ids(
@@ -115,22 +151,23 @@ def _list_updates(
     return updates
 
 
-def _apply_update(update: ZoneUpdate, revision: int, now: datetime) -> Transition | None:
-    plan = update.plan
-    had_ats_coordination, needed_clearance = plan.ats_coordination, plan.needs_clearance
-    set_plan_zones(plan, update.current_zones, revision)
-    # The new version invalidates a review that shows the previous zones.
-    plan.version += 1
-    plan.updated_at = now
+def _list_invalidating_zones(update: ZoneUpdate) -> list[ZoneSnapshot]:
+    """Return the new or changed zones that restrict, or set a flag that the plan still lacks.
 
-    if plan.verdict == Verdict.PROHIBITED and plan.status != PlanStatus.ACTIVE:
+    A worse verdict implies such a zone.
+    """
+    return [
+        zone
+        for zone in update.list_changed_zones()
+        if zone.restriction != Restriction.INFO
+        or (zone.ats_coordination and not update.plan.ats_coordination)
+        or (zone.heliport_clearance and not update.plan.needs_clearance)
+    ]
+
+
+def _find_transition(plan: PlanRow, now: datetime) -> Transition | None:
+    if plan.verdict == Verdict.PROHIBITED:
         return Transition(plan, PlanStatus.REJECTED, now, PlanStatusReason.ZONE_PROHIBITED)
-    # A worse verdict implies a new or changed restricting zone.
-    needs_review = (
-        any(zone.restriction != Restriction.INFO for zone in update.list_changed_zones())
-        or (plan.ats_coordination and not had_ats_coordination)
-        or (plan.needs_clearance and not needed_clearance)
-    )
-    if needs_review and plan.status == PlanStatus.APPROVED:
+    if plan.status == PlanStatus.APPROVED:
         return Transition(plan, PlanStatus.SUBMITTED, now, PlanStatusReason.ZONES_CHANGED)
     return None

@@ -11,7 +11,14 @@ from clearway.plans.access import get_owner_ids_by_plan_id
 from clearway.plans.models import PlanRow
 
 
-async def notify_approvers(session: AsyncSession, plans: Sequence[PlanRow], now: datetime) -> None:
+async def notify_approvers(
+    session: AsyncSession,
+    plans: Sequence[PlanRow],
+    now: datetime,
+    *,
+    kind: NotificationKind = NotificationKind.PLAN_STATUS,
+    template: str = "review_requested",
+) -> None:
     """Notify each approver once, of the earliest flight in `plans` that they do not own."""
     if not plans:
         return
@@ -24,8 +31,8 @@ async def notify_approvers(session: AsyncSession, plans: Sequence[PlanRow], now:
             notices.append(
                 Notice(
                     user_ids=recipient_ids,
-                    kind=NotificationKind.PLAN_STATUS,
-                    template="review_requested",
+                    kind=kind,
+                    template=template,
                     parameters={"purpose": plan.purpose},
                     target_type=NotificationTargetType.PLAN_REVIEW,
                     target_id=plan.id,

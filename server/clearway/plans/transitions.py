@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.bulk_writes import ColumnValues, flush_rows, insert_rows
@@ -13,6 +14,7 @@ from clearway.live.events import LiveResource, publish_change
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
 from clearway.plans.access import get_owner_ids_by_plan_id
+from clearway.plans.clearance_revocation import revoke_open_clearances
 from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanEventRow, PlanRow
 
@@ -26,6 +28,7 @@ SOURCE_STATUSES_BY_TARGET = {
 }
 CANCELLABLE_STATUSES = SOURCE_STATUSES_BY_TARGET[PlanStatus.CANCELLED]
 OPEN_STATUSES = (PlanStatus.SUBMITTED, PlanStatus.APPROVED, PlanStatus.ACTIVE)
+IS_UNFINISHED = col(PlanRow.status).in_((PlanStatus.DRAFT, *OPEN_STATUSES))
 
 
 @dataclass(frozen=True)
@@ -46,6 +49,7 @@ async def transition_plans(
     """Apply `transitions` in order, with their events, notifications and live changes.
 
     The caller holds each plan's row lock and commits. Only a plan's last transition notifies.
+    A plan that loses its approval also loses its clearance.
     """
     if not transitions:
         return
@@ -54,6 +58,12 @@ async def transition_plans(
     plans = [transition.plan for transition in last_transitions]
     await flush_rows(session, plans)
     await insert_rows(session, PlanEventRow, events)
+    withdrawn_plans = [
+        transition.plan
+        for transition, event in zip(transitions, events, strict=True)
+        if event["from_status"] == PlanStatus.APPROVED and transition.to_status != PlanStatus.ACTIVE
+    ]
+    await revoke_open_clearances(session, withdrawn_plans, now)
     owner_ids_by_plan_id = await get_owner_ids_by_plan_id(session, plans)
     notices = [
         _create_notice(transition, owner_ids_by_plan_id[transition.plan.id])
@@ -61,6 +71,10 @@ async def transition_plans(
     ]
     await notify_users(session, notices, now=now)
     await publish_plan_changes(session, plans, owner_ids_by_plan_id)
+
+
+async def publish_plan_change(session: AsyncSession, plan: PlanRow) -> None:
+    await publish_plan_changes(session, [plan], await get_owner_ids_by_plan_id(session, [plan]))
 
 
 async def publish_plan_changes(
@@ -137,4 +151,6 @@ def _create_notice(transition: Transition, owner_ids: set[UUID]) -> Notice:
 def _get_template(transition: Transition) -> str:
     if transition.to_status == PlanStatus.APPROVED and transition.note:
         return "plan_approved_with_conditions"
+    if transition.to_status == PlanStatus.COMPLETED and transition.actor == PlanActor.OWNER:
+        return "plan_logged"
     return f"plan_{(transition.reason or transition.to_status).name.lower()}"

@@ -140,3 +140,4 @@ async def _announce_decision(
     )
     await notify_users(session, [notice], now=now)
     await publish_change(session, LiveResource.ACCOUNT, user_ids=member_ids)
+    await publish_change(session, LiveResource.QUEUE, to_approvers=True)

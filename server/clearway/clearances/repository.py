@@ -1,0 +1,48 @@
+from collections.abc import Sequence
+from datetime import datetime
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.clearances.enums import ClearanceStatus
+from clearway.clearances.models import ClearanceRow, LandingOrderRow
+
+RowT = TypeVar("RowT", ClearanceRow, LandingOrderRow)
+
+IS_PENDING = col(ClearanceRow.status) == ClearanceStatus.PENDING
+
+
+def build_overdue_filter(now: datetime) -> ColumnElement[bool]:
+    return IS_PENDING & (col(ClearanceRow.expires_at) <= now)
+
+
+async def get_latest_clearances(
+    session: AsyncSession, plan_ids: Sequence[UUID]
+) -> dict[UUID, ClearanceRow]:
+    """Map plan ids to clearances. Only a plan's latest clearance can be open."""
+    return await _get_latest_rows(session, ClearanceRow, plan_ids)
+
+
+async def get_latest_landing_orders(
+    session: AsyncSession, plan_ids: Sequence[UUID]
+) -> dict[UUID, LandingOrderRow]:
+    """Map plan ids to orders. Only a plan's latest order can be unacknowledged."""
+    return await _get_latest_rows(session, LandingOrderRow, plan_ids)
+
+
+async def _get_latest_rows(
+    session: AsyncSession, table: type[RowT], plan_ids: Sequence[UUID]
+) -> dict[UUID, RowT]:
+    if not plan_ids:
+        return {}
+    rows = await session.exec(
+        select(table)
+        .where(col(table.plan_id) == any_(literal(plan_ids, ARRAY(Uuid))))
+        .order_by(col(table.sequence_number))
+        # A row may have been loaded before its plan was locked.
+        .execution_options(populate_existing=True)
+    )
+    return {row.plan_id: row for row in rows}

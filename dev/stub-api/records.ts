@@ -4,6 +4,7 @@ import type {
   Country,
   Document,
   Drone,
+  FlightLog,
   Message,
   Notification,
   OperatorDetail,
@@ -11,6 +12,8 @@ import type {
   PlanDetail,
   PlanReview,
   Preflight,
+  TemporaryZone,
+  TemporaryZoneImpact,
   ZoneDelta,
 } from '../../src/types/api';
 import { buildAccount } from '../fakes/accountFactory';
@@ -35,9 +38,12 @@ export interface StubRecords {
   preflight: Preflight;
   /** The plans that an approver sees. The queue lists the submitted ones in this order. */
   planReviews: PlanReview[];
+  temporaryZones: TemporaryZone[];
+  temporaryZoneImpact: TemporaryZoneImpact;
   /** Of all plans. They are served by `sentAt`, newest first, as are `notifications`. */
   messages: Message[];
   notifications: Notification[];
+  flightLogs: FlightLog[];
   mails: CaughtMail[];
 }
 
@@ -77,8 +83,11 @@ export function buildRecords(overrides: Partial<StubRecords>): StubRecords {
     plans: [],
     preflight: { submissionBlockers: [], earliestStart: null },
     planReviews: [],
+    temporaryZones: [],
+    temporaryZoneImpact: { planCount: 0, flightCount: 0 },
     messages: [],
     notifications: [],
+    flightLogs: [],
     mails: [],
     ...overrides,
   };

@@ -7,6 +7,8 @@ import { airspaceHandlers } from './routes/airspace';
 import { authHandlers } from './routes/auth';
 import { documentHandlers } from './routes/documents';
 import { droneHandlers } from './routes/drones';
+import { flightLogHandlers } from './routes/flightLogs';
+import { liveFlightHandlers } from './routes/liveFlights';
 import { messageHandlers } from './routes/messages';
 import { notificationHandlers } from './routes/notifications';
 import { operatorHandlers } from './routes/operators';
@@ -14,6 +16,7 @@ import { pilotHandlers } from './routes/pilots';
 import { planHandlers } from './routes/plans';
 import { queueHandlers } from './routes/queue';
 import { registrationHandlers } from './routes/registration';
+import { temporaryZoneHandlers } from './routes/temporaryZones';
 import type { Handlers } from './routeTypes';
 
 const ALL_HANDLERS: Handlers<''> = {
@@ -22,6 +25,8 @@ const ALL_HANDLERS: Handlers<''> = {
   ...authHandlers,
   ...documentHandlers,
   ...droneHandlers,
+  ...flightLogHandlers,
+  ...liveFlightHandlers,
   ...messageHandlers,
   ...notificationHandlers,
   ...operatorHandlers,
@@ -29,6 +34,7 @@ const ALL_HANDLERS: Handlers<''> = {
   ...planHandlers,
   ...queueHandlers,
   ...registrationHandlers,
+  ...temporaryZoneHandlers,
 };
 
 interface StubRequest {

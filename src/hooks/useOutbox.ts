@@ -36,7 +36,7 @@ export function useSaveToOutboxMutation(): UseMutationResult<void, Error, Outbox
   const { outbox } = useServices();
 
   return useMutation({
-    mutationFn: (record) => outbox.saveRecord(record),
+    mutationFn: (record) => outbox.saveRecords([record]),
     onError: showStorageErrorToast,
   });
 }

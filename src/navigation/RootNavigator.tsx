@@ -8,13 +8,19 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { COLORS } from '../constants/theme';
+import { ClearanceReviewScreen } from '../screens/approver/ClearanceReviewScreen';
+import { OperatorListScreen } from '../screens/approver/OperatorListScreen';
 import { OperatorReviewScreen } from '../screens/approver/OperatorReviewScreen';
 import { PlanReviewScreen } from '../screens/approver/PlanReviewScreen';
+import { TemporaryZoneFormScreen } from '../screens/approver/TemporaryZoneFormScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { ClearanceScreen } from '../screens/clearance/ClearanceScreen';
 import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
 import { DroneFormScreen } from '../screens/drones/DroneFormScreen';
 import { DroneListScreen } from '../screens/drones/DroneListScreen';
+import { FlightLogFormScreen } from '../screens/flight-log/FlightLogFormScreen';
+import { FlightLogScreen } from '../screens/flight-log/FlightLogScreen';
 import { SearchScreen } from '../screens/map/SearchScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
@@ -87,8 +93,18 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           <Stack.Screen name="PlanForm" component={PlanFormScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} getId={getPlanRouteId} />
           <Stack.Screen name="PlanReview" component={PlanReviewScreen} getId={getPlanRouteId} />
+          <Stack.Screen name="Clearance" component={ClearanceScreen} getId={getPlanRouteId} />
           <Stack.Screen name="Messages" component={MessagesScreen} getId={getPlanRouteId} />
+          <Stack.Screen name="FlightLog" component={FlightLogScreen} />
+          <Stack.Screen name="FlightLogForm" component={FlightLogFormScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen
+            name="ClearanceReview"
+            component={ClearanceReviewScreen}
+            getId={getPlanRouteId}
+          />
+          <Stack.Screen name="TemporaryZoneForm" component={TemporaryZoneFormScreen} />
+          <Stack.Screen name="OperatorList" component={OperatorListScreen} />
           <Stack.Screen name="OperatorReview" component={OperatorReviewScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -1,11 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { RecordedFlight } from '../domain/flight-log/recordedFlight';
 import type { PlatformAdapters } from '../platform/adapters';
+import { useRecordedFlightStore } from '../store/recordedFlightStore';
 import { type AirspaceCache, createAirspaceCache } from './airspace/airspaceCache';
 import { type ApiClient, createApiClient } from './api/client';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { sendRecord } from './outbox/sendRecord';
 import { createQueryClient } from './queryClient';
+import { createUserList, type UserList } from './storage/userList';
 
 /** The objects that live as long as the app. */
 export interface Services extends Pick<PlatformAdapters, 'fileStore' | 'secureStore'> {
@@ -14,6 +17,7 @@ export interface Services extends Pick<PlatformAdapters, 'fileStore' | 'secureSt
   airspaceCache: AirspaceCache;
   outbox: Outbox;
   queryClient: QueryClient;
+  recordedFlights: UserList<RecordedFlight>;
 }
 
 export function createServices(
@@ -30,6 +34,7 @@ export function createServices(
     fileStore,
     outbox: createOutbox(fileStore, (record) => sendRecord(api, queryClient, record)),
     queryClient,
+    recordedFlights: createUserList(fileStore, 'recorded-flights-v1', useRecordedFlightStore),
     secureStore,
   };
 }

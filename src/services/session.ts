@@ -5,34 +5,42 @@ import type { Services } from './services';
 
 export const SESSION_SECRET_KEY = 'session-v1';
 
-export async function restoreSession({ outbox, secureStore }: Services): Promise<void> {
-  const json = await secureStore.readSecret(SESSION_SECRET_KEY);
+async function selectUser(
+  { outbox, recordedFlights }: Services,
+  userId: string | null,
+): Promise<void> {
+  await Promise.all([outbox.selectUser(userId), recordedFlights.selectUser(userId)]);
+}
+
+export async function restoreSession(services: Services): Promise<void> {
+  const json = await services.secureStore.readSecret(SESSION_SECRET_KEY);
   if (json === null) return;
   const session = JSON.parse(json) as Session;
   setSession(session);
-  await outbox.selectUser(session.userId);
+  await selectUser(services, session.userId);
 }
 
-async function removeSession({ outbox, queryClient, secureStore }: Services): Promise<void> {
-  await secureStore.deleteSecret(SESSION_SECRET_KEY);
-  await outbox.selectUser(null);
+async function removeSession(services: Services): Promise<void> {
+  await services.secureStore.deleteSecret(SESSION_SECRET_KEY);
+  await selectUser(services, null);
   clearSession();
   setPrefersPilotMode(false);
   setPlanDefaults({ droneId: null, pilotId: null });
-  queryClient.removeQueries();
+  services.queryClient.removeQueries();
 }
 
 /** Removes the session and everything that its user has on this device, unsent items included. */
 export async function endSession(services: Services): Promise<void> {
   await services.outbox.clearItems();
+  await services.recordedFlights.clearItems();
   await removeSession(services);
 }
 
 export async function startSession(services: Services, session: Session): Promise<void> {
   const previousSession = useSessionStore.getState().session;
-  // The previous user has had no warning, so that user's outbox stays on disk for a later sign-in.
+  // The previous user has had no warning, so that user's lists stay on disk for a later sign-in.
   if (previousSession && previousSession.userId !== session.userId) await removeSession(services);
   await services.secureStore.writeSecret(SESSION_SECRET_KEY, JSON.stringify(session));
-  await services.outbox.selectUser(session.userId);
+  await selectUser(services, session.userId);
   setSession(session);
 }

@@ -1,15 +1,23 @@
 import { create } from 'zustand';
 
 import type { ApiError } from '../services/api/ApiError';
-import type { PlanRequest } from '../types/api';
+import type { FlightLogRequest, PlanRequest } from '../types/api';
+
+type AnyRecord =
+  | { kind: 'planDraft'; id: string; body: PlanRequest }
+  | { kind: 'flightLog'; id: string; body: FlightLogRequest };
+
+export type OutboxKind = AnyRecord['kind'];
 
 /** A record to send. `kind` determines the type of `body` and the route. */
-export type OutboxRecord = { kind: 'planDraft'; id: string; body: PlanRequest };
+export type OutboxRecord<Kind extends OutboxKind = OutboxKind> = AnyRecord & { kind: Kind };
 
 export type OutboxRejection = Pick<ApiError, 'code' | 'fieldErrors'>;
 
 /** A rejected item is not sent again until the user has saved it again. */
-export type OutboxItem = OutboxRecord & { rejection: OutboxRejection | null };
+export type OutboxItem<Kind extends OutboxKind = OutboxKind> = OutboxRecord<Kind> & {
+  rejection: OutboxRejection | null;
+};
 
 /** The signed-in user's outbox as it is on disk, oldest item first. */
 export const useOutboxStore = create<{ items: OutboxItem[] }>(() => ({ items: [] }));
@@ -18,6 +26,14 @@ export function getOutboxItems(): OutboxItem[] {
   return useOutboxStore.getState().items;
 }
 
-export function setOutboxItems(items: OutboxItem[]): void {
-  useOutboxStore.setState({ items });
+export function filterByKind<Kind extends OutboxKind>(
+  items: OutboxItem[],
+  kind: Kind,
+): OutboxItem<Kind>[] {
+  return items.filter((item): item is OutboxItem<Kind> => item.kind === kind);
+}
+
+export function useOutboxItems<Kind extends OutboxKind>(kind: Kind): OutboxItem<Kind>[] {
+  const items = useOutboxStore((state) => state.items);
+  return filterByKind(items, kind);
 }

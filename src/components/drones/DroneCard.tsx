@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { findExceededMassLimitG, getSubcategory } from '../../domain/drones/subcategory';
+import { formatTotalTime } from '../../domain/flight-log/flightTime';
+import { useFlightSummaryQuery } from '../../hooks/flightLogQueries';
 import type { Drone } from '../../types/api';
 import { Badge } from '../ui/Badge';
 import { DataStrip } from '../ui/DataStrip';
@@ -19,6 +21,7 @@ interface DroneCardProps {
 
 export function DroneCard({ drone, onPress }: DroneCardProps): ReactElement {
   const { t } = useTranslation();
+  const summary = useFlightSummaryQuery().data;
   const formatMass = useMassFormatter();
   const { classMark } = drone;
 
@@ -56,6 +59,12 @@ export function DroneCard({ drone, onPress }: DroneCardProps): ReactElement {
           {
             label: t('drones.card.category'),
             value: t(`drones.subcategories.${getSubcategory(drone)}.short`),
+          },
+          {
+            label: t('flightLog.hours'),
+            value: formatTotalTime(summary, ({ byDrone }) =>
+              byDrone.find(({ droneId }) => droneId === drone.id),
+            ),
           },
         ]}
       />

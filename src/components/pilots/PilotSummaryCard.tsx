@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatFlightTime } from '../../domain/flight-log/flightTime';
+import { useFlightSummaryQuery } from '../../hooks/flightLogQueries';
 import type { Pilot } from '../../types/api';
+import { DataStrip } from '../ui/DataStrip';
 import { Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import { getPilotName } from './pilotName';
@@ -10,6 +13,8 @@ import { PilotStatusBadge } from './PilotStatusBadge';
 
 export function PilotSummaryCard({ pilot }: { pilot: Pilot }): ReactElement {
   const { t } = useTranslation();
+  const summary = useFlightSummaryQuery().data;
+  const totals = summary?.byPilot.find(({ pilotId }) => pilotId === pilot.id);
 
   return (
     <TintedCard tone={pilot.status === 'removed' ? 'textSecondary' : 'accent'}>
@@ -31,6 +36,15 @@ export function PilotSummaryCard({ pilot }: { pilot: Pilot }): ReactElement {
           </Text>
         ) : null}
       </View>
+      {summary && pilot.status !== 'invited' && (
+        <DataStrip
+          cells={[
+            { label: t('flightLog.flights'), value: String(totals?.flightCount ?? 0) },
+            { label: t('flightLog.hours'), value: formatFlightTime(totals?.durationS ?? 0) },
+            { label: t('flightLog.filters.incidents'), value: String(totals?.incidentCount ?? 0) },
+          ]}
+        />
+      )}
       {pilot.status !== 'active' && (
         <View className="border-t border-border bg-background/60 px-3.5 py-2.5">
           <Text variant="caption">{t(`pilots.statusNotes.${pilot.status}`)}</Text>

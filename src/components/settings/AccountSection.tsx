@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignOutMutation } from '../../hooks/accountMutations';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useOutboxStore } from '../../store/outboxStore';
+import { useRecordedFlightStore } from '../../store/recordedFlightStore';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { DashedBanner } from '../ui/DashedBanner';
 import { ListGroup } from '../ui/ListGroup';
@@ -14,7 +15,9 @@ export function AccountSection({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const signOutMutation = useSignOutMutation();
-  const unsentItemCount = useOutboxStore((state) => state.items.length);
+  const outboxItemCount = useOutboxStore((state) => state.items.length);
+  const recordedFlightCount = useRecordedFlightStore((state) => state.items.length);
+  const unsentItemCount = outboxItemCount + recordedFlightCount;
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -43,8 +46,8 @@ export function AccountSection({ email }: { email: string }): ReactElement {
         >
           {unsentItemCount > 0 && (
             <DashedBanner
-              title={t('planForm.signOut.title', { count: unsentItemCount })}
-              message={t('planForm.signOut.message', { count: unsentItemCount })}
+              title={t('outbox.signOut.title', { count: unsentItemCount })}
+              message={t('outbox.signOut.message', { count: unsentItemCount })}
             />
           )}
         </ConfirmDialog>

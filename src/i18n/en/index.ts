@@ -2,20 +2,26 @@ import approver from './approver.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
 import check from './check.json';
+import clearance from './clearance.json';
 import common from './common.json';
 import documents from './documents.json';
 import drones from './drones.json';
 import errors from './errors.json';
+import flightLog from './flightLog.json';
 import form from './form.json';
+import live from './live.json';
+import logExport from './logExport.json';
 import map from './map.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
+import outbox from './outbox.json';
 import pilots from './pilots.json';
 import planForm from './planForm.json';
 import plans from './plans.json';
 import profile from './profile.json';
 import settings from './settings.json';
 import tabs from './tabs.json';
+import temporaryZones from './temporaryZones.json';
 import zone from './zone.json';
 
 export const en = {
@@ -23,19 +29,25 @@ export const en = {
   auth,
   calendar,
   check,
+  clearance,
   common,
   documents,
   drones,
   errors,
+  flightLog,
   form,
+  live,
+  logExport,
   map,
   messages,
   notifications,
+  outbox,
   pilots,
   planForm,
   plans,
   profile,
   settings,
   tabs,
+  temporaryZones,
   zone,
 };

@@ -14,7 +14,7 @@ import { StackScreen } from '../../components/ui/StackScreen';
 import { usePlanQuery } from '../../hooks/planQueries';
 import { createRejectionError } from '../../services/outbox/outbox';
 import { useAirspaceStore } from '../../store/airspaceStore';
-import { getOutboxItems } from '../../store/outboxStore';
+import { filterByKind, getOutboxItems } from '../../store/outboxStore';
 import type { RootScreenProps } from '../../types/navigation';
 
 function ServerDraftForm({ planId }: { planId: string }): ReactElement {
@@ -36,7 +36,9 @@ function ServerDraftForm({ planId }: { planId: string }): ReactElement {
 
 function DraftForm({ planId }: { planId: string }): ReactElement {
   // Read once: the delivery of the item must not replace the form.
-  const [unsentDraft] = useState(() => getOutboxItems().find(({ id }) => id === planId));
+  const [unsentDraft] = useState(() =>
+    filterByKind(getOutboxItems(), 'planDraft').find(({ id }) => id === planId),
+  );
 
   if (unsentDraft === undefined) return <ServerDraftForm planId={planId} />;
   return (

@@ -13,7 +13,7 @@ async function createOutboxWithItem() {
   const sendRecord = jest.fn(async (_record: OutboxRecord) => {});
   const outbox = createOutbox(fileStore, sendRecord);
   await outbox.selectUser('first-user');
-  await outbox.saveRecord(buildRecord('first'));
+  await outbox.saveRecords([buildRecord('first')]);
   return { fileStore, outbox, sendRecord };
 }
 
@@ -29,7 +29,7 @@ test('a failed write rejects the save and adds no item', async () => {
   const { fileStore, outbox } = await createOutboxWithItem();
   jest.spyOn(fileStore, 'writeText').mockRejectedValueOnce(new Error('ENOSPC'));
 
-  await expect(outbox.saveRecord(buildRecord('second'))).rejects.toThrow('ENOSPC');
+  await expect(outbox.saveRecords([buildRecord('second')])).rejects.toThrow('ENOSPC');
 
   expect(getOutboxItems()).toMatchObject([{ id: 'first' }]);
 });
@@ -68,7 +68,7 @@ test.each([
 
 test('a rejected item stays and does not block the next one', async () => {
   const { outbox, sendRecord } = await createOutboxWithItem();
-  await outbox.saveRecord(buildRecord('second'));
+  await outbox.saveRecords([buildRecord('second')]);
   sendRecord.mockRejectedValueOnce(new ApiError('notFound', 'test', false));
 
   await outbox.deliverItems();
@@ -88,7 +88,7 @@ test('a rejected item is not sent again', async () => {
 
 test('an item that is edited in flight stays in the outbox', async () => {
   const { outbox, sendRecord } = await createOutboxWithItem();
-  sendRecord.mockImplementationOnce(() => outbox.saveRecord(buildRecord('first', 'Edited')));
+  sendRecord.mockImplementationOnce(() => outbox.saveRecords([buildRecord('first', 'Edited')]));
 
   await outbox.deliverItems();
 

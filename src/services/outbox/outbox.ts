@@ -4,22 +4,19 @@ import {
   type OutboxItem,
   type OutboxRecord,
   type OutboxRejection,
-  setOutboxItems,
+  useOutboxStore,
 } from '../../store/outboxStore';
 import { ApiError, type ApiErrorCode } from '../api/ApiError';
-import { createDurableFile, type DurableFile } from '../storage/durableFile';
 import { createTaskQueue } from '../storage/taskQueue';
+import { createUserList, type UserList } from '../storage/userList';
 
 /** 4xx codes that say nothing about the record. */
 const TRANSIENT_ERROR_CODES: ApiErrorCode[] = ['unauthenticated', 'rateLimited'];
 
-export interface Outbox {
-  /** Loads the outbox of `userId`. Null unloads the current one and leaves it on disk. */
-  selectUser(userId: string | null): Promise<void>;
-  /** Replaces the item with the same id. Resolves once the record is on disk. */
-  saveRecord(record: OutboxRecord): Promise<void>;
+export interface Outbox extends Pick<UserList<OutboxItem>, 'selectUser' | 'clearItems'> {
+  /** Replaces the items with the same ids in one write. Resolves once the records are on disk. */
+  saveRecords(records: OutboxRecord[]): Promise<void>;
   removeItem(id: string): Promise<void>;
-  clearItems(): Promise<void>;
   /** Sends each pending item once. Rejects only when the device's storage fails. */
   deliverItems(): Promise<void>;
 }
@@ -38,24 +35,20 @@ export function createOutbox(
   fileStore: FileStore,
   sendRecord: (record: OutboxRecord) => Promise<void>,
 ): Outbox {
-  // Separate queues: a slow request must not delay a save.
-  const enqueueFileTask = createTaskQueue();
+  const { selectUser, updateItems, clearItems } = createUserList(
+    fileStore,
+    'outbox-v1',
+    useOutboxStore,
+  );
+  // Separate from the list's queue: a slow request must not delay a save.
   const enqueueDelivery = createTaskQueue();
-  let file: DurableFile<OutboxItem[]> | null = null;
   let nextDelivery: Promise<void> | null = null;
-
-  async function writeItems(items: OutboxItem[]): Promise<void> {
-    if (file === null) throw new Error('The outbox has no selected user');
-    await file.writeValue(items);
-    setOutboxItems(items);
-  }
 
   /** Compares by identity, so an item that was edited or removed in flight is left alone. */
   function replaceSentItem(sentItem: OutboxItem, replacements: OutboxItem[]): Promise<void> {
-    return enqueueFileTask(async () => {
-      const items = getOutboxItems();
-      if (!items.includes(sentItem)) return;
-      await writeItems(items.flatMap((item) => (item === sentItem ? replacements : item)));
+    return updateItems((items) => {
+      if (!items.includes(sentItem)) return items;
+      return items.flatMap((item) => (item === sentItem ? replacements : item));
     });
   }
 
@@ -77,27 +70,15 @@ export function createOutbox(
     }
   }
 
-  function listOtherItems(id: string): OutboxItem[] {
-    return getOutboxItems().filter((item) => item.id !== id);
-  }
-
   return {
-    selectUser: (userId) =>
-      enqueueFileTask(async () => {
-        setOutboxItems([]);
-        file = userId === null ? null : createDurableFile(fileStore, `outbox-v1-${userId}`);
-        setOutboxItems((await file?.readValue()) ?? []);
-      }),
-    saveRecord: (record) =>
-      enqueueFileTask(() =>
-        writeItems([...listOtherItems(record.id), { ...record, rejection: null }]),
-      ),
-    removeItem: (id) => enqueueFileTask(() => writeItems(listOtherItems(id))),
-    clearItems: () =>
-      enqueueFileTask(async () => {
-        await file?.deleteValue();
-        setOutboxItems([]);
-      }),
+    selectUser,
+    clearItems,
+    saveRecords: (records) =>
+      updateItems((items) => [
+        ...items.filter((item) => !records.some(({ id }) => id === item.id)),
+        ...records.map((record) => ({ ...record, rejection: null })),
+      ]),
+    removeItem: (id) => updateItems((items) => items.filter((item) => item.id !== id)),
     deliverItems() {
       // Calls during a delivery share the one that follows it.
       nextDelivery ??= enqueueDelivery(deliverPendingItems);

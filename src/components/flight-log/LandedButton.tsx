@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  addTakeOff,
+  createRecordedFlight,
+  isAirborne,
+  setLanding,
+} from '../../domain/flight-log/recordedFlight';
+import { useSaveRecordedFlightMutation } from '../../hooks/useRecordedFlights';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useServerNowMs } from '../../hooks/useServerClock';
+import { useAdapters } from '../../platform/AdaptersContext';
+import { useOutboxItems } from '../../store/outboxStore';
+import { useRecordedFlightStore } from '../../store/recordedFlightStore';
+import type { Plan } from '../../types/api';
+import { Button } from '../ui/Button';
+import { DashedBanner } from '../ui/DashedBanner';
+import { LandedDialog } from './LandedDialog';
+import { LegStatus } from './LegStatus';
+
+/** Records the landings and take-offs of an active plan, and opens the log form with them. */
+export function LandedButton({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useAdapters();
+  const navigation = useRootNavigation();
+  const nowMs = useServerNowMs();
+  const flight = useRecordedFlightStore(({ items }) =>
+    items.find((item) => item.plan.id === plan.id),
+  );
+  const unsentLogs = useOutboxItems('flightLog').filter(({ body }) => body.planId === plan.id);
+  const saveMutation = useSaveRecordedFlightMutation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  function recordLanding(): void {
+    const airborneFlight = flight ?? createRecordedFlight(plan, system.createUuid());
+    saveMutation.mutate(setLanding(airborneFlight, nowMs), {
+      onSuccess: () => setIsDialogOpen(true),
+    });
+  }
+
+  function closeDialog(): void {
+    setIsDialogOpen(false);
+  }
+
+  function openLogForm(): void {
+    closeDialog();
+    navigation.navigate('FlightLogForm', { planId: plan.id });
+  }
+
+  if (!flight && unsentLogs.length > 0) {
+    return (
+      <DashedBanner
+        title={t('flightLog.unsent.title', { count: unsentLogs.length })}
+        message={t('flightLog.landed.awaitingDelivery')}
+      />
+    );
+  }
+  return (
+    <View className="gap-2.5">
+      {flight && <LegStatus flight={flight} />}
+      {flight && !isAirborne(flight) && !isDialogOpen ? (
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            variant="secondary"
+            label={t('flightLog.landed.finish')}
+            onPress={openLogForm}
+            className="grow"
+          />
+          <Button
+            icon="arrow-up"
+            label={t('flightLog.landed.takeOff')}
+            isLoading={saveMutation.isPending}
+            onPress={() => saveMutation.mutate(addTakeOff(flight, system.createUuid(), nowMs))}
+            className="grow"
+          />
+        </View>
+      ) : (
+        <Button
+          icon="flag"
+          label={t('flightLog.landed.action')}
+          isLoading={saveMutation.isPending}
+          onPress={recordLanding}
+        />
+      )}
+      {flight && isDialogOpen && (
+        <LandedDialog
+          flight={flight}
+          onFinish={openLogForm}
+          onUndo={() => saveMutation.mutate(setLanding(flight, null), { onSuccess: closeDialog })}
+          onClose={closeDialog}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { create } from 'zustand';
+
+import type { RecordedFlight } from '../domain/flight-log/recordedFlight';
+
+/** The signed-in user's take-off and landing times that have no log yet, as they are on disk. */
+export const useRecordedFlightStore = create<{ items: RecordedFlight[] }>(() => ({ items: [] }));

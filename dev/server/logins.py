@@ -16,6 +16,7 @@ from clearway.errors import DomainError, ErrorCode
 from clearway.schemas import ApiModel
 from dev.server.seed import samples
 from dev.server.seed.current_flights import seed_current_flights
+from dev.server.seed.flight_logs import seed_missing_flight_logs
 from dev.server.seed.operators import seed_missing_accounts
 from dev.server.seed.plans import seed_missing_plans
 from dev.server.seed.seeder import Seeder
@@ -30,6 +31,7 @@ class Login(ApiModel):
 class UserRequest(ApiModel):
     kind: UserKind
     with_plans: bool = False
+    with_flight_logs: bool = False
 
 
 LOGINS = [
@@ -46,6 +48,7 @@ async def seed_logins(context: AppContext) -> None:
         await seed_missing_accounts(seeder)
         await seed_missing_plans(seeder)
         await seed_current_flights(seeder)
+        await seed_missing_flight_logs(seeder)
         await session.commit()
 
 
@@ -81,6 +84,8 @@ async def create_user(
     user = await seed_user(seeder, request.kind)
     if request.with_plans:
         await seed_missing_plans(seeder)
+    if request.with_flight_logs:
+        await seed_missing_flight_logs(seeder)
     return await _start_session(seeder, user)
 
 

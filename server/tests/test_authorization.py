@@ -7,7 +7,16 @@ import pytest
 
 from clearway.app import create_openapi_document
 from tests.support.accounts import DRONE, PDF, PILOT, REGISTRATION, create_id, read_body
-from tests.support.factories import create_circle
+from tests.support.clearance_requests import (
+    POSITION,
+    REASON,
+    TEMPORARY_ZONE,
+    order_landing,
+    request_clearance,
+    save_temporary_zone,
+)
+from tests.support.factories import create_circle, create_window
+from tests.support.flight_log_requests import create_log, create_log_body
 from tests.support.plan_requests import APPROVAL_RECORD, activate_owner, submit_plan
 
 
@@ -49,6 +58,7 @@ CHECK = {
     "end": "2026-06-15T11:00:00Z",
 }
 EMAIL = "pilot@example.org"
+CLEARANCE_REQUEST = {"id": create_id(), **POSITION}
 
 
 def create_decision_case(*prior_decisions):
@@ -105,6 +115,11 @@ ROUTE_CASES = {
     "GET /plans": RouteCase(SIGNED_IN, {"params": {"tab": "pending"}}),
     "POST /plans/preflight": RouteCase(SIGNED_IN, {"json": CHECK}),
     "GET /queue/plans": RouteCase(APPROVER),
+    "GET /flight-logs": RouteCase(SIGNED_IN),
+    "GET /flight-logs/summary": RouteCase(SIGNED_IN),
+    "GET /flight-logs/export": RouteCase(
+        Statuses(401, 409, 200, 200, 409, 200, 200), {"params": {"format": "html"}}
+    ),
     "GET /notifications": RouteCase(SIGNED_IN),
     "POST /notifications/read": RouteCase(SIGNED_IN_NO_CONTENT),
     "PUT /account/push-token": RouteCase(
@@ -131,6 +146,30 @@ PLAN_ROUTE_CASES = {
     ),
     "POST /plans/{id}/messages/read": RouteCase(Statuses(401, 404, 404, 404, 204, 404, 204)),
     "POST /notifications/{id}/read": RouteCase(Statuses(401, 404, 404, 404, 404, 404, 204)),
+}
+# These run on a log of the admin's flight.
+FLIGHT_LOG_ROUTE_CASES = {
+    "GET /flight-logs/{id}": RouteCase(PLAN_OWNER),
+    "PUT /flight-logs/{id}": RouteCase(PLAN_OWNER),
+}
+# These run on the admin's plan with a pending clearance, and an order for another of their flights.
+FLIGHT_ROUTE_CASES = {
+    "POST /plans/{id}/clearance": RouteCase(PLAN_OWNER, {"json": CLEARANCE_REQUEST}),
+    "GET /queue/clearances": RouteCase(APPROVER),
+    "POST /clearances/{id}/grant": RouteCase(APPROVER),
+    "POST /clearances/{id}/refuse": RouteCase(APPROVER, {"json": REASON}),
+    # The approver is authorized for these two, but the clearance is not granted.
+    "POST /clearances/{id}/revoke": RouteCase(APPROVER._replace(approver=409), {"json": REASON}),
+    "POST /plans/{id}/landing-order": RouteCase(
+        APPROVER._replace(approver=409), {"json": {"id": create_id(), **REASON}}
+    ),
+    "GET /live/flights": RouteCase(APPROVER),
+    "GET /landing-orders": RouteCase(SIGNED_IN),
+    "POST /landing-orders/{id}/acknowledge": RouteCase(Statuses(401, 404, 404, 404, 404, 404, 200)),
+    "GET /temporary-zones": RouteCase(APPROVER),
+    "POST /temporary-zones/impact": RouteCase(APPROVER, {"json": TEMPORARY_ZONE}),
+    "PUT /temporary-zones/{id}": RouteCase(APPROVER, {"json": TEMPORARY_ZONE}),
+    "POST /temporary-zones/{id}/end": RouteCase(APPROVER),
 }
 
 
@@ -170,8 +209,22 @@ async def plan_record_ids(callers, ingest_records):
     return {"plans": plan["id"], "notifications": notification_id}
 
 
+@pytest.fixture
+async def flight_record_ids(callers, plan_record_ids):
+    admin, approver = callers["org_admin"], callers["approver"]
+    plan = read_body(await submit_plan(admin, category="specific", **create_window()))
+    read_body(await request_clearance(admin, plan, **CLEARANCE_REQUEST))
+    flight = read_body(await submit_plan(admin, **create_window()))
+    return plan_record_ids | {
+        "plans": plan["id"],
+        "clearances": CLEARANCE_REQUEST["id"],
+        "landing-orders": read_body(await order_landing(approver, flight))["landingOrder"]["id"],
+        "temporary-zones": read_body(await save_temporary_zone(approver, restriction="info"))["id"],
+    }
+
+
 async def collect_statuses(route, callers, record_ids):
-    case = (ROUTE_CASES | PLAN_ROUTE_CASES)[route]
+    case = (ROUTE_CASES | PLAN_ROUTE_CASES | FLIGHT_ROUTE_CASES)[route]
     method, template = route.split()
     path = template.format(id=record_ids.get(template.split("/")[1]))
     for action in case.prior_decisions:
@@ -186,7 +239,7 @@ def test_table_has_every_openapi_route():
     paths = create_openapi_document()["paths"]
 
     assert {f"{method.upper()} {path}" for path in paths for method in paths[path]} == set(
-        ROUTE_CASES | PLAN_ROUTE_CASES
+        ROUTE_CASES | PLAN_ROUTE_CASES | FLIGHT_ROUTE_CASES | FLIGHT_LOG_ROUTE_CASES
     )
 
 
@@ -200,6 +253,19 @@ async def test_plan_route_returns_expected_status_per_caller(route, callers, pla
     statuses = await collect_statuses(route, callers, plan_record_ids)
 
     assert statuses == PLAN_ROUTE_CASES[route].expected
+
+
+@pytest.mark.parametrize("route", FLIGHT_LOG_ROUTE_CASES)
+async def test_flight_log_route_returns_expected_status_per_caller(route, callers):
+    admin = callers["org_admin"]
+    await activate_owner(admin, callers["approver"])
+    method, path = route.format(id=(await create_log(admin))["id"]).split()
+    body = create_log_body(admin)
+
+    responses = [await callers[name].request(method, path, json=body) for name in Statuses._fields]
+
+    statuses = Statuses(*(response.status_code for response in responses))
+    assert statuses == FLIGHT_LOG_ROUTE_CASES[route].expected
 
 
 @pytest.mark.parametrize("resource", ["documents", "drones", "pilots"])

@@ -8,6 +8,7 @@ from clearway.accounts.plan_erasure import erase_user_from_plans
 from clearway.auth.models import UserRow
 from clearway.documents.models import DocumentRow
 from clearway.documents.service import discard_document, invalidate_open_review
+from clearway.flight_logs.erasure import erase_pilots_from_logs
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import anonymize_operator
 from clearway.pilots.membership import find_member
@@ -32,6 +33,7 @@ async def delete_account(session: AsyncSession, user: UserRow, now: datetime) ->
     for document in (await session.exec(documents)).all():
         await discard_document(session, document)
         invalidate_open_review(await session.get_one(OperatorRow, document.operator_id))
+    await erase_pilots_from_logs(session, is_erased_pilot)
     for pilot in (await session.exec(select(PilotRow).where(is_erased_pilot))).all():
         await anonymize_pilot(session, pilot)
     await session.delete(user)

@@ -7,6 +7,8 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.limits import MAX_HEIGHT_M
+from clearway.clearances.models import ClearanceRow
+from clearway.database import count_rows
 from clearway.flight_logs.enums import Deviation
 from clearway.flight_logs.schemas import FlightLogRequest
 from clearway.operators.enums import ReviewAction
@@ -22,8 +24,7 @@ APPROVED_STATUSES = (PlanStatus.APPROVED, PlanStatus.ACTIVE, PlanStatus.COMPLETE
 async def list_deviations(
     session: AsyncSession, operator_id: UUID, flight: FlightLogRequest, plan: PlanRow | None
 ) -> list[Deviation]:
-    start = flight.actual_start + TIME_TOLERANCE
-    end = flight.actual_end - TIME_TOLERANCE
+    start, end = flight.actual_start, flight.actual_end
     results = {
         Deviation.ABOVE_HEIGHT_LIMIT: flight.max_height_m > MAX_HEIGHT_M,
         Deviation.OPERATOR_SUSPENDED: await _was_suspended(session, operator_id, start),
@@ -31,8 +32,10 @@ async def list_deviations(
     if plan is not None:
         results |= {
             Deviation.NOT_APPROVED: not await _was_approved(session, plan, start),
+            Deviation.NOT_CLEARED: plan.needs_clearance
+            and not await _was_cleared(session, plan, start),
             Deviation.ABOVE_PLANNED_HEIGHT: flight.max_height_m > plan.max_height_m,
-            Deviation.OUTSIDE_WINDOW: start < plan.start or end > plan.end,
+            Deviation.OUTSIDE_WINDOW: max(plan.start - start, end - plan.end) >= TIME_TOLERANCE,
             Deviation.DIFFERENT_DRONE: plan.drone_id not in (None, flight.drone_id),
             Deviation.DIFFERENT_PILOT: plan.pilot_id not in (None, flight.pilot_id),
         }
@@ -51,9 +54,27 @@ async def _was_suspended(session: AsyncSession, operator_id: UUID, time: datetim
 
 
 async def _was_approved(session: AsyncSession, plan: PlanRow, time: datetime) -> bool:
-    latest_status = await session.scalar(
+    statuses = [
+        await _get_status_at(session, plan, time),
+        await _get_status_at(session, plan, time + TIME_TOLERANCE),
+    ]
+    return any(status in APPROVED_STATUSES for status in statuses)
+
+
+async def _get_status_at(session: AsyncSession, plan: PlanRow, time: datetime) -> PlanStatus | None:
+    statuses = await session.exec(
         select(PlanEventRow.to_status)
         .where(PlanEventRow.plan_id == plan.id, PlanEventRow.occurred_at < time)
         .order_by(col(PlanEventRow.version).desc())
     )
-    return latest_status in APPROVED_STATUSES
+    return statuses.first()
+
+
+async def _was_cleared(session: AsyncSession, plan: PlanRow, time: datetime) -> bool:
+    valid_clearances = select(ClearanceRow).where(
+        ClearanceRow.plan_id == plan.id,
+        col(ClearanceRow.valid_from) < time + TIME_TOLERANCE,
+        col(ClearanceRow.valid_until) > time,
+        col(ClearanceRow.revoked_at).is_(None) | (col(ClearanceRow.revoked_at) > time),
+    )
+    return await count_rows(session, valid_clearances) > 0

@@ -3,24 +3,20 @@ from math import ceil
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.database import count_rows
 from clearway.drones.models import DroneRow
-from clearway.errors import DomainError, ErrorCode, NotFoundError
+from clearway.errors import NotFoundError
 from clearway.flight_logs.access import get_log
 from clearway.flight_logs.deviations import list_deviations
 from clearway.flight_logs.enums import FlightLogAction
 from clearway.flight_logs.flight_times import validate_flight_times
 from clearway.flight_logs.models import FlightLogRow
+from clearway.flight_logs.plan_links import get_loggable_plan, update_linked_plans
 from clearway.flight_logs.schemas import FlightLog, FlightLogRequest
 from clearway.pilots.membership import Member
 from clearway.pilots.models import PilotRow
-from clearway.plans.access import build_id_filter, build_ownership_filter, get_plan
-from clearway.plans.enums import PlanStatus
 from clearway.plans.models import PlanRow
-from clearway.plans.schedule import lock_plans
 from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
 
 
@@ -43,8 +39,7 @@ def serialize_log(log: FlightLogRow) -> FlightLog:
 async def _create_log(
     session: AsyncSession, member: Member, log_id: UUID, request: FlightLogRequest, now: datetime
 ) -> FlightLogRow:
-    plan = await _get_loggable_plan(session, member, request.plan_id)
-    await _lock_plans(session, [request.plan_id], now)
+    plan = await get_loggable_plan(session, member, request.plan_id)
     log = FlightLogRow(
         **_get_column_values(request, plan, stored_purpose=""),
         id=log_id,
@@ -55,7 +50,7 @@ async def _create_log(
         created_at=now,
     )
     session.add(log)
-    await _update_plans(session, member, None, request.plan_id, now)
+    await update_linked_plans(session, member, plan_id=log.plan_id, previous_plan_id=None, now=now)
     return log
 
 
@@ -71,12 +66,11 @@ async def _correct_log(
         # The log's pilot need not be an owner of its plan.
         plan = await session.get(PlanRow, log.plan_id)
     else:
-        plan = await _get_loggable_plan(session, member, request.plan_id)
+        plan = await get_loggable_plan(session, member, request.plan_id)
     values = _get_column_values(request, plan, stored_purpose=log.purpose)
     if all(getattr(log, name) == value for name, value in values.items()):
         return
 
-    await _lock_plans(session, [previous_plan_id, request.plan_id], now)
     if request.drone_id != log.drone_id:
         log.drone = await _get_drone_snapshot(session, member, request.drone_id)
     if request.pilot_id != log.pilot_id:
@@ -84,8 +78,9 @@ async def _correct_log(
     log.deviations = await list_deviations(session, member.operator.id, request, plan)
     log.corrected_at = now
     log.sqlmodel_update(values)
-    if request.plan_id != previous_plan_id:
-        await _update_plans(session, member, previous_plan_id, request.plan_id, now)
+    await update_linked_plans(
+        session, member, plan_id=log.plan_id, previous_plan_id=previous_plan_id, now=now
+    )
 
 
 def _get_column_values(
@@ -97,32 +92,6 @@ def _get_column_values(
         "plan_reference": plan.reference if plan else None,
         "duration_s": ceil((request.actual_end - request.actual_start).total_seconds()),
     }
-
-
-async def _get_loggable_plan(
-    session: AsyncSession, member: Member, plan_id: UUID | None
-) -> PlanRow | None:
-    if plan_id is None:
-        return None
-    plan = await get_plan(session, plan_id, build_ownership_filter(member))
-    if plan.status == PlanStatus.DRAFT:
-        raise DomainError(ErrorCode.INVALID_STATUS, f"plan_id={plan_id} has status=draft")
-    return plan
-
-
-async def _lock_plans(session: AsyncSession, plan_ids: list[UUID | None], now: datetime) -> None:
-    if present_ids := [plan_id for plan_id in plan_ids if plan_id is not None]:
-        await lock_plans(session, build_id_filter(present_ids), now)
-
-
-async def _update_plans(
-    session: AsyncSession,
-    member: Member,
-    previous_plan_id: UUID | None,
-    plan_id: UUID | None,
-    now: datetime,
-) -> None:
-    raise NotImplementedError
 
 
 async def _get_drone_snapshot(

@@ -1,0 +1,103 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.accounts import create_id, read_body
+from tests.support.flight_log_requests import create_log
+from tests.support.plan_requests import OPEN_CENTER, cancel_plan, decide_plan, submit_plan
+
+
+async def list_deviations(user, plan, **overrides):
+    """Log a flight within the plan's window, which is 12:00 to 13:00."""
+    times = {"actualStart": "2026-06-15T12:10:00Z", "actualEnd": "2026-06-15T12:40:00Z"}
+    return (await create_log(user, planId=plan["id"], **times | overrides))["deviations"]
+
+
+@pytest.fixture
+async def granted_clearance(clock, owner, approver):
+    """Granted at 12:00."""
+    plan = read_body(await submit_plan(owner, category="specific"))
+    clock.advance_time(timedelta(hours=2))
+    lng, lat = OPEN_CENTER
+    body = {"id": create_id(), "lat": lat, "lng": lng, "accuracyM": 5, "positionAgeS": 1}
+    read_body(await owner.post(f"/plans/{plan['id']}/clearance", json=body))
+    read_body(await approver.post(f"/clearances/{body['id']}/grant"))
+    return {"id": body["id"], "plan": plan}
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected"),
+    [
+        ({"maxHeightM": 50}, []),
+        ({"maxHeightM": 120}, ["abovePlannedHeight"]),
+        ({"maxHeightM": 121}, ["aboveHeightLimit", "abovePlannedHeight"]),
+        ({"actualStart": "2026-06-15T11:59:01Z"}, []),
+        ({"actualStart": "2026-06-15T11:59:00Z"}, ["outsideWindow"]),
+        ({"actualEnd": "2026-06-15T13:01:00Z"}, ["outsideWindow"]),
+    ],
+)
+async def test_flight_is_compared_with_plan(clock, owner, approved_plan, overrides, expected):
+    clock.advance_time(timedelta(hours=4))
+
+    assert await list_deviations(owner, approved_plan, **overrides) == expected
+
+
+async def test_other_drone_and_pilot_are_marked(clock, owner, pilot, approved_plan):
+    clock.advance_time(timedelta(hours=4))
+    overrides = {"droneId": await owner.create_drone(), "pilotId": pilot.pilot_id}
+
+    deviations = await list_deviations(owner, approved_plan, **overrides)
+
+    assert deviations == ["differentDrone", "differentPilot"]
+
+
+async def test_flight_on_cancelled_plan_is_not_approved(clock, owner, approved_plan):
+    read_body(await cancel_plan(owner, approved_plan))
+    clock.advance_time(timedelta(hours=4))
+
+    assert await list_deviations(owner, approved_plan) == ["notApproved"]
+
+
+async def test_approval_after_take_off_does_not_count(clock, owner, approver, submitted_plan):
+    clock.advance_time(timedelta(minutes=165))
+    read_body(await decide_plan(approver, submitted_plan))
+
+    assert await list_deviations(owner, submitted_plan) == ["notApproved"]
+
+
+async def test_flight_without_required_clearance_is_marked(clock, owner):
+    plan = read_body(await submit_plan(owner, category="specific"))
+    clock.advance_time(timedelta(hours=4))
+
+    assert await list_deviations(owner, plan) == ["notCleared"]
+
+
+async def test_cleared_flight_has_no_deviation(clock, owner, granted_clearance):
+    clock.advance_time(timedelta(hours=2))
+
+    assert await list_deviations(owner, granted_clearance["plan"]) == []
+
+
+@pytest.mark.parametrize(("revocation_minute", "expected"), [(5, ["notCleared"]), (20, [])])
+async def test_revocation_counts_only_before_take_off(
+    clock, owner, approver, granted_clearance, revocation_minute, expected
+):
+    clock.advance_time(timedelta(minutes=revocation_minute))
+    path = f"/clearances/{granted_clearance['id']}/revoke"
+    read_body(await approver.post(path, json={"reason": "Sample reason"}))
+    clock.advance_time(timedelta(hours=2))
+
+    assert await list_deviations(owner, granted_clearance["plan"]) == expected
+
+
+@pytest.mark.parametrize(
+    ("start", "expected"),
+    [("2026-06-15T09:50:00Z", []), ("2026-06-15T10:10:00Z", ["operatorSuspended"])],
+)
+async def test_suspension_counts_only_before_take_off(clock, owner, approver, start, expected):
+    read_body(await approver.decide_operator(owner, "suspend"))
+    clock.advance_time(timedelta(hours=1))
+
+    log = await create_log(owner, actualStart=start, actualEnd="2026-06-15T10:30:00Z")
+
+    assert log["deviations"] == expected

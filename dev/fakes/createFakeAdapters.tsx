@@ -10,6 +10,7 @@ import { FakeDocumentViewer } from './FakeDocumentViewer';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeMap, type FakeMap } from './fakeMap';
 import type { FakePush } from './fakePush';
+import { createFakeSharing, type FakeSharing } from './fakeSharing';
 import { createFakeSockets, type FakeSockets } from './fakeSockets';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemorySecureStore } from './memorySecureStore';
@@ -36,6 +37,7 @@ interface FakeAdapters {
   files: FakeFiles;
   map: FakeMap;
   push: FakePush;
+  sharing: FakeSharing;
   sockets: FakeSockets;
 }
 
@@ -53,6 +55,7 @@ export function createFakeAdapters({
   const device = createSimulatedDevice(deviceState);
   const map = createFakeMap(MAP_WIDTH_PX);
   const push = createSimulatedPush(device, launchPush);
+  const sharing = createFakeSharing();
   const sockets = createFakeSockets();
   const gateways = createSimulatedGateways(device, fetch, sockets.openSocket);
   const files = createFakeFiles(gateways.network);
@@ -67,7 +70,8 @@ export function createFakeAdapters({
     fileUploader: files.fileUploader,
     push: push.gateway,
     secureStore,
+    sharing: sharing.gateway,
     ...gateways,
   };
-  return { adapters, device, files, map, push, sockets };
+  return { adapters, device, files, map, push, sharing, sockets };
 }

@@ -21,15 +21,15 @@ export interface TestUser extends SignIn {
 
 /**
  * Users of one kind have equal names, so find one in an approver's list by `email`. `withPlans`
- * gives an active operator the plans of the matching test login.
+ * gives an active operator the plans of the matching test login, and `withFlightLogs` its logbook.
  */
 export async function createUser(
   request: APIRequestContext,
   kind: UserKind,
-  { withPlans = false } = {},
+  { withPlans = false, withFlightLogs = false } = {},
 ): Promise<TestUser> {
   const response = await request.post(`${E2E_API_URL}/dev/users`, {
-    data: { kind, withPlans },
+    data: { kind, withPlans, withFlightLogs },
     failOnStatusCode: true,
   });
   const signIn: SignIn = await response.json();

@@ -19,10 +19,13 @@ import { useIsSignedIn } from '../store/sessionStore';
 import type { Plan, PlanDetail, PlanPage, PlanTab } from '../types/api';
 import type { DateRange } from '../types/dates';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { recordServerTime } from './useServerClock';
 import { useServices } from './useServices';
 
 export const PLANS_KEY = ['plans'];
 export const PLAN_DETAILS_KEY = [...PLANS_KEY, 'detail'];
+
+export const FLIGHT_POLL_INTERVAL_MS = 10_000;
 
 interface PlanList {
   plans: Plan[];
@@ -33,7 +36,10 @@ function selectPlanList(data: InfiniteData<PlanPage>): PlanList {
   return { plans: flattenPages(data), pendingCount: data.pages[0]?.counts.pending ?? 0 };
 }
 
-function convertToTimeFilter({ firstDate, lastDate }: DateRange): { from: string; to: string } {
+export function convertToTimeFilter({ firstDate, lastDate }: DateRange): {
+  from: string;
+  to: string;
+} {
   return {
     from: parseISO(firstDate).toISOString(),
     to: addDays(parseISO(lastDate), 1).toISOString(),
@@ -63,16 +69,25 @@ export function usePlansQuery(
 function getPlanQueryOptions(api: ApiClient, planId: string): UseQueryOptions<PlanDetail> {
   return {
     queryKey: [...PLAN_DETAILS_KEY, planId],
-    queryFn: () =>
-      sendRequest((signal) =>
+    queryFn: async () => {
+      const plan = await sendRequest((signal) =>
         api.GET('/plans/{id}', { params: { path: { id: planId } }, signal }),
-      ) as Promise<PlanDetail>,
+      );
+      recordServerTime(plan.serverTime);
+      return plan as PlanDetail;
+    },
     meta: { isPersisted: true },
   };
 }
 
-export function usePlanQuery(planId: string): UseQueryResult<PlanDetail> {
-  return useQuery(getPlanQueryOptions(useServices().api, planId));
+export function usePlanQuery(
+  planId: string,
+  { isPolling = false } = {},
+): UseQueryResult<PlanDetail> {
+  return useQuery({
+    ...getPlanQueryOptions(useServices().api, planId),
+    refetchInterval: isPolling && FLIGHT_POLL_INTERVAL_MS,
+  });
 }
 
 /** Loads every page of `tab`. */
@@ -87,16 +102,21 @@ function useCompleteTab(tab: PlanTab): { plans: Plan[] | undefined; isCurrent: b
   return { plans: data?.plans, isCurrent: isLoaded && !hasNextPage };
 }
 
+/** A clearance or a landing order can change without a new `version`. */
+function getRevisionKey({ version, clearance, landingOrder }: Plan): string {
+  return [version, clearance?.id, clearance?.status, landingOrder?.id].join();
+}
+
 /** Without this, a plan that was rejected since its last visit would open offline as approved. */
 function removeOutdatedDetails(queryClient: QueryClient, plans: Plan[]): void {
-  const versionsByPlanId = new Map(plans.map(({ id, version }) => [id, version]));
+  const revisionKeysByPlanId = new Map(plans.map((plan) => [plan.id, getRevisionKey(plan)]));
   const details = queryClient.getQueriesData<PlanDetail>({
     queryKey: PLAN_DETAILS_KEY,
     type: 'inactive',
   });
 
   for (const [queryKey, detail] of details) {
-    if (detail && detail.version !== versionsByPlanId.get(detail.id)) {
+    if (detail && getRevisionKey(detail) !== revisionKeysByPlanId.get(detail.id)) {
       queryClient.removeQueries({ queryKey });
     }
   }

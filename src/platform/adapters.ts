@@ -4,6 +4,7 @@ import type { Position } from '../types/geometry';
 import type { DocumentViewerProps, FilePicker, FileUploader } from './documents';
 import type { MapViewProps } from './map';
 import type { PushNotification } from './push';
+import type { SharingGateway } from './sharing';
 import type { OpenSocket } from './webSocket';
 
 export type Unsubscribe = () => void;
@@ -66,6 +67,8 @@ export interface SystemGateway {
   openAppSettings(): Promise<void>;
   /** While subscribed, Android's back button calls `onPress` instead of its default action. */
   interceptBackButton(onPress: () => void): Unsubscribe;
+  /** While subscribed, the screen does not dim or lock by itself. */
+  keepScreenAwake(): Unsubscribe;
   hideSplashScreen(): void;
   createUuid(): string;
 }
@@ -101,5 +104,6 @@ export interface PlatformAdapters {
   network: NetworkGateway;
   push: PushGateway;
   secureStore: SecureStore;
+  sharing: SharingGateway;
   system: SystemGateway;
 }

@@ -7,6 +7,7 @@ import { createSimulatedGateways } from '../../fakes/simulatedGateways';
 import { SimulatedSafeAreaProvider } from '../../fakes/SimulatedSafeAreaProvider';
 import { LeafletMapView } from '../map/LeafletMapView';
 import { browserFilePicker, createBrowserFileUploader } from './browserFiles';
+import { browserSharing } from './browserSharing';
 import { indexedDbFileStore } from './indexedDbFileStore';
 import { localStorageSecureStore } from './localStorageSecureStore';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
@@ -28,6 +29,7 @@ export function createPreviewAdapters(
     fileUploader: createBrowserFileUploader(device),
     push,
     secureStore: localStorageSecureStore,
+    sharing: browserSharing,
     ...createSimulatedGateways(device, fetch, openWebSocket),
   };
 }

@@ -15,6 +15,7 @@ import { DeviceMapView } from './map/DeviceMapView';
 import { createNetworkGateway } from './network';
 import { createPushGateway } from './push';
 import { secureStore } from './secureStore';
+import { createSharingGateway } from './sharing';
 import { createSystemGateway } from './system';
 
 export const deviceAdapters: PlatformAdapters = {
@@ -31,5 +32,6 @@ export const deviceAdapters: PlatformAdapters = {
   network: createNetworkGateway(),
   push: createPushGateway(),
   secureStore,
+  sharing: createSharingGateway(),
   system: createSystemGateway(),
 };

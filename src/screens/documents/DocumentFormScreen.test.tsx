@@ -29,7 +29,9 @@ async function fillForm({ content = '%PDF-', fetch = stubApi.fetch } = {}) {
 }
 
 function listUploads() {
-  return stubApi.requests.filter(({ method }) => method === 'PUT');
+  return stubApi.requests.filter(
+    ({ method, path }) => method === 'PUT' && path.startsWith('/documents/'),
+  );
 }
 
 function fetchWithStalledUpload(request: Request): Promise<Response> {

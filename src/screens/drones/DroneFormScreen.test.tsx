@@ -93,6 +93,6 @@ test('archiving names its consequences before it changes anything', async () => 
 
   await pressButton('Archive drone');
 
-  expect(screen.getByText(/Nobody can choose it for a new flight plan/)).toBeOnTheScreen();
+  expect(screen.getByText(/plans that haven’t started are cancelled/)).toBeOnTheScreen();
   expect(stubApi.records.drones).toEqual([DRONE]);
 });

@@ -60,7 +60,7 @@ test('Retry sends the same id and values', async () => {
 
   await pressButton('Retry');
 
-  const bodies = api.requests.filter(({ method }) => method === 'PUT').map(({ body }) => body);
+  const bodies = api.requests.filter(({ path }) => path === '/operator').map(({ body }) => body);
   expect(bodies).toEqual([expect.objectContaining({ id: expect.any(String) }), bodies[0]]);
 });
 

@@ -5,6 +5,7 @@ import { buildRecords, NotFoundError, type StubRecords } from './records';
 import { accountHandlers } from './routes/account';
 import { airspaceHandlers } from './routes/airspace';
 import { authHandlers } from './routes/auth';
+import { clearanceRequestHandlers } from './routes/clearanceRequests';
 import { documentHandlers } from './routes/documents';
 import { droneHandlers } from './routes/drones';
 import { flightLogHandlers } from './routes/flightLogs';
@@ -23,6 +24,7 @@ const ALL_HANDLERS: Handlers<''> = {
   ...accountHandlers,
   ...airspaceHandlers,
   ...authHandlers,
+  ...clearanceRequestHandlers,
   ...documentHandlers,
   ...droneHandlers,
   ...flightLogHandlers,

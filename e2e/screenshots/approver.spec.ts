@@ -20,18 +20,21 @@ async function openSubmittedOperator(page: Page): Promise<void> {
   await openOperatorReview(page, owner.email);
 }
 
-async function openGermanOperatorList(page: Page): Promise<void> {
+async function openGermanOperatorQueue(page: Page): Promise<void> {
   await openQueue(page);
   await selectGerman(page);
   await page.getByRole('button', { name: 'Zurück', exact: true }).click();
-  await page.getByRole('tab', { name: 'Betreiber' }).click();
+  await page.getByRole('tab', { name: 'Eingang' }).click();
+  await page.getByRole('button', { name: /^Betreiber \d/ }).click();
 }
 
 captureScreens({
   'queue-operators': openQueue,
   'queue-empty': async (page) => {
-    await page.route('**/queue/plans*', (route) =>
-      route.fulfill({ json: { items: [], nextCursor: null, totalCount: 0 } }),
+    await page.route('**/queue/*', (route) =>
+      route.fulfill({
+        json: { items: [], nextCursor: null, totalCount: 0, serverTime: new Date() },
+      }),
     );
     await page.route(OPERATOR_LIST_URL, (route) =>
       route.fulfill({ json: { items: [], nextCursor: null } }),
@@ -46,7 +49,10 @@ captureScreens({
     await page.route(OPERATOR_LIST_URL, (route) => route.abort());
     await openQueue(page);
   },
-  'operators-german': openGermanOperatorList,
+  'operators-german': async (page) => {
+    await openGermanOperatorQueue(page);
+    await page.getByRole('button', { name: 'Alle Betreiber anzeigen' }).click();
+  },
   'operators-no-match': async (page) => {
     await openQueue(page);
     await searchOperators(page, 'Unknown');
@@ -68,9 +74,7 @@ captureScreens({
     await page.getByRole('button', { name: 'Activate operator' }).click();
   },
   'review-reason-german': async (page) => {
-    await openGermanOperatorList(page);
-    await page.getByRole('tab', { name: 'Eingang' }).click();
-    await page.getByRole('button', { name: /^Betreiber \d/ }).click();
+    await openGermanOperatorQueue(page);
     await page.getByRole('button', { name: 'Wartezeit' }).first().click();
     await page.getByRole('button', { name: 'Zurückgeben', exact: true }).click();
     await page.getByRole('button', { name: 'Unleserlich' }).click();

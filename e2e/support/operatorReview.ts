@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 export async function searchOperators(page: Page, query: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Operators' }).click();
+  await page.getByRole('tab', { name: 'Queue' }).click();
+  await page.getByRole('button', { name: /^Operators( \d+\+?)?$/ }).click();
+  await page.getByRole('button', { name: 'See all operators' }).click();
   const searchResponse = page.waitForResponse(/\/operators\?.*search=/);
   await page.getByRole('searchbox').fill(query);
   await searchResponse;

@@ -16,6 +16,7 @@ import { refreshQueries } from '../services/live/refreshQueries';
 import type { Category, PlanDetail, PlanReview, QueuePage, QueuePlan } from '../types/api';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { PLANS_KEY } from './planQueries';
+import { recordServerTime } from './useServerClock';
 import { useServices } from './useServices';
 
 export const QUEUE_KEY = ['queue'];
@@ -68,10 +69,13 @@ export function usePlanReviewQuery(planId: string): UseQueryResult<PlanReview> {
 
   return useQuery({
     queryKey: [...PLANS_KEY, 'review', planId],
-    queryFn: () =>
-      sendRequest((signal) =>
+    queryFn: async () => {
+      const review = await sendRequest((signal) =>
         api.GET('/plans/{id}/review', { params: { path: { id: planId } }, signal }),
-      ) as Promise<PlanReview>,
+      );
+      recordServerTime(review.plan.serverTime);
+      return review as PlanReview;
+    },
   });
 }
 

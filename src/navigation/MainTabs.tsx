@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar, type TabIcons } from '../components/navigation/TabBar';
 import { TabBarCenterButton } from '../components/navigation/TabBarCenterButton';
+import { Icon } from '../components/ui/Icon';
 import { Logo } from '../components/ui/Logo';
 import { useIsApproverMode } from '../hooks/accountQueries';
-import { OperatorListScreen } from '../screens/approver/OperatorListScreen';
+import { LiveScreen } from '../screens/approver/LiveScreen';
 import { QueueScreen } from '../screens/approver/QueueScreen';
 import { LogbookScreen } from '../screens/flight-log/LogbookScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -22,13 +23,14 @@ const TAB_ICONS: Record<keyof TabParamList, TabIcons> = {
   Plans: { selected: 'paper-plane', unselected: 'paper-plane-outline' },
   Logbook: { selected: 'book', unselected: 'book-outline' },
   Queue: { selected: 'file-tray-full', unselected: 'file-tray-full-outline' },
-  Operators: { selected: 'business', unselected: 'business-outline' },
+  Live: { selected: 'radio', unselected: 'radio-outline' },
   Profile: { selected: 'person', unselected: 'person-outline' },
 };
 
 function MainTabBar(tabBarProps: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { state, navigation } = tabBarProps;
+  const isApproverMode = useIsApproverMode();
   const isSheetOpen = useMapSheetStore(({ sheets }) => sheets.length > 0);
 
   function startQuickCheck(): void {
@@ -42,9 +44,18 @@ function MainTabBar(tabBarProps: BottomTabBarProps): ReactElement | null {
       {...tabBarProps}
       iconsByRouteName={TAB_ICONS}
       centerButton={
-        <TabBarCenterButton accessibilityLabel={t('check.title')} onPress={startQuickCheck}>
-          <Logo color="background" sizePx={28} />
-        </TabBarCenterButton>
+        isApproverMode ? (
+          <TabBarCenterButton
+            accessibilityLabel={t('temporaryZones.new')}
+            onPress={() => navigation.navigate('TemporaryZoneForm')}
+          >
+            <Icon name="add" color="background" sizePx={30} />
+          </TabBarCenterButton>
+        ) : (
+          <TabBarCenterButton accessibilityLabel={t('check.title')} onPress={startQuickCheck}>
+            <Logo color="background" sizePx={28} />
+          </TabBarCenterButton>
+        )
       }
     />
   );
@@ -70,9 +81,9 @@ export function MainTabs(): ReactElement {
             options={{ title: t('tabs.queue.label') }}
           />
           <Tab.Screen
-            name="Operators"
-            component={OperatorListScreen}
-            options={{ title: t('tabs.operators.label') }}
+            name="Live"
+            component={LiveScreen}
+            options={{ title: t('tabs.live.label') }}
           />
         </>
       ) : (

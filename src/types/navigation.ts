@@ -16,7 +16,7 @@ export type TabParamList = {
   Plans: { tab: PlanTab } | undefined;
   Logbook: undefined;
   Queue: undefined;
-  Operators: undefined;
+  Live: undefined;
   Profile: undefined;
 };
 
@@ -45,6 +45,7 @@ export type RootStackParamList = {
   TemporaryZoneForm: undefined;
   FlightLog: { logId: string };
   FlightLogForm: { logId?: string; planId?: string };
+  OperatorList: undefined;
   OperatorReview: { operatorId: string };
 };
 

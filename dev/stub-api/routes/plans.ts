@@ -6,10 +6,15 @@ import { getPage } from '../pagination';
 import { getPlan, savePlan, transitionPlan } from '../planRecords';
 import type { StubRecords } from '../records';
 import type { Handlers } from '../routeTypes';
+import type { LiveFlightHandlers } from './liveFlights';
+import type { ClearanceRequestHandlers } from './clearanceRequests';
 import type { MessageHandlers } from './messages';
 import type { QueueHandlers } from './queue';
 
-type PlanHandlers = Omit<Handlers<'/plans'>, keyof MessageHandlers | keyof QueueHandlers>;
+type PlanHandlers = Omit<
+  Handlers<'/plans'>,
+  keyof LiveFlightHandlers | keyof ClearanceRequestHandlers | keyof MessageHandlers | keyof QueueHandlers
+>;
 
 const TAB_BY_STATUS: Record<PlanStatus, PlanTab> = {
   draft: 'pending',
@@ -45,7 +50,7 @@ export const planHandlers: PlanHandlers = {
     };
   },
   'POST /plans/preflight': ({ records }) => records.preflight,
-  'GET /plans/{id}': ({ records, params }) => getPlan(records, params.id),
+  'GET /plans/{id}': ({ records, params }) => ({ ...getPlan(records, params.id), serverTime: new Date().toISOString() }),
   'PUT /plans/{id}': ({ records, params, body }) => saveDraft(records, params.id, body),
   'POST /plans/{id}/submit': ({ records, params, body }) => {
     const draft = body ? saveDraft(records, params.id, body) : getPlan(records, params.id);

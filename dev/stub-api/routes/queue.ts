@@ -4,7 +4,9 @@ import { getPlan, savePlan, transitionPlan } from '../planRecords';
 import { NotFoundError } from '../records';
 import type { Handlers } from '../routeTypes';
 
-export type QueueHandlers = Handlers<'/queue' | `/plans/{id}/${'review' | 'approve' | 'reject'}`>;
+export type QueueHandlers = Handlers<
+  '/queue/plans' | `/plans/{id}/${'review' | 'approve' | 'reject'}`
+>;
 
 export const queueHandlers: QueueHandlers = {
   'GET /queue/plans': ({ records, query }) => {
@@ -23,7 +25,7 @@ export const queueHandlers: QueueHandlers = {
   'GET /plans/{id}/review': ({ records, params }) => {
     const review = records.planReviews.find(({ plan }) => plan.id === params.id);
     if (!review) throw new NotFoundError(`no review has plan.id=${params.id}`);
-    return review;
+    return { ...review, plan: { ...review.plan, serverTime: new Date().toISOString() } };
   },
   'POST /plans/{id}/approve': ({ records, params, body: { conditions = null } }) => {
     const plan = transitionPlan(getPlan(records, params.id), {

@@ -1,33 +1,48 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { PlanReview } from '../../types/api';
 import { MessagesRow } from '../messages/MessagesRow';
 import { FlightSection } from '../plans/FlightSection';
 import { PlanRequirements } from '../plans/PlanRequirements';
-import { PlanStatusBadge } from '../plans/PlanStatusBadge';
 import { PlanStatusNotice } from '../plans/PlanStatusNotice';
 import { PlanSummaryCard } from '../plans/PlanSummaryCard';
 import { PlanTimeline } from '../plans/PlanTimeline';
 import { PlanZones } from '../plans/PlanZones';
 import { NoticeCard } from '../profile/NoticeCard';
 import { OperatorStatusBadge } from '../profile/OperatorStatusBadge';
+import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { TintedCard } from '../ui/TintedCard';
+import { ClearanceRequestRow } from './ClearanceRequestRow';
 import { OperatorRow } from './OperatorRow';
+import { OverlappingPlans } from './OverlappingPlans';
 import { ReviewContact } from './ReviewContact';
 import { ReviewDocuments } from './ReviewDocuments';
-import { ReviewPlanRow } from './ReviewPlanRow';
 
 const MAP_HEIGHT_PX = 200;
 
 export function PlanReviewDetails({ review }: { review: PlanReview }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const { plan, operator, overlappingPlans } = review;
 
   return (
     <>
+      {plan.clearance?.status === 'pending' && (
+        <TintedCard tone="approvalRequired">
+          <ClearanceRequestRow plan={plan} />
+          <Button
+            label={t('approver.clearance.review')}
+            onPress={() =>
+              navigation.navigate('ClearanceReview', { planId: plan.id }, { pop: true })
+            }
+            className="mx-3.5 mb-3.5"
+          />
+        </TintedCard>
+      )}
       <PlanSummaryCard
         plan={plan}
         otherAreas={overlappingPlans.map(({ area }) => area)}
@@ -43,22 +58,7 @@ export function PlanReviewDetails({ review }: { review: PlanReview }): ReactElem
         />
       )}
       <PlanZones plan={plan} />
-      {overlappingPlans.length > 0 && (
-        <Section title={t('approver.planReview.overlaps')}>
-          <ListGroup>
-            {overlappingPlans.map((otherPlan) => (
-              <ReviewPlanRow
-                key={otherPlan.id}
-                plan={otherPlan}
-                trailing={<PlanStatusBadge status={otherPlan.status} hasIcon={false} />}
-              />
-            ))}
-          </ListGroup>
-          <Text variant="caption" color="textSecondary">
-            {t('approver.planReview.overlapsHint')}
-          </Text>
-        </Section>
-      )}
+      <OverlappingPlans plans={overlappingPlans} />
       <FlightSection plan={plan} hasPilotRow={false} />
       <Section title={t('approver.review.title')}>
         <ListGroup>

@@ -5,13 +5,17 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PagedList, type PagedQuery } from '../query/PagedList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { OperatorRow } from './OperatorRow';
+import { QueueClearances } from './QueueClearances';
 import { QueuePlanRow } from './QueuePlanRow';
 import type { QueueItem } from './useQueue';
 import { WaitingTime } from './WaitingTime';
 
 function renderRow(item: QueueItem): ReactElement {
+  if (item.section === 'clearances') return <QueueClearances plans={item.plans} />;
   if (item.section === 'plans') return <QueuePlanRow plan={item.plan} />;
   const { submittedAt } = item.operator;
   return (
@@ -25,10 +29,16 @@ function renderRow(item: QueueItem): ReactElement {
 interface QueueListProps {
   query: PagedQuery<QueueItem>;
   isFiltered: boolean;
+  hasOperatorListLink: boolean;
   onClearFilters: () => void;
 }
 
-export function QueueList({ query, isFiltered, onClearFilters }: QueueListProps): ReactElement {
+export function QueueList({
+  query,
+  isFiltered,
+  hasOperatorListLink,
+  onClearFilters,
+}: QueueListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 
@@ -45,7 +55,7 @@ export function QueueList({ query, isFiltered, onClearFilters }: QueueListProps)
       <Button
         variant="secondary"
         label={t('approver.queue.showOperators')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Operators' })}
+        onPress={() => navigation.navigate('OperatorList')}
       />
     </EmptyState>
   );
@@ -53,6 +63,17 @@ export function QueueList({ query, isFiltered, onClearFilters }: QueueListProps)
   return (
     <PagedList
       query={query}
+      header={
+        hasOperatorListLink && (
+          <ListGroup>
+            <ListRow
+              icon="business"
+              title={t('approver.queue.showOperators')}
+              onPress={() => navigation.navigate('OperatorList')}
+            />
+          </ListGroup>
+        )
+      }
       emptyState={emptyState}
       getGroupKey={({ section }) => section}
       renderGroupHeader={({ section }) => (

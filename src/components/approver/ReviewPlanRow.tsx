@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 
 interface ReviewPlanRowProps extends PropsWithChildren {
   plan: Plan;
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 /** Opens the plan's review. `children` go below the text. */

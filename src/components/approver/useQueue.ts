@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 
+import { useClearanceQueueQuery } from '../../hooks/clearanceReviewQueries';
 import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
 import { type PlanQueueFilter, usePlanQueueQuery } from '../../hooks/planReviewQueries';
-import type { Operator, QueuePlan } from '../../types/api';
+import type { Operator, Plan, QueuePlan } from '../../types/api';
 import type { PagedQuery } from '../query/PagedList';
 
 export type QueueItem =
+  | { id: string; section: 'clearances'; plans: Plan[] }
   | { id: string; section: 'plans'; plan: QueuePlan }
   | { id: string; section: 'operators'; operator: Operator };
 
@@ -35,17 +37,37 @@ function formatCount(count: number, isLowerBound = false): string {
   return isLowerBound ? `${count}+` : String(count);
 }
 
+function matchesSearch({ operatorName, pilot, purpose, reference }: Plan, search = ''): boolean {
+  return [operatorName, pilot?.name, purpose, reference].some((text) =>
+    text?.toLowerCase().includes(search.toLowerCase()),
+  );
+}
+
 /** The items that wait for a decision and match the filters, by section. */
 export function useQueue(
   search: string | undefined,
   planFilter: PlanQueueFilter,
 ): Record<QueueSection, { query: PagedQuery<QueueItem>; countText: string }> {
   const isFocused = useIsFocused();
+  const clearancesQuery = useClearanceQueueQuery(isFocused);
   const plansQuery = usePlanQueueQuery({ ...planFilter, search }, isFocused);
   const operatorsQuery = useOperatorsQuery({ status: 'submitted', search }, isFocused);
+  const clearancePlans = clearancesQuery.data?.filter((plan) => matchesSearch(plan, search));
+  const clearanceCount = clearancePlans?.length ?? 0;
   const planCount = plansQuery.data?.totalCount ?? 0;
   const operatorCount = operatorsQuery.data?.length ?? 0;
 
+  const clearances: PagedQuery<QueueItem> = {
+    ...clearancesQuery,
+    data:
+      clearancePlans &&
+      (clearanceCount > 0
+        ? [{ id: 'clearances', section: 'clearances', plans: clearancePlans }]
+        : []),
+    hasNextPage: false,
+    isFetchingNextPage: false,
+    fetchNextPage: () => Promise.resolve(),
+  };
   const plans: PagedQuery<QueueItem> = {
     ...plansQuery,
     data: plansQuery.data?.plans.map((plan) => ({ id: plan.id, section: 'plans', plan })),
@@ -61,9 +83,10 @@ export function useQueue(
 
   return {
     all: {
-      query: concatenateQueries(plans, operators),
-      countText: formatCount(planCount + operatorCount, operators.hasNextPage),
+      query: concatenateQueries(clearances, concatenateQueries(plans, operators)),
+      countText: formatCount(clearanceCount + planCount + operatorCount, operators.hasNextPage),
     },
+    clearances: { query: clearances, countText: formatCount(clearanceCount) },
     plans: { query: plans, countText: formatCount(planCount) },
     operators: { query: operators, countText: formatCount(operatorCount, operators.hasNextPage) },
   };

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { CheckResult, Flight } from '../../domain/airspace/check';
-import { convertToAreaDraft } from '../../domain/flight/areaDraft';
-import { useFormatters } from '../../i18n/useFormatters';
 import { OutdatedWarning } from '../check/OutdatedWarning';
 import { VERDICT_STYLES } from '../check/verdictStyles';
 import { AreaMap } from '../plans/AreaMap';
@@ -12,6 +10,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { RequirementBadges } from '../zones/RequirementBadges';
+import { AreaSize } from './AreaSize';
 
 const MAP_HEIGHT_PX = 96;
 
@@ -23,8 +22,6 @@ interface AreaCardProps {
 
 export function AreaCard({ flight, result, onPress }: AreaCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
-  const { area } = flight;
   const { atsCoordination, needsClearance } = result;
   const verdict = result.verdict ?? 'unavailable';
   const { icon, tone } = VERDICT_STYLES[verdict];
@@ -45,13 +42,7 @@ export function AreaCard({ flight, result, onPress }: AreaCardProps): ReactEleme
               <Text variant="bodyStrong" color={tone}>
                 {t(`check.verdicts.${verdict}`)}
               </Text>
-              <Text variant="data" color="textSecondary">
-                {area.type === 'Circle'
-                  ? t('planForm.area.radius', { radius: formatDistance(area.radiusM) })
-                  : t('planForm.area.corners', {
-                      vertexCount: convertToAreaDraft(area).vertices.length,
-                    })}
-              </Text>
+              <AreaSize area={flight.area} />
             </View>
             <Icon name="chevron-forward" color="textTertiary" sizePx={18} />
           </View>

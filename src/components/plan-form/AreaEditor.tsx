@@ -1,23 +1,21 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getZoneBounds } from '../../domain/airspace/airspace';
 import type { Flight } from '../../domain/airspace/check';
 import {
   type AreaDraft,
+  type AreaDraftUpdater,
   type AreaShape,
-  convertToAreaDraft,
+  createDefaultArea,
   getEditingBounds,
   validateAreaDraft,
 } from '../../domain/flight/areaDraft';
-import { checkAreaDraft } from '../../domain/flight/quickCheck';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useVerdictHaptic } from '../../hooks/useVerdictHaptic';
-import { useAirspaceStore } from '../../store/airspaceStore';
+import type { Area } from '../../types/api';
+import type { Bounds } from '../../types/geometry';
 import { AreaTools } from '../check/AreaTools';
-import { QuickCheckContent } from '../check/QuickCheckContent';
 import { useCameraTarget } from '../map/useMapCamera';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -25,29 +23,44 @@ import { Sheet, useSheetHeights } from '../ui/Sheet';
 import { useScreenInsets } from '../ui/useScreenInsets';
 import { AreaEditorMap } from './AreaEditorMap';
 
-interface AreaEditorProps {
-  initialFlight: Flight;
-  onConfirm: (flight: Flight) => void;
-  onClose: () => void;
+interface CameraControls {
+  showArea: () => void;
+  showBounds: (bounds: Bounds) => void;
 }
 
-/** Edits the area and height of a flight on a full-screen map. */
-export function AreaEditor({ initialFlight, onConfirm, onClose }: AreaEditorProps): ReactElement {
+interface AreaEditorProps {
+  areaDraft: AreaDraft;
+  /** The zones that apply within these limits are filled. */
+  limits: Omit<Flight, 'area'>;
+  /** True when `children` fit in the collapsed sheet. */
+  isCompact?: boolean;
+  onEdit: AreaDraftUpdater;
+  onConfirm: (area: Area) => void;
+  onClose: () => void;
+  children: (camera: CameraControls) => ReactNode;
+}
+
+/** Edits an area on a full-screen map. `children` renders the content of its sheet. */
+export function AreaEditor({
+  areaDraft,
+  limits,
+  isCompact = false,
+  onEdit,
+  onConfirm,
+  onClose,
+  children,
+}: AreaEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { topPx } = useScreenInsets();
   const { collapsedPx, expandedPx } = useSheetHeights();
-  const airspace = useAirspaceStore((state) => state.airspace);
-  const [areaDraft, setAreaDraft] = useState(() => convertToAreaDraft(initialFlight.area));
-  const [maxHeightM, setMaxHeightM] = useState(initialFlight.maxHeightM);
-  const [isExpanded, setIsExpanded] = useState(true);
-  const [target, setTarget] = useState({ bounds: getEditingBounds(initialFlight.area) });
+  const { area } = validateAreaDraft(areaDraft);
+  const [isExpanded, setIsExpanded] = useState(!isCompact);
+  const [target, setTarget] = useState(() => ({
+    bounds: getEditingBounds(area ?? createDefaultArea(areaDraft.center)),
+  }));
   const coveredHeightPx = isExpanded ? expandedPx : collapsedPx;
   const mapRef = useCameraTarget(target, coveredHeightPx);
-  const limits = { ...initialFlight, maxHeightM };
-  const quickCheck = checkAreaDraft(airspace, areaDraft, limits);
-  const { flight, result } = quickCheck;
-  useVerdictHaptic(result?.verdict ?? null);
   useBackButton(onClose);
 
   // Panning the map from its left edge would otherwise start the swipe that closes the form.
@@ -56,16 +69,14 @@ export function AreaEditor({ initialFlight, onConfirm, onClose }: AreaEditorProp
     return () => navigation.setOptions({ gestureEnabled: undefined });
   }, [navigation]);
 
-  function showArea(draft: AreaDraft): void {
-    const { area } = validateAreaDraft(draft);
-    if (area !== null) setTarget({ bounds: getEditingBounds(area) });
+  function showArea(targetArea: Area | null): void {
+    if (targetArea !== null) setTarget({ bounds: getEditingBounds(targetArea) });
   }
 
   function changeShape(shape: AreaShape): void {
-    const changedDraft = { ...areaDraft, shape };
-    setAreaDraft(changedDraft);
-    setIsExpanded(shape === 'circle');
-    showArea(changedDraft);
+    onEdit((draft) => ({ ...draft, shape }));
+    setIsExpanded(!isCompact && shape === 'circle');
+    showArea(validateAreaDraft({ ...areaDraft, shape }).area);
   }
 
   return (
@@ -76,7 +87,7 @@ export function AreaEditor({ initialFlight, onConfirm, onClose }: AreaEditorProp
         limits={limits}
         initialBounds={target.bounds}
         coveredHeightPx={coveredHeightPx}
-        onEdit={setAreaDraft}
+        onEdit={onEdit}
       />
       <View
         pointerEvents="box-none"
@@ -84,30 +95,26 @@ export function AreaEditor({ initialFlight, onConfirm, onClose }: AreaEditorProp
         style={{ top: topPx }}
       >
         <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onClose} />
-        <AreaTools areaDraft={areaDraft} onEdit={setAreaDraft} onShapeChange={changeShape} />
+        <AreaTools areaDraft={areaDraft} onEdit={onEdit} onShapeChange={changeShape} />
       </View>
       <Sheet
         footer={
           <Button
             icon="checkmark"
             label={t('planForm.area.confirm')}
-            isDisabled={flight === null}
-            onPress={() => flight && onConfirm(flight)}
+            isDisabled={area === null}
+            onPress={() => area && onConfirm(area)}
           />
         }
         isExpanded={isExpanded}
         onExpandedChange={setIsExpanded}
         // A swipe down to see more of the map must not lose a drawn outline.
-        onClose={() => (flight ? onConfirm(flight) : onClose())}
+        onClose={() => (area ? onConfirm(area) : onClose())}
       >
-        <QuickCheckContent
-          quickCheck={quickCheck}
-          limits={limits}
-          onEditArea={setAreaDraft}
-          onResizeEnd={() => showArea(areaDraft)}
-          onHeightChange={setMaxHeightM}
-          onZonePress={({ zone }) => setTarget({ bounds: getZoneBounds(zone) })}
-        />
+        {children({
+          showArea: () => showArea(area),
+          showBounds: (bounds) => setTarget({ bounds }),
+        })}
       </Sheet>
     </View>
   );

@@ -19,9 +19,9 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { StackScreen } from '../ui/StackScreen';
 import { AreaCard } from './AreaCard';
-import { AreaEditor } from './AreaEditor';
 import { BlockerList } from './BlockerList';
 import { isListedBlocker, type PlanFormOverlay } from './blockers';
+import { FlightAreaEditor } from './FlightAreaEditor';
 import { PlanFields } from './PlanFields';
 import { PlanFormBanners } from './PlanFormBanners';
 import { PlanFormDialog } from './PlanFormDialog';
@@ -116,7 +116,7 @@ export function PlanForm({
   if (overlay === 'area') {
     return (
       <>
-        <AreaEditor
+        <FlightAreaEditor
           initialFlight={flight}
           onConfirm={applyEditedFlight}
           onClose={() => setOverlay(null)}

@@ -21,7 +21,7 @@ export function ReviewSection(): ReactElement {
         <ListRow
           icon="business"
           {...t('profile.review.operators', { returnObjects: true })}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Operators' })}
+          onPress={() => navigation.navigate('OperatorList')}
         />
       </ListGroup>
     </Section>

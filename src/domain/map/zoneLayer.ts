@@ -8,7 +8,7 @@ export const STRICTNESS_BY_LAYER: Record<ZoneLayer, number> = {
   notice: 0,
 };
 
-export function getZoneLayer({ restriction, kind }: Zone): ZoneLayer {
+export function getZoneLayer({ restriction, kind }: Pick<Zone, 'restriction' | 'kind'>): ZoneLayer {
   if (restriction === 'prohibited') return 'prohibited';
   return kind === 'notam' || restriction === 'info' ? 'notice' : 'approvalRequired';
 }

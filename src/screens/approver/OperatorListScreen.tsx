@@ -11,7 +11,7 @@ import { PagedList } from '../../components/query/PagedList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SEARCH_DEBOUNCE_MS, SearchField } from '../../components/ui/SearchField';
-import { TabScreen } from '../../components/ui/TabScreen';
+import { StackScreen } from '../../components/ui/StackScreen';
 import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
 import type { OperatorStatus } from '../../types/api';
 
@@ -28,7 +28,7 @@ export function OperatorListScreen(): ReactElement {
   }
 
   return (
-    <TabScreen title={t('tabs.operators.label')} isScrollable={false}>
+    <StackScreen title={t('approver.operators.title')} isScrollable={false}>
       <View className="mb-1.5 flex-row px-5">
         <SearchField
           autoFocus={false}
@@ -63,6 +63,6 @@ export function OperatorListScreen(): ReactElement {
           )
         }
       />
-    </TabScreen>
+    </StackScreen>
   );
 }

@@ -14,7 +14,7 @@ import { SEARCH_DEBOUNCE_MS, SearchField } from '../../components/ui/SearchField
 import { TabScreen } from '../../components/ui/TabScreen';
 import type { PlanQueueFilter } from '../../hooks/planReviewQueries';
 
-const SECTIONS: QueueSection[] = ['all', 'plans', 'operators'];
+const SECTIONS: QueueSection[] = ['all', 'clearances', 'plans', 'operators'];
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation();
@@ -89,6 +89,7 @@ export function QueueScreen(): ReactElement {
         key={section}
         query={queue[section].query}
         isFiltered={section !== 'all' || filterCount > 0 || search !== undefined}
+        hasOperatorListLink={section === 'operators'}
         onClearFilters={clearFilters}
       />
       {isFilterDialogOpen && (

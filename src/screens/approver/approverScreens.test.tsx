@@ -41,7 +41,9 @@ describe('OperatorListScreen', () => {
       buildOperatorDetail({ legalName: 'Sample Films', status: 'suspended' }),
       buildOperatorDetail({ legalName: 'Sample Surveys', status: 'active' }),
     ]);
-    await openTab('Operators');
+    await openTab('Queue');
+    await pressButton('Operators');
+    await pressButton('See all operators');
   });
 
   test('filters by status', async () => {

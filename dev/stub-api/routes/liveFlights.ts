@@ -1,0 +1,57 @@
+import type { Clearance, FlightPage, PlanDetail } from '../../../src/types/api';
+import { buildLandingOrder } from '../../fakes/clearanceFactory';
+import { getPage } from '../pagination';
+import { getPlan, savePlan } from '../planRecords';
+import { NotFoundError, type StubRecords } from '../records';
+import type { Handlers } from '../routeTypes';
+
+export type LiveFlightHandlers = Handlers<
+  '/queue/clearances' | '/clearances' | '/live/flights' | '/plans/{id}/landing-order'
+>;
+
+function getFlightPage(
+  records: StubRecords,
+  query: { cursor?: string },
+  isListed: (plan: PlanDetail) => boolean,
+): FlightPage {
+  const flights = records.planReviews
+    .map(({ plan, pilot }) => ({ ...plan, pilotPhone: pilot.phone }))
+    .filter(isListed);
+  return { ...getPage(flights, query), serverTime: new Date().toISOString() };
+}
+
+function updateClearance(
+  records: StubRecords,
+  id: string,
+  changes: Partial<Clearance>,
+): PlanDetail {
+  const plan = records.planReviews.find((review) => review.plan.clearance?.id === id)?.plan;
+  if (!plan?.clearance) throw new NotFoundError(`no review has plan.clearance.id=${id}`);
+  return savePlan(records, { ...plan, clearance: { ...plan.clearance, ...changes } });
+}
+
+export const liveFlightHandlers: LiveFlightHandlers = {
+  'GET /queue/clearances': ({ records, query }) =>
+    getFlightPage(records, query, ({ clearance }) => clearance?.status === 'pending'),
+  'GET /live/flights': ({ records, query }) =>
+    getFlightPage(
+      records,
+      query,
+      ({ status, clearance }) => status === 'active' || clearance?.status === 'granted',
+    ),
+  'POST /clearances/{id}/grant': ({ records, params }) =>
+    updateClearance(records, params.id, { status: 'granted' }),
+  'POST /clearances/{id}/refuse': ({ records, params, body }) =>
+    updateClearance(records, params.id, { status: 'refused', ...body }),
+  'POST /clearances/{id}/revoke': ({ records, params, body }) =>
+    updateClearance(records, params.id, { status: 'revoked', ...body }),
+  'POST /plans/{id}/landing-order': ({ records, params, body }) =>
+    savePlan(records, {
+      ...getPlan(records, params.id),
+      landingOrder: buildLandingOrder({
+        ...body,
+        planId: params.id,
+        issuedAt: new Date().toISOString(),
+      }),
+    }),
+};

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { COLORS } from '../../constants/theme';
+import type { FlightAction } from '../../hooks/liveFlightQueries';
+import { useIsConnected } from '../../hooks/useDeviceStatus';
+import type { PlanWithPhone } from '../../types/api';
+import { ReviewPlanRow } from '../approver/ReviewPlanRow';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { LandingOrderStatus } from './LandingOrderStatus';
+import { PilotPhone } from './PilotPhone';
+
+function listActions(flight: PlanWithPhone): FlightAction[] {
+  const { clearance, landingOrder, status } = flight;
+  const actions: FlightAction[] = [];
+  if (clearance?.status === 'granted') {
+    actions.push({ type: 'revoke', flight, clearanceId: clearance.id });
+  }
+  if (status === 'active' && landingOrder === null) actions.push({ type: 'orderLanding', flight });
+  return actions;
+}
+
+interface LiveFlightCardProps {
+  flight: PlanWithPhone;
+  mapButton: ReactNode;
+  onAction: (action: FlightAction) => void;
+}
+
+export function LiveFlightCard({ flight, mapButton, onAction }: LiveFlightCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  const { landingOrder, pilot, pilotPhone, purpose, reference } = flight;
+  const isUnacknowledged = landingOrder?.acknowledgedAt === null;
+  const actions = listActions(flight);
+
+  return (
+    <Card
+      role="group"
+      aria-label={`${purpose}, ${reference}`}
+      style={isUnacknowledged ? { borderColor: COLORS.prohibited } : undefined}
+    >
+      {landingOrder && <LandingOrderStatus order={landingOrder} />}
+      <View className="flex-row items-center pr-3.5">
+        <View className="flex-1">
+          <ReviewPlanRow plan={flight} />
+        </View>
+        {mapButton}
+      </View>
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 border-t border-border px-3.5 py-0.5">
+        <Text variant="control" className="shrink py-2">
+          {pilot?.name}
+        </Text>
+        <PilotPhone phone={pilotPhone} isUrgent={isUnacknowledged} />
+      </View>
+      {actions.length > 0 && (
+        <View className="flex-row flex-wrap gap-2 px-3.5 pb-3.5">
+          {actions.map((action) => (
+            <Button
+              key={action.type}
+              variant={action.type === 'revoke' ? 'secondary' : 'destructive'}
+              label={t(`live.actions.${action.type}.label`)}
+              isDisabled={!isConnected}
+              onPress={() => onAction(action)}
+              className="grow"
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Area, PlanWithPhone, TemporaryZone } from '../../types/api';
+import { getRestrictionTone } from '../temporary-zones/restrictionTone';
+import type { Tone } from '../ui/tones';
+
+/** In display order. */
+const GROUPS = [
+  'unacknowledged',
+  'acknowledged',
+  'active',
+  'cleared',
+  'zoneInForce',
+  'zoneUpcoming',
+] as const;
+
+const FLIGHT_TONES = {
+  unacknowledged: 'prohibited',
+  acknowledged: 'approvalRequired',
+  active: 'allowed',
+  cleared: 'plan',
+} as const;
+
+export type LiveItem = {
+  id: string;
+  name: string;
+  area: Area;
+  group: (typeof GROUPS)[number];
+  tone: Tone;
+} & ({ type: 'flight'; flight: PlanWithPhone } | { type: 'zone'; zone: TemporaryZone });
+
+function getFlightGroup({ landingOrder, status }: PlanWithPhone): keyof typeof FLIGHT_TONES {
+  if (landingOrder) return landingOrder.acknowledgedAt ? 'acknowledged' : 'unacknowledged';
+  return status === 'active' ? 'active' : 'cleared';
+}
+
+function createFlightItem(flight: PlanWithPhone): LiveItem {
+  const { id, area, reference } = flight;
+  const group = getFlightGroup(flight);
+  return { type: 'flight', id, name: reference, area, group, tone: FLIGHT_TONES[group], flight };
+}
+
+function createZoneItem(zone: TemporaryZone, nowMs: number): LiveItem {
+  const { id, area, name, restriction, start } = zone;
+  const group = Date.parse(start) <= nowMs ? 'zoneInForce' : 'zoneUpcoming';
+  return { type: 'zone', id, name, area, group, tone: getRestrictionTone(restriction), zone };
+}
+
+/** Sorts by urgency, and keeps the server's order within a group. */
+export function listLiveItems(
+  flights: PlanWithPhone[],
+  zones: TemporaryZone[],
+  nowMs: number,
+): LiveItem[] {
+  const items = [
+    ...flights.map(createFlightItem),
+    ...zones.map((zone) => createZoneItem(zone, nowMs)),
+  ];
+  return GROUPS.flatMap((group) => items.filter((item) => item.group === group));
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FIELD_LIMITS } from '../../constants/fieldLimits.generated';
+import type { TimeSelection } from '../../domain/flight/timeWindow';
+import type { Restriction } from '../../types/api';
+import { ReasonSuggestions } from '../approver/ReasonSuggestions';
+import { FormSelectField } from '../form/FormSelectField';
+import { FormTextField } from '../form/FormTextField';
+import type { ZoneFormValues } from './zoneFormValues';
+import { ZoneHeightFields } from './ZoneHeightFields';
+import { ZoneTimeFields } from './ZoneTimeFields';
+
+const RESTRICTIONS: Restriction[] = ['prohibited', 'approvalRequired', 'conditional', 'info'];
+const LIMITS = FIELD_LIMITS.TemporaryZoneRequest;
+
+interface ZoneFieldsProps {
+  form: UseFormReturn<ZoneFormValues>;
+  values: ZoneFormValues;
+  nowMs: number;
+}
+
+export function ZoneFields({ form, values, nowMs }: ZoneFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = form;
+
+  function selectTime({ startMs, durationMs }: TimeSelection): void {
+    setValue('startMs', startMs, { shouldDirty: true });
+    setValue('durationMs', durationMs, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('temporaryZones.labels.name')}
+        placeholder={t('temporaryZones.namePlaceholder')}
+        maxLength={LIMITS.name.maxLength}
+        autoComplete="off"
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('approver.reason')}
+        placeholder={t('temporaryZones.reasonHint')}
+        // A suggestion can extend the text beyond the input's own limit.
+        findError={(text) =>
+          text.length > LIMITS.reason.maxLength ? t('errors.fields.stringTooLong') : undefined
+        }
+        maxLength={LIMITS.reason.maxLength}
+        autoComplete="off"
+        multiline
+      />
+      <ReasonSuggestions
+        suggestions={Object.values(t('temporaryZones.suggestions', { returnObjects: true }))}
+        reason={values.reason}
+        onChange={(reason) =>
+          setValue('reason', reason, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+      <FormSelectField
+        control={control}
+        name="restriction"
+        label={t('temporaryZones.labels.restriction')}
+        options={RESTRICTIONS.map((value) => ({ value, label: t(`zone.restrictions.${value}`) }))}
+      />
+      <ZoneTimeFields value={values} nowMs={nowMs} onChange={selectTime} />
+      <ZoneHeightFields control={control} lowerText={values.lowerM} />
+    </>
+  );
+}

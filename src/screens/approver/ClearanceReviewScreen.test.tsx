@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildUnregisteredAccount } from '../../../dev/fakes/accountFactory';
+import { buildClearance, buildClearancePlan } from '../../../dev/fakes/clearanceFactory';
+import { buildPlanReview } from '../../../dev/fakes/planFactory';
+import { createStubApi } from '../../../dev/stub-api/stubApi';
+import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { COLORS } from '../../constants/theme';
+import type { Clearance, PlanReview } from '../../types/api';
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
+
+const plan = buildClearancePlan({ operatorName: 'Sample Films' });
+const clearance = buildClearance();
+
+function buildRequest(overrides: Partial<Clearance> = {}) {
+  return buildPlanReview({ plan: { ...plan, clearance: { ...clearance, ...overrides } } });
+}
+
+async function openQueue(planReviews: PlanReview[]) {
+  const account = buildUnregisteredAccount({ user: { role: 'approver' } });
+  const api = createStubApi({ account, planReviews });
+  const fakes = await launchSignedIn(api);
+  await openTab('Queue');
+  return { api, ...fakes };
+}
+
+async function openRequest(review = buildRequest()) {
+  const context = await openQueue([review]);
+  await pressButton('Sample Films');
+  return context;
+}
+
+describe('the queue', () => {
+  test('lists clearances above plans', async () => {
+    await openQueue([buildPlanReview(), buildRequest()]);
+
+    const [firstHeading] = screen.getAllByText(/^(Waiting to take off|Plans · oldest first)$/);
+    expect(firstHeading).toHaveTextContent('Waiting to take off');
+  });
+
+  test.each([
+    ['2027-01-09T13:37:00Z', '5:00', COLORS.approvalRequired],
+    ['2027-01-09T13:36:59Z', '4:59', COLORS.prohibited],
+  ])('shows an expiry at %s as %s in %s', async (expiresAt, expectedText, expectedColor) => {
+    await openQueue([buildRequest({ expiresAt })]);
+
+    expect(screen.getByText(expectedText)).toHaveStyle({ color: expectedColor });
+  });
+});
+
+test('the map marks the reported position', async () => {
+  const { map } = await openRequest(buildRequest({ lng: 6.096, lat: 49.646 }));
+
+  expect(map.getStaticProps().markers).toMatchObject([{ position: [6.096, 49.646] }]);
+});
+
+test('Grant grants the clearance', async () => {
+  const { api } = await openRequest();
+
+  await pressButton('Grant');
+
+  expect(api.records.planReviews[0]?.plan.clearance?.status).toBe('granted');
+});
+
+test('a refusal sends its reason', async () => {
+  const { api } = await openRequest();
+
+  await pressButton('Refuse');
+  await pressButton('Helicopter');
+  await pressButton('Refuse clearance');
+
+  expect(api.records.planReviews[0]?.plan.clearance).toMatchObject({
+    status: 'refused',
+    reason: 'A helicopter is approaching.',
+  });
+});
+
+test('a request that expires on screen can no longer be granted', async () => {
+  await openRequest(buildRequest({ expiresAt: '2027-01-09T13:32:05Z' }));
+
+  await advanceClock(5000);
+
+  expect(screen.getByText('Request expired')).toBeOnTheScreen();
+  expect(screen.queryByText('Grant')).toBeNull();
+});
+
+test('the decision of another approver replaces the buttons', async () => {
+  const { api, sockets } = await openRequest();
+  api.records.planReviews = [buildRequest({ status: 'granted' })];
+
+  act(() => sockets.getLatest().emitEvent({ type: 'changed', resource: 'plans', id: null }));
+  await advanceClock();
+
+  expect(screen.getByText('Already granted')).toBeOnTheScreen();
+  expect(screen.queryByText('Grant')).toBeNull();
+});
+
+test('an approver cannot decide for their own operator', async () => {
+  await openRequest({ ...buildRequest(), isOwnOperator: true });
+
+  expect(screen.getByText('You belong to this operator')).toBeOnTheScreen();
+  expect(screen.queryByText('Grant')).toBeNull();
+});

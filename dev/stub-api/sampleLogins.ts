@@ -30,6 +30,7 @@ const BASE_RECORDS = {
   documents: [],
   drones: [],
   fileByDocumentId: { [insurance.id]: pdf },
+  flightLogs: [],
   operators: [],
   pilots: [],
   plans: [],

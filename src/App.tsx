@@ -8,6 +8,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LandingOrderAlert } from './components/clearance/LandingOrderAlert';
 import { NotificationToast } from './components/notifications/NotificationToast';
 import { ToastHost } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
@@ -44,6 +45,7 @@ function RunningApp(): ReactElement {
       <StatusBar style="light" />
       <RootNavigator onReady={() => system.hideSplashScreen()} />
       <ToastHost extraConfig={{ notification: (params) => <NotificationToast {...params} /> }} />
+      <LandingOrderAlert />
     </>
   );
 }

@@ -6,9 +6,12 @@ import type { Position } from '../../src/types/geometry';
 export interface DeviceState {
   /** Null when the device cannot determine a position. */
   position: Position | null;
+  accuracyM: number;
   locationPermission: PermissionStatus;
   pushPermission: PermissionStatus;
   isOnline: boolean;
+  /** The screen stays awake while this is above zero. */
+  wakeLockCount: number;
   /** Applied to `Date` by the browser preview. Jest tests use fake timers instead. */
   clockOffsetMs: number;
 }
@@ -36,9 +39,11 @@ export const DEFAULT_POSITION: Position = [6.095, 49.645];
 
 const DEFAULT_DEVICE_STATE: DeviceState = {
   position: DEFAULT_POSITION,
+  accuracyM: 8,
   locationPermission: 'granted',
   pushPermission: 'granted',
   isOnline: true,
+  wakeLockCount: 0,
   clockOffsetMs: 0,
 };
 

@@ -10,7 +10,6 @@ import type { OpenSocket } from '../../src/platform/webSocket';
 import { createFakePush, type FakePush } from './fakePush';
 import type { DeviceState, SimulatedDevice } from './simulatedDevice';
 
-const POSITION_ACCURACY_M = 8;
 const ABNORMAL_CLOSE_CODE = 1006;
 
 /** The simulated user accepts the prompt, which the system does not show after a denial. */
@@ -27,15 +26,16 @@ function createLocationGateway(device: SimulatedDevice): LocationGateway {
     getPermission: async () => device.getState().locationPermission,
     requestPermission: async () => requestPermission(device, 'locationPermission'),
     watchPosition(onFix, onError) {
-      function reportPosition({ position, locationPermission }: DeviceState): void {
+      function reportPosition({ position, accuracyM, locationPermission }: DeviceState): void {
         if (position === null || locationPermission !== 'granted') onError();
-        else onFix({ position, accuracyM: POSITION_ACCURACY_M, timestampMs: Date.now() });
+        else onFix({ position, accuracyM, timestampMs: Date.now() });
       }
 
       reportPosition(device.getState());
       return device.subscribe((state, previousState) => {
         const hasChanged =
           state.position !== previousState.position ||
+          state.accuracyM !== previousState.accuracyM ||
           state.locationPermission !== previousState.locationPermission;
         if (hasChanged) reportPosition(state);
       });
@@ -93,6 +93,10 @@ function createSystemGateway(device: SimulatedDevice): SystemGateway {
     openUrl: async (url) => device.recordEvent({ type: 'openUrl', url }),
     openAppSettings: async () => device.recordEvent({ type: 'openAppSettings' }),
     interceptBackButton: device.addBackButtonHandler,
+    keepScreenAwake() {
+      device.setState({ wakeLockCount: device.getState().wakeLockCount + 1 });
+      return () => device.setState({ wakeLockCount: device.getState().wakeLockCount - 1 });
+    },
     hideSplashScreen() {},
     createUuid: () => crypto.randomUUID(),
   };

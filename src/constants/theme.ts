@@ -4,6 +4,8 @@ export const COLORS = {
   background: '#0A1628',
   backgroundDeep: '#06101E',
   backgroundGlow: '#346EC8',
+  backgroundAlert: '#2A0A18',
+  backgroundAlertGlow: '#8A1830',
   surface: '#0F1E3A',
   surfaceRaised: '#16314E',
   surfaceAlert: '#4A1626',

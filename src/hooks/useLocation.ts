@@ -1,5 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
+import { MAX_CLEARANCE_FIX_AGE_MS } from '../constants/limits';
+import type { LocationFix, LocationGateway, Unsubscribe } from '../platform/adapters';
 import { useAdapters } from '../platform/AdaptersContext';
 import {
   reportLocationFailure,
@@ -10,6 +12,7 @@ import {
 import { useIsInForeground } from './useDeviceStatus';
 
 const MAX_FIX_AGE_MS = 60_000;
+const FRESH_FIX_TIMEOUT_MS = 10_000;
 
 /** Keeps the location store current while the app is in the foreground. Never prompts. */
 export function useLocationTracking(): void {
@@ -42,6 +45,31 @@ export function useLocationTracking(): void {
       setLocationFix(null);
     };
   }, [isInForeground, location, permission, watchCount]);
+}
+
+function isFresh({ timestampMs }: LocationFix): boolean {
+  return Date.now() - timestampMs < MAX_CLEARANCE_FIX_AGE_MS;
+}
+
+/** Resolves to a fix that is recent enough for a clearance request, or to null without one. */
+export async function getFreshFix(location: LocationGateway): Promise<LocationFix | null> {
+  const trackedFix = useLocationStore.getState().fix;
+  if (trackedFix && isFresh(trackedFix)) return trackedFix;
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stopWatching: Unsubscribe | undefined;
+  const freshFix = await new Promise<LocationFix | null>((resolve) => {
+    timer = setTimeout(() => resolve(null), FRESH_FIX_TIMEOUT_MS);
+    stopWatching = location.watchPosition(
+      (fix) => {
+        if (isFresh(fix)) resolve(fix);
+      },
+      () => resolve(null),
+    );
+  });
+  clearTimeout(timer);
+  stopWatching?.();
+  return freshFix;
 }
 
 /** Returns a function that shows the system's location prompt. */

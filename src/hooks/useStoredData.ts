@@ -5,9 +5,11 @@ import { persistQueries } from '../services/storage/persistQueries';
 import { persistStore } from '../services/storage/persistStore';
 import { showStorageErrorToast } from '../services/toasts';
 import { setAirspaceData } from '../store/airspaceStore';
+import { useLandingOrderStore } from '../store/landingOrderStore';
 import { useMapSettingsStore } from '../store/mapSettingsStore';
 import { usePlanDefaultsStore } from '../store/planDefaultsStore';
 import { usePreferencesStore } from '../store/preferencesStore';
+import { useServerClockStore } from '../store/serverClockStore';
 import { useServices } from './useServices';
 
 /** Loads the device's saved data into the stores. Returns true once that has finished. */
@@ -19,9 +21,11 @@ export function useStoredData(): boolean {
     const { airspaceCache, fileStore, queryClient } = services;
     const airspaceLoad = airspaceCache.loadData().then((data) => data && setAirspaceData(data));
     const subscriptions = [
+      persistStore(useLandingOrderStore, fileStore, 'landing-orders-v1', showStorageErrorToast),
       persistStore(useMapSettingsStore, fileStore, 'map-settings-v1', showStorageErrorToast),
       persistStore(usePlanDefaultsStore, fileStore, 'plan-defaults-v1', showStorageErrorToast),
       persistStore(usePreferencesStore, fileStore, 'preferences-v1', showStorageErrorToast),
+      persistStore(useServerClockStore, fileStore, 'server-clock-v1', showStorageErrorToast),
       restoreSession(services).then(() =>
         persistQueries(queryClient, fileStore, showStorageErrorToast),
       ),

@@ -10,7 +10,10 @@ import {
   millisecondsInDay,
   millisecondsInHour,
   millisecondsInMinute,
+  millisecondsInSecond,
   minutesInHour,
+  secondsInHour,
+  secondsInMinute,
 } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 
@@ -36,6 +39,8 @@ export interface Formatters {
   formatTimeRange: (startMs: number, endMs: number, nowMs: number) => string;
   /** "1 h 30 min" */
   formatDuration: (durationMs: number) => string;
+  /** "3:12", "1:12:24": rounded up to a second. */
+  formatCountdown: (remainingMs: number) => string;
   /** "52 min", "3 h", "2 days": rounded down to the largest unit. */
   formatElapsedTime: (startMs: number, nowMs: number) => string;
   /** "1,500.5" */
@@ -108,6 +113,14 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     return t('common.units.hours', { hours });
   }
 
+  function formatCountdown(remainingMs: number): string {
+    const totalSeconds = Math.ceil(remainingMs / millisecondsInSecond);
+    const hours = Math.floor(totalSeconds / secondsInHour);
+    const minutes = String(Math.floor(totalSeconds / secondsInMinute) % minutesInHour);
+    const seconds = String(totalSeconds % secondsInMinute).padStart(2, '0');
+    return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+  }
+
   function formatElapsedTime(startMs: number, nowMs: number): string {
     // `startMs` can come from a clock that is ahead of the device's.
     const elapsedMs = Math.max(0, nowMs - startMs);
@@ -147,6 +160,7 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     formatInstant,
     formatTimeRange,
     formatDuration,
+    formatCountdown,
     formatElapsedTime,
     formatNumber,
     formatHeight,

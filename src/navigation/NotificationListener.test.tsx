@@ -51,6 +51,24 @@ test.each([
   },
 );
 
+test.each([
+  { elapsedMs: 5900, expected: 'Plan rejected' },
+  { elapsedMs: 10_000, expected: 'Airspace changed' },
+])(
+  'a rejection with a zone alert shows $expected after $elapsedMs ms',
+  async ({ elapsedMs, expected }) => {
+    const { push } = await launchSignedIn(createStubApi());
+
+    act(() => push.emitReceive(buildNotification({ title: 'Plan rejected' })));
+    act(() =>
+      push.emitReceive(buildNotification({ kind: 'zoneCritical', title: 'Airspace changed' })),
+    );
+    await advanceClock(elapsedMs);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
 test('a change of zones starts the airspace sync', async () => {
   const stubApi = createStubApi();
   const { sockets } = await launchSignedIn(stubApi);

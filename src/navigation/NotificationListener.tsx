@@ -1,17 +1,19 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useThrottledCallback } from 'use-debounce';
+import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
 
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { useSessionToken } from '../hooks/useSessionToken';
 import { useAdapters } from '../platform/AdaptersContext';
 import type { PushNotification } from '../platform/push';
-import { showNotificationToast } from '../services/toasts';
+import { NOTIFICATION_VISIBILITY_MS, showNotificationToast } from '../services/toasts';
 import type { RootStackParamList } from '../types/navigation';
 
-/** A toast replaces the previous one, and one zone change can send two notifications at once. */
+/** A toast replaces the previous one. */
 const MIN_TOAST_INTERVAL_MS = 3000;
+/** From the arrival of a notification to the end of its toast. */
+const MAX_TOAST_LIFETIME_MS = MIN_TOAST_INTERVAL_MS + NOTIFICATION_VISIBILITY_MS;
 
 interface NotificationListenerProps {
   container: NavigationContainerRef<RootStackParamList>;
@@ -22,23 +24,34 @@ export function NotificationListener({ container }: NotificationListenerProps): 
   const { push } = useAdapters();
   const openNotification = useOpenNotification();
   const receivedIdsRef = useRef(new Set<string>());
+  const statusToastEndMsRef = useRef(0);
   const sessionToken = useSessionToken();
   const showToast = useThrottledCallback((notification: PushNotification) => {
     if (sessionToken === null) return;
     showNotificationToast(notification, () => openNotification(notification));
   }, MIN_TOAST_INTERVAL_MS);
+  const showDeferredToast = useDebouncedCallback(showToast, MAX_TOAST_LIFETIME_MS);
 
-  function isThreadOpen(planId: string): boolean {
+  function isScreenOpen(name: 'Clearance' | 'Messages', planId: string): boolean {
     const route = container.getCurrentRoute();
-    if (route?.name !== 'Messages') return false;
-    return (route.params as RootStackParamList['Messages']).planId === planId;
+    if (route?.name !== name) return false;
+    return (route.params as RootStackParamList[typeof name]).planId === planId;
   }
 
   useLiveUpdates((notification) => {
-    if (receivedIdsRef.current.has(notification.id)) return;
-    receivedIdsRef.current.add(notification.id);
-    if (notification.targetType === 'messages' && isThreadOpen(notification.targetId)) return;
-    showToast(notification);
+    const { id, kind, targetId, targetType } = notification;
+    if (receivedIdsRef.current.has(id)) return;
+    receivedIdsRef.current.add(id);
+    if (targetType === 'messages' && isScreenOpen('Messages', targetId)) return;
+    if (kind === 'clearance' && isScreenOpen('Clearance', targetId)) return;
+
+    if (kind === 'planStatus') statusToastEndMsRef.current = Date.now() + MAX_TOAST_LIFETIME_MS;
+    // A zone that rejects a plan also sends a zone alert, which must not replace the rejection.
+    if (kind === 'zoneCritical' && Date.now() < statusToastEndMsRef.current) {
+      showDeferredToast(notification);
+    } else {
+      showToast(notification);
+    }
   });
 
   const handleOpen = useEffectEvent(openNotification);

@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 import type { PushNotification } from '../platform/push';
 
 const SUCCESS_VISIBILITY_MS = 2500;
-const NOTIFICATION_VISIBILITY_MS = 6000;
+export const NOTIFICATION_VISIBILITY_MS = 6000;
 
 export function showErrorToast(title: string, message?: string): void {
   Toast.show({ type: 'error', text1: title, text2: message });

@@ -9,6 +9,11 @@ import { PositionControl } from './PositionControl';
 import { PushControl } from './PushControl';
 import { TestLoginControl } from './TestLoginControl';
 
+const ACCURACY_OPTIONS: Option<number>[] = [
+  { label: '8 m', value: 8 },
+  { label: '250 m', value: 250 },
+];
+
 const PERMISSION_OPTIONS: Option<PermissionStatus>[] = [
   { label: 'Granted', value: 'granted' },
   { label: 'Denied', value: 'denied' },
@@ -43,6 +48,14 @@ export function DevicePanel({ preview, apiBaseUrl }: DevicePanelProps) {
         position={state.position}
         onChange={(position) => setDeviceState({ position })}
       />
+      <fieldset>
+        <legend>Position accuracy</legend>
+        <OptionButtons
+          options={ACCURACY_OPTIONS}
+          value={state.accuracyM}
+          onChange={(accuracyM) => setDeviceState({ accuracyM })}
+        />
+      </fieldset>
       <fieldset>
         <legend>Location permission</legend>
         <OptionButtons

@@ -13,7 +13,10 @@ import type { QueueHandlers } from './queue';
 
 type PlanHandlers = Omit<
   Handlers<'/plans'>,
-  keyof LiveFlightHandlers | keyof ClearanceRequestHandlers | keyof MessageHandlers | keyof QueueHandlers
+  | keyof LiveFlightHandlers
+  | keyof ClearanceRequestHandlers
+  | keyof MessageHandlers
+  | keyof QueueHandlers
 >;
 
 const TAB_BY_STATUS: Record<PlanStatus, PlanTab> = {
@@ -50,7 +53,10 @@ export const planHandlers: PlanHandlers = {
     };
   },
   'POST /plans/preflight': ({ records }) => records.preflight,
-  'GET /plans/{id}': ({ records, params }) => ({ ...getPlan(records, params.id), serverTime: new Date().toISOString() }),
+  'GET /plans/{id}': ({ records, params }) => ({
+    ...getPlan(records, params.id),
+    serverTime: new Date().toISOString(),
+  }),
   'PUT /plans/{id}': ({ records, params, body }) => saveDraft(records, params.id, body),
   'POST /plans/{id}/submit': ({ records, params, body }) => {
     const draft = body ? saveDraft(records, params.id, body) : getPlan(records, params.id);

@@ -12,11 +12,10 @@ import type { Country, Plan } from '../../types/api';
 import { PlanChoiceDialog } from '../plans/PlanChoiceDialog';
 import { createAreaShapes } from './areaShapes';
 import { handleMapLongPress, handleMapPress } from './mapGestures';
-import { UserPositionDot } from './markerContents';
+import { createPositionMarker } from './positionMarker';
 import { useCoveredMapHeightPx, useInitialCentering, useMapCamera } from './useMapCamera';
 import { usePlanShapes } from './usePlanShapes';
 import { useZoneShapes } from './useZoneShapes';
-import { Z_INDEXES } from './zIndexes';
 
 export function AirspaceMap({ country }: { country: Country }): ReactElement {
   const { t } = useTranslation();
@@ -38,15 +37,7 @@ export function AirspaceMap({ country }: { country: Country }): ReactElement {
     ...planShapes.markers,
     ...areaShapes.markers,
   ];
-  if (userPosition) {
-    markers.push({
-      key: 'user-position',
-      position: userPosition,
-      content: <UserPositionDot />,
-      accessibilityLabel: t('map.userPosition'),
-      zIndex: Z_INDEXES.userPosition,
-    });
-  }
+  if (userPosition) markers.push(createPositionMarker(userPosition, t));
 
   return (
     <>

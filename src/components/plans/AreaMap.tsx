@@ -3,14 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getAreaBounds } from '../../domain/geometry/area';
-import { expandBounds } from '../../domain/geometry/bounds';
+import {
+  expandBounds,
+  getPositionsBounds,
+  intersectsBounds,
+  mergeBounds,
+} from '../../domain/geometry/bounds';
 import { ALL_LAYERS, createZoneScene } from '../../domain/map/zoneScene';
 import { useAdapters } from '../../platform/AdaptersContext';
 import { useAirspaceStore } from '../../store/airspaceStore';
 import { useMapSettingsStore } from '../../store/mapSettingsStore';
 import type { Area } from '../../types/api';
-import type { Viewport } from '../../types/geometry';
+import type { Position, Viewport } from '../../types/geometry';
 import { createPlanPolygon } from '../map/planPolygons';
+import { createPositionMarker } from '../map/positionMarker';
 import { createZoneShapes } from '../map/zoneShapes';
 
 const MARGIN_RATIO = 0.5;
@@ -22,6 +28,8 @@ interface AreaMapProps {
   endMs: number;
   /** Drawn as dashed white outlines. */
   otherAreas?: Area[];
+  /** Marked and kept in view. */
+  position?: Position;
   heightPx: number;
 }
 
@@ -32,6 +40,7 @@ export function AreaMap({
   startMs,
   endMs,
   otherAreas = [],
+  position,
   heightPx,
 }: AreaMapProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +48,14 @@ export function AreaMap({
   const airspace = useAirspaceStore((state) => state.airspace);
   const mapStyle = useMapSettingsStore((state) => state.mapStyle);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const bounds = expandBounds(getAreaBounds(area), MARGIN_RATIO);
+  const [fittedPosition, setFittedPosition] = useState(position);
+  const positionBounds = fittedPosition ? [getPositionsBounds([fittedPosition])] : [];
+  const bounds = expandBounds(mergeBounds([getAreaBounds(area), ...positionBounds]), MARGIN_RATIO);
+
+  // New bounds remount the map, so they follow `position` only once it has left them.
+  if (position && !intersectsBounds(bounds, getPositionsBounds([position]))) {
+    setFittedPosition(position);
+  }
 
   const zoneShapes = useMemo(() => {
     const filter = { visibleLayers: ALL_LAYERS, maxHeightM, startMs, endMs };
@@ -67,7 +83,7 @@ export function AreaMap({
           ),
         ]}
         polylines={[]}
-        markers={zoneShapes.markers}
+        markers={[...zoneShapes.markers, ...(position ? [createPositionMarker(position, t)] : [])]}
         attributionOffsetPx={0}
         onViewportChange={setViewport}
       />

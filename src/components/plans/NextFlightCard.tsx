@@ -12,6 +12,7 @@ import { DataStrip } from '../ui/DataStrip';
 import { Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import { RequirementBadges } from '../zones/RequirementBadges';
+import { OpenClearanceButton } from './OpenClearanceButton';
 import { PlanStatusBadge } from './PlanStatusBadge';
 import { getPlanTitle } from './planTitle';
 import { UnreadMessagesBadge } from './UnreadMessagesBadge';
@@ -38,12 +39,12 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
   }
 
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.navigate('Plan', { planId: plan.id })}
-      className="active:opacity-70"
-    >
-      <TintedCard tone="accent">
+    <TintedCard tone="accent">
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Plan', { planId: plan.id })}
+        className="active:opacity-70"
+      >
         <View className="gap-1 px-4 py-3.5">
           <View className="mb-0.5 flex-row flex-wrap items-center justify-between gap-2">
             <Text variant="label" color="accent">
@@ -77,7 +78,8 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
             { label: t('plans.fields.category'), value: t(`plans.categories.${plan.category}`) },
           ]}
         />
-      </TintedCard>
-    </Pressable>
+      </Pressable>
+      <OpenClearanceButton plan={plan} className="m-3" />
+    </TintedCard>
   );
 }

@@ -1,36 +1,15 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listRemainingSteps, type PlanStep } from '../../domain/plans/remainingSteps';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { PlanDetail, PlanEvent } from '../../types/api';
+import type { PlanDetail } from '../../types/api';
 import { Card } from '../ui/Card';
-import type { Tone } from '../ui/tones';
+import { listHistoryEntries } from './timelineHistory';
 import { type TimelineEntry, TimelineRow } from './TimelineRow';
 
-function isReturnToReview({ fromStatus, toStatus }: PlanEvent): boolean {
-  return toStatus === 'submitted' && fromStatus !== 'draft';
-}
-
-function getEventTitle(event: PlanEvent, t: TFunction): string {
-  const { actor, note, toStatus } = event;
-  if (isReturnToReview(event)) return t('plans.events.returnedToReview');
-  if (toStatus === 'approved' && note) return t('plans.events.approvedWithConditions');
-  if (actor === 'system' && (toStatus === 'approved' || toStatus === 'rejected')) {
-    return t(`plans.events.automatic.${toStatus}`);
-  }
-  return t(toStatus === 'submitted' ? 'plans.events.submitted' : `plans.statuses.${toStatus}`);
-}
-
-function getEventTone(event: PlanEvent): Tone {
-  if (isReturnToReview(event)) return 'approvalRequired';
-  if (event.toStatus === 'rejected') return 'prohibited';
-  return event.toStatus === 'cancelled' ? 'textSecondary' : 'allowed';
-}
-
-/** The plan's status changes, then the steps still to come. */
+/** The plan's history, then the steps still to come. */
 export function PlanTimeline({ plan }: { plan: PlanDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
@@ -42,11 +21,9 @@ export function PlanTimeline({ plan }: { plan: PlanDetail }): ReactElement {
     landing: { time: formatInstant(Date.parse(plan.end), nowMs) },
   };
   const entries = [
-    ...plan.events.map((event): TimelineEntry => ({
-      title: getEventTitle(event, t),
-      detail: event.reason && t(`plans.reasons.${event.reason}.summary`),
-      time: formatInstant(Date.parse(event.occurredAt), nowMs),
-      tone: getEventTone(event),
+    ...listHistoryEntries(plan, t).map(({ timeMs, ...entry }): TimelineEntry => ({
+      ...entry,
+      time: formatInstant(timeMs, nowMs),
       isDone: true,
     })),
     ...listRemainingSteps(plan).map((step, index): TimelineEntry => ({

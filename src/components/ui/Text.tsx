@@ -5,6 +5,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, COLORS } from '../../constants/theme';
 
 const VARIANT_CLASSES = {
+  alertTitle: 'font-title text-[46px] leading-[56px] narrow:text-[36px] narrow:leading-[44px]',
   screenTitle: 'font-title text-[30px] leading-[38px] narrow:text-[24px] narrow:leading-[30px]',
   sheetTitle: 'font-title text-[26px] leading-[32px]',
   cardTitle: 'font-title text-[24px] leading-[30px] narrow:text-[20px] narrow:leading-[26px]',
@@ -25,6 +26,8 @@ const VARIANT_CLASSES = {
   badge: 'font-dataBold text-[11px] uppercase leading-[14px]',
   segmentTotal: 'font-segment text-[32px] leading-[40px]',
   segment: 'font-segment text-[20px] leading-[26px]',
+  segmentCountdown:
+    'font-segment text-[32px] leading-[42px] narrow:text-[26px] narrow:leading-[34px]',
 } as const;
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;

@@ -15,7 +15,7 @@ interface ZoneRowProps {
   /** The time for which the row states the zone's activity. */
   atMs: number;
   nowMs: number;
-  onPress: (match: ZoneMatch) => void;
+  onPress?: (match: ZoneMatch) => void;
 }
 
 export function ZoneRow({ match, atMs, nowMs, onPress }: ZoneRowProps): ReactElement {
@@ -24,12 +24,8 @@ export function ZoneRow({ match, atMs, nowMs, onPress }: ZoneRowProps): ReactEle
   const { zone, volumes } = match;
   const band = getEnclosingBand(volumes);
 
-  return (
-    <Pressable
-      role="button"
-      onPress={() => onPress(match)}
-      className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5 active:bg-surfaceRaised"
-    >
+  const content = (
+    <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5">
       <View className={clsx('w-1 self-stretch rounded-full', FILL_CLASSES[getZoneLayer(zone)])} />
       <View className="flex-1">
         <Text variant="bodyStrong">{zone.name}</Text>
@@ -46,6 +42,13 @@ export function ZoneRow({ match, atMs, nowMs, onPress }: ZoneRowProps): ReactEle
           {formatLimit(band.lowerM)}
         </Text>
       </View>
+    </View>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Pressable role="button" onPress={() => onPress(match)} className="active:bg-surfaceRaised">
+      {content}
     </Pressable>
   );
 }

@@ -9,6 +9,6 @@ test.each([
 ] as const)(
   'status=%s with needsClearance=%s leaves %j',
   (status, needsClearance, expectedSteps) => {
-    expect(listRemainingSteps({ status, needsClearance })).toEqual(expectedSteps);
+    expect(listRemainingSteps({ status, needsClearance, clearance: null })).toEqual(expectedSteps);
   },
 );

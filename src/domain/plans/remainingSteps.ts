@@ -16,6 +16,8 @@ const REMAINING_STEPS: Record<PlanStatus, PlanStep[]> = {
 export function listRemainingSteps({
   status,
   needsClearance,
-}: Pick<Plan, 'status' | 'needsClearance'>): PlanStep[] {
-  return REMAINING_STEPS[status].filter((step) => step !== 'clearance' || needsClearance);
+  clearance,
+}: Pick<Plan, 'status' | 'needsClearance' | 'clearance'>): PlanStep[] {
+  const awaitsClearance = needsClearance && clearance?.status !== 'granted';
+  return REMAINING_STEPS[status].filter((step) => step !== 'clearance' || awaitsClearance);
 }

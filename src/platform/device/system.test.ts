@@ -1,9 +1,15 @@
+import { waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import { BackHandler, Linking } from 'react-native';
 
 import { createSystemGateway } from './system';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('expo-splash-screen');
 
 const removeListener = jest.fn();
@@ -25,6 +31,15 @@ test('hides the splash screen on request', () => {
   createSystemGateway().hideSplashScreen();
 
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+test('releases its keep-awake tag on unsubscribe', async () => {
+  const unsubscribe = createSystemGateway().keepScreenAwake();
+
+  unsubscribe();
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('native-uuid');
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledWith('native-uuid'));
 });
 
 test('creates a UUID with the native generator', () => {

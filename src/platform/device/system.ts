@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import { BackHandler, Linking } from 'react-native';
 
@@ -17,6 +18,12 @@ export function createSystemGateway(): SystemGateway {
         return true;
       });
       return () => subscription.remove();
+    },
+    keepScreenAwake() {
+      // The screen stays awake until every tag has been released.
+      const tag = randomUUID();
+      const activation = activateKeepAwakeAsync(tag);
+      return () => void activation.then(() => deactivateKeepAwake(tag));
     },
     hideSplashScreen: () => SplashScreen.hide(),
     createUuid: () => randomUUID(),

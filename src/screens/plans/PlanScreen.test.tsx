@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildClearance, buildLandingOrder } from '../../../dev/fakes/clearanceFactory';
 import { buildNotification, buildPlan } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
@@ -28,6 +29,26 @@ test.each<[Partial<PlanDetail>, string | RegExp]>([
   await openPlan(buildPlan(overrides));
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each<[string, Partial<PlanDetail>]>([
+  ['I have landed', { status: 'active' }],
+  ['Log this flight', { status: 'completed' }],
+  ['Refused · Busy.', { clearance: buildClearance({ status: 'refused', reason: 'Busy.' }) }],
+  [
+    'Landing order acknowledged',
+    { landingOrder: buildLandingOrder({ acknowledgedAt: '2027-01-09T13:31:30Z' }) },
+  ],
+])('shows "%s" when it applies', async (expectedText, overrides) => {
+  await openPlan(buildPlan(overrides));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a completed plan with a log does not offer another', async () => {
+  await openPlan(buildPlan({ status: 'completed', logCount: 1 }));
+
+  expect(screen.queryByText('Log this flight')).not.toBeOnTheScreen();
 });
 
 test('a plan without the cancel action has no cancel button', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MessagesRow } from '../../components/messages/MessagesRow';
 import { CancelPlanButton } from '../../components/plans/CancelPlanButton';
 import { FlightSection } from '../../components/plans/FlightSection';
+import { hasFooterAction, PlanFooter } from '../../components/plans/PlanFooter';
 import { PlanRequirements } from '../../components/plans/PlanRequirements';
 import { PlanSkeleton } from '../../components/plans/PlanSkeleton';
 import { PlanStatusNotice } from '../../components/plans/PlanStatusNotice';
@@ -12,13 +13,12 @@ import { PlanTimeline } from '../../components/plans/PlanTimeline';
 import { getPlanTitle } from '../../components/plans/planTitle';
 import { PlanZones } from '../../components/plans/PlanZones';
 import { QueryContent } from '../../components/query/QueryContent';
-import { Button } from '../../components/ui/Button';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { usePlanQuery } from '../../hooks/planQueries';
 import type { RootScreenProps } from '../../types/navigation';
 
-export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): ReactElement {
+export function PlanScreen({ route }: RootScreenProps<'Plan'>): ReactElement {
   const { t } = useTranslation();
   const { planId } = route.params;
   const planQuery = usePlanQuery(planId);
@@ -27,13 +27,7 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): Reac
     <StackScreen
       title={planQuery.data ? getPlanTitle(planQuery.data, t) : t('plans.title')}
       footer={
-        planQuery.data?.availableActions.includes('edit') && (
-          <Button
-            icon="create-outline"
-            label={t('plans.edit')}
-            onPress={() => navigation.navigate('PlanForm', { planId })}
-          />
-        )
+        planQuery.data && hasFooterAction(planQuery.data) && <PlanFooter plan={planQuery.data} />
       }
       onRefresh={planQuery.refetch}
     >

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getLogAction } from '../../domain/clearance/planActions';
+import { useServerNowMs } from '../../hooks/useServerClock';
+import type { Plan } from '../../types/api';
+import { PlanLogButton } from '../plans/PlanLogButton';
+import { MessagesButton } from './MessagesButton';
+import { RequestActions } from './RequestActions';
+import { useClearanceState } from './useClearanceState';
+
+export function ClearanceFooter({ plan }: { plan: Plan }): ReactElement {
+  const state = useClearanceState(plan, useServerNowMs());
+
+  if (state.kind === 'request') return <RequestActions plan={plan} state={state} />;
+  if (getLogAction(plan) === null) return <MessagesButton plan={plan} />;
+  return (
+    <View className="flex-row items-end gap-2.5">
+      <MessagesButton plan={plan} isCompact />
+      <View className="flex-1">
+        <PlanLogButton plan={plan} />
+      </View>
+    </View>
+  );
+}

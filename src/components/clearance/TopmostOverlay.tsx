@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+function ignoreBackButton(): void {}
+
+/** Covers the window, open dialogs included, until it is unmounted. */
+export function TopmostOverlay({ children }: PropsWithChildren): ReactElement {
+  // iOS does not present a Modal while a sibling Modal is open.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={ignoreBackButton}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -268,6 +268,13 @@ async def test_flight_log_route_returns_expected_status_per_caller(route, caller
     assert statuses == FLIGHT_LOG_ROUTE_CASES[route].expected
 
 
+@pytest.mark.parametrize("route", FLIGHT_ROUTE_CASES)
+async def test_flight_route_returns_expected_status_per_caller(route, callers, flight_record_ids):
+    statuses = await collect_statuses(route, callers, flight_record_ids)
+
+    assert statuses == FLIGHT_ROUTE_CASES[route].expected
+
+
 @pytest.mark.parametrize("resource", ["documents", "drones", "pilots"])
 async def test_list_omits_other_operators_records(resource, callers, record_ids):
     assert record_ids[resource] not in await callers["other_org_admin"].list_values(f"/{resource}")

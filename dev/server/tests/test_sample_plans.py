@@ -39,7 +39,7 @@ async def admin_session(client, run_seed):
 
 @pytest.mark.usefixtures("admin_session")
 async def test_organization_has_plans_in_each_tab(client):
-    assert await count_statuses(client, "upcoming") == {"approved": 5}
+    assert await count_statuses(client, "upcoming") == {"approved": 5, "active": 1}
     assert await count_statuses(client, "pending") == {"submitted": 2, "draft": 1}
     assert await count_statuses(client, "past") == {"completed": 1, "rejected": 1, "cancelled": 1}
 
@@ -67,7 +67,7 @@ async def test_later_seed_replaces_only_the_ended_plans(client, clock, run_seed,
 
     await run_seed()
 
-    assert await count_future_plans(client, clock) == {"upcoming": 5, "pending": 3, "past": 0}
+    assert await count_future_plans(client, clock) == {"upcoming": 6, "pending": 3, "past": 0}
 
 
 @pytest.mark.usefixtures("admin_session")

@@ -15,6 +15,7 @@ from clearway.gateways.clock import Clock
 from clearway.ingestion.changes import ZoneChanges
 from clearway.ingestion.publication import publish_zones
 from clearway.ingestion.repository import list_zone_rows
+from clearway.live.events import LiveResource, publish_change
 from clearway.plans.recheck import RecheckResult
 from clearway.temporary_zones.models import TemporaryZoneRow
 from clearway.temporary_zones.normalization import normalize_temporary_zone
@@ -60,6 +61,7 @@ async def save_temporary_zone(
             raise DomainError(ErrorCode.INVALID_STATUS, f"zone_id={zone_id} has ended")
     zone = await session.merge(_build_row(zone_id, request, publisher, now))
     await _publish_row(session, context, zone, now)
+    await publish_change(session, LiveResource.QUEUE, to_approvers=True)
     return zone
 
 
@@ -74,6 +76,7 @@ async def end_temporary_zone(
         zone.ended_at = now
         zone.ended_by_id = approver.id
         await publish_zones(session, FEED_ID, ZoneChanges(removed_keys=[str(zone_id)]), now)
+        await publish_change(session, LiveResource.QUEUE, to_approvers=True)
     return zone
 
 

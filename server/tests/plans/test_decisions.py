@@ -63,3 +63,13 @@ async def test_notification_failure_rolls_back_transition(
         await decide_plan(approver, submitted_plan)
 
     assert await fetch_plan(owner, submitted_plan) == submitted_plan
+
+
+async def test_decided_plan_names_reviewer(approver, submitted_plan):
+    plan = read_body(await decide_plan(approver, submitted_plan))
+
+    assert plan["reviewerId"] == (await approver.get_account())["user"]["id"]
+
+
+async def test_automatically_approved_plan_has_no_reviewer(approved_plan):
+    assert approved_plan["reviewerId"] is None

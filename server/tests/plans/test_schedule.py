@@ -62,5 +62,5 @@ async def test_plan_without_required_clearance_never_activates(database, clock, 
 async def test_started_plan_cannot_be_cancelled_before_job_runs(clock, owner, approved_plan):
     clock.advance_time(timedelta(hours=2))
 
-    assert (await fetch_plan(owner, approved_plan))["availableActions"] == ["message"]
+    assert (await fetch_plan(owner, approved_plan))["availableActions"] == ["message", "logFlight"]
     assert (await cancel_plan(owner, approved_plan)).json()["code"] == "invalidStatus"

@@ -1,0 +1,161 @@
+from datetime import timedelta
+from uuid import UUID
+
+import pytest
+
+from clearway.auth.users import find_user
+from clearway.context import get_app_context
+from clearway.notifications.delivery import deliver_batch
+from clearway.notifications.enums import DeliveryChannel
+from clearway.plans.completion import complete_plan_after_flight
+from clearway.plans.schedule import advance_plans
+from tests.support.accounts import PILOT, read_body
+from tests.support.clearance_requests import (
+    acknowledge_order,
+    decide_clearance,
+    fetch_statuses,
+    order_landing,
+    save_temporary_zone,
+)
+from tests.support.factories import create_window
+from tests.support.plan_requests import (
+    create_covering_record,
+    fetch_plan,
+    fetch_status,
+    list_notification_titles,
+    submit_plan,
+)
+
+
+@pytest.fixture
+async def pilot_flight(database, clock, pilot):
+    plan = read_body(await submit_plan(pilot, **create_window()))
+    await advance_plans(database, clock)
+    return plan
+
+
+@pytest.fixture
+async def order_id(approver, pilot_flight):
+    return read_body(await order_landing(approver, pilot_flight))["landingOrder"]["id"]
+
+
+async def complete_plan(database, clock, user, plan):
+    async with database.create_session() as session:
+        actor = await find_user(session, user.email)
+        await complete_plan_after_flight(session, UUID(plan["id"]), actor=actor, now=clock.now())
+        await session.commit()
+
+
+@pytest.mark.usefixtures("approved_plan", "pilot_flight")
+async def test_live_list_has_only_active_flights_with_phone(approver):
+    assert await approver.list_values("/live/flights", "pilotPhone") == [PILOT["phone"]]
+
+
+async def test_order_revokes_clearance_and_keeps_plan_active(approver, active_plan):
+    await order_landing(approver, active_plan)
+
+    assert await fetch_statuses(approver, active_plan) == ("active", "revoked")
+
+
+async def test_order_requires_active_plan(approver, approved_plan):
+    assert (await order_landing(approver, approved_plan)).json()["code"] == "invalidStatus"
+
+
+async def test_revocation_in_flight_orders_landing(owner, approver, active_plan):
+    await decide_clearance(approver, active_plan, "revoke")
+
+    assert await owner.list_values("/landing-orders", "cause") == ["clearanceRevoked"]
+
+
+@pytest.mark.parametrize("restriction", ["PROHIBITED", "REQ_AUTHORISATION", "CONDITIONAL"])
+async def test_restricting_zone_orders_landing(owner, active_plan, ingest_records, restriction):
+    await ingest_records(create_covering_record(restriction=restriction))
+
+    order = (await fetch_plan(owner, active_plan))["landingOrder"]
+    assert (order["cause"], order["zones"][0]["name"]) == ("zonesChanged", "Zone NEW")
+    assert await fetch_statuses(owner, active_plan) == ("active", "revoked")
+
+
+async def test_information_zone_keeps_clearance(owner, active_plan, ingest_records):
+    await ingest_records(create_covering_record(restriction="NO_RESTRICTION"))
+
+    assert await fetch_statuses(owner, active_plan) == ("active", "granted")
+
+
+@pytest.mark.usefixtures("pilot_flight")
+async def test_suspension_orders_landing(owner, pilot, approver):
+    await approver.decide_operator(owner, "suspend")
+
+    assert await pilot.list_values("/landing-orders", "cause") == ["operatorSuspended"]
+
+
+async def test_removed_pilot_can_acknowledge_order(owner, pilot, approver, pilot_flight):
+    await owner.delete(f"/pilots/{pilot.pilot_id}")
+    [order_id] = await pilot.list_values("/landing-orders")
+
+    await acknowledge_order(pilot, order_id)
+
+    order = (await fetch_plan(approver, pilot_flight))["landingOrder"]
+    assert (order["cause"], order["acknowledgedAt"]) == ("pilotRemoved", "2026-06-15T10:00:00Z")
+
+
+@pytest.mark.usefixtures("order_id")
+async def test_order_is_sent_by_email(app, owner, pilot, mail_sender):
+    await deliver_batch(get_app_context(app), DeliveryChannel.EMAIL)
+
+    recipients = {mail.recipient for mail in mail_sender.mails if mail.subject == "Land now"}
+    assert recipients == {owner.email, pilot.email}
+
+
+async def test_second_cause_adds_no_order_while_unacknowledged(pilot, approver, order_id):
+    read_body(await save_temporary_zone(approver))
+
+    assert await pilot.list_values("/landing-orders") == [order_id]
+    assert await list_notification_titles(pilot, "clearance") == ["Land now"]
+
+
+async def test_retry_after_acknowledgement_adds_no_order(pilot, approver, pilot_flight, order_id):
+    await acknowledge_order(pilot, order_id)
+
+    read_body(await order_landing(approver, pilot_flight, order_id))
+
+    assert await pilot.list_values("/landing-orders") == []
+
+
+async def test_order_is_repeatable_after_acknowledgement(pilot, approver, pilot_flight, order_id):
+    await acknowledge_order(pilot, order_id)
+
+    plan = read_body(await order_landing(approver, pilot_flight))
+
+    assert await pilot.list_values("/landing-orders") == [plan["landingOrder"]["id"]]
+
+
+async def test_retried_acknowledgement_keeps_first_time(clock, pilot, order_id):
+    order = read_body(await acknowledge_order(pilot, order_id))
+    clock.advance_time(timedelta(minutes=1))
+
+    assert read_body(await acknowledge_order(pilot, order_id)) == order
+
+
+async def test_order_stays_unacknowledged_after_plan_ends(database, clock, pilot, order_id):
+    clock.advance_time(timedelta(hours=2))
+
+    await advance_plans(database, clock)
+
+    assert await pilot.list_values("/landing-orders") == [order_id]
+
+
+@pytest.mark.usefixtures("order_id")
+async def test_log_by_pilot_acknowledges_order(database, clock, pilot, pilot_flight):
+    await complete_plan(database, clock, pilot, pilot_flight)
+
+    assert await pilot.list_values("/landing-orders") == []
+
+
+async def test_log_by_another_owner_only_completes_plan(
+    database, clock, owner, pilot, pilot_flight, order_id
+):
+    await complete_plan(database, clock, owner, pilot_flight)
+
+    assert await fetch_status(owner, pilot_flight) == ("completed", None)
+    assert await pilot.list_values("/landing-orders") == [order_id]

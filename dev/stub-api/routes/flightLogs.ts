@@ -36,7 +36,7 @@ function sumGroups(
   return keys.map((key) => [key, sumLogs(logs.filter((log) => getKey(log) === key))]);
 }
 
-export const flightLogHandlers: Omit<Handlers<'/flight-logs'>, 'GET /flight-logs/export'> = {
+export const flightLogHandlers: Handlers<'/flight-logs'> = {
   'GET /flight-logs': ({ records, query }) => getPage(listLogs(records, query), query),
   'GET /flight-logs/summary': ({ records, query }) => {
     const logs = listLogs(records, query).reverse();
@@ -58,6 +58,8 @@ export const flightLogHandlers: Omit<Handlers<'/flight-logs'>, 'GET /flight-logs
       })),
     };
   },
+  'GET /flight-logs/export': ({ query }) =>
+    new Blob([query.format === 'csv' ? '\uFEFFFaçade survey' : '<p>Façade survey</p>']),
   'GET /flight-logs/{id}': ({ records, params }) => getRecord(records.flightLogs, params.id),
   'PUT /flight-logs/{id}': ({ records, params, body }) => {
     const drone = getRecord(records.drones, body.droneId);

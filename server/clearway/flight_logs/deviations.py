@@ -62,12 +62,12 @@ async def _was_approved(session: AsyncSession, plan: PlanRow, time: datetime) ->
 
 
 async def _get_status_at(session: AsyncSession, plan: PlanRow, time: datetime) -> PlanStatus | None:
-    statuses = await session.exec(
-        select(PlanEventRow.to_status)
+    latest_event = await session.scalar(
+        select(PlanEventRow)
         .where(PlanEventRow.plan_id == plan.id, PlanEventRow.occurred_at < time)
         .order_by(col(PlanEventRow.version).desc())
     )
-    return statuses.first()
+    return latest_event.to_status if latest_event else None
 
 
 async def _was_cleared(session: AsyncSession, plan: PlanRow, time: datetime) -> bool:

@@ -131,7 +131,7 @@ th {
 }
 .badge {
   display: inline-block;
-  margin-right: 3pt;
+  margin: 0 3pt 2pt 0;
   padding: 0 4pt;
   border: 0.75pt solid;
   border-radius: 3pt;

@@ -99,8 +99,11 @@ async def test_removed_pilot_can_acknowledge_order(owner, pilot, approver, pilot
     assert (order["cause"], order["acknowledgedAt"]) == ("pilotRemoved", "2026-06-15T10:00:00Z")
 
 
-@pytest.mark.usefixtures("order_id")
-async def test_order_is_sent_by_email(app, owner, pilot, mail_sender):
+async def test_order_is_sent_by_email(app, owner, pilot, approver, pilot_flight, mail_sender):
+    # The first batch has the operator's activation email.
+    await deliver_batch(get_app_context(app), DeliveryChannel.EMAIL)
+
+    await order_landing(approver, pilot_flight)
     await deliver_batch(get_app_context(app), DeliveryChannel.EMAIL)
 
     recipients = {mail.recipient for mail in mail_sender.mails if mail.subject == "Land now"}

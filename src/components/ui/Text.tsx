@@ -24,7 +24,7 @@ const VARIANT_CLASSES = {
   axis: 'font-data text-[11px] leading-[14px]',
   label: 'font-dataBold text-[11px] uppercase leading-[16px] tracking-[0.9px]',
   badge: 'font-dataBold text-[11px] uppercase leading-[14px]',
-  segmentTotal: 'font-segment text-[32px] leading-[40px]',
+  segmentTotal: 'font-segment text-[30px] leading-[38px]',
   segment: 'font-segment text-[20px] leading-[26px]',
   segmentCountdown:
     'font-segment text-[32px] leading-[42px] narrow:text-[26px] narrow:leading-[34px]',

@@ -18,7 +18,7 @@ import { OWNER_PLAN_RECORDS, SUBMITTED_PLAN } from './samplePlans';
 
 type UserRecords = Omit<
   StubRecords,
-  'checkResponse' | 'country' | 'mails' | 'preflight' | 'zoneDelta'
+  'checkResponse' | 'country' | 'mails' | 'preflight' | 'temporaryZoneImpact' | 'zoneDelta'
 >;
 
 const pdf = new Blob([readFileSync(path.join(__dirname, 'sample-insurance.pdf'))], {
@@ -35,6 +35,7 @@ const BASE_RECORDS = {
   pilots: [],
   plans: [],
   planReviews: [],
+  temporaryZones: [],
   messages: [],
   notifications: [],
 };

@@ -5,7 +5,7 @@ import { getAreaBounds } from '../../src/domain/geometry/area';
 import type { TemporaryZone } from '../../src/types/api';
 import type { Position } from '../../src/types/geometry';
 import { sendRequestAs, type TestUser } from './accounts';
-import { showBounds } from './map';
+import { getMapShapes, showBounds } from './map';
 import { reserveOpenPosition } from './plans';
 import { pressButton } from './signIn';
 
@@ -36,6 +36,7 @@ export async function fillTemporaryZoneForm(
   center: Position,
   name: string,
 ): Promise<void> {
+  await getMapShapes(page).first().waitFor({ state: 'attached' });
   await showBounds(page, getAreaBounds({ type: 'Circle', center, radiusM: 500 }));
   await pressButton(page, 'New temporary zone');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);

@@ -11,7 +11,7 @@ export function QueueClearances({ plans }: { plans: Plan[] }): ReactElement {
   const navigation = useRootNavigation();
 
   return (
-    <View className="overflow-hidden rounded-[15px] border border-approvalRequired/60">
+    <View className="overflow-hidden rounded-card border border-approvalRequired/60">
       {plans.map((plan, index) => (
         <View key={plan.id} className={clsx(index > 0 && 'border-t border-border')}>
           <ClearanceRequestRow

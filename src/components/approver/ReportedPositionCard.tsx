@@ -37,7 +37,7 @@ export const ReportedPositionCard = memo(function ReportedPositionCard({
         startMs={Date.parse(plan.start)}
         endMs={Date.parse(plan.end)}
         otherAreas={overlappingPlans.map(({ area }) => area)}
-        userPosition={position}
+        position={position}
         heightPx={MAP_HEIGHT_PX}
       />
       <ListRow

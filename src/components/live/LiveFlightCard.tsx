@@ -19,7 +19,9 @@ function listActions(flight: PlanWithPhone): FlightAction[] {
   if (clearance?.status === 'granted') {
     actions.push({ type: 'revoke', flight, clearanceId: clearance.id });
   }
-  if (status === 'active' && landingOrder === null) actions.push({ type: 'orderLanding', flight });
+  if (status === 'active' && landingOrder?.acknowledgedAt !== null) {
+    actions.push({ type: 'orderLanding', flight });
+  }
   return actions;
 }
 

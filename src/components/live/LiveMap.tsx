@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -76,11 +76,10 @@ export const LiveMap = memo(function LiveMap({
   );
 
   // Compared by value, so that a refetch does not undo the user's panning.
-  const boundsKey = bounds.join();
-  const fitBounds = useEffectEvent(() => mapRef.current?.fitBounds(bounds, NO_PADDING));
+  const [west, south, east, north] = bounds;
   useEffect(() => {
-    fitBounds();
-  }, [boundsKey]);
+    mapRef.current?.fitBounds([west, south, east, north], NO_PADDING);
+  }, [west, south, east, north]);
 
   return (
     <Card className="mx-5 mb-1.5" style={{ height: Math.round(height * WINDOW_HEIGHT_RATIO) }}>

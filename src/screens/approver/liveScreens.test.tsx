@@ -84,6 +84,20 @@ describe('LiveScreen', () => {
     expect(screen.getByText(/ survey$/)).toHaveTextContent('Mast survey');
   });
 
+  test('the map moves to a selected flight', async () => {
+    const { map } = await openLive([
+      buildActiveFlight(),
+      buildActiveFlight({
+        reference: 'BBB-222',
+        area: { type: 'Circle', center: [6.3, 49.9], radiusM: 100 },
+      }),
+    ]);
+
+    await pressButton('Show BBB-222 on the map');
+
+    expect(map.fitBoundsCalls.at(-1)?.bounds[0]).toBeCloseTo(6.3, 2);
+  });
+
   test('End now ends a zone', async () => {
     const { api } = await launchApprover();
     await fillZoneForm();

@@ -16,8 +16,3 @@ export const MAX_POLYGON_VERTEX_COUNT = 100;
 export const MIN_POLYGON_AREA_M2 = 1;
 /** The longer side of the bounding box. */
 export const MAX_POLYGON_EXTENT_M = 20_000;
-
-/** From the device to the plan's area. */
-export const MAX_CLEARANCE_DISTANCE_M = 100;
-export const MAX_CLEARANCE_ACCURACY_M = 100;
-export const MAX_CLEARANCE_FIX_AGE_MS = 30_000;

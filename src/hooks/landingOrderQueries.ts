@@ -7,7 +7,7 @@ import { setAcknowledgedOrderIds, useLandingOrderStore } from '../store/landingO
 import { useIsSignedIn } from '../store/sessionStore';
 import type { LandingOrder, Plan, PlanDetail } from '../types/api';
 import { FLIGHT_POLL_INTERVAL_MS, PLAN_DETAILS_KEY, PLANS_KEY, usePlansQuery } from './planQueries';
-import { useCurrentMinuteMs } from './useCurrentMinuteMs';
+import { useServerMinuteMs } from './useServerClock';
 import { useServices } from './useServices';
 
 function getOrdersQueryOptions(api: ApiClient): UseQueryOptions<LandingOrder[]> {
@@ -60,7 +60,7 @@ interface LandingOrderAlertState {
 export function useLandingOrderAlert(): LandingOrderAlertState {
   const { api } = useServices();
   const isSignedIn = useIsSignedIn();
-  const nowMs = useCurrentMinuteMs();
+  const nowMs = useServerMinuteMs();
   const hasFlight = usePlansQuery('upcoming').data?.plans.some((plan) => isInFlight(plan, nowMs));
   const acknowledgedIds = useLandingOrderStore((state) => state.acknowledgedIds);
   const sendAcknowledgement = useSendAcknowledgement();

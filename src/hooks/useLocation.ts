@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
-import { MAX_CLEARANCE_FIX_AGE_MS } from '../constants/limits';
+import { MAX_CLEARANCE_FIX_AGE_MS } from '../constants/clearanceLimits';
 import type { LocationFix, LocationGateway, Unsubscribe } from '../platform/adapters';
 import { useAdapters } from '../platform/AdaptersContext';
 import {

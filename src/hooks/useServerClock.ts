@@ -1,4 +1,4 @@
-import { startOfSecond } from 'date-fns';
+import { startOfMinute, startOfSecond } from 'date-fns';
 import { useSyncExternalStore } from 'react';
 
 import { useServerClockStore } from '../store/serverClockStore';
@@ -28,4 +28,9 @@ function getServerNowMs(): number {
 /** The start of the current second on the server. Renders the component again when it changes. */
 export function useServerNowMs(): number {
   return useSyncExternalStore(subscribeToClock, getServerNowMs);
+}
+
+/** The start of the current minute on the server. */
+export function useServerMinuteMs(): number {
+  return useSyncExternalStore(subscribeToClock, () => startOfMinute(getServerNowMs()).getTime());
 }

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_CLEARANCE_ACCURACY_M, MAX_CLEARANCE_DISTANCE_M } from '../../constants/limits';
+import {
+  MAX_CLEARANCE_ACCURACY_M,
+  MAX_CLEARANCE_DISTANCE_M,
+} from '../../constants/clearanceLimits';
 import type { RequestBlocker } from '../../domain/clearance/clearanceState';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Banner } from '../ui/Banner';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useServerMinuteMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Plan } from '../../types/api';
 import { Badge } from '../ui/Badge';
@@ -22,7 +22,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatWeekdayDate } = useFormatters();
   const navigation = useRootNavigation();
-  const nowMs = useCurrentMinuteMs();
+  const nowMs = useServerMinuteMs();
   const flightCells = useFlightCells(plan);
   const { atsCoordination, conditions, needsClearance, unreadMessageCount } = plan;
   const hasBadges =

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRelativeDateGroup } from '../../domain/plans/dateGroup';
-import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useServerMinuteMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Plan, PlanTab } from '../../types/api';
 import type { DateRange } from '../../types/dates';
@@ -34,7 +34,7 @@ export function PlanList({ tab, query, dateRange, onClearDateRange }: PlanListPr
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const navigation = useRootNavigation();
-  const nowMs = useCurrentMinuteMs();
+  const nowMs = useServerMinuteMs();
   const showsNextFlight = tab === 'upcoming' && dateRange === null;
   // A list that was saved for offline use can hold plans that have ended since.
   const nextPlan = showsNextFlight

@@ -1,4 +1,7 @@
-import { MAX_CLEARANCE_ACCURACY_M, MAX_CLEARANCE_DISTANCE_M } from '../../constants/limits';
+import {
+  MAX_CLEARANCE_ACCURACY_M,
+  MAX_CLEARANCE_DISTANCE_M,
+} from '../../constants/clearanceLimits';
 import type { Area } from '../../types/api';
 import type { Position } from '../../types/geometry';
 import { getAreaDistanceM } from './areaDistance';

@@ -78,6 +78,7 @@ export function LogList({
   return (
     <PagedList
       query={logsQuery}
+      offlineMessage={t('flightLog.offline')}
       onRefresh={refreshLogs}
       header={
         <>

@@ -22,6 +22,7 @@ interface PagedListProps<Item> {
   /** Scrolls with the list and shows in every state. */
   header?: ReactNode;
   emptyState: ReactNode;
+  offlineMessage?: string;
   renderRow: (item: Item) => ReactElement;
   /** Consecutive items with the same key share a card. By default all do. */
   getGroupKey?: (item: Item) => string;
@@ -34,6 +35,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   header,
   emptyState,
+  offlineMessage,
   renderRow,
   getGroupKey = () => '',
   renderGroupHeader,
@@ -78,7 +80,9 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         <View className="gap-3.5 px-5 pb-3.5">
           {header}
-          <QueryContent query={query}>{() => items.length === 0 && emptyState}</QueryContent>
+          <QueryContent query={query} offlineMessage={offlineMessage}>
+            {() => items.length === 0 && emptyState}
+          </QueryContent>
         </View>
       }
       ListFooterComponent={

@@ -10,6 +10,7 @@ interface QueryContentProps<Data> {
   skeleton?: ReactElement;
   /** False for a section of a screen that shows the banner itself. */
   hasBanner?: boolean;
+  offlineMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -18,6 +19,7 @@ export function QueryContent<Data>({
   query,
   skeleton = <ListSkeleton />,
   hasBanner = true,
+  offlineMessage,
   children,
 }: QueryContentProps<Data>): ReactElement {
   const { data, error, refetch } = query;
@@ -29,7 +31,7 @@ export function QueryContent<Data>({
   }
   return (
     <>
-      {hasBanner && <StaleDataBanner query={query} />}
+      {hasBanner && <StaleDataBanner query={query} offlineMessage={offlineMessage} />}
       {children(data)}
     </>
   );

@@ -10,8 +10,17 @@ export interface QueryStatus extends Pick<UseQueryResult, 'error' | 'isFetching'
   refetch: () => Promise<unknown>;
 }
 
+interface StaleDataBannerProps {
+  query: QueryStatus;
+  /** For content that can be changed offline. */
+  offlineMessage?: string;
+}
+
 /** Says why the content below it is a saved copy. Renders nothing while the content is live. */
-export function StaleDataBanner({ query }: { query: QueryStatus }): ReactElement | null {
+export function StaleDataBanner({
+  query,
+  offlineMessage,
+}: StaleDataBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   const isSessionExpired = useSessionStore((state) => state.isExpired);
@@ -21,7 +30,8 @@ export function StaleDataBanner({ query }: { query: QueryStatus }): ReactElement
       <Banner
         severity="info"
         icon="cloud-offline"
-        {...t('errors.banners.offline', { returnObjects: true })}
+        title={t('errors.banners.offline.title')}
+        message={offlineMessage ?? t('errors.banners.offline.message')}
       />
     );
   }

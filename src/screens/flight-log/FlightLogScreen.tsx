@@ -38,6 +38,7 @@ export function FlightLogScreen({ route, navigation }: RootScreenProps<'FlightLo
       )}
       <QueryContent
         query={logQuery}
+        offlineMessage={t('flightLog.offline')}
         skeleton={
           <>
             <Skeleton className="h-[188px] rounded-card" />

@@ -11,6 +11,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { LandingOrderStatus } from './LandingOrderStatus';
+import { getCurrentLandingOrder } from './liveItems';
 import { PilotPhone } from './PilotPhone';
 
 function listActions(flight: PlanWithPhone): FlightAction[] {
@@ -34,7 +35,8 @@ interface LiveFlightCardProps {
 export function LiveFlightCard({ flight, mapButton, onAction }: LiveFlightCardProps): ReactElement {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
-  const { landingOrder, pilot, pilotPhone, purpose, reference } = flight;
+  const { pilot, pilotPhone, purpose, reference } = flight;
+  const landingOrder = getCurrentLandingOrder(flight);
   const isUnacknowledged = landingOrder?.acknowledgedAt === null;
   const actions = listActions(flight);
 

@@ -1,4 +1,4 @@
-import type { Area, PlanWithPhone, TemporaryZone } from '../../types/api';
+import type { Area, LandingOrder, PlanWithPhone, TemporaryZone } from '../../types/api';
 import { getRestrictionTone } from '../temporary-zones/restrictionTone';
 import type { Tone } from '../ui/tones';
 
@@ -27,9 +27,18 @@ export type LiveItem = {
   tone: Tone;
 } & ({ type: 'flight'; flight: PlanWithPhone } | { type: 'zone'; zone: TemporaryZone });
 
-function getFlightGroup({ landingOrder, status }: PlanWithPhone): keyof typeof FLIGHT_TONES {
+/** An order revokes the clearance, so a granted one is newer and supersedes an acknowledged order. */
+export function getCurrentLandingOrder({
+  clearance,
+  landingOrder,
+}: PlanWithPhone): LandingOrder | null {
+  return clearance?.status === 'granted' && landingOrder?.acknowledgedAt ? null : landingOrder;
+}
+
+function getFlightGroup(flight: PlanWithPhone): keyof typeof FLIGHT_TONES {
+  const landingOrder = getCurrentLandingOrder(flight);
   if (landingOrder) return landingOrder.acknowledgedAt ? 'acknowledged' : 'unacknowledged';
-  return status === 'active' ? 'active' : 'cleared';
+  return flight.status === 'active' ? 'active' : 'cleared';
 }
 
 function createFlightItem(flight: PlanWithPhone): LiveItem {

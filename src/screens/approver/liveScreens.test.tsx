@@ -48,9 +48,17 @@ describe('LiveScreen', () => {
   test('shows the time of an acknowledgement', async () => {
     const landingOrder = buildLandingOrder({ acknowledgedAt: '2027-01-09T13:31:40Z' });
 
-    await openLive([buildActiveFlight({ landingOrder })]);
+    await openLive([buildActiveFlight({ landingOrder, clearance: null })]);
 
     expect(screen.getByText('Acknowledged at 14:31')).toBeOnTheScreen();
+  });
+
+  test('a flight that is cleared again after a landing order is listed as active', async () => {
+    const landingOrder = buildLandingOrder({ acknowledgedAt: '2027-01-09T13:31:40Z' });
+
+    await openLive([buildActiveFlight({ landingOrder })]);
+
+    expect(screen.getByText('Active flights')).toBeOnTheScreen();
   });
 
   test('a sent landing order shows as not acknowledged', async () => {

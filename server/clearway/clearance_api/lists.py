@@ -1,8 +1,9 @@
 """The approvers' clearance queue and live flights, and a pilot's landing orders."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 
-from sqlmodel import col, select
+from sqlmodel import col, select, union
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
@@ -16,6 +17,9 @@ from clearway.plan_api.serialization import PlanSerializer
 from clearway.plans.access import build_id_filter
 from clearway.plans.enums import PlanStatus
 from clearway.plans.models import PlanRow
+
+# Measured from `PlanRow.end`. A pilot who has not acknowledged an order may still be airborne.
+UNACKNOWLEDGED_FLIGHT_RETENTION = timedelta(hours=1)
 
 
 async def get_clearance_queue_page(
@@ -37,9 +41,19 @@ async def get_clearance_queue_page(
 async def get_live_flight_page(
     session: AsyncSession, serializer: PlanSerializer, query: PageQuery
 ) -> FlightPage:
+    now = serializer.now
+    live_plan_ids = union(
+        select(PlanRow.id).where(PlanRow.status == PlanStatus.ACTIVE, PlanRow.end > now),
+        select(LandingOrderRow.plan_id)
+        .join(PlanRow)
+        .where(
+            col(LandingOrderRow.acknowledged_at).is_(None),
+            PlanRow.end > now - UNACKNOWLEDGED_FLIGHT_RETENTION,
+        ),
+    )
     plans, next_cursor = await fetch_page(
         session,
-        select(PlanRow).where(PlanRow.status == PlanStatus.ACTIVE, PlanRow.end > serializer.now),
+        select(PlanRow).where(col(PlanRow.id).in_(live_plan_ids)),
         query,
         time_column=col(PlanRow.start),
         id_column=col(PlanRow.id),

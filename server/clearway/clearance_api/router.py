@@ -98,7 +98,7 @@ async def list_live_flights(
     session: SessionDependency,
     serializer: SerializerDependency,
 ) -> FlightPage:
-    """List the active plans, earliest start first."""
+    """List by start the active plans, and recent ones with an unacknowledged landing order."""
     return await lists.get_live_flight_page(session, serializer, query)
 
 

@@ -1,23 +1,23 @@
 """Compares a flight with its plan, and with the decisions that applied at its take-off."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.limits import MAX_HEIGHT_M
-from clearway.clearances.models import ClearanceRow
+from clearway.clearances.enums import LandingCause
+from clearway.clearances.models import ClearanceRow, LandingOrderRow
 from clearway.database import count_rows
 from clearway.flight_logs.enums import Deviation
+from clearway.flight_logs.flight_times import TIME_TOLERANCE
 from clearway.flight_logs.schemas import FlightLogRequest
 from clearway.operators.enums import ReviewAction
 from clearway.operators.models import OperatorDecisionRow
 from clearway.plans.enums import PlanStatus
 from clearway.plans.models import PlanEventRow, PlanRow
 
-# Pilots enter whole minutes, while decisions and windows have seconds.
-TIME_TOLERANCE = timedelta(minutes=1)
 APPROVED_STATUSES = (PlanStatus.APPROVED, PlanStatus.ACTIVE, PlanStatus.COMPLETED)
 
 
@@ -32,7 +32,7 @@ async def list_deviations(
     if plan is not None:
         results |= {
             Deviation.NOT_APPROVED: not await _was_approved(session, plan, start),
-            Deviation.NOT_CLEARED: plan.needs_clearance
+            Deviation.NOT_CLEARED: await _was_clearance_required(session, plan)
             and not await _was_cleared(session, plan, start),
             Deviation.ABOVE_PLANNED_HEIGHT: flight.max_height_m > plan.max_height_m,
             Deviation.OUTSIDE_WINDOW: max(plan.start - start, end - plan.end) >= TIME_TOLERANCE,
@@ -54,6 +54,14 @@ async def _was_suspended(session: AsyncSession, operator_id: UUID, time: datetim
 
 
 async def _was_approved(session: AsyncSession, plan: PlanRow, time: datetime) -> bool:
+    # A landing order ends the approval without a status change. A revocation is NOT_CLEARED.
+    earlier_orders = select(LandingOrderRow).where(
+        LandingOrderRow.plan_id == plan.id,
+        LandingOrderRow.cause != LandingCause.CLEARANCE_REVOKED,
+        LandingOrderRow.issued_at <= time - TIME_TOLERANCE,
+    )
+    if await count_rows(session, earlier_orders) > 0:
+        return False
     statuses = [
         await _get_status_at(session, plan, time),
         await _get_status_at(session, plan, time + TIME_TOLERANCE),
@@ -68,6 +76,13 @@ async def _get_status_at(session: AsyncSession, plan: PlanRow, time: datetime) -
         .order_by(col(PlanEventRow.version).desc())
     )
     return latest_event.to_status if latest_event else None
+
+
+async def _was_clearance_required(session: AsyncSession, plan: PlanRow) -> bool:
+    """A re-check can set `needs_clearance` on a plan that has already activated without one."""
+    if plan.needs_clearance and plan.status in (PlanStatus.ACTIVE, PlanStatus.COMPLETED):
+        return await count_rows(session, select(ClearanceRow).filter_by(plan_id=plan.id)) > 0
+    return plan.needs_clearance
 
 
 async def _was_cleared(session: AsyncSession, plan: PlanRow, time: datetime) -> bool:

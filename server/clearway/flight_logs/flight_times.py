@@ -2,6 +2,8 @@ from datetime import datetime, timedelta
 
 from clearway.errors import create_field_error
 
+# Pilots enter whole minutes, while decisions and windows have seconds.
+TIME_TOLERANCE = timedelta(minutes=1)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 # Twice the longest plan, so that an overrun can be logged.
 MAX_LOGGED_DURATION = timedelta(hours=24)

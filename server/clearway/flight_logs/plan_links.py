@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.database import count_rows
 from clearway.errors import DomainError, ErrorCode
+from clearway.flight_logs.flight_times import TIME_TOLERANCE
 from clearway.flight_logs.models import FlightLogRow
 from clearway.pilots.membership import Member
 from clearway.plans.access import build_id_filter, build_ownership_filter, get_plan
@@ -31,17 +32,20 @@ async def get_loggable_plan(
 async def update_linked_plans(
     session: AsyncSession,
     member: Member,
+    log: FlightLogRow,
     *,
-    plan_id: UUID | None,
     previous_plan_id: UUID | None,
     now: datetime,
 ) -> None:
     """Only a new link completes a plan, so correcting an earlier flight never ends a later one."""
-    if plan_id == previous_plan_id:
+    if log.plan_id == previous_plan_id:
         return
-    plan_ids = [linked_id for linked_id in (plan_id, previous_plan_id) if linked_id is not None]
+    plan_ids = [linked_id for linked_id in (log.plan_id, previous_plan_id) if linked_id is not None]
     for plan in await lock_plans(session, build_id_filter(plan_ids), now):
         log_count = await count_rows(session, select(FlightLogRow).filter_by(plan_id=plan.id))
-        await record_log_count(session, plan.id, log_count, now)
-    if plan_id is not None:
-        await complete_plan_after_flight(session, plan_id, actor=member.user, now=now)
+        await record_log_count(session, plan, log_count)
+        if plan.id == log.plan_id:
+            landed_before = log.actual_end + TIME_TOLERANCE
+            await complete_plan_after_flight(
+                session, plan, actor=member.user, landed_before=landed_before, now=now
+            )

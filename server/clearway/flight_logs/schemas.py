@@ -17,6 +17,13 @@ MAX_LOGGED_HEIGHT_M = 10_000
 MIN_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_TIME = datetime(3000, 1, 1, tzinfo=UTC)
 TIME_ZONE_NAMES = available_timezones()
+# PostgreSQL parses these IANA names as fixed offsets, but `ZoneInfo` applies daylight saving time.
+REGION_BY_ABBREVIATION = {
+    "CET": "Europe/Brussels",
+    "EET": "Europe/Athens",
+    "MET": "Europe/Brussels",
+    "WET": "Europe/Lisbon",
+}
 
 
 def _convert_to_utc(time: datetime) -> datetime:
@@ -25,14 +32,14 @@ def _convert_to_utc(time: datetime) -> datetime:
     return time.astimezone(UTC)
 
 
-def _validate_time_zone_name(name: str) -> str:
+def _normalize_time_zone_name(name: str) -> str:
     if name not in TIME_ZONE_NAMES:
         raise PydanticCustomError("unknown_time_zone", "value is not an IANA time zone name")
-    return name
+    return REGION_BY_ABBREVIATION.get(name, name)
 
 
 UtcTime = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
-TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone_name)]
+TimeZoneName = Annotated[str, AfterValidator(_normalize_time_zone_name)]
 
 
 class FlightLogRequest(ApiModel):

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.drones.models import DroneRow
 from clearway.errors import NotFoundError
 from clearway.flight_logs.access import get_log
 from clearway.flight_logs.deviations import list_deviations
@@ -16,8 +15,9 @@ from clearway.flight_logs.plan_links import get_loggable_plan, update_linked_pla
 from clearway.flight_logs.schemas import FlightLog, FlightLogRequest
 from clearway.pilots.membership import Member
 from clearway.pilots.models import PilotRow
+from clearway.plans.drafts import get_drone_snapshot
 from clearway.plans.models import PlanRow
-from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
+from clearway.plans.snapshots import PilotSnapshot
 
 
 async def save_log(
@@ -44,13 +44,13 @@ async def _create_log(
         **_get_column_values(request, plan, stored_purpose=""),
         id=log_id,
         operator_id=member.operator.id,
-        drone=await _get_drone_snapshot(session, member, request.drone_id),
+        drone=await get_drone_snapshot(session, member, request.drone_id),
         pilot=await _get_pilot_snapshot(session, member, request.pilot_id),
         deviations=await list_deviations(session, member.operator.id, request, plan),
         created_at=now,
     )
     session.add(log)
-    await update_linked_plans(session, member, plan_id=log.plan_id, previous_plan_id=None, now=now)
+    await update_linked_plans(session, member, log, previous_plan_id=None, now=now)
     return log
 
 
@@ -72,15 +72,13 @@ async def _correct_log(
         return
 
     if request.drone_id != log.drone_id:
-        log.drone = await _get_drone_snapshot(session, member, request.drone_id)
+        log.drone = await get_drone_snapshot(session, member, request.drone_id)
     if request.pilot_id != log.pilot_id:
         log.pilot = await _get_pilot_snapshot(session, member, request.pilot_id)
     log.deviations = await list_deviations(session, member.operator.id, request, plan)
     log.corrected_at = now
     log.sqlmodel_update(values)
-    await update_linked_plans(
-        session, member, plan_id=log.plan_id, previous_plan_id=previous_plan_id, now=now
-    )
+    await update_linked_plans(session, member, log, previous_plan_id=previous_plan_id, now=now)
 
 
 def _get_column_values(
@@ -92,16 +90,6 @@ def _get_column_values(
         "plan_reference": plan.reference if plan else None,
         "duration_s": ceil((request.actual_end - request.actual_start).total_seconds()),
     }
-
-
-async def _get_drone_snapshot(
-    session: AsyncSession, member: Member, drone_id: UUID
-) -> DroneSnapshot:
-    """Accepts a drone that has been archived or reassigned since the flight."""
-    drone = await session.get(DroneRow, drone_id)
-    if drone is None or drone.operator_id != member.operator.id:
-        raise NotFoundError("drone", drone_id)
-    return DroneSnapshot(**drone.model_dump())
 
 
 async def _get_pilot_snapshot(

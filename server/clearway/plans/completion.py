@@ -1,7 +1,6 @@
-"""What a flight log does to its plan."""
+"""The effects of a flight log on its plan. The caller holds the plan's row lock."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -9,29 +8,29 @@ from clearway.auth.models import UserRow
 from clearway.clearances.repository import get_latest_landing_orders
 from clearway.plans.enums import PlanActor, PlanStatus
 from clearway.plans.landing_orders import record_acknowledgement
-from clearway.plans.schedule import lock_plan
+from clearway.plans.models import PlanRow
 from clearway.plans.transitions import Transition, publish_plan_change, transition_plans
 
 
 async def complete_plan_after_flight(
-    session: AsyncSession, plan_id: UUID, *, actor: UserRow, now: datetime
+    session: AsyncSession, plan: PlanRow, *, actor: UserRow, landed_before: datetime, now: datetime
 ) -> None:
-    """Complete an active plan. If `actor` is its pilot, also acknowledge its landing order."""
-    plan = await lock_plan(session, plan_id, now)
+    """Complete an active plan, and acknowledge its landing order if `actor` is the pilot.
+
+    An order issued at or after `landed_before` stays open: a log from the offline outbox can
+    arrive during a later flight.
+    """
     if plan.status == PlanStatus.ACTIVE:
         transition = Transition(
             plan, PlanStatus.COMPLETED, now, actor=PlanActor.OWNER, actor_id=actor.id
         )
         await transition_plans(session, [transition], now)
-    order = (await get_latest_landing_orders(session, [plan_id])).get(plan_id)
-    if order is not None and order.pilot_user_id == actor.id:
+    order = (await get_latest_landing_orders(session, [plan.id])).get(plan.id)
+    if order is not None and order.pilot_user_id == actor.id and order.issued_at < landed_before:
         await record_acknowledgement(session, plan, order, now)
 
 
-async def record_log_count(
-    session: AsyncSession, plan_id: UUID, log_count: int, now: datetime
-) -> None:
-    plan = await lock_plan(session, plan_id, now)
+async def record_log_count(session: AsyncSession, plan: PlanRow, log_count: int) -> None:
     if plan.log_count != log_count:
         plan.log_count = log_count
         await publish_plan_change(session, plan)

@@ -54,6 +54,9 @@ async def validate_draft(
     reference_time = max(MIN_DRAFT_START, min(now, request.start))
     validate_flight_window(request.start, request.end, now=reference_time)
     west, south, east, north = request.area.create_shape().envelope.bounds
+    drone = (
+        await get_drone_snapshot(session, member, request.drone_id) if request.drone_id else None
+    )
     return dict(request) | {
         "start": request.start.astimezone(UTC),
         "end": request.end.astimezone(UTC),
@@ -61,9 +64,19 @@ async def validate_draft(
         "south": south,
         "east": east,
         "north": north,
-        "drone": await _get_drone_snapshot(session, member, request.drone_id),
+        "drone": drone,
         "pilot": await _get_pilot_snapshot(session, member, request.pilot_id),
     }
+
+
+async def get_drone_snapshot(
+    session: AsyncSession, member: Member, drone_id: UUID
+) -> DroneSnapshot:
+    """Accepts an archived or reassigned drone, which blocks only a submission."""
+    drone = await session.get(DroneRow, drone_id)
+    if drone is None or drone.operator_id != member.operator.id:
+        raise NotFoundError("drone", drone_id)
+    return DroneSnapshot(**drone.model_dump())
 
 
 async def _create_draft(
@@ -95,18 +108,6 @@ async def _update_draft(
         plan.updated_at = now
         owner_ids = previous_owner_ids | await list_owner_user_ids(session, plan)
         await publish_change(session, LiveResource.PLANS, plan.id, user_ids=owner_ids)
-
-
-async def _get_drone_snapshot(
-    session: AsyncSession, member: Member, drone_id: UUID | None
-) -> DroneSnapshot | None:
-    if drone_id is None:
-        return None
-    # A drone that the member may no longer fly is a submission blocker, not a 404.
-    drone = await session.get(DroneRow, drone_id)
-    if drone is None or drone.operator_id != member.operator.id:
-        raise NotFoundError("drone", drone_id)
-    return DroneSnapshot(**drone.model_dump())
 
 
 async def _get_pilot_snapshot(

@@ -119,3 +119,12 @@ async def test_unknown_time_zone_is_refused(owner):
     response = await export_logs(owner, "csv", timeZone="Europe")
 
     assert list_field_errors(response) == [("timeZone", "unknownTimeZone")]
+
+
+async def test_report_in_abbreviated_time_zone_includes_flight_at_month_boundary(owner):
+    times = {"actualStart": "2026-05-31T22:30:00Z", "actualEnd": "2026-05-31T22:50:00Z"}
+    await create_log(owner, purpose="Night survey", **times)
+
+    response = await export_logs(owner, "html", timeZone="CET")
+
+    assert "Night survey" in response.text

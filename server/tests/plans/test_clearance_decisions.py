@@ -11,6 +11,7 @@ from tests.support.clearance_requests import (
     save_temporary_zone,
 )
 from tests.support.factories import create_window, format_feed_table
+from tests.support.flight_log_requests import create_log
 from tests.support.locks import run_race
 from tests.support.plan_requests import (
     APPROVAL_RECORD,
@@ -177,3 +178,19 @@ async def test_cancellation_during_grant_revokes_clearance(
 
     assert response.is_success
     assert await fetch_statuses(owner, requested_plan) == ("cancelled", "revoked")
+
+
+async def test_heliport_zone_added_in_flight_causes_no_deviation(
+    owner, clock, write_feed, run_ingestion
+):
+    plan = read_body(await submit_plan(owner, **create_window()))
+    clock.advance_time(timedelta(minutes=20))
+    write_feed("main", create_covering_record(restriction="NO_RESTRICTION"))
+    await run_ingestion(HELIPORT_FEED_TABLE)
+
+    log = await create_log(
+        owner, planId=plan["id"], actualStart=plan["start"], actualEnd=clock.now().isoformat()
+    )
+
+    assert read_body(await owner.get(f"/plans/{plan['id']}"))["needsClearance"]
+    assert log["deviations"] == []

@@ -1,13 +1,10 @@
 from datetime import timedelta
-from uuid import UUID
 
 import pytest
 
-from clearway.auth.users import find_user
 from clearway.context import get_app_context
 from clearway.notifications.delivery import deliver_batch
 from clearway.notifications.enums import DeliveryChannel
-from clearway.plans.completion import complete_plan_after_flight
 from clearway.plans.schedule import advance_plans
 from tests.support.accounts import PILOT, read_body
 from tests.support.clearance_requests import (
@@ -18,6 +15,7 @@ from tests.support.clearance_requests import (
     save_temporary_zone,
 )
 from tests.support.factories import create_window
+from tests.support.flight_log_requests import create_log
 from tests.support.plan_requests import (
     create_covering_record,
     fetch_plan,
@@ -39,16 +37,45 @@ async def order_id(approver, pilot_flight):
     return read_body(await order_landing(approver, pilot_flight))["landingOrder"]["id"]
 
 
-async def complete_plan(database, clock, user, plan):
-    async with database.create_session() as session:
-        actor = await find_user(session, user.email)
-        await complete_plan_after_flight(session, UUID(plan["id"]), actor=actor, now=clock.now())
-        await session.commit()
+async def log_flight(user, plan, start="10:00", end="10:03"):
+    times = {"actualStart": f"2026-06-15T{start}:00Z", "actualEnd": f"2026-06-15T{end}:00Z"}
+    return await create_log(user, planId=plan["id"], **times)
 
 
 @pytest.mark.usefixtures("approved_plan", "pilot_flight")
 async def test_live_list_has_only_active_flights_with_phone(approver):
     assert await approver.list_values("/live/flights", "pilotPhone") == [PILOT["phone"]]
+
+
+@pytest.mark.usefixtures("order_id")
+@pytest.mark.parametrize(
+    ("elapsed_min", "expected_statuses"), [(60, ["completed"]), (119, ["completed"]), (120, [])]
+)
+async def test_live_list_keeps_unacknowledged_flight_for_one_hour_after_end(
+    database, clock, approver, elapsed_min, expected_statuses
+):
+    clock.advance_time(timedelta(minutes=elapsed_min))
+
+    await advance_plans(database, clock)
+
+    assert await approver.list_values("/live/flights", "status") == expected_statuses
+
+
+async def test_live_list_omits_ended_flight_after_acknowledgement(clock, pilot, approver, order_id):
+    clock.advance_time(timedelta(minutes=61))
+
+    await acknowledge_order(pilot, order_id)
+
+    assert await approver.list_values("/live/flights") == []
+
+
+@pytest.mark.usefixtures("order_id")
+async def test_live_list_keeps_unacknowledged_flight_after_log_by_another_owner(
+    owner, approver, pilot_flight
+):
+    await log_flight(owner, pilot_flight)
+
+    assert await approver.list_values("/live/flights") == [pilot_flight["id"]]
 
 
 async def test_order_revokes_clearance_and_keeps_plan_active(approver, active_plan):
@@ -149,16 +176,35 @@ async def test_order_stays_unacknowledged_after_plan_ends(database, clock, pilot
 
 
 @pytest.mark.usefixtures("order_id")
-async def test_log_by_pilot_acknowledges_order(database, clock, pilot, pilot_flight):
-    await complete_plan(database, clock, pilot, pilot_flight)
+async def test_log_by_pilot_acknowledges_order(pilot, pilot_flight):
+    await log_flight(pilot, pilot_flight)
 
     assert await pilot.list_values("/landing-orders") == []
 
 
-async def test_log_by_another_owner_only_completes_plan(
-    database, clock, owner, pilot, pilot_flight, order_id
-):
-    await complete_plan(database, clock, owner, pilot_flight)
+async def test_log_by_another_owner_only_completes_plan(owner, pilot, pilot_flight, order_id):
+    await log_flight(owner, pilot_flight)
 
     assert await fetch_status(owner, pilot_flight) == ("completed", None)
     assert await pilot.list_values("/landing-orders") == [order_id]
+
+
+async def test_log_of_earlier_flight_does_not_acknowledge_order(
+    clock, pilot, approver, pilot_flight
+):
+    clock.advance_time(timedelta(minutes=30))
+    order = read_body(await order_landing(approver, pilot_flight))["landingOrder"]
+
+    await log_flight(pilot, pilot_flight, end="10:10")
+
+    assert await pilot.list_values("/landing-orders") == [order["id"]]
+
+
+@pytest.mark.usefixtures("order_id")
+@pytest.mark.parametrize(
+    ("start", "expected_deviations"), [("10:00", []), ("10:01", ["notApproved"])]
+)
+async def test_take_off_after_order_is_deviation(pilot, pilot_flight, start, expected_deviations):
+    log = await log_flight(pilot, pilot_flight, start=start)
+
+    assert log["deviations"] == expected_deviations

@@ -43,7 +43,9 @@ export function NotificationListener({ container }: NotificationListenerProps): 
     if (receivedIdsRef.current.has(id)) return;
     receivedIdsRef.current.add(id);
     if (targetType === 'messages' && isScreenOpen('Messages', targetId)) return;
-    if (kind === 'clearance' && isScreenOpen('Clearance', targetId)) return;
+    // The clearance screen shows these changes itself, where a toast would cover them.
+    const isStatusChange = kind === 'clearance' || kind === 'planStatus';
+    if (isStatusChange && isScreenOpen('Clearance', targetId)) return;
 
     if (kind === 'planStatus') statusToastEndMsRef.current = Date.now() + MAX_TOAST_LIFETIME_MS;
     // A zone that rejects a plan also sends a zone alert, which must not replace the rejection.

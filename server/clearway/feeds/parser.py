@@ -1,7 +1,11 @@
 """Parses a feed document: a format's reader, then the mapping rules, then normalization."""
 
+from collections.abc import Callable, Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
+
+import shapely
+from shapely.geometry import shape
 
 from clearway.feeds.config import FeedConfig, TerrainConfig
 from clearway.feeds.ed269.reader import read_ed269_records
@@ -10,22 +14,40 @@ from clearway.feeds.keys import assign_keys
 from clearway.feeds.mapping_rules import find_matching_rules
 from clearway.feeds.normalization import normalize_record
 from clearway.feeds.records import SourceRecord, UnreadableRecord
-from clearway.feeds.results import ParsedFeed, RejectedRecord
+from clearway.feeds.results import IgnoredRecord, ParsedFeed, RejectedRecord, WithdrawnRecord
 from clearway.feeds.schedules import get_validity, normalize_periods
+from clearway.geojson import MultiPolygon
+from clearway.zones.schemas import ZoneContent
 
-READERS_BY_FORMAT = {"ed269": read_ed269_records}
+Reader = Callable[[bytes], Sequence[SourceRecord | UnreadableRecord | IgnoredRecord]]
+
+READERS_BY_FORMAT: dict[str, Reader] = {"ed269": read_ed269_records}
 
 
 def parse_feed(
-    content: bytes, *, feed: FeedConfig, terrain: TerrainConfig, time_zone: ZoneInfo, now: datetime
+    content: bytes,
+    *,
+    feed: FeedConfig,
+    terrain: TerrainConfig,
+    time_zone: ZoneInfo,
+    now: datetime,
+    coverage: MultiPolygon | None = None,
 ) -> ParsedFeed:
-    """Return the zones of `content`, including expired ones.
+    """Return the zones of `content`, including expired ones, without NOTAMs outside `coverage`.
 
     Raises FeedError if the document is unreadable, if it has only rejected records, or if
     `terrain` is too coarse for one of its floors.
     """
-    records = READERS_BY_FORMAT[feed.format](content)
-    result = ParsedFeed(zones=[], rejected_records=[], dropped_source_ids=[])
+    entries = READERS_BY_FORMAT[feed.format](content)
+    records = [entry for entry in entries if not isinstance(entry, IgnoredRecord)]
+    result = ParsedFeed(
+        zones=[],
+        rejected_records=[],
+        dropped_source_ids=[],
+        ignored_records=[entry for entry in entries if isinstance(entry, IgnoredRecord)],
+        withdrawn_keys=[entry.source_id for entry in entries if isinstance(entry, WithdrawnRecord)],
+    )
+    coverage_shape = shape(coverage.model_dump()) if coverage else None
     for index, (record, key) in enumerate(zip(records, assign_keys(records), strict=True)):
         metadata = record.metadata if isinstance(record, UnreadableRecord) else record
         rules = find_matching_rules(metadata, feed.rules) if metadata else []
@@ -46,16 +68,29 @@ def parse_feed(
         except FeedError as error:
             raise FeedError(f"feed={feed.id!r} source_id={record.source_id!r}: {error}") from error
         else:
-            result.zones.append(zone)
+            if _is_notam_outside(zone.content, coverage_shape):
+                result.ignored_records.append(
+                    IgnoredRecord(zone.content.source_id, "outside the coverage")
+                )
+            else:
+                result.zones.append(zone)
 
     # An error report in JSON, or a changed format, must not pass for an up-to-date feed.
-    if records and len(result.rejected_records) == len(records):
+    if records and len(result.rejected_records) == len(entries):
         raise FeedError(
             f"every record is rejected (record_count={len(records)}); "
             f"the first: {result.rejected_records[0].reason}",
             result.rejected_records,
         )
     return result
+
+
+def _is_notam_outside(zone: ZoneContent, coverage: shapely.Geometry | None) -> bool:
+    if zone.notam is None or coverage is None:
+        return False
+    return not any(
+        coverage.intersects(shape(volume.geometry.model_dump())) for volume in zone.volumes
+    )
 
 
 def _has_expired(record: SourceRecord, time_zone: ZoneInfo, now: datetime) -> bool:

@@ -59,6 +59,8 @@ export function buildZone(overrides: Partial<Zone> = {}): Zone {
     schedule: null,
     inactiveIntervals: [],
     contacts: [],
+    translations: {},
+    notam: null,
     updatedAt: '2026-01-01T00:00:00Z',
     ...overrides,
   };

@@ -7,7 +7,7 @@ from clearway.feeds.errors import FeedError
 from clearway.zones.enums import HeightReference, HeightUnit
 from clearway.zones.schemas import PublishedLimit
 
-METRES_PER_UNIT = {HeightUnit.METRES: 1.0, HeightUnit.FEET: 0.3048}
+METRES_PER_UNIT = {HeightUnit.METRES: 1.0, HeightUnit.FEET: 0.3048, HeightUnit.FLIGHT_LEVEL: 30.48}
 GROUND_LEVEL = PublishedLimit(value=0, unit=HeightUnit.METRES, reference=HeightReference.GROUND)
 
 # From this range on, the highest summit would put the floors over the lowlands on the ground.

@@ -1,11 +1,12 @@
 """A zone as published, independent of the feed's format. Readers produce it for normalization."""
 
-from dataclasses import dataclass
-from datetime import datetime, time
+from dataclasses import dataclass, field
+from datetime import date, datetime, time
+from enum import StrEnum
 
 from clearway.geojson import Position, Ring
-from clearway.zones.enums import Restriction
-from clearway.zones.schemas import PublishedLimit, ZoneContact
+from clearway.zones.enums import Restriction, ZoneKind
+from clearway.zones.schemas import NotamDetail, PublishedLimit, ZoneContact, ZoneText
 
 ALL_WEEKDAYS = (0, 1, 2, 3, 4, 5, 6)
 MIDNIGHT = time(0)
@@ -25,16 +26,35 @@ class SourceVolume:
     upper: PublishedLimit | None
 
 
+class SunEvent(StrEnum):
+    CIVIL_DAWN = "civilDawn"
+    SUNRISE = "sunrise"
+    SUNSET = "sunset"
+    CIVIL_DUSK = "civilDusk"
+
+
+@dataclass(frozen=True)
+class SunTime:
+    """`offset_min` minutes after `event` at the zone's position."""
+
+    event: SunEvent
+    offset_min: int = 0
+
+
 @dataclass(frozen=True)
 class DailyPeriod:
     """Starts on each of `weekdays` (0 is Monday) and ends the next day unless `end` > `start`.
 
-    Both times have the same UTC offset, or none.
+    Two clock times have the same UTC offset, or none.
     """
 
     weekdays: tuple[int, ...]
-    start: time
-    end: time
+    start: time | SunTime
+    end: time | SunTime
+    dates: tuple[date, ...] = ()
+    """If not empty, the period starts only on those of them that are on `weekdays`."""
+    excluded_dates: tuple[date, ...] = ()
+    """The period starts on none of them."""
 
 
 @dataclass(frozen=True)
@@ -60,6 +80,11 @@ class SourceRecord:
     volumes: list[SourceVolume]
     periods: list[TimePeriod]
     """The zone is active during any of them, and always if there are none."""
+    kind: ZoneKind = ZoneKind.GEOZONE
+    translations: dict[str, ZoneText] = field(default_factory=dict)
+    notam: NotamDetail | None = None
+    schedule_text: str | None = None
+    """Shown instead of the text that is generated from `periods`."""
 
 
 @dataclass(frozen=True)

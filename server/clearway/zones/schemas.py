@@ -9,6 +9,7 @@ from clearway.zones.enums import (
     FeedDefect,
     HeightReference,
     HeightUnit,
+    NotamSubject,
     Restriction,
     ZoneKind,
 )
@@ -47,6 +48,24 @@ class ZoneContact(ApiModel):
     lead_time_minutes: int | None = Field(description="Minimum time from contact to flight.")
 
 
+class ZoneText(ApiModel):
+    """A zone's texts in one language. A text that is not published in it is null."""
+
+    name: str | None = None
+    rule_text: str | None = None
+
+
+class NotamDetail(ApiModel):
+    number: str
+    subject: NotamSubject
+    original_text: str
+    is_approximate: bool = Field(description="True when the geometry is the Q line's circle.")
+    is_end_estimated: bool = Field(description="True when it is in force until withdrawn.")
+    estimated_end: AwareDatetime | None
+    is_schedule_understood: bool = Field(description="False when item D counts as always active.")
+    supplement_reference: str | None
+
+
 class ZoneContent(ApiModel):
     """A zone as normalized from its feed, before it is stored."""
 
@@ -66,6 +85,12 @@ class ZoneContent(ApiModel):
         "The zone is active at every other time from validFrom to validTo."
     )
     contacts: list[ZoneContact]
+    translations: dict[str, ZoneText] = Field(
+        default_factory=dict,
+        description="Texts by two-letter language code. `name` and `ruleText` are English "
+        "where it is published, and otherwise in the first published language.",
+    )
+    notam: NotamDetail | None = None
 
 
 class Zone(ZoneContent):

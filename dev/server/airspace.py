@@ -1,4 +1,4 @@
-"""Routes that ingest the feeds, publish a zone and reserve a position outside all zones."""
+"""Routes that ingest the feeds, change the sample feed and reserve a position outside all zones."""
 
 import asyncio
 import secrets
@@ -12,9 +12,12 @@ from pydantic import Field
 from clearway.context import AppContext, ContextDependency, get_app_context
 from clearway.errors import DomainError, ErrorCode
 from clearway.geojson import Position
+from clearway.ingestion.holds import confirm_removals
 from clearway.ingestion.service import IngestionResult, ingest_feeds
 from clearway.schemas import ApiModel
 from clearway.zones.enums import Restriction
+from clearway.zones.models import FeedStatus
+from dev.server.feed_faults import FeedFaults, add_disposable_zones, apply_faults
 from dev.server.sample_country.feed import SampleCircle, SampleZone
 from dev.server.sample_country.open_positions import OpenPositionPool
 from dev.server.sample_country.writer import append_zone
@@ -54,9 +57,17 @@ def create_airspace_router() -> APIRouter:
         feed_path = _get_sample_feed_path(context)
         async with feed_lock:
             append_zone(feed_path, _build_zone(request), context.gateways.clock.now())
-            result = await _run_ingestion(context)
-        if error := result.errors_by_feed_id.get(SAMPLE_FEED_ID):
-            raise error
+            await _ingest_sample_feed(context)
+
+    @router.post("/feed-faults")
+    async def create_feed_faults(context: ContextDependency) -> FeedFaults:
+        feed_path = _get_sample_feed_path(context)
+        async with feed_lock:
+            faults = add_disposable_zones(feed_path, context.gateways.clock.now())
+            await _ingest_sample_feed(context)
+            apply_faults(feed_path, faults)
+            await _ingest_sample_feed(context)
+        return faults
 
     @router.post("/open-positions")
     async def reserve_open_position(context: ContextDependency) -> Position:
@@ -69,8 +80,28 @@ def create_airspace_router() -> APIRouter:
 @asynccontextmanager
 async def _ingest_before_serving(app: FastAPI) -> AsyncIterator[None]:
     """Delay the first response until ingestion ends. Production ingests in the background."""
-    await _run_ingestion(get_app_context(app))
+    context = get_app_context(app)
+    await _run_ingestion(context)
+    if context.country_config.country.is_sample_data:
+        await _confirm_sample_removals(context)
     yield
+
+
+async def _confirm_sample_removals(context: AppContext) -> None:
+    """Remove the zones that the previous run added, however many they are."""
+    feed = context.country_config.feeds[0]
+    async with context.database.create_session() as session:
+        feed_status = await session.get(FeedStatus, feed.id, with_for_update=True)
+        if feed_status and feed_status.removal_hold:
+            now = context.gateways.clock.now()
+            await confirm_removals(session, feed, feed_status.removal_hold.id, now)
+            await session.commit()
+
+
+async def _ingest_sample_feed(context: AppContext) -> None:
+    result = await _run_ingestion(context)
+    if error := result.errors_by_feed_id.get(SAMPLE_FEED_ID):
+        raise error
 
 
 async def _run_ingestion(context: AppContext) -> IngestionResult:

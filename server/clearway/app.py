@@ -21,6 +21,7 @@ from clearway.documents.router import upload_router
 from clearway.drones.router import router as drones_router
 from clearway.error_handlers import register_error_handlers
 from clearway.errors import ErrorResponse
+from clearway.feed_reports.router import router as feeds_router
 from clearway.flight_logs.router import router as flight_logs_router
 from clearway.gateways import Gateways, create_gateways
 from clearway.gateways.clock import SystemClock
@@ -95,6 +96,7 @@ def _create_api() -> FastAPI:
     app.include_router(flight_logs_router)
     app.include_router(clearances_router)
     app.include_router(temporary_zones_router)
+    app.include_router(feeds_router)
     app.include_router(messages_router)
     app.include_router(notifications_router)
     app.include_router(live_router)

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
-from clearway.feeds.errors import FeedError
 from clearway.feeds.results import ParsedFeed, ParsedZone, RejectedRecord
 from clearway.zones.models import ZoneRow
 
@@ -29,8 +28,6 @@ class ZoneChanges:
 def compute_changes(
     stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed, now: datetime
 ) -> ZoneChanges:
-    """Raise `FeedError` if `parsed_feed` must not replace `stored_rows`."""
-    _require_usable_record(stored_rows, parsed_feed, now)
     rows_by_key = {row.key: row for row in stored_rows}
     changed_zones = []
     refreshed_zones = []
@@ -47,28 +44,23 @@ def has_unreadable_zones(
     stored_rows: Sequence[ZoneRow], rejected_records: Sequence[RejectedRecord], now: datetime
 ) -> bool:
     """Return whether an unexpired rejected record has no unexpired version in `stored_rows`."""
-    stored_keys = _find_unexpired_keys(stored_rows, now)
+    stored_keys = find_unexpired_keys(stored_rows, now)
     return any(
         not record.is_expired and record.key not in stored_keys for record in rejected_records
     )
 
 
-def _find_unexpired_keys(stored_rows: Sequence[ZoneRow], now: datetime) -> set[str]:
+def find_unexpired_keys(stored_rows: Sequence[ZoneRow], now: datetime) -> set[str]:
     return {row.key for row in stored_rows if row.valid_to is None or row.valid_to > now}
 
 
-def _require_usable_record(
-    stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed, now: datetime
-) -> None:
-    if parsed_feed.zones:
-        return
-    # A feed of temporary zones is legitimately empty once all of them have ended.
-    unexpired_count = len(_find_unexpired_keys(stored_rows, now))
-    if unexpired_count:
-        raise FeedError(
-            f"document has no zone and would remove unexpired_count={unexpired_count}",
-            parsed_feed.rejected_records,
-        )
+def find_absent_keys(stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed) -> set[str]:
+    """Return the stored keys that have neither a zone nor a rejected record in `parsed_feed`."""
+    parsed_keys = {zone.key for zone in parsed_feed.zones}
+    rejected_source_ids = {record.source_id for record in parsed_feed.rejected_records}
+    return {
+        row.key for row in stored_rows if row.source_id not in rejected_source_ids
+    } - parsed_keys
 
 
 def _needs_interval_refresh(row: ZoneRow, zone: ParsedZone, now: datetime) -> bool:
@@ -77,11 +69,10 @@ def _needs_interval_refresh(row: ZoneRow, zone: ParsedZone, now: datetime) -> bo
 
 
 def _find_removed_keys(stored_rows: Sequence[ZoneRow], parsed_feed: ParsedFeed) -> list[str]:
-    parsed_keys = {zone.key for zone in parsed_feed.zones}
-    missing_rows = [row for row in stored_rows if row.key not in parsed_keys]
-    rejected_source_ids = {record.source_id for record in parsed_feed.rejected_records}
-    if None in rejected_source_ids:
-        # A rejected record without an identifier could be any zone that no rule dropped.
+    absent_keys = find_absent_keys(stored_rows, parsed_feed)
+    if any(record.source_id is None for record in parsed_feed.rejected_records):
+        # A rejected record without an identifier could be any zone not dropped or withdrawn.
         dropped_source_ids = set(parsed_feed.dropped_source_ids)
-        missing_rows = [row for row in missing_rows if row.source_id in dropped_source_ids]
-    return [row.key for row in missing_rows if row.source_id not in rejected_source_ids]
+        dropped_keys = {row.key for row in stored_rows if row.source_id in dropped_source_ids}
+        absent_keys &= dropped_keys.union(parsed_feed.withdrawn_keys)
+    return sorted(absent_keys)

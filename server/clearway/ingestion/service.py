@@ -1,26 +1,27 @@
 """Ingestion of the configured feeds into the zone tables."""
 
-import asyncio
 from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.country.config import CountryConfig
-from clearway.database import Database
+from clearway.database import Database, get_advisory_lock_key
+from clearway.feed_reports.alerts import send_new_alerts
 from clearway.feeds.config import FeedConfig
 from clearway.feeds.errors import FeedError
-from clearway.feeds.parser import parse_feed
-from clearway.feeds.results import ParsedFeed
 from clearway.gateways.clock import Clock
-from clearway.ingestion.changes import ZoneChanges, compute_changes, has_unreadable_zones
+from clearway.ingestion.application import apply_feed
+from clearway.ingestion.changes import ZoneChanges, has_unreadable_zones
+from clearway.ingestion.failures import describe_failure
+from clearway.ingestion.loading import load_feed
 from clearway.ingestion.publication import publish_zones
 from clearway.ingestion.repository import list_zone_rows
-from clearway.ingestion.sources import fetch_document
+from clearway.ingestion.status import record_rejections
+from clearway.live.events import LiveResource, publish_change
 from clearway.logs import logger
-from clearway.zones.freshness import compute_feed_expiry
 from clearway.zones.models import FeedStatus
 
 
@@ -38,16 +39,10 @@ async def ingest_feeds(
 
     errors_by_feed_id: dict[str, Exception] = {}
     for feed in country_config.feeds:
-        try:
-            async with database.create_session() as session:
-                await _ingest_feed(session, feed, country_config, clock)
-        except FeedError as error:
-            logger.error("feed_unusable", feed_id=feed.id, reason=str(error))
-            errors_by_feed_id[feed.id] = error
-        except Exception as error:
-            # A defect that one feed triggers must not stop the updates of the others.
-            logger.exception("feed_ingestion_failed", feed_id=feed.id)
-            errors_by_feed_id[feed.id] = error
+        async with database.create_session() as session:
+            if error := await _ingest_feed(session, feed, country_config, clock):
+                errors_by_feed_id[feed.id] = error
+            await session.commit()
     return IngestionResult(errors_by_feed_id)
 
 
@@ -71,61 +66,46 @@ async def _synchronize_feed_list(
 
 async def _ingest_feed(
     session: AsyncSession, feed: FeedConfig, country_config: CountryConfig, clock: Clock
-) -> None:
-    # The lock precedes the fetch, so a concurrent ingestion cannot apply an older document last.
-    status = await session.get_one(FeedStatus, feed.id, with_for_update=True)
-    now = clock.now()
-    stored_rows = await list_zone_rows(session, feed.id)
+) -> Exception | None:
+    """Run and record one attempt, and return the exception that failed it."""
+    # This lock precedes the fetch, so a concurrent ingestion cannot apply an older document last.
+    # The status row is locked only afterwards, so a slow source does not block a confirmation.
+    lock_key = get_advisory_lock_key(f"feed:{feed.id}")
+    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    status = await session.get_one(FeedStatus, feed.id)
+    started_at = clock.now()
+    failure = None
     try:
-        parsed_feed = await _load_feed(feed, country_config, now)
-        changes = compute_changes(stored_rows, parsed_feed, now)
-    except FeedError as error:
+        loaded_feed = await load_feed(feed, country_config, status, started_at)
+        await session.refresh(status, with_for_update=True)
+        if loaded_feed:
+            async with session.begin_nested():
+                # Plans can change during the fetch, so their re-check needs the current time.
+                await apply_feed(session, status, feed, loaded_feed, clock.now())
+    except Exception as error:
+        # A defect that one feed triggers must not stop the updates of the others.
+        await session.refresh(status, with_for_update=True)
+        await _record_failure(session, status, feed, error, clock.now())
+        failure = error
+    else:
+        status.last_success_at = started_at
+        status.last_error = None
+    status.last_attempt_at = started_at
+    await send_new_alerts(session, status, clock.now())
+    await publish_change(session, LiveResource.QUEUE, to_approvers=True)
+    return failure
+
+
+async def _record_failure(
+    session: AsyncSession, status: FeedStatus, feed: FeedConfig, error: Exception, now: datetime
+) -> None:
+    status.last_error = describe_failure(error, feed.source)
+    if not isinstance(error, FeedError):
+        logger.error("feed_ingestion_failed", feed_id=feed.id, exc_info=error)
+        return
+    logger.error("feed_unusable", feed_id=feed.id, reason=status.last_error.detail)
+    if error.rejected_records:
         # An unusable document can still announce a zone that the stored data lacks.
-        if has_unreadable_zones(stored_rows, error.rejected_records, now):
-            status.has_unreadable_zones = True
-            await session.commit()
-        raise
-    status.has_unreadable_zones = has_unreadable_zones(
-        stored_rows, parsed_feed.rejected_records, now
-    )
-    # Plans can change during the fetch, so their re-check needs a later time than `now`.
-    await publish_zones(session, feed.id, changes, clock.now())
-    await _record_success(session, status, now)
-    await session.commit()
-    logger.info(
-        "feed_ingested",
-        feed_id=feed.id,
-        zone_count=status.zone_count,
-        changed_count=len(changes.changed_zones),
-        refreshed_count=len(changes.refreshed_zones),
-        removed_count=len(changes.removed_keys),
-        rejected_count=len(parsed_feed.rejected_records),
-        dropped_count=len(parsed_feed.dropped_source_ids),
-    )
-
-
-async def _load_feed(feed: FeedConfig, country_config: CountryConfig, now: datetime) -> ParsedFeed:
-    parsed_feed = await asyncio.to_thread(
-        parse_feed,
-        await fetch_document(feed.source),
-        feed=feed,
-        terrain=country_config.terrain,
-        time_zone=country_config.time_zone,
-        now=now,
-    )
-    for record in parsed_feed.rejected_records:
-        logger.warning(
-            "feed_record_rejected",
-            feed_id=feed.id,
-            record_index=record.record_index,
-            source_id=record.source_id,
-            reason=record.reason,
-        )
-    return parsed_feed
-
-
-async def _record_success(session: AsyncSession, status: FeedStatus, now: datetime) -> None:
-    rows = await list_zone_rows(session, status.feed_id)
-    status.last_success_at = now
-    status.zone_count = len(rows)
-    status.expires_at = compute_feed_expiry([row.valid_to for row in rows if row.is_restricting])
+        rows = await list_zone_rows(session, feed.id)
+        status.has_unreadable_zones |= has_unreadable_zones(rows, error.rejected_records, now)
+        record_rejections(status, rows, error.rejected_records, now)

@@ -14,6 +14,7 @@ class NotificationTargetType(StrEnum):
     MESSAGES = "messages"
     ZONE = "zone"
     PROFILE = "profile"
+    FEEDS = "feeds"
 
 
 class DeliveryChannel(StrEnum):

@@ -21,11 +21,15 @@ class Freshness:
     feed_defect: FeedDefect | None
 
     def is_stale(self, now: datetime) -> bool:
-        return (
-            self.data_as_of is None
-            or now - self.data_as_of > MAX_DATA_AGE
-            or self.feed_defect is not None
-        )
+        return is_outdated(self.data_as_of, now) or self.feed_defect is not None
+
+
+def is_outdated(last_success_at: datetime | None, now: datetime) -> bool:
+    return last_success_at is None or now - last_success_at > MAX_DATA_AGE
+
+
+def has_feed_expired(feed: FeedStatus, now: datetime) -> bool:
+    return feed.expires_at is not None and feed.expires_at <= now
 
 
 async def get_freshness(session: AsyncSession, now: datetime) -> Freshness:
@@ -39,7 +43,7 @@ async def get_freshness(session: AsyncSession, now: datetime) -> Freshness:
 
 
 def _find_feed_defect(feeds: Sequence[FeedStatus], now: datetime) -> FeedDefect | None:
-    if any(feed.expires_at is not None and feed.expires_at <= now for feed in feeds):
+    if any(has_feed_expired(feed, now) for feed in feeds):
         return FeedDefect.EXPIRED_ZONES
     if any(feed.has_unreadable_zones for feed in feeds):
         return FeedDefect.UNREADABLE_ZONES

@@ -1,7 +1,12 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field, SQLModel, UniqueConstraint
+from pydantic import BaseModel, TypeAdapter
+from sqlmodel import CheckConstraint, Column, Field, SQLModel, UniqueConstraint
+
+from clearway.feed_reports.enums import FeedAlert
+from clearway.feed_reports.schemas import FeedFailure, RejectedFeedRecord
+from clearway.json_column import PydanticJson
 
 
 class ZoneRevision(SQLModel, table=True):
@@ -47,8 +52,23 @@ class ZoneRow(SQLModel, table=True):
     valid_to: datetime | None
 
 
+class AppliedDocument(BaseModel):
+    """Identifies the last applied document, so that it is not downloaded or parsed again."""
+
+    conditional_headers: dict[str, str]
+    content_hash: str
+    config_hash: str
+    reparse_at: datetime
+
+
+class RemovalHold(BaseModel):
+    id: UUID
+    held_since: datetime
+    keys: set[str]
+
+
 class FeedStatus(SQLModel, table=True):
-    """The state of a configured feed after its last successful ingestion."""
+    """The ingestion state of a configured feed."""
 
     __tablename__ = "feed_status"
 
@@ -59,3 +79,24 @@ class FeedStatus(SQLModel, table=True):
     expires_at: datetime | None = None
     # True when the zone of a rejected record is missing. A failed ingestion can set it too.
     has_unreadable_zones: bool = False
+    last_attempt_at: datetime | None = None
+    last_error: FeedFailure | None = Field(
+        default=None, sa_column=Column(PydanticJson(TypeAdapter(FeedFailure)))
+    )
+    rejected_record_count: int = 0
+    rejected_records: list[RejectedFeedRecord] = Field(
+        default_factory=list,
+        sa_column=Column(PydanticJson(TypeAdapter(list[RejectedFeedRecord])), nullable=False),
+    )
+    applied_document: AppliedDocument | None = Field(
+        default=None, sa_column=Column(PydanticJson(TypeAdapter(AppliedDocument)))
+    )
+    removal_hold: RemovalHold | None = Field(
+        default=None, sa_column=Column(PydanticJson(TypeAdapter(RemovalHold)))
+    )
+    confirmed_hold_id: UUID | None = None
+    # The current conditions of which approvers have been notified.
+    sent_alerts: list[FeedAlert] = Field(
+        default_factory=list,
+        sa_column=Column(PydanticJson(TypeAdapter(list[FeedAlert])), nullable=False),
+    )

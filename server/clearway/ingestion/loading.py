@@ -1,0 +1,90 @@
+"""Fetches and parses a feed, unless the result would equal the last applied one."""
+
+import asyncio
+import hashlib
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from pathlib import Path
+
+import clearway
+from clearway.country.config import CountryConfig
+from clearway.feeds.config import FeedConfig
+from clearway.feeds.parser import parse_feed
+from clearway.feeds.results import ParsedFeed
+from clearway.ingestion.sources import fetch_document
+from clearway.zones.models import AppliedDocument, FeedStatus
+
+# Schedules are expanded by parsing. This also limits the effect of a source's faulty validators.
+REPARSE_PERIOD = timedelta(days=1)
+# The source files identify a release even if its version number was not raised.
+SERVER_CODE_HASH = hashlib.sha256(
+    b"".join(path.read_bytes() for path in sorted(Path(clearway.__file__).parent.rglob("*.py")))
+).hexdigest()
+
+
+@dataclass(frozen=True)
+class LoadedFeed:
+    document: AppliedDocument
+    parsed_feed: ParsedFeed | None
+    """None if the document is unchanged."""
+
+
+async def load_feed(
+    feed: FeedConfig, country_config: CountryConfig, status: FeedStatus, now: datetime
+) -> LoadedFeed | None:
+    """Return None if the source answers that the document is not modified."""
+    config_hash = _hash_config(feed, country_config)
+    previous = _find_reusable_document(status, config_hash, now)
+    document = await fetch_document(feed.source, previous.conditional_headers if previous else None)
+    if document is None:
+        return None
+
+    current = AppliedDocument(
+        conditional_headers=document.conditional_headers,
+        content_hash=(await asyncio.to_thread(hashlib.sha256, document.content)).hexdigest(),
+        config_hash=config_hash,
+        reparse_at=now + REPARSE_PERIOD,
+    )
+    if previous and previous.content_hash == current.content_hash:
+        current.reparse_at = previous.reparse_at
+        return LoadedFeed(current, parsed_feed=None)
+
+    parsed_feed = await asyncio.to_thread(
+        parse_country_feed, document.content, feed, country_config, now
+    )
+    return LoadedFeed(current, parsed_feed)
+
+
+def parse_country_feed(
+    content: bytes, feed: FeedConfig, country_config: CountryConfig, now: datetime
+) -> ParsedFeed:
+    return parse_feed(
+        content,
+        feed=feed,
+        terrain=country_config.terrain,
+        time_zone=country_config.time_zone,
+        now=now,
+        coverage=country_config.country.coverage,
+    )
+
+
+def _find_reusable_document(
+    status: FeedStatus, config_hash: str, now: datetime
+) -> AppliedDocument | None:
+    document = status.applied_document
+    # These two states need a parse to end, even if the document is the last applied one.
+    if document is None or status.last_error or status.has_unreadable_zones:
+        return None
+    return document if document.config_hash == config_hash and now < document.reparse_at else None
+
+
+def _hash_config(feed: FeedConfig, country_config: CountryConfig) -> str:
+    """Cover every input of `parse_country_feed` other than `content` and `now`."""
+    inputs = (
+        SERVER_CODE_HASH,
+        feed.model_dump_json(),
+        country_config.terrain.model_dump_json(),
+        country_config.time_zone.key,
+        country_config.country.coverage.model_dump_json(),
+    )
+    return hashlib.sha256("\n".join(inputs).encode()).hexdigest()

@@ -1,0 +1,42 @@
+"""Updates of a feed's locked `FeedStatus` row."""
+
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from clearway.feed_reports.rejections import report_rejected_records
+from clearway.feeds.config import FeedConfig
+from clearway.feeds.results import RejectedRecord
+from clearway.ingestion.changes import find_unexpired_keys
+from clearway.ingestion.repository import list_zone_rows
+from clearway.logs import logger
+from clearway.zones.freshness import compute_feed_expiry
+from clearway.zones.models import FeedStatus, ZoneRow
+
+
+async def update_zone_totals(session: AsyncSession, status: FeedStatus, feed: FeedConfig) -> None:
+    rows = await list_zone_rows(session, feed.id)
+    end_times = [row.valid_to for row in rows if row.is_restricting]
+    status.zone_count = len(rows)
+    # NOTAMs are short-lived, so their expiry does not indicate an abandoned feed.
+    status.expires_at = None if feed.format == "notam" else compute_feed_expiry(end_times)
+
+
+def record_rejections(
+    status: FeedStatus,
+    stored_rows: Sequence[ZoneRow],
+    records: Sequence[RejectedRecord],
+    now: datetime,
+) -> None:
+    unexpired_keys = find_unexpired_keys(stored_rows, now)
+    status.rejected_record_count = len(records)
+    status.rejected_records = report_rejected_records(records, unexpired_keys)
+    for record in status.rejected_records:
+        logger.warning(
+            "feed_record_rejected",
+            feed_id=status.feed_id,
+            record_index=record.record_index,
+            source_id=record.source_id,
+            reason=record.reason,
+        )

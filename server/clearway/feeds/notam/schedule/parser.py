@@ -23,7 +23,7 @@ def parse_schedule(
 ) -> tuple[DailyPeriod, ...] | None:
     """Return the UTC periods of `item_d`, or None unless all of it has exactly one reading.
 
-    Dates need a `valid_to`, which may be an estimate: without one they could recur every year.
+    Dates need a `valid_to`: in an open validity they could recur every month or year.
     """
     if len(item_d) > MAX_ITEM_D_LENGTH:
         return None

@@ -17,9 +17,12 @@ from clearway.auth.users import grant_approver, revoke_approver
 from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.errors import DomainError, StartupError
+from clearway.feed_reports.validation import format_report, parse_document, select_feed
+from clearway.feeds.errors import FeedError
 from clearway.fields import normalize_email
 from clearway.gateways.clock import SystemClock
 from clearway.ingestion.service import IngestionResult, ingest_feeds
+from clearway.ingestion.sources import read_file
 from clearway.live.router import MAX_SOCKET_MESSAGE_SIZE_BYTES
 from clearway.logs import configure_logging
 from clearway.migrations.runner import require_current_schema, run_migrations
@@ -73,6 +76,36 @@ def ingest_configured_feeds() -> None:
     require_current_schema(settings.database_url)
     result = asyncio.run(_run_ingestion(Database(settings.database_url), country_config))
     if result.errors_by_feed_id:
+        raise typer.Exit(1)
+
+
+@cli.command("validate-feed")
+def validate_feed_file(
+    path: Annotated[Path, typer.Argument(metavar="FILE", dir_okay=False)],
+    feed_format: Annotated[
+        str | None,
+        typer.Option("--format", metavar="FORMAT", parser=str.lower, help="ed269, ed318 or notam."),
+    ] = None,
+    feed_id: Annotated[
+        str | None, typer.Option("--feed", help="The configured feed whose rules apply.")
+    ] = None,
+    config_path: Annotated[
+        Path | None, typer.Option("--country-config", envvar="CLEARWAY_COUNTRY_CONFIG")
+    ] = None,
+) -> None:
+    """Report on a feed file. The exit status is 1 if it is unusable or has rejected records."""
+    country_config = load_country_config(config_path) if config_path else None
+    feeds = country_config.feeds if country_config else []
+    now = SystemClock().now()
+    try:
+        content = read_file(path)
+        feed = select_feed(feeds, path, content, feed_id=feed_id, feed_format=feed_format)
+        parsed_feed = parse_document(content, feed, country_config, now)
+    except FeedError as error:
+        typer.echo(f"Unusable document: {error}", err=True)
+        raise typer.Exit(1) from error
+    typer.echo(format_report(feed, parsed_feed, now))
+    if parsed_feed.rejected_records:
         raise typer.Exit(1)
 
 

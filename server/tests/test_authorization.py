@@ -115,6 +115,11 @@ ROUTE_CASES = {
     "GET /plans": RouteCase(SIGNED_IN, {"params": {"tab": "pending"}}),
     "POST /plans/preflight": RouteCase(SIGNED_IN, {"json": CHECK}),
     "GET /queue/plans": RouteCase(APPROVER),
+    "GET /feeds": RouteCase(APPROVER),
+    # The approver is authorized, but the feed has no such hold.
+    "POST /feeds/{id}/confirm-removals": RouteCase(
+        APPROVER._replace(approver=409), {"json": {"holdId": create_id()}}
+    ),
     "GET /flight-logs": RouteCase(SIGNED_IN),
     "GET /flight-logs/summary": RouteCase(SIGNED_IN),
     "GET /flight-logs/export": RouteCase(
@@ -192,6 +197,7 @@ async def record_ids(callers):
     """Maps the first segment of a path to the value of its `{id}`."""
     admin = callers["org_admin"]
     return {
+        "feeds": "main",
         "operators": admin.operator_id,
         "documents": await admin.create_document(),
         "drones": await admin.create_drone(),

@@ -54,3 +54,16 @@ async def test_reserved_position_is_outside_a_published_zone(client):
     _, latitude = await reserve_position(client)
 
     assert latitude > 50
+
+
+async def test_feed_faults_keep_zones_in_force(client):
+    faults = (await client.post("/dev/feed-faults")).json()
+
+    source_ids = {zone["sourceId"] for zone in (await client.get("/zones")).json()["zones"]}
+    assert {faults["rejectedSourceId"], *faults["heldSourceIds"]} <= source_ids
+
+
+async def test_feed_faults_cause_no_feed_defect(client):
+    (await client.post("/dev/feed-faults")).raise_for_status()
+
+    assert (await client.get("/zones")).json()["feedDefect"] is None

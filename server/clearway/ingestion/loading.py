@@ -2,15 +2,17 @@
 
 import asyncio
 import hashlib
+import pickle
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from pathlib import Path
 
 import clearway
 from clearway.country.config import CountryConfig
-from clearway.feeds.config import FeedConfig
+from clearway.feeds.config import FeedConfig, TerrainConfig
 from clearway.feeds.parser import parse_feed
 from clearway.feeds.results import ParsedFeed
+from clearway.feeds.terrain.grid import Terrain
 from clearway.ingestion.sources import fetch_document
 from clearway.zones.models import AppliedDocument, FeedStatus
 
@@ -33,7 +35,7 @@ async def load_feed(
     feed: FeedConfig, country_config: CountryConfig, status: FeedStatus, now: datetime
 ) -> LoadedFeed | None:
     """Return None if the source answers that the document is not modified."""
-    config_hash = _hash_config(feed, country_config)
+    config_hash = await asyncio.to_thread(_hash_config, feed, country_config)
     previous = _find_reusable_document(status, config_hash, now)
     document = await fetch_document(feed.source, previous.conditional_headers if previous else None)
     if document is None:
@@ -83,8 +85,18 @@ def _hash_config(feed: FeedConfig, country_config: CountryConfig) -> str:
     inputs = (
         SERVER_CODE_HASH,
         feed.model_dump_json(),
-        country_config.terrain.model_dump_json(),
+        _hash_terrain(country_config.terrain),
         country_config.time_zone.key,
         country_config.country.coverage.model_dump_json(),
     )
     return hashlib.sha256("\n".join(inputs).encode()).hexdigest()
+
+
+def _hash_terrain(terrain: Terrain) -> str:
+    digest = hashlib.sha256()
+    if isinstance(terrain, TerrainConfig):
+        digest.update(terrain.model_dump_json().encode())
+    else:
+        # buffer_callback receives the grid's elevation array without a copy.
+        digest.update(pickle.dumps(terrain, protocol=5, buffer_callback=digest.update))
+    return digest.hexdigest()

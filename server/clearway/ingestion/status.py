@@ -11,7 +11,7 @@ from clearway.feeds.results import RejectedRecord
 from clearway.ingestion.changes import find_unexpired_keys
 from clearway.ingestion.repository import list_zone_rows
 from clearway.logs import logger
-from clearway.zones.freshness import compute_feed_expiry
+from clearway.zones.freshness import can_feed_expire, compute_feed_expiry
 from clearway.zones.models import FeedStatus, ZoneRow
 
 
@@ -19,8 +19,7 @@ async def update_zone_totals(session: AsyncSession, status: FeedStatus, feed: Fe
     rows = await list_zone_rows(session, feed.id)
     end_times = [row.valid_to for row in rows if row.is_restricting]
     status.zone_count = len(rows)
-    # NOTAMs are short-lived, so their expiry does not indicate an abandoned feed.
-    status.expires_at = None if feed.format == "notam" else compute_feed_expiry(end_times)
+    status.expires_at = compute_feed_expiry(end_times) if can_feed_expire(feed.format) else None
 
 
 def record_rejections(

@@ -50,6 +50,11 @@ def _find_feed_defect(feeds: Sequence[FeedStatus], now: datetime) -> FeedDefect 
     return None
 
 
+def can_feed_expire(feed_format: str) -> bool:
+    """NOTAMs are short-lived, so their expiry does not indicate an abandoned feed."""
+    return feed_format != "notam"
+
+
 def compute_feed_expiry(end_times: Sequence[datetime | None]) -> datetime | None:
     """Return when over MAX_EXPIRED_ZONE_PERCENT of `end_times` have passed. None means never."""
     max_expired_count = len(end_times) * MAX_EXPIRED_ZONE_PERCENT // 100

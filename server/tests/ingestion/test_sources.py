@@ -10,7 +10,14 @@ async def test_download_follows_redirect(feed_server):
     feed_server.set_response("/new", body=b"document")
     url = feed_server.set_response("/old", status_code=302, headers={"Location": "/new"})
 
-    assert await fetch_document(url) == b"document"
+    assert (await fetch_document(url)).content == b"document"
+
+
+async def test_compressed_download_is_decompressed(feed_server):
+    body = gzip.compress(b"document")
+    url = feed_server.set_response("/feed", body=body, headers={"Content-Encoding": "gzip"})
+
+    assert (await fetch_document(url)).content == b"document"
 
 
 @pytest.mark.parametrize(
@@ -18,7 +25,9 @@ async def test_download_follows_redirect(feed_server):
     [
         ({"status_code": 503}, "status_code=503"),
         ({"status_code": 206, "body": b"[]"}, "status_code=206"),
-        ({"status_code": 302, "headers": {"Location": "/feed"}}, "TooManyRedirects"),
+        ({"status_code": 302, "headers": {"Location": "/feed"}}, "max_redirect_count=5"),
+        ({"status_code": 304}, "status_code=304"),
+        ({"body": b"[]", "headers": {"Content-Encoding": "gzip"}}, "not valid gzip"),
         ({"body": b"[]", "headers": {"Content-Length": 100}}, "RemoteProtocolError"),
     ],
 )

@@ -2,6 +2,7 @@ import asyncio
 import json
 import socket
 from contextlib import AsyncExitStack, asynccontextmanager
+from unittest.mock import AsyncMock
 
 import pytest
 import uvicorn
@@ -9,6 +10,12 @@ from websockets.asyncio.client import connect
 
 from clearway.app import create_app
 from clearway.context import get_app_context
+
+
+@pytest.fixture(autouse=True)
+def disable_scheduled_ingestion(monkeypatch):
+    """A worker's first ingestion would send events to approvers at an unpredictable time."""
+    monkeypatch.setattr("clearway.jobs.ingest_feeds", AsyncMock())
 
 
 @asynccontextmanager

@@ -17,6 +17,7 @@ class CannedResponse:
 
 class FeedRequestHandler(BaseHTTPRequestHandler):
     def do_GET(self):
+        self.server.request_headers.append(self.headers)
         response = self.server.responses_by_path[self.path]
         self.send_response_only(response.status_code)
         for name, value in ({"Content-Length": len(response.body)} | response.headers).items():
@@ -32,6 +33,7 @@ class FeedServer(ThreadingHTTPServer):
     def __init__(self):
         super().__init__(("127.0.0.1", 0), FeedRequestHandler)
         self.responses_by_path = {}
+        self.request_headers = []
         self.stop_event = threading.Event()
 
     def set_response(self, path, **response_fields):

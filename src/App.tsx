@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { LandingOrderAlert } from './components/clearance/LandingOrderAlert';
+import { LogbookPrefetcher } from './components/flight-log/LogbookPrefetcher';
 import { NotificationToast } from './components/notifications/NotificationToast';
 import { ToastHost } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
@@ -46,6 +47,7 @@ function RunningApp(): ReactElement {
       <RootNavigator onReady={() => system.hideSplashScreen()} />
       <ToastHost extraConfig={{ notification: (params) => <NotificationToast {...params} /> }} />
       <LandingOrderAlert />
+      <LogbookPrefetcher />
     </>
   );
 }

@@ -13,6 +13,7 @@ export interface FakePush {
 
 interface FakePushOptions {
   token: string;
+  hasPermission: () => boolean;
   requestPermission: () => boolean;
   /** The push whose tap started the app. */
   launchPush?: PushNotification;
@@ -20,6 +21,7 @@ interface FakePushOptions {
 
 export function createFakePush({
   token,
+  hasPermission,
   requestPermission,
   launchPush,
 }: FakePushOptions): FakePush {
@@ -30,6 +32,7 @@ export function createFakePush({
   return {
     gateway: {
       register: async () => (requestPermission() ? token : null),
+      hasPermission: async () => hasPermission(),
       onReceive(handler) {
         receiveHandlers.add(handler);
         return () => receiveHandlers.delete(handler);

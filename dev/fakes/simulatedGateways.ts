@@ -108,6 +108,7 @@ export function createSimulatedPush(
 ): FakePush {
   return createFakePush({
     token: `simulated-${crypto.randomUUID()}`,
+    hasPermission: () => device.getState().pushPermission === 'granted',
     requestPermission: () => requestPermission(device, 'pushPermission') === 'granted',
     launchPush,
   });

@@ -13,6 +13,7 @@ if (!apiBaseUrl) {
 
 const push = createFakePush({
   token: `simulated-${deviceAdapters.system.createUuid()}`,
+  hasPermission: () => true,
   requestPermission: () => true,
 });
 const adapters = { ...deviceAdapters, push: push.gateway };

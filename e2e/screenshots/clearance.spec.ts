@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { DeviceState } from '../../dev/fakes/simulatedDevice';
 import { getDestination } from '../../src/domain/geometry/distance';
 import type { Plan } from '../../src/types/api';
-import { createUser, launchAs } from '../support/accounts';
+import { createUser, launchAs, sendRequestAs } from '../support/accounts';
 import {
   createClearancePlan,
   decideClearance,
@@ -52,6 +52,17 @@ async function openGrantedClearance(page: Page): Promise<Plan> {
 
 async function openRevokedClearance(page: Page): Promise<void> {
   await decideClearance(page.request, await openGrantedClearance(page), 'revoke');
+  await pressButton(page, 'I am landing');
+}
+
+async function openLandingOrder(page: Page): Promise<void> {
+  const plan = await openGrantedClearance(page);
+  const approver = await createUser(page.request, 'approver');
+  // The refetched plan would show the revocation that accompanies the order.
+  await page.route(`**/plans/${plan.id}`, () => undefined);
+  await sendRequestAs(page.request, approver, 'POST', `/plans/${plan.id}/landing-order`, {
+    data: { id: crypto.randomUUID(), reason: 'A rescue helicopter is on its way.' },
+  });
   await pressButton(page, 'I am landing');
 }
 
@@ -111,6 +122,11 @@ captureScreens({
   'clearance-ended': async (page) => {
     await shiftPlan(page.request, await openGrantedClearance(page), -90 * 60);
     await waitForHeading(page, 'Flight time is over');
+  },
+  'clearance-landing-ordered': openLandingOrder,
+  'clearance-next-flight-ordered': async (page) => {
+    await openRevokedClearance(page);
+    await pressButton(page, 'Back');
   },
   'clearance-revoked': openRevokedClearance,
   'clearance-timeline': async (page) => {

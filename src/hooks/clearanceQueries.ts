@@ -5,8 +5,9 @@ import { findPositionBlocker, type PositionBlocker } from '../domain/clearance/p
 import { useAdapters } from '../platform/AdaptersContext';
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { PLANS_KEY } from '../services/queryKeys';
 import type { Plan } from '../types/api';
-import { PLAN_DETAILS_KEY, PLANS_KEY } from './planQueries';
+import { PLAN_DETAILS_KEY } from './planQueries';
 import { getFreshFix } from './useLocation';
 import { useServices } from './useServices';
 

@@ -45,7 +45,10 @@ async function createExportFile(
     : sharing.createCsvFile(getBaseName(dateRange), bytes);
 }
 
-/** Opens the share sheet with an export. Unmounting discards a pending one and deletes the files. */
+/**
+ * Opens the share sheet with an export, unless the component has unmounted by then. The file stays
+ * until the next export, launch or sign-out, because an Android receiver can read it late.
+ */
 export function useFlightLogExportMutation(): UseMutationResult<void, Error, ExportRequest> {
   const { api } = useServices();
   const { sharing } = useAdapters();
@@ -55,15 +58,14 @@ export function useFlightLogExportMutation(): UseMutationResult<void, Error, Exp
     isMountedRef.current = true;
     return () => {
       isMountedRef.current = false;
-      sharing.deleteExportFiles();
     };
-  }, [sharing]);
+  }, []);
 
   return useMutation({
     async mutationFn(request) {
+      sharing.deleteExportFiles();
       const file = await createExportFile(api, sharing, request);
       if (isMountedRef.current) await sharing.shareFile(file);
-      else sharing.deleteExportFiles();
     },
   });
 }

@@ -8,13 +8,15 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { getChartStart } from '../domain/flight-log/months';
 import { sendRequest } from '../services/api/client';
+import { FLIGHT_LOGS_KEY } from '../services/queryKeys';
 import type { FlightLog, FlightLogPage, FlightLogSummary } from '../types/api';
 import { useAccountQuery } from './accountQueries';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { useCurrentMinuteMs } from './useCurrentMinuteMs';
 import { useServices } from './useServices';
 
-const FLIGHT_LOGS_KEY = ['flightLogs'];
 const LISTS_KEY = [...FLIGHT_LOGS_KEY, 'list'];
 
 export interface LogFilters {
@@ -23,7 +25,7 @@ export interface LogFilters {
   incident?: boolean;
 }
 
-export interface LogQuery extends LogFilters {
+interface LogQuery extends LogFilters {
   from?: string;
   to?: string;
 }
@@ -32,7 +34,10 @@ export function isUnfiltered(query: LogQuery): boolean {
   return Object.values(query).every((value) => value === undefined);
 }
 
-export function useFlightLogsQuery(query: LogQuery): UseInfiniteQueryResult<FlightLog[]> {
+export function useFlightLogsQuery(
+  query: LogQuery,
+  { isEnabled = true } = {},
+): UseInfiniteQueryResult<FlightLog[]> {
   const { api } = useServices();
 
   return useInfiniteQuery({
@@ -43,6 +48,7 @@ export function useFlightLogsQuery(query: LogQuery): UseInfiniteQueryResult<Flig
         api.GET('/flight-logs', { params: { query: { ...query, cursor } }, signal }),
       ),
     select: flattenPages<FlightLog>,
+    enabled: isEnabled,
     meta: { isPersisted: isUnfiltered(query) },
   });
 }
@@ -62,6 +68,13 @@ export function useFlightSummaryQuery(query: LogQuery = {}): UseQueryResult<Flig
     // The chart's query has only `from`.
     meta: { isPersisted: isUnfiltered({ ...query, from: undefined }) },
   });
+}
+
+/** The summary of the months in the chart. */
+export function useYearSummaryQuery(filters: LogFilters = {}): UseQueryResult<FlightLogSummary> {
+  const from = getChartStart(useCurrentMinuteMs()).toISOString();
+
+  return useFlightSummaryQuery({ ...filters, from });
 }
 
 function findListedLog(queryClient: QueryClient, logId: string): FlightLog | undefined {

@@ -3,10 +3,11 @@ import { useEffect } from 'react';
 
 import { type ApiClient, sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { PLANS_KEY } from '../services/queryKeys';
 import { setAcknowledgedOrderIds, useLandingOrderStore } from '../store/landingOrderStore';
 import { useIsSignedIn } from '../store/sessionStore';
 import type { LandingOrder, Plan, PlanDetail } from '../types/api';
-import { FLIGHT_POLL_INTERVAL_MS, PLAN_DETAILS_KEY, PLANS_KEY, usePlansQuery } from './planQueries';
+import { FLIGHT_POLL_INTERVAL_MS, PLAN_DETAILS_KEY, usePlansQuery } from './planQueries';
 import { useServerMinuteMs } from './useServerClock';
 import { useServices } from './useServices';
 
@@ -24,11 +25,13 @@ function isInFlight({ status, start }: Plan, nowMs: number): boolean {
   return status === 'active' || (status === 'approved' && Date.parse(start) <= nowMs);
 }
 
-/** Whether the server lists an unacknowledged order for the plan. Sends no request. */
-export function useHasLandingOrder(planId: string): boolean {
+/** The order in force for an approved or active plan, acknowledged or not. Sends no request. */
+export function useLandingOrder({ id, landingOrder, status }: Plan): LandingOrder | null {
   const { data } = useQuery({ ...getOrdersQueryOptions(useServices().api), enabled: false });
 
-  return data?.some((order) => order.planId === planId) ?? false;
+  if (status !== 'approved' && status !== 'active') return null;
+  // An order can reach the device before the plan that contains it.
+  return data?.find((order) => order.planId === id) ?? landingOrder;
 }
 
 function useSendAcknowledgement(): (order: LandingOrder) => void {

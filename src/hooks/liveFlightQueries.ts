@@ -8,9 +8,9 @@ import {
 
 import { type ApiClient, sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { PLANS_KEY } from '../services/queryKeys';
 import type { FlightPage, PlanWithPhone } from '../types/api';
 import { fetchAllPages } from './pagination';
-import { PLANS_KEY } from './planQueries';
 import { QUEUE_KEY } from './planReviewQueries';
 import { useRecordId } from './useRecordId';
 import { recordServerTime } from './useServerClock';
@@ -28,10 +28,11 @@ export function fetchFlights(
   path: '/live/flights' | '/queue/clearances',
 ): Promise<PlanWithPhone[]> {
   return fetchAllPages(async (cursor) => {
+    const requestStartMs = Date.now();
     const page = await sendRequest((signal) =>
       api.GET(path, { params: { query: { cursor } }, signal }),
     );
-    recordServerTime(page.serverTime);
+    recordServerTime(page.serverTime, requestStartMs);
     // openapi-fetch widens the tuple type of a position to number[].
     return page as FlightPage;
   });

@@ -10,12 +10,13 @@ import { useDebounce } from 'use-debounce';
 
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { PLANS_KEY } from '../services/queryKeys';
 import { showStorageErrorToast } from '../services/toasts';
 import type { Drone, Pilot, PlanDetail, PlanRequest, Preflight } from '../types/api';
 import { ACCOUNT_KEY, useAccountQuery } from './accountQueries';
 import { useDronesQuery } from './droneQueries';
 import { usePilotsQuery } from './pilotQueries';
-import { PLAN_DETAILS_KEY, PLANS_KEY } from './planQueries';
+import { PLAN_DETAILS_KEY } from './planQueries';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useServices } from './useServices';
 
@@ -23,7 +24,7 @@ import { useServices } from './useServices';
 const PREFLIGHT_KEY = [...ACCOUNT_KEY, 'preflight'];
 const PREFLIGHT_DEBOUNCE_MS = 300;
 
-export interface FleetQueries {
+interface FleetQueries {
   dronesQuery: UseQueryResult<Drone[]>;
   pilotsQuery: UseQueryResult<Pilot[]>;
 }

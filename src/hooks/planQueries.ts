@@ -2,6 +2,7 @@
 import {
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -15,6 +16,7 @@ import { useEffect, useMemo } from 'react';
 
 import { type ApiClient, sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { PLANS_KEY } from '../services/queryKeys';
 import { useIsSignedIn } from '../store/sessionStore';
 import type { Plan, PlanDetail, PlanPage, PlanTab } from '../types/api';
 import type { DateRange } from '../types/dates';
@@ -22,7 +24,6 @@ import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { recordServerTime } from './useServerClock';
 import { useServices } from './useServices';
 
-export const PLANS_KEY = ['plans'];
 export const PLAN_DETAILS_KEY = [...PLANS_KEY, 'detail'];
 
 export const FLIGHT_POLL_INTERVAL_MS = 10_000;
@@ -70,10 +71,11 @@ function getPlanQueryOptions(api: ApiClient, planId: string): UseQueryOptions<Pl
   return {
     queryKey: [...PLAN_DETAILS_KEY, planId],
     queryFn: async () => {
+      const requestStartMs = Date.now();
       const plan = await sendRequest((signal) =>
         api.GET('/plans/{id}', { params: { path: { id: planId } }, signal }),
       );
-      recordServerTime(plan.serverTime);
+      recordServerTime(plan.serverTime, requestStartMs);
       return plan as PlanDetail;
     },
     meta: { isPersisted: true },
@@ -107,17 +109,25 @@ function getRevisionKey({ version, clearance, landingOrder }: Plan): string {
   return [version, clearance?.id, clearance?.status, landingOrder?.id].join();
 }
 
+/** Keeps the data during the refetch, so that an open screen does not lose its state. */
+async function refetchOrResetQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.refetchQueries({ queryKey });
+  await queryClient.resetQueries({ queryKey, predicate: ({ state }) => state.status === 'error' });
+}
+
 /** Without this, a plan that was rejected since its last visit would open offline as approved. */
 function removeOutdatedDetails(queryClient: QueryClient, plans: Plan[]): void {
   const revisionKeysByPlanId = new Map(plans.map((plan) => [plan.id, getRevisionKey(plan)]));
-  const details = queryClient.getQueriesData<PlanDetail>({
-    queryKey: PLAN_DETAILS_KEY,
-    type: 'inactive',
-  });
 
-  for (const [queryKey, detail] of details) {
-    if (detail && getRevisionKey(detail) !== revisionKeysByPlanId.get(detail.id)) {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: PLAN_DETAILS_KEY })) {
+    const { queryKey } = query;
+    const detail = queryClient.getQueryData<PlanDetail>(queryKey);
+    if (!detail || getRevisionKey(detail) === revisionKeysByPlanId.get(detail.id)) continue;
+
+    if (!query.isActive()) {
       queryClient.removeQueries({ queryKey });
+    } else if (detail.status === 'approved' || detail.status === 'active') {
+      void refetchOrResetQuery(queryClient, queryKey);
     }
   }
 }

@@ -13,9 +13,9 @@ import {
 import { hasErrorCode } from '../services/api/ApiError';
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { PLANS_KEY } from '../services/queryKeys';
 import type { Category, PlanDetail, PlanReview, QueuePage, QueuePlan } from '../types/api';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
-import { PLANS_KEY } from './planQueries';
 import { recordServerTime } from './useServerClock';
 import { useServices } from './useServices';
 
@@ -70,10 +70,11 @@ export function usePlanReviewQuery(planId: string): UseQueryResult<PlanReview> {
   return useQuery({
     queryKey: [...PLANS_KEY, 'review', planId],
     queryFn: async () => {
+      const requestStartMs = Date.now();
       const review = await sendRequest((signal) =>
         api.GET('/plans/{id}/review', { params: { path: { id: planId } }, signal }),
       );
-      recordServerTime(review.plan.serverTime);
+      recordServerTime(review.plan.serverTime, requestStartMs);
       return review as PlanReview;
     },
   });

@@ -34,7 +34,7 @@ export function useOpenNotification(): (notification: PushNotification) => void 
   const { queryClient } = useServices();
   const { mutate: markRead } = useMarkNotificationReadMutation();
 
-  return ({ id, targetType, targetId }) => {
+  return ({ id, kind, targetType, targetId }) => {
     // A push can stay in the system's tray after sign-out.
     const isSignedIn = useSessionStore.getState().session !== null;
     if (isSignedIn) markRead(id);
@@ -44,11 +44,15 @@ export function useOpenNotification(): (notification: PushNotification) => void 
       case 'plan':
         return navigation.navigate('Plan', { planId: targetId });
       case 'planReview':
-        return navigation.navigate('PlanReview', { planId: targetId });
+        return navigation.navigate(kind === 'clearance' ? 'ClearanceReview' : 'PlanReview', {
+          planId: targetId,
+        });
       case 'messages':
         return navigation.navigate('Messages', { planId: targetId });
       case 'profile':
         return navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
+      case 'feeds':
+        return navigation.navigate('FeedList');
       case 'zone':
         navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
         void openZoneSheet(queryClient, targetId);

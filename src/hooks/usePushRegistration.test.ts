@@ -1,5 +1,9 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
 import { createStubApi, type StubApi } from '../../dev/stub-api/stubApi';
 import { launchApp, launchSignedIn, TEST_NOW } from '../../dev/testing/launchApp';
+import { openTab, pressButton } from '../../dev/testing/screenSteps';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -40,4 +44,16 @@ test('a failed upload is retried at the next launch', async () => {
   await launchApp({ fetch: stubApi.fetch, fileStore, secureStore });
 
   expect(listUploads(stubApi)).toHaveLength(2);
+});
+
+test('a failed token request is not shown as a denied permission', async () => {
+  const { push } = await launchSignedIn(createStubApi());
+  jest.spyOn(push.gateway, 'register').mockResolvedValue(null);
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+
+  await openTab('Profile');
+  await pressButton('Settings');
+
+  expect(screen.getByText('Allowed, but not connected yet')).toBeOnTheScreen();
 });

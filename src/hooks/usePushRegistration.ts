@@ -1,12 +1,21 @@
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
+import type { PushGateway } from '../platform/adapters';
 import { useAdapters } from '../platform/AdaptersContext';
 import { type ApiClient, sendRequest } from '../services/api/client';
-import { setPushEnabled } from '../store/pushStore';
+import { type PushStatus, setPushStatus } from '../store/pushStore';
 import { useIsConnected, useIsInForeground } from './useDeviceStatus';
 import { useServices } from './useServices';
 import { useSessionToken } from './useSessionToken';
+
+async function registerDevice(
+  push: PushGateway,
+): Promise<{ pushToken: string | null; status: PushStatus }> {
+  const pushToken = await push.register();
+  if (pushToken !== null) return { pushToken, status: 'on' };
+  return { pushToken, status: (await push.hasPermission()) ? 'unavailable' : 'off' };
+}
 
 function uploadPushToken(api: ApiClient, token: string): Promise<unknown> {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -28,11 +37,10 @@ export function usePushRegistration(): void {
     if (sessionToken === null || !isInForeground) return;
     let isCurrent = true;
 
-    push
-      .register()
-      .then(async (pushToken) => {
+    registerDevice(push)
+      .then(async ({ pushToken, status }) => {
         if (!isCurrent) return;
-        setPushEnabled(pushToken !== null);
+        setPushStatus(status);
         if (pushToken === null || !isConnected) return;
         const lastUpload = lastUploadRef.current;
         if (lastUpload?.sessionToken === sessionToken && lastUpload.pushToken === pushToken) return;

@@ -7,13 +7,18 @@ import { useServerClockStore } from '../store/serverClockStore';
 const SAMPLE_INTERVAL_MS = 250;
 /** A smaller change is network jitter, which would make a countdown step backwards. */
 const MIN_OFFSET_CHANGE_MS = 1000;
+const MAX_ROUND_TRIP_MS = 2000;
 
-/** Call with the `serverTime` of a response as it arrives, never with a cached one. */
-export function recordServerTime(serverTime: string): void {
+/**
+ * Call with the `serverTime` of a response as it arrives, never with a cached one.
+ * `requestStartMs` is on the device's clock.
+ */
+export function recordServerTime(serverTime: string, requestStartMs: number): void {
   const offsetMs = Date.parse(serverTime) - Date.now();
-  if (Math.abs(offsetMs - useServerClockStore.getState().offsetMs) >= MIN_OFFSET_CHANGE_MS) {
-    useServerClockStore.setState({ offsetMs });
-  }
+  const changeMs = offsetMs - useServerClockStore.getState().offsetMs;
+  // A response delayed by the network or a suspension gives only a lower bound of the offset.
+  if (changeMs < 0 && Date.now() - requestStartMs > MAX_ROUND_TRIP_MS) return;
+  if (Math.abs(changeMs) >= MIN_OFFSET_CHANGE_MS) useServerClockStore.setState({ offsetMs });
 }
 
 function subscribeToClock(onTick: () => void): () => void {

@@ -6,7 +6,7 @@ import { buildZone } from '../../dev/fakes/zoneFactory';
 import { buildZoneDelta } from '../../dev/stub-api/records';
 import { createStubApi } from '../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../dev/testing/screenSteps';
 import { useAirspaceStore } from '../store/airspaceStore';
 import { useSessionStore } from '../store/sessionStore';
 

@@ -34,6 +34,8 @@ export interface NetworkGateway {
 export interface PushGateway {
   /** Prompts for the permission. Resolves to null if that is denied or the device has no token. */
   register(): Promise<string | null>;
+  /** Reads the permission without a prompt. */
+  hasPermission(): Promise<boolean>;
   /** Reports a push that arrives in the foreground, for which the system shows nothing. */
   onReceive(handler: (notification: PushNotification) => void): Unsubscribe;
   /** Reports a tapped push, including the one that started the app. */

@@ -11,7 +11,7 @@ import { createQueryClient } from './queryClient';
 import { createUserList, type UserList } from './storage/userList';
 
 /** The objects that live as long as the app. */
-export interface Services extends Pick<PlatformAdapters, 'fileStore' | 'secureStore'> {
+export interface Services extends Pick<PlatformAdapters, 'fileStore' | 'secureStore' | 'sharing'> {
   api: ApiClient;
   apiBaseUrl: string;
   airspaceCache: AirspaceCache;
@@ -21,7 +21,7 @@ export interface Services extends Pick<PlatformAdapters, 'fileStore' | 'secureSt
 }
 
 export function createServices(
-  { fileStore, network, secureStore }: PlatformAdapters,
+  { fileStore, network, secureStore, sharing }: PlatformAdapters,
   apiBaseUrl: string,
 ): Services {
   const api = createApiClient(apiBaseUrl, network);
@@ -36,5 +36,6 @@ export function createServices(
     queryClient,
     recordedFlights: createUserList(fileStore, 'recorded-flights-v1', useRecordedFlightStore),
     secureStore,
+    sharing,
   };
 }

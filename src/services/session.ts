@@ -1,3 +1,4 @@
+import { setAcknowledgedOrderIds } from '../store/landingOrderStore';
 import { setPlanDefaults } from '../store/planDefaultsStore';
 import { setPrefersPilotMode } from '../store/preferencesStore';
 import { clearSession, type Session, setSession, useSessionStore } from '../store/sessionStore';
@@ -26,7 +27,9 @@ async function removeSession(services: Services): Promise<void> {
   clearSession();
   setPrefersPilotMode(false);
   setPlanDefaults({ droneId: null, pilotId: null });
+  setAcknowledgedOrderIds([]);
   services.queryClient.removeQueries();
+  services.sharing.deleteExportFiles();
 }
 
 /** Removes the session and everything that its user has on this device, unsent items included. */

@@ -1,12 +1,11 @@
 import { create } from 'zustand';
 
-interface PushState {
-  /** Whether the device gave a push token. Null until it has been asked. */
-  isEnabled: boolean | null;
-}
+/** `off`: the permission is denied. `unavailable`: it is granted, but the token request failed. */
+export type PushStatus = 'on' | 'off' | 'unavailable';
 
-export const usePushStore = create<PushState>(() => ({ isEnabled: null }));
+/** `status` is null until the first registration has finished. */
+export const usePushStore = create<{ status: PushStatus | null }>(() => ({ status: null }));
 
-export function setPushEnabled(isEnabled: boolean): void {
-  usePushStore.setState({ isEnabled });
+export function setPushStatus(status: PushStatus): void {
+  usePushStore.setState({ status });
 }

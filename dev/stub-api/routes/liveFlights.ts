@@ -37,7 +37,10 @@ export const liveFlightHandlers: LiveFlightHandlers = {
     getFlightPage(
       records,
       query,
-      ({ status, clearance }) => status === 'active' || clearance?.status === 'granted',
+      ({ status, clearance, landingOrder }) =>
+        status === 'active' ||
+        clearance?.status === 'granted' ||
+        landingOrder?.acknowledgedAt === null,
     ),
   'POST /clearances/{id}/grant': ({ records, params }) =>
     updateClearance(records, params.id, { status: 'granted' }),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import { useServerNowMs } from '../../hooks/useServerClock';
 import type { PlanDetail } from '../../types/api';
 import { PlanStatusNotice } from '../plans/PlanStatusNotice';
@@ -14,15 +15,25 @@ import { RequestBlockerNotice } from './RequestBlockerNotice';
 import { useClearanceState } from './useClearanceState';
 
 const CONTACT_TIMEOUT_MS = 60_000;
+/** `nowMs` lags behind the server by up to a round trip, the offset's jitter and its rounding. */
+const MAX_CLOCK_LAG_MS = 5000;
+
+/** Null when the age is unknown because the device's clock was set back since `serverTime`. */
+function getContactAgeMs(serverTime: string, nowMs: number): number | null {
+  const ageMs = nowMs - Date.parse(serverTime);
+  return ageMs < -MAX_CLOCK_LAG_MS ? null : Math.max(0, ageMs);
+}
 
 export function ClearanceContent({ plan }: { plan: PlanDetail }): ReactElement {
   const { t } = useTranslation();
   const nowMs = useServerNowMs();
   const state = useClearanceState(plan, nowMs);
+  const landingOrder = useLandingOrder(plan);
   const blocker = state.kind === 'request' ? state.blocker : null;
   const isFirstRequest = state.phase === 'notRequested';
-  const contactAgeMs = Math.max(0, nowMs - Date.parse(plan.serverTime));
-  const hasLostContact = state.kind === 'countdown' && contactAgeMs >= CONTACT_TIMEOUT_MS;
+  const contactAgeMs = getContactAgeMs(plan.serverTime, nowMs);
+  const hasLostContact =
+    state.kind === 'countdown' && (contactAgeMs === null || contactAgeMs >= CONTACT_TIMEOUT_MS);
 
   return (
     <>
@@ -48,7 +59,8 @@ export function ClearanceContent({ plan }: { plan: PlanDetail }): ReactElement {
         contactAgeMs={contactAgeMs}
         mapHeightPx={state.kind === 'countdown' ? 112 : 200}
       />
-      <PlanStatusNotice plan={plan} />
+      {/* The status card already shows a landing order. */}
+      {!landingOrder && <PlanStatusNotice plan={plan} />}
       <ClearancePlanRow plan={plan} nowMs={nowMs} />
     </>
   );

@@ -57,7 +57,14 @@ export function ClearanceCountdown({ state, nowMs }: ClearanceCountdownProps): R
         tone={TONES[phase]}
         remainingFraction={Math.min(1, (endMs - nowMs) / (endMs - startMs))}
       >
-        <Text role="timer" variant="segmentCountdown" maxFontSizeMultiplier={1}>
+        {/* A phone clips the glow at the text's padding edge. */}
+        <Text
+          role="timer"
+          variant="segmentCountdown"
+          hasGlow={phase === 'granted'}
+          className="-my-1 px-3 py-1"
+          maxFontSizeMultiplier={1}
+        >
           {formatCountdown(endMs - nowMs)}
         </Text>
         <Text variant="label" color="textTertiary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

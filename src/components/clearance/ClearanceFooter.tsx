@@ -10,15 +10,16 @@ import { RequestActions } from './RequestActions';
 import { useClearanceState } from './useClearanceState';
 
 export function ClearanceFooter({ plan }: { plan: Plan }): ReactElement {
-  const state = useClearanceState(plan, useServerNowMs());
+  const nowMs = useServerNowMs();
+  const state = useClearanceState(plan, nowMs);
 
   if (state.kind === 'request') return <RequestActions plan={plan} state={state} />;
-  if (getLogAction(plan) === null) return <MessagesButton plan={plan} />;
+  if (getLogAction(plan, nowMs) === null) return <MessagesButton plan={plan} />;
   return (
     <View className="flex-row items-end gap-2.5">
       <MessagesButton plan={plan} isCompact />
       <View className="flex-1">
-        <PlanLogButton plan={plan} />
+        <PlanLogButton plan={plan} nowMs={nowMs} />
       </View>
     </View>
   );

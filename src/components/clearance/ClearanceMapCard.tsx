@@ -13,8 +13,8 @@ import { DataStrip } from '../ui/DataStrip';
 
 interface ClearanceMapCardProps {
   plan: Plan;
-  /** The time since the server last confirmed the plan. */
-  contactAgeMs: number;
+  /** The time since the server last confirmed the plan, or null if it is unknown. */
+  contactAgeMs: number | null;
   mapHeightPx: number;
 }
 
@@ -26,10 +26,15 @@ export function ClearanceMapCard({
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatHeight } = useFormatters();
   const position = useLocationStore((state) => state.fix?.position);
-  const contactAge =
-    contactAgeMs < millisecondsInMinute
-      ? t('clearance.seconds', { seconds: millisecondsToSeconds(contactAgeMs) })
-      : formatDuration(contactAgeMs);
+
+  function getContactText(): string {
+    if (contactAgeMs === null) return t('clearance.contact.unknown');
+    const age =
+      contactAgeMs < millisecondsInMinute
+        ? t('clearance.seconds', { seconds: millisecondsToSeconds(contactAgeMs) })
+        : formatDuration(contactAgeMs);
+    return t('clearance.contact.age', { age });
+  }
 
   function getPositionText(): string {
     if (!position) return t('clearance.position.unknown');
@@ -54,10 +59,7 @@ export function ClearanceMapCard({
         cells={[
           { label: t('clearance.position.label'), value: getPositionText() },
           { label: t('clearance.maxHeight'), value: formatHeight(plan.maxHeightM) },
-          {
-            label: t('clearance.contact.label'),
-            value: t('clearance.contact.age', { age: contactAge }),
-          },
+          { label: t('clearance.contact.label'), value: getContactText() },
         ]}
       />
     </Card>

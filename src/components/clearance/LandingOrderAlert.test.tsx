@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { buildActiveFlight, buildLandingOrder } from '../../../dev/fakes/clearanceFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
+import { useLandingOrderStore } from '../../store/landingOrderStore';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -103,4 +104,16 @@ test('a failed acknowledgement is retried', async () => {
   await advanceClock();
 
   expect(api.records.plans[0]?.landingOrder?.acknowledgedAt).toEqual(expect.any(String));
+});
+
+test('signing out clears the acknowledged order ids', async () => {
+  await launchWithOrder();
+  await pressButton('I am landing');
+  await openTab('Profile');
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+  await pressButton('Sign out of this phone');
+
+  expect(useLandingOrderStore.getState().acknowledgedIds).toEqual([]);
 });

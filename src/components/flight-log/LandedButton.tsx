@@ -15,6 +15,7 @@ import { useAdapters } from '../../platform/AdaptersContext';
 import { useOutboxItems } from '../../store/outboxStore';
 import { useRecordedFlightStore } from '../../store/recordedFlightStore';
 import type { Plan } from '../../types/api';
+import { useClearanceState } from '../clearance/useClearanceState';
 import { Button } from '../ui/Button';
 import { DashedBanner } from '../ui/DashedBanner';
 import { LandedDialog } from './LandedDialog';
@@ -26,6 +27,8 @@ export function LandedButton({ plan }: { plan: Plan }): ReactElement {
   const { system } = useAdapters();
   const navigation = useRootNavigation();
   const nowMs = useServerNowMs();
+  const { phase } = useClearanceState(plan, nowMs);
+  const mayTakeOff = phase === 'granted' || phase === 'notRequired';
   const flight = useRecordedFlightStore(({ items }) =>
     items.find((item) => item.plan.id === plan.id),
   );
@@ -63,18 +66,20 @@ export function LandedButton({ plan }: { plan: Plan }): ReactElement {
       {flight && !isAirborne(flight) && !isDialogOpen ? (
         <View className="flex-row flex-wrap gap-2.5">
           <Button
-            variant="secondary"
+            variant={mayTakeOff ? 'secondary' : 'primary'}
             label={t('flightLog.landed.finish')}
             onPress={openLogForm}
             className="grow"
           />
-          <Button
-            icon="arrow-up"
-            label={t('flightLog.landed.takeOff')}
-            isLoading={saveMutation.isPending}
-            onPress={() => saveMutation.mutate(addTakeOff(flight, system.createUuid(), nowMs))}
-            className="grow"
-          />
+          {mayTakeOff && (
+            <Button
+              icon="arrow-up"
+              label={t('flightLog.landed.takeOff')}
+              isLoading={saveMutation.isPending}
+              onPress={() => saveMutation.mutate(addTakeOff(flight, system.createUuid(), nowMs))}
+              className="grow"
+            />
+          )}
         </View>
       ) : (
         <Button
@@ -87,6 +92,7 @@ export function LandedButton({ plan }: { plan: Plan }): ReactElement {
       {flight && isDialogOpen && (
         <LandedDialog
           flight={flight}
+          mayTakeOff={mayTakeOff}
           onFinish={openLogForm}
           onUndo={() => saveMutation.mutate(setLanding(flight, null), { onSuccess: closeDialog })}
           onClose={closeDialog}

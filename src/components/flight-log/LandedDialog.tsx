@@ -18,6 +18,7 @@ import { TextButton } from '../ui/TextButton';
 
 interface LandedDialogProps {
   flight: RecordedFlight;
+  mayTakeOff: boolean;
   onFinish: () => void;
   onUndo: () => void;
   onClose: () => void;
@@ -25,6 +26,7 @@ interface LandedDialogProps {
 
 export function LandedDialog({
   flight,
+  mayTakeOff,
   onFinish,
   onUndo,
   onClose,
@@ -49,16 +51,20 @@ export function LandedDialog({
           value={formatDuration(sumFlightTimeMs(legs))}
         />
       </Card>
-      <Text color="textSecondary">{t('flightLog.landed.message')}</Text>
+      <Text color="textSecondary">
+        {t(mayTakeOff ? 'flightLog.landed.message' : 'flightLog.landed.noTakeOff')}
+      </Text>
       <View className="gap-1">
         <View className="flex-row flex-wrap gap-2.5">
-          <Button
-            variant="secondary"
-            icon="battery-charging"
-            label={t('flightLog.landed.flyAgain')}
-            onPress={onClose}
-            className="grow"
-          />
+          {mayTakeOff && (
+            <Button
+              variant="secondary"
+              icon="battery-charging"
+              label={t('flightLog.landed.flyAgain')}
+              onPress={onClose}
+              className="grow"
+            />
+          )}
           <Button
             icon="checkmark"
             label={t('flightLog.landed.finish')}

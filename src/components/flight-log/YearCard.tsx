@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatFlightTime } from '../../domain/flight-log/flightTime';
-import { getChartStart, listChartMonths } from '../../domain/flight-log/months';
-import { type LogFilters, useFlightSummaryQuery } from '../../hooks/flightLogQueries';
+import { listChartMonths } from '../../domain/flight-log/months';
+import { type LogFilters, useYearSummaryQuery } from '../../hooks/flightLogQueries';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { Banner } from '../ui/Banner';
 import { Skeleton } from '../ui/Skeleton';
@@ -15,7 +15,7 @@ import { MonthChart } from './MonthChart';
 export function YearCard({ filters }: { filters: LogFilters }): ReactElement {
   const { t } = useTranslation();
   const nowMs = useCurrentMinuteMs();
-  const query = useFlightSummaryQuery({ ...filters, from: getChartStart(nowMs).toISOString() });
+  const query = useYearSummaryQuery(filters);
 
   if (query.isPending) return <Skeleton className="h-[204px] rounded-card" />;
   if (query.data === undefined) {

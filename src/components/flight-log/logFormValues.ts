@@ -3,7 +3,7 @@ import { type Leg, type RecordedFlight, resolveLegs } from '../../domain/flight-
 import type { OutboxRecord } from '../../store/outboxStore';
 import type { FlightLogRequest } from '../../types/api';
 
-export interface LegValues extends Leg {
+interface LegValues extends Leg {
   /** As typed, with an optional unit. */
   maxHeightM: string;
   incident: boolean;

@@ -17,7 +17,7 @@ import { PilotPhone } from './PilotPhone';
 function listActions(flight: PlanWithPhone): FlightAction[] {
   const { clearance, landingOrder, status } = flight;
   const actions: FlightAction[] = [];
-  if (clearance?.status === 'granted') {
+  if (status !== 'completed' && clearance?.status === 'granted') {
     actions.push({ type: 'revoke', flight, clearanceId: clearance.id });
   }
   if (status === 'active' && landingOrder?.acknowledgedAt !== null) {
@@ -49,7 +49,13 @@ export function LiveFlightCard({ flight, mapButton, onAction }: LiveFlightCardPr
       {landingOrder && <LandingOrderStatus order={landingOrder} />}
       <View className="flex-row items-center pr-3.5">
         <View className="flex-1">
-          <ReviewPlanRow plan={flight} />
+          <ReviewPlanRow plan={flight}>
+            {flight.status === 'completed' && (
+              <Text variant="caption" color="prohibitedLight" className="mt-1">
+                {t('live.planEnded')}
+              </Text>
+            )}
+          </ReviewPlanRow>
         </View>
         {mapButton}
       </View>

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getContactChannels } from '../../domain/zones/contactChannels';
-import { useAdapters } from '../../platform/AdaptersContext';
-import { showErrorToast } from '../../services/toasts';
+import { useOpenContactUrl } from '../../hooks/useOpenContactUrl';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
@@ -14,7 +13,7 @@ interface PilotPhoneProps {
 
 export function PilotPhone({ phone, isUrgent }: PilotPhoneProps): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const openContactUrl = useOpenContactUrl();
   const url = getContactChannels({ phone, email: null, url: null })[0]?.url;
 
   if (!phone || !url) {
@@ -30,9 +29,7 @@ export function PilotPhone({ phone, isUrgent }: PilotPhoneProps): ReactElement {
       label={phone}
       accessibilityLabel={t('live.call', { phone })}
       isHighlighted={isUrgent}
-      onPress={() =>
-        void system.openUrl(url).catch(() => showErrorToast(t('zone.contact.openFailed'), phone))
-      }
+      onPress={() => openContactUrl(url, phone)}
     />
   );
 }

@@ -8,9 +8,18 @@ import { Banner } from '../ui/Banner';
 export function PushDisabledBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { system } = useAdapters();
-  const isDisabled = usePushStore((state) => state.isEnabled === false);
+  const status = usePushStore((state) => state.status);
 
-  if (!isDisabled) return null;
+  if (status === 'unavailable') {
+    return (
+      <Banner
+        severity="warning"
+        icon="cloud-offline"
+        {...t('notifications.pushUnavailable', { returnObjects: true })}
+      />
+    );
+  }
+  if (status !== 'off') return null;
   return (
     <Banner
       severity="warning"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerMinuteMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -12,6 +13,7 @@ import { DataStrip } from '../ui/DataStrip';
 import { Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import { RequirementBadges } from '../zones/RequirementBadges';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { OpenClearanceButton } from './OpenClearanceButton';
 import { PlanStatusBadge } from './PlanStatusBadge';
 import { getPlanTitle } from './planTitle';
@@ -20,15 +22,18 @@ import { useFlightCells } from './useFlightCells';
 
 export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
   const { formatDuration, formatWeekdayDate } = useFormatters();
   const navigation = useRootNavigation();
   const nowMs = useServerMinuteMs();
   const flightCells = useFlightCells(plan);
+  const landingOrder = useLandingOrder(plan);
   const { atsCoordination, conditions, needsClearance, unreadMessageCount } = plan;
   const hasBadges =
     atsCoordination || needsClearance || conditions !== null || unreadMessageCount > 0;
 
   function getHeading(): string {
+    if (landingOrder) return t('plans.next.noTakeOff');
     const startMs = Date.parse(plan.start);
     if (startMs <= nowMs) {
       return t('plans.next.now', { duration: formatDuration(Date.parse(plan.end) - nowMs) });
@@ -39,7 +44,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
   }
 
   return (
-    <TintedCard tone="accent">
+    <TintedCard tone={landingOrder ? 'prohibited' : 'accent'}>
       <Pressable
         role="button"
         onPress={() => navigation.navigate('Plan', { planId: plan.id })}
@@ -47,16 +52,26 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
       >
         <View className="gap-1 px-4 py-3.5">
           <View className="mb-0.5 flex-row flex-wrap items-center justify-between gap-2">
-            <Text variant="label" color="accent">
+            <Text variant="label" color={landingOrder ? 'prohibitedLight' : 'accent'}>
               {getHeading()}
             </Text>
-            <PlanStatusBadge status={plan.status} />
+            {landingOrder ? (
+              <Badge
+                tone="prohibited"
+                icon="arrow-down"
+                label={t('clearance.phases.landingOrdered.title')}
+              />
+            ) : (
+              <PlanStatusBadge status={plan.status} />
+            )}
           </View>
           <Text variant="cardTitle" numberOfLines={3}>
             {getPlanTitle(plan, t)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {[plan.zones[0]?.name, plan.drone?.name].filter(Boolean).join(' · ')}
+            {[plan.zones[0] && formatZoneName(plan.zones[0]), plan.drone?.name]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
           {hasBadges && (
             <View className="mt-1.5 flex-row flex-wrap gap-1.5">
@@ -79,7 +94,11 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
           ]}
         />
       </Pressable>
-      <OpenClearanceButton plan={plan} className="m-3" />
+      <OpenClearanceButton
+        plan={plan}
+        variant={landingOrder ? 'secondary' : 'primary'}
+        className="m-3"
+      />
     </TintedCard>
   );
 }

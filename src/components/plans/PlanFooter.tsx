@@ -8,15 +8,15 @@ import { Button } from '../ui/Button';
 import { OpenClearanceButton } from './OpenClearanceButton';
 import { PlanLogButton } from './PlanLogButton';
 
-export function hasFooterAction(plan: Plan): boolean {
+export function hasFooterAction(plan: Plan, nowMs: number): boolean {
   return (
     plan.availableActions.includes('edit') ||
     getClearanceAction(plan) !== null ||
-    getLogAction(plan) !== null
+    getLogAction(plan, nowMs) !== null
   );
 }
 
-export function PlanFooter({ plan }: { plan: Plan }): ReactElement {
+export function PlanFooter({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 
@@ -29,8 +29,11 @@ export function PlanFooter({ plan }: { plan: Plan }): ReactElement {
           onPress={() => navigation.navigate('PlanForm', { planId: plan.id })}
         />
       )}
-      <OpenClearanceButton plan={plan} variant={getLogAction(plan) ? 'secondary' : 'primary'} />
-      <PlanLogButton plan={plan} />
+      <OpenClearanceButton
+        plan={plan}
+        variant={getLogAction(plan, nowMs) ? 'secondary' : 'primary'}
+      />
+      <PlanLogButton plan={plan} nowMs={nowMs} />
     </>
   );
 }

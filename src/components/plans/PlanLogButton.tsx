@@ -7,10 +7,10 @@ import type { Plan } from '../../types/api';
 import { LandedButton } from '../flight-log/LandedButton';
 import { Button } from '../ui/Button';
 
-export function PlanLogButton({ plan }: { plan: Plan }): ReactElement | null {
+export function PlanLogButton({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const action = getLogAction(plan);
+  const action = getLogAction(plan, nowMs);
 
   if (action === null) return null;
   if (action === 'land') return <LandedButton plan={plan} />;

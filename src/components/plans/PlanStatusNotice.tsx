@@ -2,10 +2,13 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import type { Plan } from '../../types/api';
+import { getLandingOrderSummary } from '../clearance/landingOrderSummary';
 import { Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import type { Tone } from '../ui/tones';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 
 interface Notice {
   tone: Tone;
@@ -32,10 +35,20 @@ function getNotice({ status, statusReason, conditions, rejectReason }: Plan, t: 
   return { tone: 'approvalRequired', title: t('plans.notices.conditions'), text: conditions };
 }
 
-/** The approver's conditions, or why the plan has its status. Renders nothing without either. */
+function getLandingNotice(summary: string, t: TFunction): Notice {
+  const { title, message } = t('clearance.phases.landingOrdered', { returnObjects: true });
+  const text = [message, summary].filter(Boolean).join('\n');
+  return { tone: 'prohibited', title, text };
+}
+
+/** A landing order, the approver's conditions, or why the plan has its status, if there is any. */
 export function PlanStatusNotice({ plan }: { plan: Plan }): ReactElement | null {
   const { t } = useTranslation();
-  const { tone, title, text } = getNotice(plan, t);
+  const formatZoneName = useZoneNameFormatter();
+  const landingOrder = useLandingOrder(plan);
+  const { tone, title, text } = landingOrder
+    ? getLandingNotice(getLandingOrderSummary(landingOrder, formatZoneName), t)
+    : getNotice(plan, t);
 
   if (!text) return null;
   return (

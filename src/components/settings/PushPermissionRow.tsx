@@ -9,7 +9,7 @@ import { ListRow } from '../ui/ListRow';
 export function PushPermissionRow(): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
-  const status = usePushStore((state) => (state.isEnabled ? 'on' : 'off'));
+  const status = usePushStore((state) => state.status ?? 'off');
 
   return (
     <ListRow

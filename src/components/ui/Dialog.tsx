@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { IsOnSurfaceContext } from './Card';
 import { IconButton } from './IconButton';
+import { useIsModalVisible } from './modalVisibility';
 import { Text } from './Text';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -20,12 +21,12 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
   const { t } = useTranslation();
   const { topPx, bottomPx } = useScreenInsets();
   const isMotionReduced = useReducedMotion();
-  const isScreenFocused = useIsFocused();
+  // A modal would cover the sign-in screen that opens when the session has expired.
+  const isVisible = useIsModalVisible(useIsFocused());
 
   return (
     <Modal
-      // A modal would cover the sign-in screen that opens when the session has expired.
-      visible={isScreenFocused}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,8 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { type ColorName, COLORS } from '../../constants/theme';
+import { applyOpacity, type ColorName, COLORS } from '../../constants/theme';
 
 const VARIANT_CLASSES = {
   alertTitle: 'font-title text-[46px] leading-[56px] narrow:text-[36px] narrow:leading-[44px]',
@@ -38,18 +42,28 @@ export const COMPACT_MAX_FONT_SCALE = 1.2;
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: TextVariant;
   color?: ColorName;
+  hasGlow?: boolean;
+}
+
+function getGlowStyle(color: ColorName): TextStyle {
+  return {
+    textShadowColor: applyOpacity(color, 0.6),
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: 10,
+  };
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
+  hasGlow = false,
   className,
   ...textProps
 }: TextProps): ReactElement {
   return (
     <NativeText
       className={clsx(VARIANT_CLASSES[variant], className)}
-      style={{ color: COLORS[color] }}
+      style={{ color: COLORS[color], ...(hasGlow && getGlowStyle(color)) }}
       maxFontSizeMultiplier={variant.endsWith('Title') ? 1.4 : 2}
       {...textProps}
     />

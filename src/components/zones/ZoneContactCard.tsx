@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type ContactChannel, getContactChannels } from '../../domain/zones/contactChannels';
+import { useOpenContactUrl } from '../../hooks/useOpenContactUrl';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useAdapters } from '../../platform/AdaptersContext';
-import { showErrorToast } from '../../services/toasts';
 import type { ZoneContact } from '../../types/api';
 import type { IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
@@ -22,14 +21,10 @@ const CHANNEL_ICONS: Record<ContactChannel['type'], IconName> = {
 export function ZoneContactCard({ contact }: { contact: ZoneContact }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { system } = useAdapters();
+  const openContactUrl = useOpenContactUrl();
   const { name, service, purpose, leadTimeMinutes } = contact;
   const isServiceInName = name?.includes(service ?? '');
   const contactName = isServiceInName ? name : [name, service].filter(Boolean).join(' · ');
-
-  function openChannel(url: string, text: string): void {
-    system.openUrl(url).catch(() => showErrorToast(t('zone.contact.openFailed'), text));
-  }
 
   return (
     <ListGroup>
@@ -52,7 +47,7 @@ export function ZoneContactCard({ contact }: { contact: ZoneContact }): ReactEle
           icon={CHANNEL_ICONS[type]}
           title={t(`zone.contact.channels.${type}`)}
           subtitle={text}
-          onPress={url === null ? undefined : () => openChannel(url, text)}
+          onPress={url === null ? undefined : () => openContactUrl(url, text)}
         />
       ))}
     </ListGroup>

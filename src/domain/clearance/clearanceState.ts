@@ -92,7 +92,7 @@ function getGrantedState(plan: Plan, clearance: Clearance, nowMs: number): Clear
   return { kind: 'countdown', phase: 'notYetValid', startMs, endMs: validFromMs };
 }
 
-/** Only the phase `granted` permits a take-off. */
+/** Only the phases `granted` and `notRequired` permit a take-off. */
 export function getClearanceState(input: ClearanceInput): ClearanceState {
   const { plan, nowMs } = input;
   const { clearance } = plan;

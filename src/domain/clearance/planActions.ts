@@ -10,7 +10,20 @@ export function getClearanceAction(plan: Plan): 'request' | 'show' | null {
   return availableActions.includes('requestClearance') ? 'request' : 'show';
 }
 
-export function getLogAction({ availableActions, logCount, status }: Plan): 'land' | 'log' | null {
+/** The server activates such a plan, but a device without a connection does not learn of it. */
+function isActivationDue(
+  { clearance, needsClearance, start, status }: Plan,
+  nowMs: number,
+): boolean {
+  const isCleared = !needsClearance || clearance?.status === 'granted';
+  return status === 'approved' && isCleared && Date.parse(start) <= nowMs;
+}
+
+export function getLogAction(plan: Plan, nowMs: number): 'land' | 'log' | null {
+  const { availableActions, logCount, status } = plan;
+
+  // Only the owners of an approved plan have the action `cancel`.
+  if (isActivationDue(plan, nowMs) && availableActions.includes('cancel')) return 'land';
   if (!availableActions.includes('logFlight')) return null;
   if (status === 'active') return 'land';
   return status === 'completed' && logCount === 0 ? 'log' : null;

@@ -126,3 +126,10 @@ test('onOpen ignores a response without a notificationId', () => {
 
   expect(handler).not.toHaveBeenCalled();
 });
+
+test.each([true, false])('hasPermission returns granted=%s without a prompt', async (granted) => {
+  setPermission({ granted, canAskAgain: true });
+
+  expect(await createPushGateway().hasPermission()).toBe(granted);
+  expect(mocked.requestPermissionsAsync).not.toHaveBeenCalled();
+});

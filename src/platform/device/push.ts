@@ -36,6 +36,10 @@ function forwardNotification(
   handler({ id, kind, targetType, targetId, title: title ?? '', body: body ?? '' });
 }
 
+async function hasPermission(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 export function createPushGateway(): PushGateway {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   let permissionPrompt: Promise<unknown> | undefined;
@@ -46,7 +50,7 @@ export function createPushGateway(): PushGateway {
     // One prompt per launch: closing Android's dialog resumes the app, which registers again.
     permissionPrompt ??= Notifications.requestPermissionsAsync();
     await permissionPrompt;
-    return (await Notifications.getPermissionsAsync()).granted;
+    return hasPermission();
   }
 
   async function fetchToken(): Promise<string | null> {
@@ -59,6 +63,8 @@ export function createPushGateway(): PushGateway {
   return {
     // The token request rejects without Google Play services, a Firebase file or a connection.
     register: () => fetchToken().catch(() => null),
+
+    hasPermission,
 
     onReceive(handler) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>

@@ -34,7 +34,7 @@ function deleteExportFiles(): void {
 }
 
 export function createSharingGateway(): SharingGateway {
-  // The previous process may have ended while the share sheet was open.
+  // Deletes the last export of the previous launch.
   deleteExportFiles();
 
   return {

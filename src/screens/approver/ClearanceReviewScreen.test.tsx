@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildUnregisteredAccount } from '../../../dev/fakes/accountFactory';
 import { buildClearance, buildClearancePlan } from '../../../dev/fakes/clearanceFactory';
-import { buildPlanReview } from '../../../dev/fakes/planFactory';
+import { buildNotification, buildPlanReview } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import { COLORS } from '../../constants/theme';
 import type { Clearance, PlanReview } from '../../types/api';
 
@@ -102,4 +102,18 @@ test('an approver cannot decide for their own operator', async () => {
 
   expect(screen.getByText('You belong to this operator')).toBeOnTheScreen();
   expect(screen.queryByText('Grant')).toBeNull();
+});
+
+test('a clearance notification opens the request', async () => {
+  const { push } = await openQueue([buildRequest()]);
+  const notification = buildNotification({
+    kind: 'clearance',
+    targetType: 'planReview',
+    targetId: plan.id,
+  });
+
+  act(() => push.emitOpen(notification));
+  await advanceClock();
+
+  expect(screen.getByRole('button', { name: /^Grant/ })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildOperatorDetail, buildUnregisteredAccount } from '../../../dev/fakes/accountFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { OperatorDetail } from '../../types/api';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));

@@ -5,7 +5,7 @@ import { buildActiveFlight, buildLandingOrder } from '../../../dev/fakes/clearan
 import { buildPlanReview } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { PlanDetail } from '../../types/api';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
@@ -43,6 +43,13 @@ describe('LiveScreen', () => {
     ]);
 
     expect(screen.getAllByText(/ survey$/)[0]).toHaveTextContent('Mast survey');
+  });
+
+  test('a completed flight with an unacknowledged order has a warning and no action', async () => {
+    await openLive([buildActiveFlight({ status: 'completed', landingOrder: buildLandingOrder() })]);
+
+    expect(screen.getByText(/the drone may still be flying/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Revoke|Order landing/ })).toBeNull();
   });
 
   test('shows the time of an acknowledgement', async () => {

@@ -5,7 +5,7 @@ import type { FakeSockets } from '../../../dev/fakes/fakeSockets';
 import { buildPlan, buildPlanReview } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { LiveResource, PlanReview } from '../../types/api';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));

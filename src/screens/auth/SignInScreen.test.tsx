@@ -7,7 +7,7 @@ import {
 } from '../../../dev/fakes/accountFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchApp, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 

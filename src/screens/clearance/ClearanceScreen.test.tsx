@@ -10,7 +10,7 @@ import { buildNotification } from '../../../dev/fakes/planFactory';
 import { DEFAULT_POSITION, type DeviceState } from '../../../dev/fakes/simulatedDevice';
 import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { pressButton } from '../../../dev/testing/profileSteps';
+import { pressButton } from '../../../dev/testing/screenSteps';
 import { getDestination } from '../../domain/geometry/distance';
 import type { PlanDetail } from '../../types/api';
 
@@ -143,4 +143,34 @@ test('an acknowledged landing order replaces the grant', async () => {
 
   expect(screen.getByText('Landing ordered')).toBeOnTheScreen();
   expect(screen.queryByText(/You may take off/)).toBeNull();
+});
+
+test('a device clock that is set back counts as lost contact', async () => {
+  const { device } = await openClearance(buildActiveFlight());
+  act(() => device.setState({ isOnline: false }));
+
+  jest.setSystemTime(new Date('2027-01-09T13:00:00Z'));
+  await advanceClock(1000);
+
+  expect(screen.getByText('No contact with the authority')).toBeOnTheScreen();
+});
+
+test('a poll that changes only the server time writes no file', async () => {
+  const { adapters } = await openClearance(buildActiveFlight());
+  const writeText = jest.spyOn(adapters.fileStore, 'writeText');
+
+  await advanceClock(11_000);
+
+  expect(writeText).not.toHaveBeenCalled();
+});
+
+test('a poll that changes the plan saves it', async () => {
+  const plan = buildActiveFlight();
+  const { adapters, api } = await openClearance(plan);
+  const writeText = jest.spyOn(adapters.fileStore, 'writeText');
+  api.records.plans = [{ ...plan, clearance: buildClearance({ status: 'revoked' }) }];
+
+  await advanceClock(11_000);
+
+  expect(writeText).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('"revoked"'));
 });

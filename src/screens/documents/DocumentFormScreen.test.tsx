@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import { MAX_FILE_SIZE_BYTES } from '../../services/documents/fileRules';
 
 let stubApi: StubApi;

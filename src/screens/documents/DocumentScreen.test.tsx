@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDocument } from '../../../dev/fakes/accountFactory';
 import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
 import { launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { Document } from '../../types/api';
 
 let stubApi: StubApi;

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildDrone } from '../../../dev/fakes/accountFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 
 const DRONE = buildDrone({ name: 'Survey One', classMark: 'C2', massG: 1050 });
 

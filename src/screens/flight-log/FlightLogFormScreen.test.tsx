@@ -4,7 +4,7 @@ import { buildDrone, buildPilot } from '../../../dev/fakes/accountFactory';
 import { buildPlan } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 import { useRecordedFlightStore } from '../../store/recordedFlightStore';
 
 const HEIGHT_LABEL = 'Maximum height reached (m)';

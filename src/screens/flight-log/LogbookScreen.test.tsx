@@ -4,7 +4,7 @@ import { buildDrone, buildUnregisteredAccount } from '../../../dev/fakes/account
 import { buildFlightLog } from '../../../dev/fakes/flightLogFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -68,4 +68,16 @@ test('the profile shows the total hours', async () => {
   await openTab('Profile');
 
   expect(screen.getByText('1:22')).toBeOnTheScreen();
+});
+
+test('a logbook that was never opened shows its logs and chart offline', async () => {
+  const api = createStubApi({ flightLogs: [buildFlightLog()] });
+  const { fileStore } = (await launchSignedIn(api)).adapters;
+  await advanceClock();
+  await launchSignedIn(api, { fileStore, deviceState: { isOnline: false } });
+
+  await openTab('Logbook');
+
+  expect(screen.getByText('Facade survey')).toBeOnTheScreen();
+  expect(screen.getByText('Last 12 months')).toBeOnTheScreen();
 });

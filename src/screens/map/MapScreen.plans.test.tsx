@@ -4,7 +4,7 @@ import { buildPlan } from '../../../dev/fakes/planFactory';
 import { buildCountry } from '../../../dev/fakes/zoneFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { pressButton } from '../../../dev/testing/profileSteps';
+import { pressButton } from '../../../dev/testing/screenSteps';
 import { COLORS } from '../../constants/theme';
 import type { Area, PlanDetail } from '../../types/api';
 

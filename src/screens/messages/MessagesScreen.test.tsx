@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildMessage, buildNotification, buildPlan } from '../../../dev/fakes/planFactory';
 import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, pressButton } from '../../../dev/testing/screenSteps';
 import type { Message, MessageRequest } from '../../types/api';
 
 const PLAN = buildPlan();

@@ -5,7 +5,7 @@ import { buildZone } from '../../../dev/fakes/zoneFactory';
 import { buildZoneDelta } from '../../../dev/stub-api/records';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchApp, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAccount, buildPilot } from '../../../dev/fakes/accountFactory';
 import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
 import { launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 

@@ -4,7 +4,7 @@ import { buildDrone, buildPilot } from '../../../dev/fakes/accountFactory';
 import type { StubRecords } from '../../../dev/stub-api/records';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 

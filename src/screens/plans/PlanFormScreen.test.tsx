@@ -11,7 +11,7 @@ import { buildZone } from '../../../dev/fakes/zoneFactory';
 import { buildZoneDelta, type StubRecords } from '../../../dev/stub-api/records';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { fillField, openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { Position } from '../../types/geometry';
 
 const CENTER: Position = [6.13, 49.61];

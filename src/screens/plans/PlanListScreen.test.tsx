@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildActiveFlight, buildLandingOrder } from '../../../dev/fakes/clearanceFactory';
 import { buildPlan } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { PlanDetail } from '../../types/api';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
@@ -89,4 +90,12 @@ test('a tab that was never opened is available offline after a restart', async (
   await selectPlanTab(/Pending/);
 
   expect(screen.getByText('Untitled draft')).toBeOnTheScreen();
+});
+
+test('the next flight shows an acknowledged landing order', async () => {
+  const landingOrder = buildLandingOrder({ acknowledgedAt: '2027-01-09T13:31:30Z' });
+
+  await openPlans([buildActiveFlight({ landingOrder })]);
+
+  expect(screen.getByText('Landing ordered')).toBeOnTheScreen();
 });

@@ -1,11 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildClearance, buildLandingOrder } from '../../../dev/fakes/clearanceFactory';
+import {
+  buildActiveFlight,
+  buildClearance,
+  buildLandingOrder,
+} from '../../../dev/fakes/clearanceFactory';
 import { buildNotification, buildPlan } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { pressButton } from '../../../dev/testing/profileSteps';
+import { pressButton } from '../../../dev/testing/screenSteps';
 import type { PlanDetail } from '../../types/api';
+
+const ACKNOWLEDGED_ORDER = buildLandingOrder({ acknowledgedAt: '2027-01-09T13:31:30Z' });
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -35,10 +41,7 @@ test.each<[string, Partial<PlanDetail>]>([
   ['I have landed', { status: 'active' }],
   ['Log this flight', { status: 'completed' }],
   ['Refused · Busy.', { clearance: buildClearance({ status: 'refused', reason: 'Busy.' }) }],
-  [
-    'Landing order acknowledged',
-    { landingOrder: buildLandingOrder({ acknowledgedAt: '2027-01-09T13:31:30Z' }) },
-  ],
+  ['Landing order acknowledged', { landingOrder: ACKNOWLEDGED_ORDER }],
 ])('shows "%s" when it applies', async (expectedText, overrides) => {
   await openPlan(buildPlan(overrides));
 
@@ -100,4 +103,57 @@ test('a plan that has left the unfinished plans does not open offline as approve
   await openPlan(plan, { fileStore, deviceState: { isOnline: false } });
 
   expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
+});
+
+test('an open plan that left the list and failed to refetch does not reopen as approved', async () => {
+  const plan = buildPlan({ status: 'approved' });
+  const api = createStubApi({ plans: [{ ...plan, status: 'rejected' }] });
+  const { fileStore } = (await openPlan(plan)).adapters;
+  api.failNextRequest('GET', '/plans/{id}', 'network');
+  api.failNextRequest('GET', '/plans/{id}', 'network');
+  api.failNextRequest('GET', '/plans/{id}', 'network');
+  await openPlan(plan, { fileStore, fetch: api.fetch });
+  await advanceClock();
+
+  await openPlan(plan, { fileStore, deviceState: { isOnline: false } });
+
+  expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
+});
+
+test('an acknowledged landing order stays visible', async () => {
+  await openPlan(buildActiveFlight({ landingOrder: ACKNOWLEDGED_ORDER }));
+
+  expect(screen.getByText(/do not take off again on this plan/)).toBeOnTheScreen();
+});
+
+describe.each<[string, Partial<PlanDetail>]>([
+  ['a landing order', { landingOrder: ACKNOWLEDGED_ORDER }],
+  ['the end of the plan', { end: '2027-01-09T13:31:00Z' }],
+])('after %s', (_name, overrides) => {
+  beforeEach(async () => {
+    await openPlan(buildActiveFlight(overrides));
+    await pressButton('I have landed');
+  });
+
+  test('the dialog does not offer another flight', () => {
+    expect(screen.getByText(/You may not take off again/)).toBeOnTheScreen();
+    expect(screen.queryByText('Fly again')).toBeNull();
+  });
+
+  test('the footer does not offer a take-off', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByText('Finish')).toBeOnTheScreen();
+    expect(screen.queryByText('Taking off now')).toBeNull();
+  });
+});
+
+test('an approved plan that starts while offline offers "I have landed"', async () => {
+  const { device } = await openPlan(buildPlan({ start: '2027-01-09T15:00:00Z' }));
+  act(() => device.setState({ isOnline: false }));
+
+  jest.setSystemTime(new Date('2027-01-09T15:00:00Z'));
+  await advanceClock(1000);
+
+  expect(screen.getByText('I have landed')).toBeOnTheScreen();
 });

@@ -16,18 +16,21 @@ import { QueryContent } from '../../components/query/QueryContent';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { usePlanQuery } from '../../hooks/planQueries';
+import { useServerMinuteMs } from '../../hooks/useServerClock';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function PlanScreen({ route }: RootScreenProps<'Plan'>): ReactElement {
   const { t } = useTranslation();
   const { planId } = route.params;
   const planQuery = usePlanQuery(planId);
+  const nowMs = useServerMinuteMs();
 
   return (
     <StackScreen
       title={planQuery.data ? getPlanTitle(planQuery.data, t) : t('plans.title')}
       footer={
-        planQuery.data && hasFooterAction(planQuery.data) && <PlanFooter plan={planQuery.data} />
+        planQuery.data &&
+        hasFooterAction(planQuery.data, nowMs) && <PlanFooter plan={planQuery.data} nowMs={nowMs} />
       }
       onRefresh={planQuery.refetch}
     >

@@ -7,7 +7,7 @@ import {
 } from '../../../dev/fakes/accountFactory';
 import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
 import { launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import { SESSION_SECRET_KEY } from '../../services/session';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));

@@ -10,7 +10,7 @@ import {
 } from '../../../dev/fakes/accountFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 
 const INVITATIONS = [{ pilotId: 'pilot-1', operatorName: 'Sample Films' }];
 const INVITED_ACCOUNT = buildUnregisteredAccount({

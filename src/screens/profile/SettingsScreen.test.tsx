@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchApp, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
-import { openTab, pressButton } from '../../../dev/testing/profileSteps';
+import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import { SESSION_SECRET_KEY } from '../../services/session';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));

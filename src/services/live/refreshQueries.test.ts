@@ -28,3 +28,17 @@ test('changes during one request share the next request', async () => {
 
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
+
+test('a running request does not delay the refetch of another query', async () => {
+  jest.useFakeTimers();
+  const { queryClient } = startFirstRequest();
+  void queryClient.prefetchQuery({
+    queryKey: ['plans', 'detail'],
+    queryFn: () => new Promise(jest.fn()),
+  });
+
+  void refreshQueries(queryClient, ['plans']);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(queryClient.getQueryData(['plans'])).toBe('approved');
+});

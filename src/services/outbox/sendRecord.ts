@@ -4,6 +4,7 @@ import type { OutboxRecord } from '../../store/outboxStore';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, sendRequest } from '../api/client';
 import { refreshQueries } from '../live/refreshQueries';
+import { FLIGHT_LOGS_KEY, PLANS_KEY } from '../queryKeys';
 
 async function sendPlanDraft(
   api: ApiClient,
@@ -13,7 +14,7 @@ async function sendPlanDraft(
   const { status } = await sendRequest((signal) =>
     api.PUT('/plans/{id}', { params: { path: { id } }, body, signal }),
   );
-  await refreshQueries(queryClient, ['plans']);
+  await refreshQueries(queryClient, PLANS_KEY);
   // The server ignores a late save of a plan that is no longer a draft.
   if (status !== 'draft') throw new ApiError('invalidStatus', `id=${id} status=${status}`, false);
 }
@@ -27,8 +28,8 @@ async function sendFlightLog(
     api.PUT('/flight-logs/{id}', { params: { path: { id } }, body, signal }),
   );
   await Promise.all([
-    refreshQueries(queryClient, ['flightLogs']),
-    refreshQueries(queryClient, ['plans']),
+    refreshQueries(queryClient, FLIGHT_LOGS_KEY),
+    refreshQueries(queryClient, PLANS_KEY),
   ]);
 }
 

@@ -7,12 +7,14 @@ from pathlib import Path
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, Field, ValidationError, field_validator
+from pydantic import AfterValidator, Discriminator, Field, Tag, ValidationError, field_validator
 
 from clearway.country.coverage import is_within_bounding_box, parse_coverage
 from clearway.country.schemas import Authority, Capital, Country
 from clearway.errors import StartupError, format_validation_error
 from clearway.feeds.config import ConfigModel, FeedConfig, TerrainConfig
+from clearway.feeds.terrain.geotiff import read_geotiff
+from clearway.feeds.terrain.grid import Terrain, TerrainGrid
 from clearway.geojson import MultiPolygon, Position
 
 
@@ -37,6 +39,20 @@ class AuthorityTable(ConfigModel):
     email: str
 
 
+class TerrainGridTable(ConfigModel):
+    grid_file: str
+
+
+def _get_terrain_tag(table: object) -> str:
+    return "grid" if isinstance(table, dict) and "grid_file" in table else "range"
+
+
+TerrainTable = Annotated[
+    Annotated[TerrainGridTable, Tag("grid")] | Annotated[TerrainConfig, Tag("range")],
+    Discriminator(_get_terrain_tag),
+]
+
+
 class CountryFile(ConfigModel):
     """The TOML document as written."""
 
@@ -48,7 +64,7 @@ class CountryFile(ConfigModel):
     capital: CapitalTable
     authority: AuthorityTable
     general_rules: list[GeneralRule] = Field(default_factory=list)
-    terrain: TerrainConfig
+    terrain: TerrainTable
     feeds: list[FeedConfig] = Field(min_length=1)
 
     @field_validator("feeds")
@@ -62,11 +78,11 @@ class CountryFile(ConfigModel):
 
 @dataclass(frozen=True)
 class CountryConfig:
-    """A `CountryFile` with its coverage loaded and its file sources made absolute."""
+    """A `CountryFile` with its coverage and terrain loaded and its file sources made absolute."""
 
     country: Country
     time_zone: ZoneInfo
-    terrain: TerrainConfig
+    terrain: Terrain
     feeds: list[FeedConfig]
 
 
@@ -105,7 +121,7 @@ def _read_country_config(path: Path) -> CountryConfig:
             is_sample_data=country_file.is_sample_data,
         ),
         time_zone=country_file.time_zone,
-        terrain=country_file.terrain,
+        terrain=_load_terrain(country_file.terrain, path.parent, coverage),
         feeds=[_resolve_source(feed, path.parent) for feed in country_file.feeds],
     )
 
@@ -115,6 +131,15 @@ def _read_coverage(path: Path) -> MultiPolygon:
         return parse_coverage(path.read_text("utf-8-sig"))
     except (OSError, ValueError) as error:
         raise ValueError(f"coverage_file: {error}") from error
+
+
+def _load_terrain(table: TerrainTable, config_directory: Path, coverage: MultiPolygon) -> Terrain:
+    if isinstance(table, TerrainConfig):
+        return table
+    try:
+        return TerrainGrid(read_geotiff(config_directory / table.grid_file), coverage)
+    except (OSError, ValueError) as error:
+        raise ValueError(f"terrain.grid_file={table.grid_file!r}: {error}") from error
 
 
 def _resolve_source(feed: FeedConfig, config_directory: Path) -> FeedConfig:

@@ -65,7 +65,7 @@ class MappingRule(ConfigModel):
 
 class FeedConfig(ConfigModel):
     id: str
-    format: Literal["ed269"]
+    format: Literal["ed269", "ed318", "notam"]
     source: str = Field(description="An http or https URL, or a file path.")
     rules: list[MappingRule] = []
 

@@ -7,7 +7,7 @@ from pyproj import Geod
 
 from clearway.feeds.errors import RecordError
 from clearway.feeds.records import Circle
-from clearway.geojson import Polygon, Ring
+from clearway.geojson import Polygon, Position, Ring
 
 COORDINATE_DECIMALS = 6
 GRID_SIZE_DEG = 10**-COORDINATE_DECIMALS
@@ -35,6 +35,13 @@ def build_polygons(projection: Circle | list[list[Ring]]) -> list[Polygon]:
         for rings in ring_lists
         for polygon in _build_valid_polygons(rings)
     ]
+
+
+def compute_center(polygons: list[Polygon]) -> Position:
+    """Return the center of the bounding box of `polygons`."""
+    positions = (position for polygon in polygons for position in polygon.coordinates[0])
+    longitudes, latitudes = zip(*positions, strict=True)
+    return (min(longitudes) + max(longitudes)) / 2, (min(latitudes) + max(latitudes)) / 2
 
 
 def _build_circle_ring(circle: Circle) -> Ring:

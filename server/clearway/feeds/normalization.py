@@ -6,16 +6,19 @@ from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter
 
-from clearway.feeds.config import MappingRule, TerrainConfig
-from clearway.feeds.geometry import build_polygons
+from clearway.feeds.config import MappingRule
+from clearway.feeds.daily_periods import Location
+from clearway.feeds.geometry import build_polygons, compute_center
 from clearway.feeds.heights import GROUND_LEVEL, derive_height_band
 from clearway.feeds.mapping_rules import apply_overrides
 from clearway.feeds.records import SourceRecord, SourceVolume, TimePeriod
 from clearway.feeds.results import ParsedZone
 from clearway.feeds.schedule_text import format_schedule
 from clearway.feeds.schedules import expand_inactive_intervals, get_validity, normalize_periods
+from clearway.feeds.terrain.grid import Terrain
 from clearway.feeds.text import join_distinct_paragraphs
-from clearway.zones.enums import ZoneKind
+from clearway.geojson import Polygon
+from clearway.zones.enums import Restriction
 from clearway.zones.schemas import Volume, ZoneContent
 
 PERIODS_ADAPTER = TypeAdapter(list[TimePeriod])
@@ -26,45 +29,57 @@ def normalize_record(
     *,
     key: str,
     matching_rules: list[MappingRule],
-    terrain: TerrainConfig,
+    terrain: Terrain,
     time_zone: ZoneInfo,
     now: datetime,
 ) -> ParsedZone:
     periods = normalize_periods(record.periods, time_zone)
     validity = get_validity(periods)
+    volumes = [
+        _build_volume(source, polygon, terrain)
+        for source in record.volumes
+        for polygon in build_polygons(source.projection)
+    ]
+    location = Location(compute_center([volume.geometry for volume in volumes]), time_zone)
     published_content = ZoneContent(
         source_id=record.source_id,
-        kind=ZoneKind.GEOZONE,
+        kind=record.kind,
         name=record.name,
         restriction=record.restriction,
         rule_text=join_distinct_paragraphs(record.messages),
         ats_coordination=False,
         heliport_clearance=False,
-        volumes=[volume for source in record.volumes for volume in _build_volumes(source, terrain)],
+        volumes=volumes,
         valid_from=validity.start,
         valid_to=validity.end,
-        schedule=format_schedule(periods),
-        inactive_intervals=expand_inactive_intervals(periods, time_zone, now),
+        schedule=record.schedule_text or format_schedule(periods),
+        inactive_intervals=expand_inactive_intervals(periods, location, now),
         contacts=record.contacts,
+        translations=record.translations,
+        notam=record.notam,
     )
-    content = apply_overrides(published_content, matching_rules)
+    content = _limit_approximate_restriction(apply_overrides(published_content, matching_rules))
     return ParsedZone(key=key, content=content, content_hash=hash_content(content, periods))
 
 
-def _build_volumes(source: SourceVolume, terrain: TerrainConfig) -> list[Volume]:
-    """Return one volume for each polygon of `source`."""
+def _build_volume(source: SourceVolume, polygon: Polygon, terrain: Terrain) -> Volume:
     published_lower = source.lower or GROUND_LEVEL
-    lower_m, upper_m = derive_height_band(published_lower, source.upper, terrain)
-    return [
-        Volume(
-            geometry=polygon,
-            lower_m=lower_m,
-            upper_m=upper_m,
-            published_lower=published_lower,
-            published_upper=source.upper,
-        )
-        for polygon in build_polygons(source.projection)
-    ]
+    lower_m, upper_m = derive_height_band(published_lower, source.upper, polygon, terrain)
+    return Volume(
+        geometry=polygon,
+        lower_m=lower_m,
+        upper_m=upper_m,
+        published_lower=published_lower,
+        published_upper=source.upper,
+    )
+
+
+def _limit_approximate_restriction(content: ZoneContent) -> ZoneContent:
+    """Keep an approximate outline from rejecting a plan automatically."""
+    is_approximate = content.notam is not None and content.notam.is_approximate
+    if is_approximate and content.restriction is Restriction.PROHIBITED:
+        return content.model_copy(update={"restriction": Restriction.APPROVAL_REQUIRED})
+    return content
 
 
 def hash_content(content: ZoneContent, periods: list[TimePeriod]) -> str:

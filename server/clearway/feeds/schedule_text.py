@@ -1,11 +1,20 @@
-"""Formats normalized time periods for display, for example "Mon–Fri 06:00–21:00 UTC"."""
+"""Formats normalized time periods for display, for example "Mon–Fri 06:00–21:00 UTC".
 
-from datetime import UTC, datetime
+A record whose daily periods have dates or sun time offsets supplies its own `schedule_text`.
+"""
+
+from datetime import UTC, datetime, time
 from itertools import groupby
 
-from clearway.feeds.records import ALL_WEEKDAYS, DailyPeriod, TimePeriod
+from clearway.feeds.records import ALL_WEEKDAYS, DailyPeriod, SunEvent, SunTime, TimePeriod
 
 WEEKDAY_LABELS = ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")
+SUN_EVENT_LABELS = {
+    SunEvent.CIVIL_DAWN: "civil dawn",
+    SunEvent.SUNRISE: "sunrise",
+    SunEvent.SUNSET: "sunset",
+    SunEvent.CIVIL_DUSK: "civil dusk",
+}
 OPEN_START = datetime.min.replace(tzinfo=UTC)
 
 
@@ -41,7 +50,7 @@ def _format_datetime(value: datetime) -> str:
 def _format_daily_periods(daily_periods: tuple[DailyPeriod, ...]) -> str:
     """Name each set of weekdays before its times, and each UTC offset after its times."""
     parts = []
-    for offset_name, offset_periods in groupby(daily_periods, lambda period: period.start.tzname()):
+    for offset_name, offset_periods in groupby(daily_periods, _get_offset_name):
         text = "; ".join(
             f"{_format_weekdays(weekdays)} {', '.join(map(_format_times, periods))}"
             for weekdays, periods in groupby(offset_periods, lambda period: period.weekdays)
@@ -50,9 +59,18 @@ def _format_daily_periods(daily_periods: tuple[DailyPeriod, ...]) -> str:
     return "; ".join(parts)
 
 
+def _get_offset_name(period: DailyPeriod) -> str | None:
+    clock_times = [value for value in (period.start, period.end) if isinstance(value, time)]
+    return clock_times[0].tzname() if clock_times else None
+
+
 def _format_times(period: DailyPeriod) -> str:
-    end_text = f"{period.end:%H:%M}"
-    return f"{period.start:%H:%M}–{'24:00' if end_text == '00:00' else end_text}"
+    end_text = _format_time(period.end)
+    return f"{_format_time(period.start)}–{'24:00' if end_text == '00:00' else end_text}"
+
+
+def _format_time(value: time | SunTime) -> str:
+    return f"{value:%H:%M}" if isinstance(value, time) else SUN_EVENT_LABELS[value.event]
 
 
 def _format_weekdays(weekdays: tuple[int, ...]) -> str:

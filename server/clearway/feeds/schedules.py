@@ -1,22 +1,24 @@
-"""Turns time periods into a validity range and UTC inactive intervals.
-
-A time published without a UTC offset may be UTC or local, so the zone is active under both.
-"""
+"""Turns time periods into a validity range and UTC inactive intervals."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from datetime import UTC, datetime, time, timedelta, tzinfo
+from dataclasses import replace
+from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from clearway.feeds.daily_periods import (
+    ONE_DAY,
+    Interval,
+    Location,
+    expand_daily_period,
+    list_utc_candidates,
+)
 from clearway.feeds.records import ALL_WEEKDAYS, MIDNIGHT, DailyPeriod, TimePeriod
 from clearway.zones.schemas import TimeInterval
 
-ONE_DAY = timedelta(days=1)
 EXPANSION_DURATION = timedelta(days=120)
 # Publishers end a period at hh:59 or hh:59:59 where the next one starts on the hour.
 MAX_IGNORED_GAP = timedelta(minutes=1)
-
-Interval = tuple[datetime, datetime]
 
 
 def normalize_periods(periods: list[TimePeriod], time_zone: ZoneInfo) -> list[TimePeriod]:
@@ -39,7 +41,7 @@ def get_validity(periods: list[TimePeriod]) -> TimePeriod:
 
 
 def expand_inactive_intervals(
-    periods: list[TimePeriod], time_zone: ZoneInfo, now: datetime
+    periods: list[TimePeriod], location: Location, now: datetime
 ) -> list[TimeInterval]:
     """Return the gaps of the normalized `periods` from a day before `now` to 120 days after."""
     # Whole UTC days make the result the same for every ingestion of one day.
@@ -48,7 +50,7 @@ def expand_inactive_intervals(
         (today - ONE_DAY, today + ONE_DAY + EXPANSION_DURATION), get_validity(periods)
     )
     active_intervals = (
-        interval for period in periods for interval in _expand_period(period, window, time_zone)
+        interval for period in periods for interval in _expand_period(period, window, location)
     )
     return [
         TimeInterval(start=start, end=end)
@@ -58,8 +60,8 @@ def expand_inactive_intervals(
 
 
 def _normalize_period(period: TimePeriod, time_zone: ZoneInfo) -> TimePeriod:
-    start = min(_list_utc_candidates(period.start, time_zone)) if period.start else None
-    end = max(_list_utc_candidates(period.end, time_zone)) if period.end else None
+    start = min(list_utc_candidates(period.start, time_zone)) if period.start else None
+    end = max(list_utc_candidates(period.end, time_zone)) if period.end else None
     if start and end and end < start:
         # Either bound may be the wrong one, so neither may end the zone.
         start, end = end, None
@@ -69,52 +71,32 @@ def _normalize_period(period: TimePeriod, time_zone: ZoneInfo) -> TimePeriod:
     return TimePeriod(start, end, _merge_daily_periods(period.daily_periods))
 
 
-def _list_utc_candidates(value: datetime, time_zone: ZoneInfo) -> list[datetime]:
-    time_zones: list[tzinfo] = [value.tzinfo] if value.tzinfo else [UTC, time_zone]
-    return [value.replace(tzinfo=candidate).astimezone(UTC) for candidate in time_zones]
-
-
 def _merge_daily_periods(daily_periods: tuple[DailyPeriod, ...]) -> tuple[DailyPeriod, ...]:
-    """Merge the weekdays of equal times. Return none if one period fills the whole week."""
-    weekdays_by_times: dict[tuple[time, time], set[int]] = defaultdict(set)
+    """Merge periods that differ only in weekdays. Return none if one period fills every day."""
+    weekdays_by_period: dict[DailyPeriod, set[int]] = defaultdict(set)
     for period in daily_periods:
-        weekdays_by_times[period.start, period.end].update(period.weekdays)
+        weekdays_by_period[replace(period, weekdays=())].update(period.weekdays)
     merged_periods = [
-        DailyPeriod(tuple(sorted(weekdays)), start, end)
-        for (start, end), weekdays in weekdays_by_times.items()
+        replace(period, weekdays=tuple(sorted(weekdays)))
+        for period, weekdays in weekdays_by_period.items()
     ]
     if any(
-        period.weekdays == ALL_WEEKDAYS and period.start == period.end for period in merged_periods
+        period == DailyPeriod(ALL_WEEKDAYS, period.start, period.start) for period in merged_periods
     ):
         return ()
-    merged_periods.sort(key=lambda period: (period.weekdays, period.start.isoformat()))
+    merged_periods.sort(key=lambda period: (period.weekdays, str(period.start)))
     return tuple(merged_periods)
 
 
-def _expand_period(period: TimePeriod, window: Interval, time_zone: ZoneInfo) -> list[Interval]:
+def _expand_period(period: TimePeriod, window: Interval, location: Location) -> list[Interval]:
     period_window = _clip_interval(window, period)
     if not period.daily_periods:
         return [period_window]
     return [
         _clip_interval(interval, period)
         for daily_period in period.daily_periods
-        for interval in _expand_daily_period(daily_period, period_window, time_zone)
+        for interval in expand_daily_period(daily_period, period_window, location)
     ]
-
-
-def _expand_daily_period(
-    period: DailyPeriod, window: Interval, time_zone: ZoneInfo
-) -> Iterator[Interval]:
-    # A UTC offset and an overnight period each let a neighbouring date reach into the window.
-    first_date = window[0].date() - 2 * ONE_DAY
-    last_date = window[1].date() + ONE_DAY
-    for day_index in range((last_date - first_date).days + 1):
-        start_date = first_date + day_index * ONE_DAY
-        if start_date.weekday() in period.weekdays:
-            end_date = start_date if period.end > period.start else start_date + ONE_DAY
-            starts = _list_utc_candidates(datetime.combine(start_date, period.start), time_zone)
-            ends = _list_utc_candidates(datetime.combine(end_date, period.end), time_zone)
-            yield min(starts), max(ends)
 
 
 def _clip_interval(interval: Interval, period: TimePeriod) -> Interval:

@@ -1,4 +1,4 @@
-"""Builds ED-269 documents and parses them with default arguments."""
+"""Builds ED-269 and ED-318 documents and parses them with default arguments."""
 
 from datetime import UTC, datetime
 from zoneinfo import ZoneInfo
@@ -24,8 +24,28 @@ def create_period(start=None, end=None, **overrides):
     return {"permanent": "NO", "startDateTime": start, "endDateTime": end} | overrides
 
 
-def parse_content(content, *, rules=(), terrain=HILLY_TERRAIN, now=WEDNESDAY_NOON):
-    feed = FeedConfig(id="national", format="ed269", source="zones.json", rules=rules)
+def create_layer(**overrides):
+    layer = {"lower": 0, "lowerReference": "AGL", "upper": 120, "upperReference": "AGL", "uom": "m"}
+    return {"layer": layer | overrides}
+
+
+def create_texts(**texts_by_language):
+    return [{"lang": language, "text": text} for language, text in texts_by_language.items()]
+
+
+def create_feature(geometry=None, **properties):
+    """Return an ED-318 feature, by default a prohibited square around ZONE_CENTER."""
+    return {
+        "type": "Feature",
+        "geometry": geometry or SQUARE | create_layer(),
+        "properties": {"identifier": "ZONE1", "type": "PROHIBITED"} | properties,
+    }
+
+
+def parse_content(
+    content, *, feed_format="ed269", rules=(), terrain=HILLY_TERRAIN, now=WEDNESDAY_NOON
+):
+    feed = FeedConfig(id="national", format=feed_format, source="zones.json", rules=rules)
     return parse_feed(
         content, feed=feed, terrain=terrain, time_zone=ZoneInfo("Europe/Luxembourg"), now=now
     )
@@ -33,6 +53,14 @@ def parse_content(content, *, rules=(), terrain=HILLY_TERRAIN, now=WEDNESDAY_NOO
 
 def parse_records(*records, **options):
     return parse_content(encode_feed(*records), **options)
+
+
+def parse_features(*features, **options):
+    return parse_records(*features, feed_format="ed318", **options)
+
+
+def parse_feature(feature, **options):
+    return parse_zone(feature, feed_format="ed318", **options)
 
 
 def parse_zone(record, **options):

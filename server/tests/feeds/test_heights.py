@@ -50,8 +50,9 @@ def test_elevation_range_of_500_m_is_refused_for_a_terrain_dependent_floor():
         parse_volumes(create_sea_level_volume(450), terrain=terrain)
 
     assert str(error_info.value) == (
-        "feed='national' source_id='ZONE1': a floor of 450 m above sea level needs an elevation "
-        "range under 500 m, but terrain has min_elevation_m=100 and max_elevation_m=600"
+        "feed='national' source_id='ZONE1': a floor of 450 m above sea level needs "
+        "terrain.grid_file or an elevation range under 500 m, "
+        "but terrain has min_elevation_m=100 and max_elevation_m=600"
     )
 
 

@@ -9,6 +9,13 @@ from clearway.feeds.text import convert_to_plain_text
         ("  Call\u00a0 first.\t\r\n\r\nThen fly. ", "Call first.\nThen fly."),
         ('<p>Call <a href="/desk">the desk</a>.<BR/>Then fly.</p>', "Call the desk.\nThen fly."),
         ("Search &amp; rescue at the ch&#226;teau", "Search & rescue at the château"),
+        ("<style>p { color: red }</style><!-- <b>draft</b> -->Closed", "Closed"),
+        ('<span title="mass > 900 g">Closed</span>', "Closed"),
+        (
+            '<a href="https://example.org/?a=1&b=2">Apply</a>',
+            "Apply (https://example.org/?a=1&b=2)",
+        ),
+        ('<a href="https://example.org">https://example.org</a>', "https://example.org"),
         ("Fi\x00eld\ud800", "Field"),
     ],
 )

@@ -113,7 +113,7 @@ def test_day_without_times_is_the_whole_day():
         create_daily_period(end_time="25:00Z"),
         create_daily_period(end_time=None),
         create_daily_period(end_time="17:00+02:00"),
-        {"day": ["SAT"], "startEvent": "SS", "endEvent": "SR"},
+        {"day": ["SAT"], "startEvent": "MOONRISE", "endEvent": "SR"},
         "weekends",
     ],
 )

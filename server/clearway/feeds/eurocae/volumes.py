@@ -1,10 +1,10 @@
-"""Reads the `geometry` member of an ED-269 zone."""
+"""Reads a volume's horizontal projection and vertical limits."""
 
 from typing import Annotated
 
 from pydantic import AliasChoices, BeforeValidator, Discriminator, Field, Tag
 
-from clearway.feeds.ed269.fields import Code, Ed269Model, Number, OptionalNumber, read_code
+from clearway.feeds.eurocae.fields import Code, EurocaeModel, Number, OptionalNumber, read_code
 from clearway.feeds.records import Circle, SourceVolume
 from clearway.geojson import Latitude, Longitude, Ring
 from clearway.zones.enums import HeightReference, HeightUnit
@@ -48,18 +48,18 @@ PublishedRing = Annotated[list[PublishedPosition], Field(min_length=3)]
 PublishedRings = Annotated[list[PublishedRing], Field(min_length=1)]
 
 
-class CircleProjection(Ed269Model):
+class CircleProjection(EurocaeModel):
     center: PublishedPosition = Field(
         validation_alias=AliasChoices("center", "centre", "coordinates")
     )
     radius: Number[Annotated[float, Field(gt=0)]]
 
 
-class PolygonProjection(Ed269Model):
+class PolygonProjection(EurocaeModel):
     coordinates: PublishedRings
 
 
-class MultiPolygonProjection(Ed269Model):
+class MultiPolygonProjection(EurocaeModel):
     coordinates: list[PublishedRings] = Field(min_length=1)
 
 
@@ -75,39 +75,38 @@ HorizontalProjection = Annotated[
 ]
 
 
-class AirspaceVolume(Ed269Model):
-    """Only `horizontal_projection` can fail validation."""
+class VerticalLimits(EurocaeModel):
+    """No member can fail validation."""
 
     uom_dimensions: Code[str] | None = None
     lower_limit: OptionalNumber = None
     lower_vertical_reference: Code[str] | None = None
     upper_limit: OptionalNumber = None
     upper_vertical_reference: Code[str] = "AGL"
-    horizontal_projection: HorizontalProjection
 
 
-def convert_volume(volume: AirspaceVolume) -> SourceVolume:
-    lower_unit, upper_unit = _get_limit_units(volume)
-    lower_reference = volume.lower_vertical_reference
+def build_volume(projection: HorizontalProjection, limits: VerticalLimits) -> SourceVolume:
+    lower_unit, upper_unit = _get_limit_units(limits)
+    lower_reference = limits.lower_vertical_reference
     if lower_reference is None:
-        lower_reference = volume.upper_vertical_reference
-    upper = _convert_limit(volume.upper_limit, upper_unit, volume.upper_vertical_reference)
+        lower_reference = limits.upper_vertical_reference
+    upper = _convert_limit(limits.upper_limit, upper_unit, limits.upper_vertical_reference)
     # Publishers write 0 or 99999 where a volume has no ceiling.
     if upper and (upper.value == 0 or upper.value >= MIN_UNLIMITED_CEILING):
         upper = None
     return SourceVolume(
-        projection=_convert_projection(volume.horizontal_projection),
-        lower=_convert_limit(volume.lower_limit, lower_unit, lower_reference),
+        projection=_convert_projection(projection),
+        lower=_convert_limit(limits.lower_limit, lower_unit, lower_reference),
         upper=upper,
     )
 
 
-def _get_limit_units(volume: AirspaceVolume) -> tuple[HeightUnit | None, HeightUnit | None]:
+def _get_limit_units(limits: VerticalLimits) -> tuple[HeightUnit | None, HeightUnit | None]:
     """Return the units of the floor and the ceiling. None means unknown."""
-    if volume.uom_dimensions is not None:
-        unit = UNITS_BY_CODE.get(volume.uom_dimensions)
+    if limits.uom_dimensions is not None:
+        unit = UNITS_BY_CODE.get(limits.uom_dimensions)
         return unit, unit
-    if volume.lower_limit and volume.upper_limit and volume.lower_limit >= volume.upper_limit:
+    if limits.lower_limit and limits.upper_limit and limits.lower_limit >= limits.upper_limit:
         # Different units could make these contradictory limits pass as a valid band.
         return None, None
     # Feet give the lower floor and metres the higher ceiling, so the band covers both units.

@@ -1,4 +1,4 @@
-"""Reads the `applicability` member of an ED-269 zone.
+"""Reads ED-269's `applicability` and ED-318's `limitedApplicability`.
 
 Nothing here rejects a record: a date or a schedule that is not understood leaves the zone active.
 """
@@ -6,12 +6,24 @@ Nothing here rejects a record: a date or a schedule that is not understood leave
 import re
 from datetime import datetime, time, timedelta
 
-from clearway.feeds.ed269.document import JsonObject
-from clearway.feeds.ed269.fields import read_code, read_line, read_texts, wrap_in_list
-from clearway.feeds.records import ALL_WEEKDAYS, MIDNIGHT, DailyPeriod, TimePeriod
+from clearway.feeds.eurocae.fields import JsonObject, read_code, read_line, read_texts, wrap_in_list
+from clearway.feeds.records import (
+    ALL_WEEKDAYS,
+    MIDNIGHT,
+    DailyPeriod,
+    SunEvent,
+    SunTime,
+    TimePeriod,
+)
 
 NOT_PERMANENT_CODES = {"", "NO", "N", "FALSE", "0"}
-DAILY_PERIOD_KEYS = {"day", "starttime", "endtime"}
+DAILY_PERIOD_KEYS = {"day", "starttime", "endtime", "startevent", "endevent"}
+SUN_EVENTS_BY_CODE = {
+    "BMCT": SunEvent.CIVIL_DAWN,
+    "SR": SunEvent.SUNRISE,
+    "SS": SunEvent.SUNSET,
+    "EECT": SunEvent.CIVIL_DUSK,
+}
 WEEKDAY_NAMES = ("MONDAY", "TUESDAY", "WEDNESDAY", "THURSDAY", "FRIDAY", "SATURDAY", "SUNDAY")
 WEEKDAYS_BY_CODE = {
     code: weekday for weekday, name in enumerate(WEEKDAY_NAMES) for code in (name, name[:3])
@@ -67,15 +79,24 @@ def _read_schedule(period: JsonObject) -> tuple[DailyPeriod, ...]:
 
 def _parse_daily_period(entry: object) -> DailyPeriod:
     if not isinstance(entry, dict) or entry.keys() - DAILY_PERIOD_KEYS:
-        raise ValueError("daily period has members other than day, startTime and endTime")
+        raise ValueError(f"daily period has members other than {sorted(DAILY_PERIOD_KEYS)}")
     weekdays = _parse_weekdays(entry.get("day", []))
-    if "starttime" not in entry and "endtime" not in entry:
+    if entry.keys() <= {"day"}:
         return DailyPeriod(weekdays, MIDNIGHT, MIDNIGHT)
-    start = _parse_time(read_line(entry.get("starttime")))
-    end = _parse_end_time(read_line(entry.get("endtime")))
-    if start.utcoffset() != end.utcoffset():
+    start = _parse_sun_time(entry, "start") or _parse_time(read_line(entry.get("starttime")))
+    end = _parse_sun_time(entry, "end") or _parse_end_time(read_line(entry.get("endtime")))
+    if isinstance(start, time) and isinstance(end, time) and start.utcoffset() != end.utcoffset():
         raise ValueError(f"startTime={start} and endTime={end} have different UTC offsets")
     return DailyPeriod(weekdays, start, end)
+
+
+def _parse_sun_time(entry: JsonObject, bound_name: str) -> SunTime | None:
+    if f"{bound_name}event" not in entry:
+        return None
+    code = read_code(entry[f"{bound_name}event"])
+    if code not in SUN_EVENTS_BY_CODE or f"{bound_name}time" in entry:
+        raise ValueError(f"{bound_name}Event={code!r} is unknown or comes with a {bound_name}Time")
+    return SunTime(SUN_EVENTS_BY_CODE[code])
 
 
 def _parse_weekdays(value: object) -> tuple[int, ...]:

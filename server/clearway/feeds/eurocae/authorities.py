@@ -1,4 +1,4 @@
-"""Reads the `zoneAuthority` member of an ED-269 zone. A faulty contact never rejects a record."""
+"""Reads the `zoneAuthority` member of a zone. A faulty contact never rejects a record."""
 
 from clearway.feeds.contacts import (
     parse_email,
@@ -6,8 +6,7 @@ from clearway.feeds.contacts import (
     parse_lead_time_minutes,
     parse_phone,
 )
-from clearway.feeds.ed269.document import JsonObject
-from clearway.feeds.ed269.fields import read_code, read_line, wrap_in_list
+from clearway.feeds.eurocae.fields import JsonObject, read_code, read_line, read_texts, wrap_in_list
 from clearway.zones.enums import ContactPurpose
 from clearway.zones.schemas import ZoneContact
 
@@ -31,6 +30,16 @@ def read_contacts(value: object) -> list[ZoneContact]:
         if contact.model_dump(exclude={"purpose"}, exclude_none=True)
     }
     return list(contacts_by_json.values())
+
+
+def read_authority_names(value: object) -> list[str]:
+    """Return the name and the service of each authority, in every language."""
+    return [
+        text
+        for authority in wrap_in_list(value)
+        if isinstance(authority, dict)
+        for text in read_texts(authority.get("name")) + read_texts(authority.get("service"))
+    ]
 
 
 def _read_contact(authority: JsonObject) -> ZoneContact:

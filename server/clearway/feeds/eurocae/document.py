@@ -1,27 +1,22 @@
-"""Decodes an ED-269 document and brings its records into the standard's nested layout."""
+"""Decodes a JSON document and finds its records."""
 
 import json
 import reprlib
 from typing import Any
 
-from clearway.feeds.ed269.fields import normalize_key, wrap_in_list
 from clearway.feeds.errors import FeedError
-
-JsonObject = dict[str, Any]
+from clearway.feeds.eurocae.fields import JsonObject, normalize_key, wrap_in_list
 
 RECORD_LIST_KEYS = ("features", "UASZoneList", "UASZones", "UASZoneVersion", "geozones", "zones")
 
 
-def decode_records(content: bytes) -> list[object]:
+def decode_records(content: bytes) -> list[Any]:
     """Return the records with normalized keys, and without null or blank members."""
     try:
         document = json.loads(content, object_hook=_normalize_members)
     except (ValueError, RecursionError) as error:
         raise FeedError(f"document is not valid JSON: {error}") from error
-    return [
-        _convert_feature(record) if _is_geojson_feature(record) else record
-        for record in _find_record_list(document)
-    ]
+    return _find_record_list(document)
 
 
 def _normalize_members(members: JsonObject) -> JsonObject:
@@ -45,24 +40,3 @@ def _find_record_list(document: object) -> list[Any]:
         f"document={reprlib.repr(document)} is neither an array of zones nor an object with "
         f"one of {', '.join(RECORD_LIST_KEYS)}"
     )
-
-
-def _is_geojson_feature(record: object) -> bool:
-    return isinstance(record, dict) and isinstance(record.get("properties"), dict)
-
-
-def _convert_feature(feature: JsonObject) -> JsonObject:
-    """Build each nested member that the feature's properties lack from the flat properties."""
-    properties = feature["properties"]
-    return {
-        "id": feature.get("id"),
-        "applicability": properties,
-        "zoneauthority": {**properties, "name": properties.get("authorityname")},
-        **properties,
-        "geometry": [
-            {"horizontalprojection": feature.get("geometry"), **volume}
-            if isinstance(volume, dict)
-            else volume
-            for volume in wrap_in_list(properties.get("geometry", properties))
-        ],
-    }

@@ -1,0 +1,62 @@
+"""Finds the lowest and highest ground under a volume."""
+
+import math
+from typing import NamedTuple
+
+import numpy as np
+import shapely
+from shapely.geometry import shape
+
+from clearway.feeds.config import TerrainConfig
+from clearway.feeds.terrain.raster import ElevationRaster, Elevations
+from clearway.geojson import MultiPolygon, Polygon
+
+# A grid that is clipped to a generalized outline of the country lacks cells along the border.
+BORDER_WIDTH_CELLS = 2
+
+
+class ElevationRange(NamedTuple):
+    min_elevation_m: float
+    max_elevation_m: float
+
+
+UNKNOWN_ELEVATION_RANGE = ElevationRange(-math.inf, math.inf)
+
+
+class TerrainGrid:
+    def __init__(self, raster: ElevationRaster, coverage: MultiPolygon) -> None:
+        coverage_area = shape(coverage.model_dump())
+        if np.isnan(raster.list_elevations(coverage_area.envelope)).all():
+            raise ValueError(
+                f"grid with bounds={raster.build_envelope().bounds} has no data in the coverage"
+            )
+        self._raster = raster
+        self._total_range = _compute_range(raster.elevations_m)
+        cell_diagonal_deg = math.hypot(raster.cell_width_deg, raster.cell_height_deg)
+        self._interior = coverage_area.buffer(-BORDER_WIDTH_CELLS * cell_diagonal_deg)
+
+    def find_elevation_range(self, polygon: Polygon) -> ElevationRange:
+        """Return the range of the cells that `polygon` touches.
+
+        Missing data widens it: to the whole grid's range at or beyond the coverage's border, and
+        without limit inside the coverage.
+        """
+        area = shapely.Polygon(polygon.coordinates[0], polygon.coordinates[1:])
+        elevations_m = self._raster.list_elevations(area)
+        if not np.isnan(elevations_m).any():
+            return _compute_range(elevations_m)
+        interior_area = area.intersection(self._interior)
+        has_interior_gap = (
+            not interior_area.is_empty
+            and np.isnan(self._raster.list_elevations(interior_area)).any()
+        )
+        if has_interior_gap or np.isnan(elevations_m).all():
+            return UNKNOWN_ELEVATION_RANGE
+        return self._total_range
+
+
+Terrain = TerrainConfig | TerrainGrid
+
+
+def _compute_range(elevations_m: Elevations) -> ElevationRange:
+    return ElevationRange(float(np.nanmin(elevations_m)), float(np.nanmax(elevations_m)))

@@ -6,8 +6,8 @@ import { getPage } from '../pagination';
 import { getPlan, savePlan, transitionPlan } from '../planRecords';
 import type { StubRecords } from '../records';
 import type { Handlers } from '../routeTypes';
-import type { LiveFlightHandlers } from './liveFlights';
 import type { ClearanceRequestHandlers } from './clearanceRequests';
+import type { LiveFlightHandlers } from './liveFlights';
 import type { MessageHandlers } from './messages';
 import type { QueueHandlers } from './queue';
 

@@ -11,8 +11,8 @@ function checkCaseFile(casesPath: string): string[][] {
   const report = runServerCheck(casesPath);
   if ('error' in report) return [[report.error]];
 
-  const { failures, notices } = describeSkippedRecords(report.skippedRecords);
-  for (const notice of notices) console.log(`  EXPIRED ${notice}`);
+  const { failures, notices } = describeSkippedRecords(report);
+  for (const notice of notices) console.log(`  ${notice}`);
 
   const airspace = createAirspace({ zones: report.zones, coverage: null, hasZoneData: true });
   return [

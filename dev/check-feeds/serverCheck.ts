@@ -4,13 +4,12 @@ import path from 'node:path';
 import type { Zone } from '../../src/types/api';
 import { getPythonPath } from '../scripts/python';
 import type { FeedCase, Outcome } from './feedCase';
-import type { SkippedRecord } from './skippedRecord';
+import type { RecordReport } from './skippedRecord';
 
 /** The output of server_check.py. */
-interface ServerReport {
+interface ServerReport extends RecordReport {
   now: string;
   zones: Zone[];
-  skippedRecords: SkippedRecord[];
   results: { feedCase: FeedCase; serverOutcome: Outcome }[];
 }
 

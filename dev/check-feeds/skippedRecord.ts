@@ -1,21 +1,33 @@
-export interface SkippedRecord {
+interface SkippedRecord {
   recordIndex: number;
   sourceId: string | null;
   reason: string;
   isExpired: boolean;
 }
 
+export interface RecordReport {
+  format: string;
+  skippedRecords: SkippedRecord[];
+  ignoredRecords: { sourceId: string; reason: string }[];
+}
+
 function formatRecord({ recordIndex, sourceId, reason }: SkippedRecord): string {
   return `skipped recordIndex=${recordIndex} sourceId=${sourceId}: ${reason}`;
 }
 
-/** An expired record affects no verdict, so it gives a notice instead of a failure. */
-export function describeSkippedRecords(records: SkippedRecord[]): {
+/** Only an unexpired geozone is a failure. NOTAMs are free text, so only their cases can fail. */
+export function describeSkippedRecords({ format, skippedRecords, ignoredRecords }: RecordReport): {
   failures: string[];
   notices: string[];
 } {
+  const isFailure = (record: SkippedRecord) => format !== 'notam' && !record.isExpired;
   return {
-    failures: records.filter((record) => !record.isExpired).map(formatRecord),
-    notices: records.filter((record) => record.isExpired).map(formatRecord),
+    failures: skippedRecords.filter(isFailure).map(formatRecord),
+    notices: [
+      ...ignoredRecords.map(({ sourceId, reason }) => `IGNORED sourceId=${sourceId}: ${reason}`),
+      ...skippedRecords
+        .filter((record) => !isFailure(record))
+        .map((record) => `${record.isExpired ? 'EXPIRED' : 'REJECTED'} ${formatRecord(record)}`),
+    ],
   };
 }

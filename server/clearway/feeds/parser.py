@@ -4,42 +4,51 @@ from collections.abc import Callable, Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-import shapely
 from shapely.geometry import shape
 
-from clearway.feeds.config import FeedConfig, TerrainConfig
+from clearway.feeds.config import FeedConfig
 from clearway.feeds.ed269.reader import read_ed269_records
+from clearway.feeds.ed318.reader import read_ed318_records
 from clearway.feeds.errors import FeedError, RecordError
 from clearway.feeds.keys import assign_keys
 from clearway.feeds.mapping_rules import find_matching_rules
 from clearway.feeds.normalization import normalize_record
+from clearway.feeds.notam.reader import read_notam_records
+from clearway.feeds.notam.relevance import find_irrelevance_reason
 from clearway.feeds.records import SourceRecord, UnreadableRecord
 from clearway.feeds.results import IgnoredRecord, ParsedFeed, RejectedRecord, WithdrawnRecord
 from clearway.feeds.schedules import get_validity, normalize_periods
+from clearway.feeds.terrain.grid import Terrain
 from clearway.geojson import MultiPolygon
-from clearway.zones.schemas import ZoneContent
 
 Reader = Callable[[bytes], Sequence[SourceRecord | UnreadableRecord | IgnoredRecord]]
 
-READERS_BY_FORMAT: dict[str, Reader] = {"ed269": read_ed269_records}
+READERS_BY_FORMAT: dict[str, Reader] = {
+    "ed269": read_ed269_records,
+    "ed318": read_ed318_records,
+    "notam": read_notam_records,
+}
 
 
 def parse_feed(
     content: bytes,
     *,
     feed: FeedConfig,
-    terrain: TerrainConfig,
+    terrain: Terrain,
     time_zone: ZoneInfo,
     now: datetime,
     coverage: MultiPolygon | None = None,
 ) -> ParsedFeed:
-    """Return the zones of `content`, including expired ones, without NOTAMs outside `coverage`.
+    """Return the zones of `content`, including expired ones, without irrelevant NOTAMs.
 
     Raises FeedError if the document is unreadable, if it has only rejected records, or if
     `terrain` is too coarse for one of its floors.
     """
     entries = READERS_BY_FORMAT[feed.format](content)
-    records = [entry for entry in entries if not isinstance(entry, IgnoredRecord)]
+    records = {
+        index: entry for index, entry in enumerate(entries) if not isinstance(entry, IgnoredRecord)
+    }
+    keys = assign_keys(list(records.values()))
     result = ParsedFeed(
         zones=[],
         rejected_records=[],
@@ -48,7 +57,7 @@ def parse_feed(
         withdrawn_keys=[entry.source_id for entry in entries if isinstance(entry, WithdrawnRecord)],
     )
     coverage_shape = shape(coverage.model_dump()) if coverage else None
-    for index, (record, key) in enumerate(zip(records, assign_keys(records), strict=True)):
+    for (index, record), key in zip(records.items(), keys, strict=True):
         metadata = record.metadata if isinstance(record, UnreadableRecord) else record
         rules = find_matching_rules(metadata, feed.rules) if metadata else []
         if metadata and any(rule.drop for rule in rules):
@@ -68,10 +77,8 @@ def parse_feed(
         except FeedError as error:
             raise FeedError(f"feed={feed.id!r} source_id={record.source_id!r}: {error}") from error
         else:
-            if _is_notam_outside(zone.content, coverage_shape):
-                result.ignored_records.append(
-                    IgnoredRecord(zone.content.source_id, "outside the coverage")
-                )
+            if reason := find_irrelevance_reason(zone.content, coverage_shape):
+                result.ignored_records.append(IgnoredRecord(zone.content.source_id, reason))
             else:
                 result.zones.append(zone)
 
@@ -83,14 +90,6 @@ def parse_feed(
             result.rejected_records,
         )
     return result
-
-
-def _is_notam_outside(zone: ZoneContent, coverage: shapely.Geometry | None) -> bool:
-    if zone.notam is None or coverage is None:
-        return False
-    return not any(
-        coverage.intersects(shape(volume.geometry.model_dump())) for volume in zone.volumes
-    )
 
 
 def _has_expired(record: SourceRecord, time_zone: ZoneInfo, now: datetime) -> bool:

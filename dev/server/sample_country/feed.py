@@ -71,8 +71,8 @@ def build_record(zone: SampleZone, now: datetime) -> dict[str, object]:
         "applicability": [
             {
                 "permanent": "NO" if zone.start or zone.end else "YES",
-                "startDateTime": _format_relative_time(zone.start, now) if zone.start else None,
-                "endDateTime": _format_relative_time(zone.end, now) if zone.end else None,
+                "startDateTime": _format_relative_time(zone.start, now),
+                "endDateTime": _format_relative_time(zone.end, now),
                 "schedule": zone.schedule,
             }
         ],
@@ -81,9 +81,13 @@ def build_record(zone: SampleZone, now: datetime) -> dict[str, object]:
     }
 
 
-def _format_relative_time(relative_time: RelativeTime, now: datetime) -> str:
+def resolve_relative_time(relative_time: RelativeTime, now: datetime) -> datetime:
     local_date = now.astimezone(TIME_ZONE).date() + timedelta(days=relative_time.day)
-    return datetime.combine(local_date, relative_time.time, TIME_ZONE).isoformat()
+    return datetime.combine(local_date, relative_time.time, TIME_ZONE)
+
+
+def _format_relative_time(relative_time: RelativeTime | None, now: datetime) -> str | None:
+    return resolve_relative_time(relative_time, now).isoformat() if relative_time else None
 
 
 def _build_authorities(zone: SampleZone) -> list[dict[str, object]]:

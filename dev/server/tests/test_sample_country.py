@@ -20,20 +20,22 @@ def country_config(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-def parsed_feed(country_config):
-    [feed] = country_config.feeds
-    return parse_feed(
-        Path(feed.source).read_bytes(),
-        feed=feed,
-        terrain=country_config.terrain,
-        time_zone=country_config.time_zone,
-        now=NOW,
-    )
+def parsed_feeds(country_config):
+    return [
+        parse_feed(
+            Path(feed.source).read_bytes(),
+            feed=feed,
+            terrain=country_config.terrain,
+            time_zone=country_config.time_zone,
+            now=NOW,
+        )
+        for feed in country_config.feeds
+    ]
 
 
 @pytest.fixture(scope="module")
-def zones_by_name(parsed_feed):
-    return {zone.content.name: zone.content for zone in parsed_feed.zones}
+def zones_by_name(parsed_feeds):
+    return {zone.content.name: zone.content for feed in parsed_feeds for zone in feed.zones}
 
 
 @pytest.fixture(scope="module")
@@ -49,8 +51,8 @@ def test_country_is_marked_as_sample_data(country_config):
     assert country_config.country.is_sample_data
 
 
-def test_no_record_is_rejected(parsed_feed):
-    assert parsed_feed.rejected_records == []
+def test_no_record_is_rejected(parsed_feeds):
+    assert [feed.rejected_records for feed in parsed_feeds] == [[], []]
 
 
 def test_zones_have_every_kind(zones_by_name):
@@ -137,3 +139,26 @@ def test_city_heliport_has_a_phone_contact(zones_by_name):
 )
 def test_dates_are_relative_to_the_local_date(zones_by_name, name, expected_valid_to):
     assert zones_by_name[name].valid_to == expected_valid_to
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_restriction", "expected_is_approximate"),
+    [
+        ("Prohibited area ECHTERNACH LAKE", "prohibited", False),
+        ("Restricted area ELR92", "approvalRequired", True),
+    ],
+)
+def test_notams_include_exact_and_approximate_restrictions(
+    zones_by_name, name, expected_restriction, expected_is_approximate
+):
+    zone = zones_by_name[name]
+
+    assert zone.restriction == expected_restriction
+    assert zone.notam.is_approximate == expected_is_approximate
+
+
+def test_parachuting_notam_has_a_schedule_and_a_flight_level(zones_by_name):
+    zone = zones_by_name["Parachuting A0107/26"]
+
+    assert zone.inactive_intervals != []
+    assert zone.volumes[0].published_upper.unit == "fl"

@@ -1,4 +1,4 @@
-import type { Country, PublishedLimit, Volume, Zone } from '../../src/types/api';
+import type { Country, NotamDetail, PublishedLimit, Volume, Zone } from '../../src/types/api';
 import type { Bounds, Ring } from '../../src/types/geometry';
 
 /** About 1.4 km by 2.2 km, centered on the default country's capital. */
@@ -62,6 +62,20 @@ export function buildZone(overrides: Partial<Zone> = {}): Zone {
     translations: {},
     notam: null,
     updatedAt: '2026-01-01T00:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildNotamDetail(overrides: Partial<NotamDetail> = {}): NotamDetail {
+  return {
+    number: 'S0001/27',
+    subject: 'restrictedArea',
+    originalText: 'S0001/27 NOTAMN\nE) SAMPLE RESTRICTED AREA',
+    isApproximate: false,
+    isEndEstimated: false,
+    estimatedEnd: null,
+    isScheduleUnderstood: true,
+    supplementReference: null,
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import type {
   Country,
   Document,
   Drone,
+  FeedReport,
   FlightLog,
   Message,
   Notification,
@@ -17,6 +18,7 @@ import type {
   ZoneDelta,
 } from '../../src/types/api';
 import { buildAccount } from '../fakes/accountFactory';
+import { buildFeedReport } from '../fakes/feedFactory';
 import { buildCountry } from '../fakes/zoneFactory';
 import type { CaughtMail } from '../mail-catcher/inboxClient';
 
@@ -38,6 +40,7 @@ export interface StubRecords {
   preflight: Preflight;
   /** The plans that an approver sees. The queue lists the submitted ones in this order. */
   planReviews: PlanReview[];
+  feeds: FeedReport[];
   temporaryZones: TemporaryZone[];
   temporaryZoneImpact: TemporaryZoneImpact;
   /** Of all plans. They are served by `sentAt`, newest first, as are `notifications`. */
@@ -83,6 +86,7 @@ export function buildRecords(overrides: Partial<StubRecords>): StubRecords {
     plans: [],
     preflight: { submissionBlockers: [], earliestStart: null },
     planReviews: [],
+    feeds: [buildFeedReport()],
     temporaryZones: [],
     temporaryZoneImpact: { planCount: 0, flightCount: 0 },
     messages: [],

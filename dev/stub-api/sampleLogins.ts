@@ -18,7 +18,13 @@ import { OWNER_PLAN_RECORDS, SUBMITTED_PLAN } from './samplePlans';
 
 type UserRecords = Omit<
   StubRecords,
-  'checkResponse' | 'country' | 'mails' | 'preflight' | 'temporaryZoneImpact' | 'zoneDelta'
+  | 'checkResponse'
+  | 'country'
+  | 'feeds'
+  | 'mails'
+  | 'preflight'
+  | 'temporaryZoneImpact'
+  | 'zoneDelta'
 >;
 
 const pdf = new Blob([readFileSync(path.join(__dirname, 'sample-insurance.pdf'))], {

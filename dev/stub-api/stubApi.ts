@@ -8,6 +8,7 @@ import { authHandlers } from './routes/auth';
 import { clearanceRequestHandlers } from './routes/clearanceRequests';
 import { documentHandlers } from './routes/documents';
 import { droneHandlers } from './routes/drones';
+import { feedHandlers } from './routes/feeds';
 import { flightLogHandlers } from './routes/flightLogs';
 import { liveFlightHandlers } from './routes/liveFlights';
 import { messageHandlers } from './routes/messages';
@@ -27,6 +28,7 @@ const ALL_HANDLERS: Handlers<''> = {
   ...clearanceRequestHandlers,
   ...documentHandlers,
   ...droneHandlers,
+  ...feedHandlers,
   ...flightLogHandlers,
   ...liveFlightHandlers,
   ...messageHandlers,

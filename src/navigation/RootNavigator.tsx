@@ -9,6 +9,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { COLORS } from '../constants/theme';
 import { ClearanceReviewScreen } from '../screens/approver/ClearanceReviewScreen';
+import { FeedListScreen } from '../screens/approver/FeedListScreen';
 import { OperatorListScreen } from '../screens/approver/OperatorListScreen';
 import { OperatorReviewScreen } from '../screens/approver/OperatorReviewScreen';
 import { PlanReviewScreen } from '../screens/approver/PlanReviewScreen';
@@ -104,6 +105,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
             getId={getPlanRouteId}
           />
           <Stack.Screen name="TemporaryZoneForm" component={TemporaryZoneFormScreen} />
+          <Stack.Screen name="FeedList" component={FeedListScreen} />
           <Stack.Screen name="OperatorList" component={OperatorListScreen} />
           <Stack.Screen name="OperatorReview" component={OperatorReviewScreen} />
         </Stack.Group>

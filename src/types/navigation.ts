@@ -45,6 +45,7 @@ export type RootStackParamList = {
   TemporaryZoneForm: undefined;
   FlightLog: { logId: string };
   FlightLogForm: { logId?: string; planId?: string };
+  FeedList: undefined;
   OperatorList: undefined;
   OperatorReview: { operatorId: string };
 };

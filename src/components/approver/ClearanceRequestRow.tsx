@@ -4,6 +4,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { Plan } from '../../types/api';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { ClearanceTimeLeft } from './ClearanceTimeLeft';
 
 interface ClearanceRequestRowProps {
@@ -13,12 +14,13 @@ interface ClearanceRequestRowProps {
 
 export function ClearanceRequestRow({ plan, onPress }: ClearanceRequestRowProps): ReactElement {
   const { formatHeight } = useFormatters();
+  const formatZoneName = useZoneNameFormatter();
   const { clearance, maxHeightM, operatorName, purpose, zones } = plan;
 
   return (
     <ListRow
       title={operatorName}
-      subtitle={`${zones[0]?.name ?? purpose} · ${formatHeight(maxHeightM)}`}
+      subtitle={`${zones[0] ? formatZoneName(zones[0]) : purpose} · ${formatHeight(maxHeightM)}`}
       trailing={clearance && <ClearanceTimeLeft expiresAt={clearance.expiresAt} />}
       onPress={onPress}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { HeldRemovalsLink } from '../feeds/HeldRemovalsLink';
 import { PagedList, type PagedQuery } from '../query/PagedList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -64,15 +65,18 @@ export function QueueList({
     <PagedList
       query={query}
       header={
-        hasOperatorListLink && (
-          <ListGroup>
-            <ListRow
-              icon="business"
-              title={t('approver.queue.showOperators')}
-              onPress={() => navigation.navigate('OperatorList')}
-            />
-          </ListGroup>
-        )
+        <>
+          {!isFiltered && <HeldRemovalsLink />}
+          {hasOperatorListLink && (
+            <ListGroup>
+              <ListRow
+                icon="business"
+                title={t('approver.queue.showOperators')}
+                onPress={() => navigation.navigate('OperatorList')}
+              />
+            </ListGroup>
+          )}
+        </>
       }
       emptyState={emptyState}
       getGroupKey={({ section }) => section}

@@ -5,6 +5,7 @@ import type { ClosedState, RequestState } from '../../domain/clearance/clearance
 import type { Plan } from '../../types/api';
 import { StatusCard } from '../ui/StatusCard';
 import type { StatusIconProps } from '../ui/StatusIcon';
+import { useZoneNameFormatter, type ZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { AuthorityReason } from './AuthorityReason';
 import { getLandingOrderSummary } from './landingOrderSummary';
 
@@ -21,14 +22,20 @@ const ICONS: Record<Phase, StatusIconProps> = {
   notRequired: { icon: 'information', tone: 'textSecondary' },
 };
 
-function findReason({ clearance, landingOrder }: Plan, phase: Phase): string | null | undefined {
-  if (phase === 'landingOrdered') return landingOrder && getLandingOrderSummary(landingOrder);
+function findReason(
+  { clearance, landingOrder }: Plan,
+  phase: Phase,
+  formatZoneName: ZoneNameFormatter,
+): string | null | undefined {
+  if (phase === 'landingOrdered')
+    return landingOrder && getLandingOrderSummary(landingOrder, formatZoneName);
   return phase === 'refused' || phase === 'revoked' ? clearance?.reason : null;
 }
 
 export function ClearanceStatusCard({ plan, phase }: { plan: Plan; phase: Phase }): ReactElement {
   const { t } = useTranslation();
-  const reason = findReason(plan, phase);
+  const formatZoneName = useZoneNameFormatter();
+  const reason = findReason(plan, phase, formatZoneName);
 
   return (
     <StatusCard

@@ -7,15 +7,17 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { LandingOrder } from '../../types/api';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 
 export function LandingOrderStatus({ order }: { order: LandingOrder }): ReactElement {
   const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
   const { formatTime } = useFormatters();
   const { acknowledgedAt, issuedAt, reason, zones } = order;
   const color = acknowledgedAt ? 'allowed' : 'background';
   const details = [
     t('live.ordered', { time: formatTime(Date.parse(issuedAt)) }),
-    ...zones.map(({ name }) => name),
+    ...zones.map(formatZoneName),
     reason,
   ];
 

@@ -8,6 +8,7 @@ import { setTimeSelection } from '../../store/flightStore';
 import { openQuickCheck } from '../../store/mapSheetStore';
 import { OutdatedWarning } from '../check/OutdatedWarning';
 import { VERDICT_STYLES } from '../check/verdictStyles';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { PositionCardFrame } from './PositionCardFrame';
 
 export function PositionVerdictCard({
@@ -16,6 +17,7 @@ export function PositionVerdictCard({
   positionCheck: PositionCheck;
 }): ReactElement {
   const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
   const { formatDistance, formatHeight } = useFormatters();
   const { center, radiusM, maxHeightM, result, nearestZoneDistanceM } = positionCheck;
   const status = result.verdict ?? 'unavailable';
@@ -25,7 +27,7 @@ export function PositionVerdictCard({
     const height = formatHeight(maxHeightM);
     const strictestZone = result.matches[0]?.zone;
     if (strictestZone) {
-      const { name } = strictestZone;
+      const name = formatZoneName(strictestZone);
       return status === 'allowed' ? t('map.position.withNotice', { height, name }) : name;
     }
     if (nearestZoneDistanceM === null) return t('map.position.noZoneNearby', { height });

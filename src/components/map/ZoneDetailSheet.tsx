@@ -10,6 +10,7 @@ import type { Area } from '../../types/api';
 import { OutdatedWarning } from '../check/OutdatedWarning';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { ZoneDetail } from '../zones/ZoneDetail';
 import { MapSheetFrame } from './MapSheetFrame';
 
@@ -20,6 +21,7 @@ interface ZoneDetailSheetProps {
 
 export function ZoneDetailSheet({ match, onPlanFlight }: ZoneDetailSheetProps): ReactElement {
   const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
   // A sync may change or remove the zone while its sheet is open.
   const zone = useAirspaceStore((state) => state.airspace.zonesById.get(match.zone.id));
 
@@ -31,7 +33,7 @@ export function ZoneDetailSheet({ match, onPlanFlight }: ZoneDetailSheetProps): 
         <EmptyState
           icon="remove-circle-outline"
           title={t('zone.withdrawn.title')}
-          message={t('zone.withdrawn.message', { name: match.zone.name })}
+          message={t('zone.withdrawn.message', { name: formatZoneName(match.zone) })}
         />
       </MapSheetFrame>
     );

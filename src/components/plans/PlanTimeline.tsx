@@ -6,12 +6,14 @@ import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { PlanDetail } from '../../types/api';
 import { Card } from '../ui/Card';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { listHistoryEntries } from './timelineHistory';
 import { type TimelineEntry, TimelineRow } from './TimelineRow';
 
 /** The plan's history, then the steps still to come. */
 export function PlanTimeline({ plan }: { plan: PlanDetail }): ReactElement {
   const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
   const { formatInstant } = useFormatters();
   const nowMs = useCurrentMinuteMs();
 
@@ -21,7 +23,7 @@ export function PlanTimeline({ plan }: { plan: PlanDetail }): ReactElement {
     landing: { time: formatInstant(Date.parse(plan.end), nowMs) },
   };
   const entries = [
-    ...listHistoryEntries(plan, t).map(({ timeMs, ...entry }): TimelineEntry => ({
+    ...listHistoryEntries(plan, t, formatZoneName).map(({ timeMs, ...entry }): TimelineEntry => ({
       ...entry,
       time: formatInstant(timeMs, nowMs),
       isDone: true,

@@ -9,6 +9,7 @@ import type {
 } from '../../types/api';
 import { getLandingOrderSummary } from '../clearance/landingOrderSummary';
 import type { Tone } from '../ui/tones';
+import type { ZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import type { TimelineEntry } from './TimelineRow';
 
 type HistoryEntry = Pick<TimelineEntry, 'title' | 'detail' | 'tone'> & { timeMs: number };
@@ -63,10 +64,14 @@ function createClearanceEntry(
   };
 }
 
-function listLandingOrderEntries(order: LandingOrder, t: TFunction): HistoryEntry[] {
+function listLandingOrderEntries(
+  order: LandingOrder,
+  t: TFunction,
+  formatZoneName: ZoneNameFormatter,
+): HistoryEntry[] {
   const orderEntry: HistoryEntry = {
     title: t('plans.events.landingOrdered'),
-    detail: getLandingOrderSummary(order),
+    detail: getLandingOrderSummary(order, formatZoneName),
     tone: 'prohibited',
     timeMs: Date.parse(order.issuedAt),
   };
@@ -82,10 +87,11 @@ function listLandingOrderEntries(order: LandingOrder, t: TFunction): HistoryEntr
 export function listHistoryEntries(
   { events, clearance, landingOrder }: PlanDetail,
   t: TFunction,
+  formatZoneName: ZoneNameFormatter,
 ): HistoryEntry[] {
   return [
     ...events.map((event) => createEventEntry(event, t)),
     ...(clearance ? [createClearanceEntry(clearance, t)] : []),
-    ...(landingOrder ? listLandingOrderEntries(landingOrder, t) : []),
+    ...(landingOrder ? listLandingOrderEntries(landingOrder, t, formatZoneName) : []),
   ].sort((a, b) => a.timeMs - b.timeMs);
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { FeedListLink } from '../feeds/FeedListLink';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -23,6 +24,7 @@ export function ReviewSection(): ReactElement {
           {...t('profile.review.operators', { returnObjects: true })}
           onPress={() => navigation.navigate('OperatorList')}
         />
+        <FeedListLink />
       </ListGroup>
     </Section>
   );

@@ -11,12 +11,12 @@ import type { Zone } from '../../types/api';
 import { Card } from '../ui/Card';
 import { HourStrip } from '../ui/HourStrip';
 import { LabelledValue } from '../ui/LabelledValue';
-import { Text } from '../ui/Text';
 import { useZoneTexts } from './useZoneTexts';
+import { ZoneValidity } from './ZoneValidity';
 
 export function ZoneActivityCard({ zone }: { zone: Zone }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant, formatTimeZone } = useFormatters();
+  const { formatInstant } = useFormatters();
   const { formatActivity } = useZoneTexts();
   const { startMs } = useTimeWindow();
   const nowMs = useCurrentMinuteMs();
@@ -30,14 +30,6 @@ export function ZoneActivityCard({ zone }: { zone: Zone }): ReactElement {
     startMs: hour.startMs,
     tone: isZoneActive(zone, hour) ? getZoneLayer(zone) : null,
   }));
-  const { schedule, validFrom, validTo } = zone;
-  const notes = [
-    t('zone.activity.timeZone', { timeZone: formatTimeZone(startMs) }),
-    validFrom &&
-      t('zone.activity.validFrom', { time: formatInstant(Date.parse(validFrom), nowMs) }),
-    validTo && t('zone.activity.validTo', { time: formatInstant(Date.parse(validTo), nowMs) }),
-    schedule && t('zone.activity.schedule', { schedule }),
-  ].filter(Boolean);
 
   return (
     <Card className="gap-2.5 px-3.5 py-3">
@@ -47,11 +39,7 @@ export function ZoneActivityCard({ zone }: { zone: Zone }): ReactElement {
         cells={cells}
         startsNow={startMs === nowMs}
       />
-      {notes.length > 1 && (
-        <Text variant="caption" color="textSecondary">
-          {notes.join(' ')}
-        </Text>
-      )}
+      <ZoneValidity zone={zone} atMs={startMs} nowMs={nowMs} />
     </Card>
   );
 }

@@ -8,10 +8,15 @@ import { Badge } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import type { Tone } from '../ui/tones';
+import { ApproximateOutlineBadge } from './ApproximateOutlineBadge';
+import { NotamNotes } from './NotamNotes';
+import { NotamTextCard } from './NotamTextCard';
 import { RequirementBadges } from './RequirementBadges';
+import { useZoneNameFormatter } from './useZoneNameFormatter';
 import { ZoneActivityCard } from './ZoneActivityCard';
 import { ZoneContactCard } from './ZoneContactCard';
 import { ZoneHeightCard } from './ZoneHeightCard';
+import { ZoneRuleText } from './ZoneRuleText';
 
 const RESTRICTION_STYLES: Record<Restriction, { tone: Tone; icon: IconName }> = {
   prohibited: { tone: 'prohibited', icon: 'ban' },
@@ -22,7 +27,9 @@ const RESTRICTION_STYLES: Record<Restriction, { tone: Tone; icon: IconName }> = 
 
 export function ZoneDetail({ match }: { match: ZoneMatch }): ReactElement {
   const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
   const { zone } = match;
+  const { notam } = zone;
 
   return (
     <>
@@ -32,14 +39,19 @@ export function ZoneDetail({ match }: { match: ZoneMatch }): ReactElement {
             {...RESTRICTION_STYLES[zone.restriction]}
             label={t(`zone.restrictions.${zone.restriction}`)}
           />
-          <Badge label={t(`zone.kinds.${zone.kind}`)} />
+          <Badge
+            label={
+              notam
+                ? t('zone.notam.number', { number: notam.number })
+                : t(`zone.kinds.${zone.kind}`)
+            }
+          />
+          {notam?.isApproximate && <ApproximateOutlineBadge />}
         </View>
         <Text role="heading" variant="sheetTitle">
-          {zone.name}
+          {formatZoneName(zone)}
         </Text>
-        <Text selectable color="textSecondary">
-          {zone.ruleText || t(`zone.defaultRuleTexts.${zone.restriction}`)}
-        </Text>
+        <ZoneRuleText zone={zone} />
       </View>
       {(zone.atsCoordination || zone.heliportClearance) && (
         <View className="flex-row flex-wrap gap-1.5">
@@ -49,14 +61,19 @@ export function ZoneDetail({ match }: { match: ZoneMatch }): ReactElement {
           />
         </View>
       )}
+      {notam && <NotamNotes notam={notam} />}
       <ZoneHeightCard match={match} />
       <ZoneActivityCard zone={zone} />
       {zone.contacts.map((contact, index) => (
         <ZoneContactCard key={index} contact={contact} />
       ))}
-      <Text selectable variant="data" color="textTertiary" className="text-center">
-        {t('zone.reference', { sourceId: zone.sourceId })}
-      </Text>
+      {notam ? (
+        <NotamTextCard notam={notam} />
+      ) : (
+        <Text selectable variant="data" color="textTertiary" className="text-center">
+          {t('zone.reference', { sourceId: zone.sourceId })}
+        </Text>
+      )}
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Card } from '../ui/Card';
 import { LabelledValue } from '../ui/LabelledValue';
 import { Text } from '../ui/Text';
 import { HeightDiagram } from './HeightDiagram';
+import { PublishedText } from './PublishedText';
 import { useZoneTexts } from './useZoneTexts';
 
 export function ZoneHeightCard({ match: { zone, volumes } }: { match: ZoneMatch }): ReactElement {
@@ -24,7 +25,6 @@ export function ZoneHeightCard({ match: { zone, volumes } }: { match: ZoneMatch 
   const publishedBands = [...new Set(volumes.filter(hasConvertedLimit).map(formatPublishedBand))];
   const notes = [
     zoneBands.length > 1 && t('zone.height.varies', { bands: zoneBands.join(', ') }),
-    publishedBands.length > 0 && t('zone.height.published', { bands: publishedBands.join('; ') }),
     volumes.some(hasEstimatedLimit) && t('zone.height.estimated'),
   ].filter(Boolean);
 
@@ -32,6 +32,9 @@ export function ZoneHeightCard({ match: { zone, volumes } }: { match: ZoneMatch 
     <Card className="gap-2.5 px-3.5 py-3">
       <LabelledValue label={t('zone.height.title')} value={formatBand(band)} />
       <HeightDiagram band={band} flightHeightM={flightHeightM} tone={getZoneLayer(zone)} />
+      {publishedBands.length > 0 && (
+        <PublishedText label={t('zone.height.published')} text={publishedBands.join('\n')} />
+      )}
       {notes.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {notes.join(' ')}

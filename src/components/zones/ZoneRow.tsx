@@ -8,6 +8,8 @@ import { getZoneLayer } from '../../domain/map/zoneLayer';
 import { getEnclosingBand } from '../../domain/zones/heightBand';
 import { COMPACT_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { FILL_CLASSES } from '../ui/tones';
+import { ApproximateOutlineBadge } from './ApproximateOutlineBadge';
+import { useZoneNameFormatter } from './useZoneNameFormatter';
 import { useZoneTexts } from './useZoneTexts';
 
 interface ZoneRowProps {
@@ -20,6 +22,7 @@ interface ZoneRowProps {
 
 export function ZoneRow({ match, atMs, nowMs, onPress }: ZoneRowProps): ReactElement {
   const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
   const { formatActivity, formatLimit } = useZoneTexts();
   const { zone, volumes } = match;
   const band = getEnclosingBand(volumes);
@@ -28,10 +31,15 @@ export function ZoneRow({ match, atMs, nowMs, onPress }: ZoneRowProps): ReactEle
     <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5">
       <View className={clsx('w-1 self-stretch rounded-full', FILL_CLASSES[getZoneLayer(zone)])} />
       <View className="flex-1">
-        <Text variant="bodyStrong">{zone.name}</Text>
+        <Text variant="bodyStrong">{formatZoneName(zone)}</Text>
         <Text variant="caption" color="textSecondary">
           {`${t(`zone.restrictionsShort.${zone.restriction}`)} · ${formatActivity(zone, atMs, nowMs)}`}
         </Text>
+        {zone.notam?.isApproximate && (
+          <View className="mt-1.5 flex-row">
+            <ApproximateOutlineBadge />
+          </View>
+        )}
       </View>
       <View className="min-w-[50px] items-center">
         <Text variant="dataStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Zone } from '../../types/api';
 import { Dialog } from '../ui/Dialog';
-import { Text } from '../ui/Text';
+import { NotamNotes } from './NotamNotes';
+import { NotamTextCard } from './NotamTextCard';
+import { useZoneNameFormatter } from './useZoneNameFormatter';
 import { ZoneContactCard } from './ZoneContactCard';
+import { ZoneRuleText } from './ZoneRuleText';
 
 /** A zone's rule and contacts, for a screen above the map. */
 export function ZoneRulesDialog({
@@ -14,16 +16,16 @@ export function ZoneRulesDialog({
   zone: Zone;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const formatZoneName = useZoneNameFormatter();
 
   return (
-    <Dialog title={zone.name} onClose={onClose}>
-      <Text selectable color="textSecondary">
-        {zone.ruleText || t(`zone.defaultRuleTexts.${zone.restriction}`)}
-      </Text>
+    <Dialog title={formatZoneName(zone)} onClose={onClose}>
+      <ZoneRuleText zone={zone} />
+      {zone.notam && <NotamNotes notam={zone.notam} />}
       {zone.contacts.map((contact, index) => (
         <ZoneContactCard key={index} contact={contact} />
       ))}
+      {zone.notam && <NotamTextCard notam={zone.notam} />}
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getZoneActivity } from '../../domain/airspace/activity';
-import type { HeightBand } from '../../domain/zones/heightBand';
+import { convertLimitToMetres, type HeightBand, roundHeight } from '../../domain/zones/heightBand';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { PublishedLimit, Volume, Zone } from '../../types/api';
 
@@ -10,7 +10,7 @@ interface ZoneTexts {
   formatLimit: (heightM: number | null) => string;
   /** "GND–120 m" or "50–120 m" */
   formatBand: (band: HeightBand) => string;
-  /** "1,500 ft above sea level – 2,500 ft above sea level" */
+  /** "1,500 ft (457.2 m) above sea level – FL 95 (2,896 m)" */
   formatPublishedBand: (volume: Volume) => string;
   /** "Active until 21:00" */
   formatActivity: (zone: Zone, atMs: number, nowMs: number) => string;
@@ -22,25 +22,28 @@ export function useZoneTexts(): ZoneTexts {
 
   function formatLimit(heightM: number | null): string {
     if (heightM === null) return t('zone.height.unlimitedShort');
-    return heightM <= 0 ? t('zone.height.groundShort') : formatHeight(heightM);
+    return heightM <= 0 ? t('zone.height.groundShort') : formatHeight(roundHeight(heightM));
   }
 
   function formatBand({ lowerM, upperM }: HeightBand): string {
     const sharesUnit = lowerM > 0 && upperM !== null;
-    return `${sharesUnit ? formatNumber(lowerM) : formatLimit(lowerM)}–${formatLimit(upperM)}`;
+    return `${sharesUnit ? formatNumber(roundHeight(lowerM)) : formatLimit(lowerM)}–${formatLimit(upperM)}`;
   }
 
   function formatPublishedLimit(limit: PublishedLimit | null): string {
     if (limit === null) return t('zone.height.unlimited');
     if (limit.value === 0 && limit.reference === 'ground') return t('zone.height.ground');
-    const height = t(`common.units.${limit.unit}`, { value: limit.value });
+    const metres = formatHeight(roundHeight(convertLimitToMetres(limit)));
+    const height = t(`zone.height.units.${limit.unit}`, { value: limit.value, metres });
     return t(`zone.height.references.${limit.reference}`, { height });
   }
 
   function formatActivity(zone: Zone, atMs: number, nowMs: number): string {
     const { isActive, nextChangeMs } = getZoneActivity(zone, atMs);
-    if (nextChangeMs === null)
-      return isActive ? t('zone.activity.always') : t('zone.activity.ended');
+    if (nextChangeMs === null) {
+      if (!isActive) return t('zone.activity.ended');
+      return t(`zone.activity.${zone.notam?.isEndEstimated ? 'untilWithdrawn' : 'always'}`);
+    }
     const time = formatInstant(nextChangeMs, nowMs);
     return isActive ? t('zone.activity.until', { time }) : t('zone.activity.from', { time });
   }

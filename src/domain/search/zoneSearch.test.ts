@@ -64,3 +64,12 @@ test('a future zone is found', () => {
 
   expect(searchZones([zone], 'sample', NOW_MS)).toEqual([zone]);
 });
+
+test.each(['airport', 'flughafen'])('a translated zone is found by %s', (query) => {
+  const zone = buildZone({
+    name: 'Airport',
+    translations: { de: { name: 'Flughafen', ruleText: null } },
+  });
+
+  expect(searchZones([zone], query, NOW_MS)).toEqual([zone]);
+});

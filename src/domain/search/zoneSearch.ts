@@ -21,25 +21,27 @@ const ASCII_BY_LETTER: Record<string, string> = {
 const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(ASCII_BY_LETTER).join('')}]`, 'g');
 
 interface SearchEntry {
-  name: string;
+  /** The name in each published language. */
+  names: string[];
   sourceId: string;
   /** Every searchable word, each with a space before and after it. */
   words: string;
 }
 
 const getSearchEntry = memoizeByIdentity((zone: Zone): SearchEntry => {
-  const name = foldText(zone.name);
+  const translatedNames = Object.values(zone.translations).flatMap(({ name }) => name ?? []);
+  const names = [zone.name, ...translatedNames].map(foldText);
   const sourceId = foldText(zone.sourceId);
-  const text = `${name} ${sourceId}`;
+  const text = [...names, sourceId].join(' ');
   return {
-    name: separateWords(name),
+    names: names.map(separateWords),
     sourceId: separateWords(sourceId),
     // The second form matches a query that omits punctuation, such as "darlon" for "d'Arlon".
     words: ` ${separateWords(`${text} ${text.replace(PUNCTUATION, '')}`)} `,
   };
 });
 
-/** Returns the unexpired zones whose name or identifier has every word of `query`, best first. */
+/** Returns the unexpired zones whose names or identifier have every word of `query`, best first. */
 export function searchZones(zones: readonly Zone[], query: string, nowMs: number): Zone[] {
   const phrase = separateWords(foldText(query));
   if (phrase === '') return [];
@@ -57,10 +59,10 @@ export function searchZones(zones: readonly Zone[], query: string, nowMs: number
 
 /** A lower rank is a better match. */
 function getRank(entry: SearchEntry, phrase: string, queryWords: string[]): number {
-  if (entry.name === phrase || entry.sourceId === phrase) return 0;
-  if (entry.name.startsWith(`${phrase} `)) return 1;
+  if (entry.names.includes(phrase) || entry.sourceId === phrase) return 0;
+  if (entry.names.some((name) => name.startsWith(`${phrase} `))) return 1;
   if (queryWords.every((word) => entry.words.includes(` ${word} `))) return 2;
-  if (entry.name.startsWith(phrase)) return 3;
+  if (entry.names.some((name) => name.startsWith(phrase))) return 3;
   if (queryWords.every((word) => entry.words.includes(` ${word}`))) return 4;
   return 5;
 }

@@ -7,6 +7,7 @@ import common from './common.json';
 import documents from './documents.json';
 import drones from './drones.json';
 import errors from './errors.json';
+import feeds from './feeds.json';
 import flightLog from './flightLog.json';
 import form from './form.json';
 import live from './live.json';
@@ -34,6 +35,7 @@ export const de = {
   documents,
   drones,
   errors,
+  feeds,
   flightLog,
   form,
   live,

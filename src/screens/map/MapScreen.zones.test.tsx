@@ -37,9 +37,8 @@ test('a sea-level floor is shown as published and marked as an estimate', async 
 
   await tapZones([buildZone({ volumes: [buildVolume({ lowerM: 50, publishedLower })] })]);
 
-  expect(
-    screen.getByText(/Published as 2,000 ft above sea level.*is an estimate/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/^2,000 ft \(609.6 m\) above sea level/)).toBeOnTheScreen();
+  expect(screen.getByText(/is an estimate/)).toBeOnTheScreen();
 });
 
 test('an inactive zone says when it starts', async () => {

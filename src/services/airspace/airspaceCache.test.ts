@@ -19,7 +19,7 @@ test('a sync without zone changes advances dataAsOf without rewriting the snapsh
 
   await cache.saveData({ ...MORNING_DATA, dataAsOf: NOON });
 
-  expect(await fileStore.listFileNames()).toContain('airspace-snapshot-v2.1.json');
+  expect(await fileStore.listFileNames()).toContain('airspace-snapshot-v1.1.json');
   expect(await createAirspaceCache(fileStore).loadData()).toEqual({
     ...MORNING_DATA,
     dataAsOf: NOON,

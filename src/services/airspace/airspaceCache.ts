@@ -12,7 +12,7 @@ export interface AirspaceCache {
  * updates the small metadata file, which counts only beside the snapshot with the same cursor.
  */
 export function createAirspaceCache(fileStore: FileStore): AirspaceCache {
-  const snapshotFile = createDurableFile<AirspaceData>(fileStore, 'airspace-snapshot-v2');
+  const snapshotFile = createDurableFile<AirspaceData>(fileStore, 'airspace-snapshot-v1');
   const metadataFile = createDurableFile<Omit<AirspaceData, 'zones'>>(
     fileStore,
     'airspace-metadata-v1',

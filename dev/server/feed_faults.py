@@ -1,16 +1,13 @@
 """Edits of the sample feed that lead to a rejected record and held removals."""
 
-import json
 import secrets
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 from pathlib import Path
-from typing import Any
 
 from clearway.ingestion.holds import MAX_UNCONFIRMED_REMOVAL_COUNT
 from clearway.schemas import ApiModel
 from dev.server.sample_country.feed import SampleCircle, SampleZone, build_record
+from dev.server.sample_country.writer import edit_records
 
 # Outside the sample country, so that the zones affect no check and no plan.
 REMOTE_POSITION = (3.0, 47.0)
@@ -19,16 +16,6 @@ REMOTE_POSITION = (3.0, 47.0)
 class FeedFaults(ApiModel):
     rejected_source_id: str
     held_source_ids: list[str]
-
-
-@contextmanager
-def edit_records(feed_path: Path) -> Iterator[list[dict[str, Any]]]:
-    feed = json.loads(feed_path.read_text("utf-8"))
-    yield feed["features"]
-    # The rename is atomic, so a scheduled ingestion never reads a partial document.
-    temporary_path = feed_path.with_suffix(".tmp")
-    temporary_path.write_text(json.dumps(feed, indent=2), "utf-8")
-    temporary_path.replace(feed_path)
 
 
 def add_disposable_zones(feed_path: Path, now: datetime) -> FeedFaults:

@@ -2,8 +2,11 @@
 
 import json
 import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from pathlib import Path
+from typing import Any
 
 from dev.server.sample_country.coverage import read_country_outline
 from dev.server.sample_country.feed import SampleZone, build_feed, build_record
@@ -23,8 +26,14 @@ def write_sample_country(output_directory: Path, now: datetime) -> Path:
 
 
 def append_zone(feed_path: Path, zone: SampleZone, now: datetime) -> None:
+    with edit_records(feed_path) as records:
+        records.append(build_record(zone, now))
+
+
+@contextmanager
+def edit_records(feed_path: Path) -> Iterator[list[dict[str, Any]]]:
     feed = json.loads(feed_path.read_text("utf-8"))
-    feed["features"].append(build_record(zone, now))
+    yield feed["features"]
     # The rename is atomic, so a scheduled ingestion never reads a partial document.
     temporary_path = feed_path.with_suffix(".tmp")
     temporary_path.write_text(json.dumps(feed, indent=2), "utf-8")

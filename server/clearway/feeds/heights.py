@@ -22,6 +22,8 @@ GROUND_LEVEL = PublishedLimit(value=0, unit=HeightUnit.METRES, reference=HeightR
 MAX_ELEVATION_RANGE_M = 500
 # No flight is higher, so a floor that is this far above the highest summit affects no verdict.
 UNREACHABLE_FLOOR_M = 120
+# In the standard atmosphere, a flight level is this much lower at a QNH of 960 hPa, a deep low.
+LOW_PRESSURE_ALLOWANCE_M = 455
 
 
 class HeightBand(NamedTuple):
@@ -58,10 +60,11 @@ def _is_altitude(limit: PublishedLimit) -> bool:
 
 
 def _derive_floor_m(floor: PublishedLimit, elevations: TerrainConfig | ElevationRange) -> float:
+    allowance_m = LOW_PRESSURE_ALLOWANCE_M if floor.unit is HeightUnit.FLIGHT_LEVEL else 0
     # Publishers write 0 above sea level for the surface, also where some land is below sea level.
-    if floor.value <= 0 or _derive_height_m(floor, elevations.min_elevation_m) <= 0:
+    if floor.value <= 0 or _derive_height_m(floor, elevations.min_elevation_m + allowance_m) <= 0:
         return 0
-    floor_m = max(0, _derive_height_m(floor, elevations.max_elevation_m))
+    floor_m = max(0, _derive_height_m(floor, elevations.max_elevation_m + allowance_m))
     is_reachable_altitude = _is_altitude(floor) and floor_m < UNREACHABLE_FLOOR_M
     if is_reachable_altitude and isinstance(elevations, TerrainConfig):
         _require_small_elevation_range(floor, elevations)

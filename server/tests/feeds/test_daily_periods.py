@@ -72,3 +72,13 @@ def test_overnight_period_continues_into_an_excluded_date():
     period = DailyPeriod(ALL_WEEKDAYS, SUNSET, SUNRISE, excluded_dates=(FRIDAY,))
 
     assert is_active(period, f"{FRIDAY}T03:00")
+
+
+@pytest.mark.parametrize("utc_time", ["2015-01-01T12:00", "2015-01-01T17:30"])
+def test_afternoon_period_is_empty_when_the_sun_sets_before_its_start(utc_time):
+    assert not is_active(DailyPeriod(ALL_WEEKDAYS, time(17, tzinfo=UTC), SUNSET), utc_time)
+
+
+@pytest.mark.parametrize("bounds", [(time(23, tzinfo=UTC), SUNSET), (SUNRISE, time(1, tzinfo=UTC))])
+def test_period_with_a_bound_near_midnight_runs_overnight(bounds):
+    assert is_active(DailyPeriod(ALL_WEEKDAYS, *bounds), "2015-01-01T12:00")

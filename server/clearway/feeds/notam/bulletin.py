@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from clearway.feeds.errors import FeedError
+from clearway.feeds.notam.truncation import is_truncated
 from clearway.feeds.text import CONTROL_OR_SURROGATE
 
-NUMBER = r"[A-Z]\d{1,5}/\d\d"
+NUMBER = r"\d?[A-Z]\d{1,5}/\d\d(?:\d\d)?"
 HEADER_START = rf"^ *\(? *{NUMBER}(?: ?[A-Z]\d\d)? +NOTAM[NRC]\b"
 # Without these two, a NOTAM with a damaged header would become part of the preceding one.
 DAMAGED_HEADER_START = (
@@ -29,7 +30,6 @@ class Message:
     text: str
     is_last: bool
     """True if nothing follows it in the document, so that it may be truncated."""
-    has_final_newline: bool
 
 
 def split_bulletin(content: bytes) -> list[Message]:
@@ -60,6 +60,7 @@ def _create_message(section: str, *, is_last_section: bool) -> Message:
     text = text.strip()
     if text.startswith("(") and (parentheses := list(CLOSING_PARENTHESIS.finditer(text))):
         text = text[: parentheses[-1].end()]
-    return Message(
-        text, is_last=is_last_section and not trailers, has_final_newline=section.endswith("\n")
-    )
+    is_last = is_last_section and not trailers
+    if is_last and is_truncated(text, has_final_newline=section.endswith("\n")):
+        raise FeedError(f"the document is truncated after {text[-20:]!r}")
+    return Message(text, is_last)

@@ -35,7 +35,7 @@ def _build_record(notam: Notam, subject: NotamSubject) -> SourceRecord:
     q_line = notam.q_line
     validity = parse_validity(notam.item_b, notam.item_c)
     daily_periods = _read_daily_periods(notam.item_d, validity)
-    lower = read_lower_limit(notam.item_f, q_line)
+    lower = read_lower_limit(notam.item_f, notam.item_e, q_line)
     upper = read_upper_limit(notam.item_g, q_line)
     area = read_area(notam.item_e, q_line.circle)
     supplement_reference = find_supplement_reference(notam.item_e)

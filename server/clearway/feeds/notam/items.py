@@ -9,6 +9,7 @@ from clearway.feeds.errors import RecordError
 from clearway.feeds.notam.bulletin import NUMBER, Message
 from clearway.feeds.notam.limits import LIMIT
 from clearway.feeds.notam.q_line import QLine, parse_q_line
+from clearway.feeds.notam.truncation import has_final_separator
 from clearway.feeds.text import collapse_whitespace
 
 MAX_MESSAGE_LENGTH = 20_000
@@ -24,7 +25,6 @@ LABEL = re.compile(r"(?<!\S)([QA-E])\)", re.I | re.A)
 ITEM_F = re.compile(rf"\sF\)\s?({LIMIT})\.?\Z", re.I)
 SURFACE_BEFORE_UNREADABLE_ITEM_G = re.compile(r"\sF\)\s?(SFC|GND)\sG\).*\Z", re.I)
 ITEM_G = re.compile(rf"\sG\)\s?({LIMIT})[.)]*$", re.I | re.M)
-COMPLETE_ITEM_G = re.compile(r"UNL.*|FL ?\d{3}|.*(?:AGL|SFC|GND|MSL)", re.S)
 
 
 class Part(NamedTuple):
@@ -66,9 +66,11 @@ def parse_notam(message: Message) -> Notam:
         raise RecordError(f"header={reprlib.repr(lines[0])} is not like 'A0001/26 NOTAMN'")
     items, remainder = _split_leading_items(text)
     item_e, item_f, item_g = _split_trailing_items(PART_MARKER.sub("", remainder).strip())
+    if message.is_last and item_g is None and has_final_separator(message.text):
+        raise RecordError(f"item E is incomplete after {item_e[-20:]!r}")
     notam_type = header["type"].upper()
     reference = header["reference"]
-    notam = Notam(
+    return Notam(
         number=header["number"].upper(),
         is_cancellation=notam_type == "C",
         withdrawn_number=reference.upper() if reference and notam_type != "N" else None,
@@ -83,9 +85,6 @@ def parse_notam(message: Message) -> Notam:
         item_g=item_g,
         original_text=message.text,
     )
-    if message.is_last and _is_truncated(notam, message):
-        raise RecordError(f"the document is truncated after {message.text[-20:]!r}")
-    return notam
 
 
 def find_source_id(text: str) -> str | None:
@@ -145,15 +144,3 @@ def _read_part(header: re.Match[str], text: str) -> Part | None:
     leading_text = text.upper().partition("E)")[0]
     marker = HEADER_PART_MARKER.search(leading_text) or PART_MARKER.search(text)
     return Part(int(marker[1]), int(marker[2])) if marker else None
-
-
-def _is_truncated(notam: Notam, message: Message) -> bool:
-    if message.text.startswith("("):
-        return not message.text.endswith(")") or message.text.endswith(("\nF)", " G)"))
-    if notam.item_g is not None:
-        return not (message.has_final_newline or COMPLETE_ITEM_G.fullmatch(notam.item_g))
-    if notam.item_e.endswith((" -", ",", ":")):
-        return True
-    # Restrictions and warnings should end with item G. Other NOTAMs may end with any word.
-    expects_item_g = notam.q_line.subject_code[0] in "RW" and not notam.is_cancellation
-    return expects_item_g and not (message.has_final_newline or message.text.endswith("."))

@@ -22,13 +22,18 @@ FLIGHT_LEVEL = re.compile(r"FL ?(\d{1,3})")
 HEIGHT = re.compile(
     rf"({GROUPED_THOUSANDS.pattern}|{NUMBER}) ?(M|FT)(?:\s?({'|'.join(REFERENCES_BY_CODE)}))?"
 )
-LIMIT = rf"SFC|GND|UNL(?:IMITED)?|{FLIGHT_LEVEL.pattern}|{HEIGHT.pattern}"
+SURFACE_FLOOR = re.compile(
+    r"\b(?:SFC|GND|SURFACE|GROUND)\s*(?:[-/]|(?:UP\s)?TO)\s*(?:FL|UNL|\d)", re.I
+)
+LIMIT = rf"SFC|GND|SURFACE|GROUND|UNL(?:IMITED)?|{FLIGHT_LEVEL.pattern}|{HEIGHT.pattern}"
 
 
-def read_lower_limit(item_f: str | None, q_line: QLine) -> PublishedLimit:
+def read_lower_limit(item_f: str | None, item_e: str, q_line: QLine) -> PublishedLimit:
     if item_f is not None:
         # Without a reference, sea level gives the lower floor.
         return _parse_numeric_limit(item_f, HeightReference.SEA_LEVEL) or GROUND_LEVEL
+    if SURFACE_FLOOR.search(item_e):
+        return GROUND_LEVEL
     return _convert_q_line_limit(q_line.lower_flight_level) or GROUND_LEVEL
 
 

@@ -41,15 +41,23 @@ NEW_CONTROL_ZONE_CODES = {"QACCA", "QACCS", "QAZCA", "QAZCS"}
 DEACTIVATION_CODES = {"AW", "CC", "CD", "CN"}
 MAX_RESTRICTING_TRIGGER_RADIUS_M = 5 * METRES_PER_NAUTICAL_MILE
 
+UNMANNED_AIRCRAFT_WORDING = r"\b(?:UAS|UAV|RPAS|DRONES?|UNMANNED)\b"
+# Offices also publish flight bans as plain language or under airspace organization (QA...).
+FLIGHT_BAN_WORDING = (
+    r"\bAIRSPACE (?:IS )?(?:CLSD|CLOSED)\b"
+    rf"|(?:{UNMANNED_AIRCRAFT_WORDING}|\bALL (?:FLIGHTS|FLTS?)\b)[^.]{{0,80}}"
+    r"\b(?:PROHIBITED|FORBIDDEN|NOT (?:ALLOWED|PERMITTED))\b"
+)
 SUBJECTS_BY_WORDING = {
     r"\bPROHIBITED AREA": NotamSubject.PROHIBITED_AREA,
     r"\bRESTRICTED AREA": NotamSubject.RESTRICTED_AREA,
     r"\bDANGER AREA": NotamSubject.DANGER_AREA,
-    r"\b(?:UAS|UAV|RPAS|DRONES?|UNMANNED)\b": NotamSubject.UNMANNED_AIRCRAFT,
+    FLIGHT_BAN_WORDING: NotamSubject.RESTRICTED_AREA,
+    UNMANNED_AIRCRAFT_WORDING: NotamSubject.UNMANNED_AIRCRAFT,
 }
 PLAIN_DEACTIVATION = re.compile(r"[^.]* (?<!NOT )(?<!BE )DEACTIVATED\.?")
 PARTIAL_DEACTIVATION = re.compile(
-    r"(?<!NOT )(?<!NO LONGER )(?<!DE-)\b(?:ACT|ACTIVE|ACTIVATED)\b"
+    r"(?<!NOT )(?<!NO LONGER )(?<!DE-)\b(?:ACT|ACTIVE|ACTIVATED|REMAINS? IN FORCE|REPLACED BY)\b"
     r"|\b(?:PARTLY|PARTIALLY|EXC|EXCEPT|ABOVE|BELOW|BLW)\b"
 )
 SUPPLEMENT = re.compile(
@@ -103,6 +111,8 @@ def _find_coded_subject(q_line: QLine, text: str) -> NotamSubject | None:
     if q_line.subject_code in SUBJECTS_BY_CODE:
         return SUBJECTS_BY_CODE[q_line.subject_code]
     if q_line.subject_code.startswith("R") or q_line.code in NEW_CONTROL_ZONE_CODES:
+        return NotamSubject.RESTRICTED_AREA
+    if q_line.subject_code.startswith("A") and re.search(FLIGHT_BAN_WORDING, text):
         return NotamSubject.RESTRICTED_AREA
     if q_line.subject_code == PLAIN_LANGUAGE_CODE:
         for wording, subject in SUBJECTS_BY_WORDING.items():

@@ -30,9 +30,10 @@ def parse_validity(item_b: str, item_c: str) -> Validity:
 
 def _parse_date_time(label: str, text: str) -> datetime:
     message = f"item {label}={reprlib.repr(text)} is not a date and time as YYMMDDhhmm"
-    if not re.fullmatch(r"\d{10}", text):
+    digits = text.replace(" ", "").removesuffix("UTC")
+    if not re.fullmatch(r"\d{10}", digits):
         raise RecordError(message)
-    year, month, day, hour, minute = (int(field) for field in re.findall(r"\d\d", text))
+    year, month, day, hour, minute = (int(field) for field in re.findall(r"\d\d", digits))
     try:
         if (hour, minute) == (24, 0):
             return datetime(2000 + year, month, day, tzinfo=UTC) + timedelta(days=1)

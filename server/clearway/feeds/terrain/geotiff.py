@@ -1,5 +1,6 @@
 """Reads a GeoTIFF of elevations in metres."""
 
+import re
 from pathlib import Path
 from typing import Any
 
@@ -20,6 +21,9 @@ RASTER_PIXEL_IS_POINT = 2
 UNIT_METRE = 9001
 UNIT_DEGREE = 9102
 
+GDAL_SCALING_ITEM = re.compile(r'role="(scale|offset)"[^>]*>([^<]+)<')
+IDENTITY_SCALING = {"scale": 1, "offset": 0}
+
 
 def read_geotiff(path: Path) -> ElevationRaster:
     """Raise OSError or ValueError if `path` is not a usable grid."""
@@ -36,6 +40,7 @@ def read_geotiff(path: Path) -> ElevationRaster:
 def _read_page(page: TiffPage) -> ElevationRaster:
     geo_keys = page.geotiff_tags or {}
     _validate_geo_keys(geo_keys)
+    _require_unscaled_values(geo_keys, page.tags.valueof("GDAL_METADATA", ""))
     cell_width_deg, cell_height_deg = geo_keys["ModelPixelScale"][:2]
     column, row, _, longitude, latitude, _ = geo_keys["ModelTiepoint"]
     if geo_keys.get("GTRasterTypeGeoKey") == RASTER_PIXEL_IS_POINT:
@@ -62,6 +67,20 @@ def _validate_geo_keys(geo_keys: dict[str, Any]) -> None:
     pixel_scale = geo_keys.get("ModelPixelScale")
     if not pixel_scale or min(pixel_scale[:2]) <= 0 or "ModelTiepoint" not in geo_keys:
         raise ValueError(f"grid with ModelPixelScale={pixel_scale} is not north-up with a tiepoint")
+
+
+def _require_unscaled_values(geo_keys: dict[str, Any], gdal_metadata: str) -> None:
+    # A Z scale of 0 means that the file has no vertical transformation.
+    model_scaling = [
+        ("scale", geo_keys["ModelPixelScale"][2] or 1),
+        ("offset", geo_keys["ModelTiepoint"][5]),
+    ]
+    for role, value in [*model_scaling, *GDAL_SCALING_ITEM.findall(gdal_metadata)]:
+        if float(value) != IDENTITY_SCALING[role]:
+            raise ValueError(
+                f"{role}={float(value):g} is not {IDENTITY_SCALING[role]}; "
+                "convert the grid with gdal_translate -unscale -ot Float32"
+            )
 
 
 def _read_elevations(page: TiffPage) -> Elevations:

@@ -81,6 +81,8 @@ def test_each_of_several_plain_areas_is_a_volume():
         f"MASTS AT {OPEN_TRIANGLE}",
         f"{CIRCLE}, EXCLUDING THE CTR",
         f"{CIRCLE} EXC ELR92A",
+        f"{TRIANGLE} SAUF LF-R92",
+        f"{TRIANGLE} A L'EXCLUSION DE LA CTR",
         f"{CIRCLE} EXCEPT {TRIANGLE}",
         f"{CIRCLE} AND AT 494700N 0060900E",
         f"{CIRCLE} AND 2NM RADIUS AROUND THE CASTLE",

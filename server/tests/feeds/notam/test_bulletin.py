@@ -66,12 +66,37 @@ def test_nil_bulletin_has_no_zones(content):
     ["NOTA", "/QRT", "C) 2606", "E) 1NM RAD", "0060600E", "F) GND", "G) 10", "1000FT", "FT AG"],
 )
 @pytest.mark.parametrize("prefix", ["", "("])
-def test_truncated_last_notam_is_rejected(prefix, last_text):
+def test_truncated_bulletin_is_refused(prefix, last_text):
     truncated_notam = SECOND[: SECOND.index(last_text)] + last_text
 
-    result = parse_content(f"{FIRST}\n\n{prefix}{truncated_notam}".encode())
+    with pytest.raises(FeedError, match="the document is truncated"):
+        parse_content(f"{FIRST}\n\n{prefix}{truncated_notam}".encode())
 
-    assert (list_keys(result.zones), len(result.rejected_records)) == (["EBBU A0001/26"], 1)
+
+@pytest.mark.parametrize(
+    "last_notam",
+    [
+        create_notam(code="RT"),
+        create_notam(start="SOON"),
+        create_notam(text="AREA BOUNDED BY:\n", limits=None),
+    ],
+)
+def test_broken_last_notam_does_not_stop_the_others(last_notam):
+    result = parse_content(f"{SECOND}\n\n{last_notam}".encode())
+
+    assert (list_keys(result.zones), len(result.rejected_records)) == (["EBBU A0002/26"], 1)
+
+
+def test_final_letter_before_the_closing_parenthesis_is_no_truncation():
+    last_notam = create_notam(code="QMXLC", text="CLOSED: TWY G", limits=None)
+
+    assert parse_notams(SECOND, f"({last_notam})").rejected_records == []
+
+
+def test_record_index_counts_ignored_notams():
+    result = parse_notams(create_notam(code="QMXLC"), SECOND, create_notam(start="SOON"))
+
+    assert result.rejected_records[0].record_index == 2
 
 
 @pytest.mark.parametrize(

@@ -44,6 +44,6 @@ def test_damaged_notam_gives_storable_zones_or_a_feed_error(content):
 @PROPERTY_SETTINGS
 @given(draw_damaged_notam())
 def test_damaged_notam_does_not_change_the_volume_of_the_preceding_one(content):
-    zone = parse_content(INTACT_NOTAM + content).zones[0]
+    zone = parse_content(INTACT_NOTAM + content + b"\nNNNN\n").zones[0]
 
     assert zone.content.volumes == parse_content(INTACT_NOTAM).zones[0].content.volumes

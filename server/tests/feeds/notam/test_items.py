@@ -132,3 +132,21 @@ def test_partly_given_limit_never_shrinks_the_zone(items):
     [volume] = parse_zone(**items).volumes
 
     assert (volume.lower_m, volume.upper_m) == (0, 900)
+
+
+@pytest.mark.parametrize(
+    "items",
+    [{"limits": "F) GROUND G) FL090"}, {"text": "AREA ACTIVE SFC-FL090", "limits": None}],
+)
+def test_stated_surface_floor_overrides_the_q_line(items):
+    assert parse_zone(q_limits="045/090", **items).volumes[0].lower_m == 0
+
+
+@pytest.mark.parametrize("number", ["A0001/2026", "1A0001/26"])
+def test_longer_notam_number_is_read(number):
+    assert parse_zone(header=f"{number} NOTAMN").notam.number == number
+
+
+@pytest.mark.parametrize("end", ["2606301600 UTC", "26 06 30 1600"])
+def test_date_with_spaces_or_utc_suffix_is_read(end):
+    assert parse_zone(end=end).valid_to == datetime(2026, 6, 30, 16, tzinfo=UTC)

@@ -55,6 +55,8 @@ def test_deactivation_restricts_nothing(code, text):
     [
         ("QRRCD", "ELR92A DEACTIVATED, ELR92B ACTIVE"),
         ("QRRCD", "ELR92 DEACTIVATED ABOVE FL050"),
+        ("QRRCD", "ELR92A DEACTIVATED. ELR92B REMAINS IN FORCE"),
+        ("QRRAW", "ELR92 WITHDRAWN AND REPLACED BY ELR93"),
         ("QRRXX", "ELR92 MAY BE DEACTIVATED"),
     ],
 )
@@ -105,3 +107,11 @@ def test_title_is_translated():
 
     assert translations["fr"].name == "Zone dangereuse ELD91"
     assert translations["de"].name == "Gefahrengebiet ELD91"
+
+
+@pytest.mark.parametrize("code", ["QAFXX", "QACLP", "QXXXX"])
+@pytest.mark.parametrize(
+    "text", ["UAS FLIGHTS ARE PROHIBITED", "AIRSPACE CLSD", "ALL FLT ARE FORBIDDEN"]
+)
+def test_flight_ban_without_a_restriction_code_needs_approval(code, text):
+    assert parse_zone(code=code, text=f"{text} WI {CIRCLE}").restriction == "approvalRequired"

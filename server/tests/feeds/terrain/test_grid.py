@@ -23,7 +23,9 @@ GEOGRAPHIC_KEYS = {1024: 2}
 GRID_COUNTRY_TOML = COUNTRY_TOML.partition("min_elevation_m")[0] + 'grid_file = "terrain.tif"\n'
 
 
-def write_grid(directory, elevations_m=ELEVATIONS_M, west=6.0, geo_keys=GEOGRAPHIC_KEYS):
+def write_grid(
+    directory, elevations_m=ELEVATIONS_M, west=6.0, geo_keys=GEOGRAPHIC_KEYS, z_scale=0, metadata=""
+):
     key_directory = [1, 1, 0, len(geo_keys)]
     for key, value in geo_keys.items():
         key_directory += [key, 0, 1, value]
@@ -34,9 +36,10 @@ def write_grid(directory, elevations_m=ELEVATIONS_M, west=6.0, geo_keys=GEOGRAPH
         photometric="minisblack",
         planarconfig="contig",
         extratags=[
-            ("ModelPixelScaleTag", "d", 3, (0.1, 0.1, 0)),
+            ("ModelPixelScaleTag", "d", 3, (0.1, 0.1, z_scale)),
             ("ModelTiepointTag", "d", 6, (0, 0, 0, west, 50, 0)),
             ("GeoKeyDirectoryTag", "H", len(key_directory), key_directory),
+            ("GDAL_METADATA", "s", 0, f"<GDALMetadata>{metadata}</GDALMetadata>"),
             ("GDAL_NODATA", "s", 0, str(NO_DATA)),
         ],
     )
@@ -106,12 +109,12 @@ def test_missing_data_at_the_border_gives_the_range_of_the_whole_grid(tmp_path):
     assert parse_height_band(tmp_path, create_square((7.0, 49.85), 0.01)) == (50, 1950)
 
 
-def test_flight_level_floor_uses_the_grid(tmp_path):
+def test_flight_level_floor_uses_the_grid_and_allows_for_low_pressure(tmp_path):
     write_grid(tmp_path)
-    floor = PublishedLimit(value=10, unit="fl", reference="standardPressure")
+    floor = PublishedLimit(value=25, unit="fl", reference="standardPressure")
     polygon = Polygon(**create_square((6.15, 49.95), 0.01))
 
-    assert derive_height_band(floor, None, polygon, load_terrain(tmp_path)) == (104.8, None)
+    assert derive_height_band(floor, None, polygon, load_terrain(tmp_path)) == (107, None)
 
 
 def test_tiepoint_of_a_point_raster_is_the_cell_center(tmp_path):
@@ -125,6 +128,9 @@ def test_tiepoint_of_a_point_raster_is_the_cell_center(tmp_path):
     [
         ({"geo_keys": {1024: 1}}, "GTModelTypeGeoKey=1 is not geographic"),
         ({"geo_keys": GEOGRAPHIC_KEYS | {4099: 9002}}, "VerticalUnitsGeoKey=9002 is not metres"),
+        ({"metadata": '<Item name="SCALE" role="scale">0.1</Item>'}, "scale=0.1 is not 1"),
+        ({"metadata": '<Item role="offset" sample="0">200</Item>'}, "offset=200 is not 0"),
+        ({"z_scale": 2}, "scale=2 is not 1"),
         ({"west": 20}, "has no data in the coverage"),
         ({"elevations_m": [[NO_DATA, NO_DATA]]}, "has no data in the coverage"),
         ({"elevations_m": [[100, 32767]]}, "value=32767 is neither an elevation"),

@@ -4,9 +4,9 @@ from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
+from clearway.feeds.daily_periods import ONE_DAY
 from clearway.feeds.notam.schedule.syntax import DateRange, ScheduleError
 
-ONE_DAY = timedelta(days=1)
 MAX_DATED_VALIDITY = timedelta(days=5 * 366)
 
 

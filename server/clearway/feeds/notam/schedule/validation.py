@@ -2,9 +2,9 @@
 
 from datetime import date, datetime, time
 
+from clearway.feeds.daily_periods import ONE_DAY, is_start_date
 from clearway.feeds.notam.schedule.dates import (
     MAX_DATED_VALIDITY,
-    ONE_DAY,
     Validity,
     list_dates,
     resolve_date_range,
@@ -50,9 +50,8 @@ def _list_start_dates(period: DailyPeriod, validity: Validity) -> list[date]:
     """Include the day before `validity`, from which an overnight period can reach into it."""
     search_end = validity.start + MAX_DATED_VALIDITY
     last_date = min(validity.end or search_end, search_end).date()
-    dates = set(list_dates(validity.start.date() - ONE_DAY, last_date))
-    dates = dates.intersection(period.dates or dates).difference(period.excluded_dates)
-    return sorted(day for day in dates if day.weekday() in period.weekdays)
+    dates = list_dates(validity.start.date() - ONE_DAY, last_date)
+    return [day for day in dates if is_start_date(period, day)]
 
 
 def _overlaps_validity(period: DailyPeriod, start_date: date, validity: Validity) -> bool:

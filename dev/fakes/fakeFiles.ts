@@ -18,6 +18,7 @@ export function createFakeFiles(network: Pick<NetworkGateway, 'fetch'>): FakeFil
     filePicker: {
       pickDocument: pickFile,
       pickImage: pickFile,
+      readText: pickedFiles.readText,
       deletePickedFiles: pickedFiles.deleteFiles,
     },
     fileUploader: {

@@ -8,6 +8,8 @@ export interface PickedFile {
 export interface FilePicker {
   pickDocument(contentTypes: string[]): Promise<PickedFile | null>;
   pickImage(): Promise<PickedFile | null>;
+  /** Decodes a picked file as UTF-8. */
+  readText(file: PickedFile): Promise<string>;
   deletePickedFiles(): void;
 }
 

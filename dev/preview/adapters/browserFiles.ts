@@ -21,6 +21,7 @@ function pickFile(contentTypes: string[]): Promise<PickedFile | null> {
 export const browserFilePicker: FilePicker = {
   pickDocument: pickFile,
   pickImage: () => pickFile(['image/*']),
+  readText: pickedFiles.readText,
   deletePickedFiles: pickedFiles.deleteFiles,
 };
 

@@ -1,4 +1,5 @@
 import approver from './approver.json';
+import areaImport from './areaImport.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
 import check from './check.json';
@@ -9,6 +10,7 @@ import drones from './drones.json';
 import errors from './errors.json';
 import feeds from './feeds.json';
 import flightLog from './flightLog.json';
+import flightPass from './flightPass.json';
 import form from './form.json';
 import live from './live.json';
 import logExport from './logExport.json';
@@ -20,6 +22,7 @@ import pilots from './pilots.json';
 import planForm from './planForm.json';
 import plans from './plans.json';
 import profile from './profile.json';
+import rules from './rules.json';
 import settings from './settings.json';
 import tabs from './tabs.json';
 import temporaryZones from './temporaryZones.json';
@@ -27,6 +30,7 @@ import zone from './zone.json';
 
 export const en = {
   approver,
+  areaImport,
   auth,
   calendar,
   check,
@@ -37,6 +41,7 @@ export const en = {
   errors,
   feeds,
   flightLog,
+  flightPass,
   form,
   live,
   logExport,
@@ -48,6 +53,7 @@ export const en = {
   planForm,
   plans,
   profile,
+  rules,
   settings,
   tabs,
   temporaryZones,

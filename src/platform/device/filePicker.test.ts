@@ -28,6 +28,12 @@ test('returns the original name and the measured size of a document', async () =
   expect(pickedFile).toMatchObject({ name: 'policy.pdf', sizeBytes: 5 });
 });
 
+test('reads the text of a picked file', async () => {
+  const { filePicker, pickedFile } = await pickDocument();
+
+  expect(await filePicker.readText(pickedFile)).toBe('%PDF-');
+});
+
 test('leaves no copy after deletePickedFiles', async () => {
   const { filePicker, pickerCopy, pickedFile } = await pickDocument();
 

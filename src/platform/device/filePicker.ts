@@ -46,6 +46,7 @@ export function createFilePicker(): FilePicker {
       const { assets } = await launchImageLibraryAsync(IMAGE_OPTIONS);
       return assets?.[0] ? storePickedFile(assets[0].uri, assets[0].fileName) : null;
     },
+    readText: ({ uri }) => new File(uri).text(),
     deletePickedFiles,
   };
 }

@@ -13,6 +13,7 @@ export const POSITIONS = {
   helicopterRoute: [5.93, 49.93],
   endedCyclingRace: [6.1, 49.75],
   heliportOuterRing: [6.1007, 49.6255],
+  microlightField: [6.2414, 49.7908],
   craneInHeliport: [6.0905, 49.6205],
 } satisfies Record<string, Position>;
 

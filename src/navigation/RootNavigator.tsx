@@ -29,11 +29,14 @@ import { PilotFormScreen } from '../screens/pilots/PilotFormScreen';
 import { PilotInviteScreen } from '../screens/pilots/PilotInviteScreen';
 import { PilotListScreen } from '../screens/pilots/PilotListScreen';
 import { PilotScreen } from '../screens/pilots/PilotScreen';
+import { FlightPassScreen } from '../screens/plans/FlightPassScreen';
 import { PlanFormScreen } from '../screens/plans/PlanFormScreen';
 import { PlanScreen } from '../screens/plans/PlanScreen';
 import { AccountDeletionScreen } from '../screens/profile/AccountDeletionScreen';
 import { RegistrationScreen } from '../screens/profile/RegistrationScreen';
 import { SettingsScreen } from '../screens/profile/SettingsScreen';
+import { RulesScreen } from '../screens/rules/RulesScreen';
+import { SavedSiteListScreen } from '../screens/sites/SavedSiteListScreen';
 import { useSessionStore } from '../store/sessionStore';
 import type { RootStackParamList } from '../types/navigation';
 import { MainTabs } from './MainTabs';
@@ -81,18 +84,21 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Group navigationKey={`user-${signOutCount}`}>
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Rules" component={RulesScreen} />
           <Stack.Screen name="Registration" component={RegistrationScreen} />
           <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
           <Stack.Screen name="Document" component={DocumentScreen} />
           <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
           <Stack.Screen name="DroneList" component={DroneListScreen} />
           <Stack.Screen name="DroneForm" component={DroneFormScreen} />
+          <Stack.Screen name="SavedSiteList" component={SavedSiteListScreen} />
           <Stack.Screen name="PilotList" component={PilotListScreen} />
           <Stack.Screen name="PilotInvite" component={PilotInviteScreen} />
           <Stack.Screen name="Pilot" component={PilotScreen} />
           <Stack.Screen name="PilotForm" component={PilotFormScreen} />
           <Stack.Screen name="PlanForm" component={PlanFormScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} getId={getPlanRouteId} />
+          <Stack.Screen name="FlightPass" component={FlightPassScreen} getId={getPlanRouteId} />
           <Stack.Screen name="PlanReview" component={PlanReviewScreen} getId={getPlanRouteId} />
           <Stack.Screen name="Clearance" component={ClearanceScreen} getId={getPlanRouteId} />
           <Stack.Screen name="Messages" component={MessagesScreen} getId={getPlanRouteId} />

@@ -41,3 +41,8 @@ export function setMaxHeight(maxHeightM: number): void {
 export function setTimeSelection(timeSelection: TimeSelection): void {
   useFlightStore.setState({ timeSelection });
 }
+
+/** Keeps the duration. A null `startMs` means now. */
+export function setStartTime(startMs: number | null): void {
+  setTimeSelection({ ...useFlightStore.getState().timeSelection, startMs });
+}

@@ -23,20 +23,24 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Search: undefined;
-  SignIn: undefined;
+  /** `skipsRegistration` is for an action that needs no operator. */
+  SignIn: { skipsRegistration: boolean } | undefined;
   Settings: undefined;
+  Rules: { droneId?: string };
   Registration: undefined;
   AccountDeletion: undefined;
   Document: { documentId: string };
   DocumentForm: { documentId?: string; type?: DocumentType };
   DroneList: undefined;
   DroneForm: { droneId?: string };
+  SavedSiteList: undefined;
   PilotList: undefined;
   PilotInvite: undefined;
   Pilot: { pilotId: string };
   PilotForm: { pilotId: string };
-  PlanForm: { planId?: string; flight?: CheckedFlight };
+  PlanForm: { planId?: string; copyOfPlanId?: string; flight?: CheckedFlight };
   Plan: { planId: string };
+  FlightPass: { planId: string };
   PlanReview: { planId: string };
   Messages: { planId: string };
   Notifications: undefined;

@@ -6,9 +6,14 @@ import {
   type AreaDraft,
   type AreaDraftUpdater,
   clearVertices,
+  replaceVertices,
+  validateAreaDraft,
 } from '../../domain/flight/areaDraft';
 import { RADIUS_STEPS_M } from '../../domain/flight/radiusSteps';
 import { useFormatters } from '../../i18n/useFormatters';
+import type { Area } from '../../types/api';
+import type { Position } from '../../types/geometry';
+import { ImportAreaButton } from '../area-import/ImportAreaButton';
 import { Chip } from '../ui/Chip';
 import { LabelledValue } from '../ui/LabelledValue';
 import { SliderField } from '../ui/SliderField';
@@ -16,7 +21,8 @@ import { SliderField } from '../ui/SliderField';
 interface AreaSizeControlProps {
   areaDraft: AreaDraft;
   onEdit: AreaDraftUpdater;
-  onResizeEnd: () => void;
+  /** An import passes `area`, because the parent has not rendered the new draft yet. */
+  onResizeEnd: (area?: Area | null) => void;
 }
 
 /** The radius slider of a circle, or the vertex count of a polygon. */
@@ -28,11 +34,17 @@ export function AreaSizeControl({
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
 
+  function importVertices(vertices: Position[]): void {
+    onEdit((draft) => replaceVertices(draft, vertices));
+    onResizeEnd(validateAreaDraft({ ...areaDraft, vertices }).area);
+  }
+
   if (areaDraft.shape === 'polygon') {
     return (
       <>
         <LabelledValue label={t('check.corners')} value={String(areaDraft.vertices.length)} />
-        <View className="items-start">
+        <View className="flex-row flex-wrap gap-x-2">
+          <ImportAreaButton onImport={importVertices} />
           <Chip
             icon="trash-outline"
             label={t('check.clearCorners')}
@@ -49,7 +61,7 @@ export function AreaSizeControl({
       value={areaDraft.radiusM}
       steps={RADIUS_STEPS_M}
       onChange={(radiusM) => onEdit((draft) => ({ ...draft, radiusM }))}
-      onSlidingComplete={onResizeEnd}
+      onSlidingComplete={() => onResizeEnd()}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HEIGHT_STEPS_M } from '../../domain/flight/heightSteps';
+import { getHeightStepsM } from '../../domain/flight/heightSteps';
 import { useFormatters } from '../../i18n/useFormatters';
 import { SliderField } from '../ui/SliderField';
 
@@ -19,7 +19,7 @@ export function HeightSlider({ heightM, onChange }: HeightSliderProps): ReactEle
       label={t('check.maxHeight')}
       valueText={formatHeight(heightM)}
       value={heightM}
-      steps={HEIGHT_STEPS_M}
+      steps={getHeightStepsM(heightM)}
       onChange={onChange}
     />
   );

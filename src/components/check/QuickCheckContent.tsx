@@ -1,14 +1,16 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Flight, ZoneMatch } from '../../domain/airspace/check';
 import type { AreaDraftUpdater } from '../../domain/flight/areaDraft';
 import type { QuickCheck } from '../../domain/flight/quickCheck';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { Area } from '../../types/api';
+import { GeneralRules } from '../rules/GeneralRules';
 import { Section } from '../ui/Section';
 import { ZoneMatchList } from '../zones/ZoneMatchList';
 import { AreaSizeControl } from './AreaSizeControl';
-import { GeneralRules } from './GeneralRules';
 import { HeightSlider } from './HeightSlider';
 import { PolygonHintCard } from './PolygonHintCard';
 import { VerdictCard } from './VerdictCard';
@@ -16,8 +18,10 @@ import { VerdictCard } from './VerdictCard';
 interface QuickCheckContentProps extends PropsWithChildren {
   quickCheck: QuickCheck;
   limits: Pick<Flight, 'maxHeightM' | 'startMs'>;
+  /** A row under the verdict. Null keeps the row empty; undefined omits it. */
+  alternatives?: ReactNode;
   onEditArea: AreaDraftUpdater;
-  onResizeEnd: () => void;
+  onResizeEnd: (area?: Area | null) => void;
   onHeightChange: (heightM: number) => void;
   onZonePress: (match: ZoneMatch) => void;
 }
@@ -26,6 +30,7 @@ interface QuickCheckContentProps extends PropsWithChildren {
 export function QuickCheckContent({
   quickCheck,
   limits,
+  alternatives,
   onEditArea,
   onResizeEnd,
   onHeightChange,
@@ -33,6 +38,7 @@ export function QuickCheckContent({
   children,
 }: QuickCheckContentProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const { areaDraft, flight, result, areaError } = quickCheck;
   const matches = result?.matches ?? [];
 
@@ -43,9 +49,13 @@ export function QuickCheckContent({
       ) : (
         <PolygonHintCard error={areaError} />
       )}
+      {/* A fixed height: chips that come and go must not move the sliders during a drag. */}
+      {alternatives !== undefined && areaError === null && (
+        <View className="-mx-5 -my-1.5 h-11 justify-center">{alternatives}</View>
+      )}
       <View className="mt-1">
-        <View className="flex-row gap-5">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap gap-x-5">
+          <View className={areaDraft.shape === 'polygon' ? 'w-full' : 'flex-1'}>
             <AreaSizeControl areaDraft={areaDraft} onEdit={onEditArea} onResizeEnd={onResizeEnd} />
           </View>
           <View className="flex-1">
@@ -59,7 +69,9 @@ export function QuickCheckContent({
           <ZoneMatchList matches={matches} atMs={limits.startMs} onPress={onZonePress} />
         </Section>
       )}
-      <GeneralRules />
+      <GeneralRules
+        action={{ label: t('rules.showAll'), onPress: () => navigation.navigate('Rules', {}) }}
+      />
     </>
   );
 }

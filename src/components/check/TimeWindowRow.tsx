@@ -21,7 +21,7 @@ export function TimeWindowRow(): ReactElement {
       <Pressable
         role="button"
         onPress={() => setIsDialogOpen(true)}
-        className="min-h-11 flex-row items-center gap-1 border-y border-border active:opacity-70"
+        className="min-h-11 flex-row items-center gap-1 active:opacity-70"
       >
         <View className="flex-1">
           <LabelledValue

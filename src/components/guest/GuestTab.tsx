@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -25,13 +25,13 @@ const ICONS: Record<GuestTabName, Record<'intro' | (typeof FEATURE_KEYS)[number]
   },
 };
 
-interface GuestTabProps {
+interface GuestTabProps extends PropsWithChildren {
   name: GuestTabName;
   headerActions?: ReactNode;
 }
 
 /** Explains to a guest what a tab offers with an account. */
-export function GuestTab({ name, headerActions }: GuestTabProps): ReactElement {
+export function GuestTab({ name, headerActions, children }: GuestTabProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const isSignedIn = useIsSignedIn();
@@ -52,6 +52,7 @@ export function GuestTab({ name, headerActions }: GuestTabProps): ReactElement {
           />
         ))}
       </ListGroup>
+      {children}
     </TabScreen>
   );
 }

@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { QuickCheck } from '../../domain/flight/quickCheck';
+import { useOutlook } from '../../hooks/useQuickCheck';
 import { useTimeWindow } from '../../hooks/useTimeWindow';
 import { setMaxHeight, updateAreaDraft, useFlightStore } from '../../store/flightStore';
 import { changeAreaShape, pushZoneDetail, showSheetSubject } from '../../store/mapSheetStore';
 import type { Area } from '../../types/api';
+import { Alternatives } from '../check/Alternatives';
 import { AreaTools } from '../check/AreaTools';
 import { QuickCheckContent } from '../check/QuickCheckContent';
+import { SunStrip } from '../check/SunStrip';
 import { TimeWindowRow } from '../check/TimeWindowRow';
+import { VerdictStrip } from '../check/VerdictStrip';
+import { SaveSiteButton } from '../sites/SaveSiteButton';
 import { Button } from '../ui/Button';
 import { MapSheetFrame } from './MapSheetFrame';
 
@@ -22,6 +28,7 @@ export function QuickCheckSheet({ quickCheck, onPlanFlight }: QuickCheckSheetPro
   const maxHeightM = useFlightStore((state) => state.maxHeightM);
   const { startMs } = useTimeWindow();
   const { areaDraft, flight, result } = quickCheck;
+  const outlook = useOutlook(quickCheck);
   const verdict = result?.verdict ?? null;
   const isBlocked = verdict === null || verdict === 'prohibited';
 
@@ -31,23 +38,33 @@ export function QuickCheckSheet({ quickCheck, onPlanFlight }: QuickCheckSheetPro
         <AreaTools areaDraft={areaDraft} onEdit={updateAreaDraft} onShapeChange={changeAreaShape} />
       }
       footer={
-        <Button
-          icon="paper-plane"
-          label={t('check.planFlight')}
-          isDisabled={isBlocked}
-          onPress={() => flight && onPlanFlight(flight.area)}
-        />
+        <View className="flex-row gap-2.5">
+          <SaveSiteButton area={flight?.area ?? null} maxHeightM={maxHeightM} />
+          <View className="flex-1">
+            <Button
+              icon="paper-plane"
+              label={t('check.planFlight')}
+              isDisabled={isBlocked}
+              onPress={() => flight && onPlanFlight(flight.area)}
+            />
+          </View>
+        </View>
       }
     >
       <QuickCheckContent
         quickCheck={quickCheck}
         limits={{ maxHeightM, startMs }}
+        alternatives={
+          outlook && <Alternatives outlook={outlook} isAllowed={verdict === 'allowed'} />
+        }
         onEditArea={updateAreaDraft}
         onResizeEnd={showSheetSubject}
         onHeightChange={setMaxHeight}
         onZonePress={pushZoneDetail}
       >
         <TimeWindowRow />
+        {outlook && <VerdictStrip hourlyVerdicts={outlook.hourlyVerdicts} />}
+        {flight && <SunStrip flight={flight} />}
       </QuickCheckContent>
     </MapSheetFrame>
   );

@@ -24,7 +24,8 @@ import { useScreenInsets } from '../ui/useScreenInsets';
 import { AreaEditorMap } from './AreaEditorMap';
 
 interface CameraControls {
-  showArea: () => void;
+  /** `area` defaults to the rendered draft's. */
+  showArea: (area?: Area | null) => void;
   showBounds: (bounds: Bounds) => void;
 }
 
@@ -112,7 +113,7 @@ export function AreaEditor({
         onClose={() => (area ? onConfirm(area) : onClose())}
       >
         {children({
-          showArea: () => showArea(area),
+          showArea: (targetArea = area) => showArea(targetArea),
           showBounds: (bounds) => setTarget({ bounds }),
         })}
       </Sheet>

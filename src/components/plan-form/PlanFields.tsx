@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { FIELD_LIMITS } from '../../constants/fieldLimits.generated';
 import { useFleetQueries } from '../../hooks/planFormQueries';
 import { HeightSlider } from '../check/HeightSlider';
+import { SunStrip } from '../check/SunStrip';
 import { TimeWindowFields } from '../check/TimeWindowFields';
 import { FormSegmentedField } from '../form/FormSegmentedField';
 import { FormTextField } from '../form/FormTextField';
@@ -47,6 +48,7 @@ export function PlanFields({ state, onOpenPicker }: PlanFieldsProps): ReactEleme
             {t('planForm.startPrefilled')}
           </Text>
         )}
+        <SunStrip flight={flight} />
       </View>
       <View className="-mb-3">
         <HeightSlider

@@ -37,14 +37,24 @@ export function isZoneExpired(zone: Zone, atMs: number): boolean {
 }
 
 export function getZoneActivity(zone: Zone, atMs: number): ZoneActivity {
-  const activeMs = findFirstActiveMs(zone, atMs);
-  if (activeMs !== atMs) return { isActive: false, nextChangeMs: activeMs };
+  const activeWindow = findNextActiveWindow(zone, atMs);
+  if (activeWindow === null) return { isActive: false, nextChangeMs: null };
 
-  const inactiveMs = Math.min(
-    findInactiveWindowEndingAfter(zone, atMs)?.startMs ?? Infinity,
+  const { startMs, endMs } = activeWindow;
+  if (startMs > atMs) return { isActive: false, nextChangeMs: startMs };
+  return { isActive: true, nextChangeMs: Number.isFinite(endMs) ? endMs : null };
+}
+
+/** The first period of activity from `fromMs` on. Its `endMs` is Infinity if it never ends. */
+export function findNextActiveWindow(zone: Zone, fromMs: number): TimeWindow | null {
+  const startMs = findFirstActiveMs(zone, fromMs);
+  if (startMs === null) return null;
+
+  const endMs = Math.min(
+    findInactiveWindowEndingAfter(zone, startMs)?.startMs ?? Infinity,
     getValidity(zone).endMs,
   );
-  return { isActive: true, nextChangeMs: Number.isFinite(inactiveMs) ? inactiveMs : null };
+  return { startMs, endMs };
 }
 
 function findFirstActiveMs(zone: Zone, startMs: number): number | null {

@@ -62,7 +62,7 @@ export function checkAirspace(airspace: Airspace, flight: Flight): CheckResult {
   };
 }
 
-function getVerdict([strictestMatch]: ZoneMatch[]): Verdict {
+export function getVerdict([strictestMatch]: ZoneMatch[]): Verdict {
   return strictestMatch ? VERDICT_BY_RESTRICTION[strictestMatch.zone.restriction] : 'allowed';
 }
 

@@ -22,6 +22,25 @@ export const CLASS_RULES = {
   C6: { massLimitG: 25_000, subcategory: 'specific' },
 } as const;
 
+export interface DroneClass {
+  classMark: Drone['classMark'];
+  /** Exclusive. */
+  massLimitG: number;
+}
+
+/** Every class mark, then the two mass ranges of an unmarked drone in the open category. */
+export const DRONE_CLASSES: [DroneClass, ...DroneClass[]] = [
+  { classMark: 'C0', massLimitG: CLASS_RULES.C0.massLimitG },
+  { classMark: 'C1', massLimitG: CLASS_RULES.C1.massLimitG },
+  { classMark: 'C2', massLimitG: CLASS_RULES.C2.massLimitG },
+  { classMark: 'C3', massLimitG: CLASS_RULES.C3.massLimitG },
+  { classMark: 'C4', massLimitG: CLASS_RULES.C4.massLimitG },
+  { classMark: 'C5', massLimitG: CLASS_RULES.C5.massLimitG },
+  { classMark: 'C6', massLimitG: CLASS_RULES.C6.massLimitG },
+  { classMark: 'none', massLimitG: UNMARKED_A1_MASS_LIMIT_G },
+  { classMark: 'none', massLimitG: OPEN_CATEGORY_MASS_LIMIT_G },
+];
+
 /** Returns the limit of `classMark` when `massG` contradicts it, otherwise null. */
 export function findExceededMassLimitG({ classMark, massG }: DroneSpecification): number | null {
   if (classMark === 'none') return null;

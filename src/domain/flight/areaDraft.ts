@@ -50,7 +50,7 @@ export function getEditingBounds(area: Area): Bounds {
   );
 }
 
-function replaceVertices(draft: AreaDraft, vertices: Position[]): AreaDraft {
+export function replaceVertices(draft: AreaDraft, vertices: Position[]): AreaDraft {
   const undoStack = [...draft.undoStack, draft.vertices];
   return { ...draft, vertices, undoStack, isDragging: false };
 }

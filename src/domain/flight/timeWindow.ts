@@ -1,5 +1,5 @@
 import { addHours, startOfHour } from 'date-fns';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { MAX_FLIGHT_DURATION_MS, MAX_START_LEAD_TIME_MS } from '../../constants/limits';
 import type { TimeWindow } from '../airspace/activity';
@@ -42,4 +42,17 @@ export function listHourWindows(fromMs: number): TimeWindow[] {
     startMs: Math.max(addHours(firstHour, index).getTime(), fromMs),
     endMs: addHours(firstHour, index + 1).getTime(),
   }));
+}
+
+/**
+ * The valid hourly starts of the 24-hour period that contains `selectedMs`. Periods count from the
+ * current hour, so selecting one of the returned starts gives the same list.
+ */
+export function listHourlyStartsMs(selectedMs: number, nowMs: number): number[] {
+  const currentHourMs = startOfHour(nowMs).getTime();
+  const periodIndex = Math.floor((selectedMs - currentHourMs) / millisecondsInDay);
+
+  return listHourWindows(Math.max(currentHourMs + periodIndex * millisecondsInDay, nowMs))
+    .map(({ startMs }) => startMs)
+    .filter((startMs) => startMs - nowMs <= MAX_START_LEAD_TIME_MS);
 }

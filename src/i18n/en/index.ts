@@ -24,6 +24,7 @@ import plans from './plans.json';
 import profile from './profile.json';
 import rules from './rules.json';
 import settings from './settings.json';
+import sites from './sites.json';
 import tabs from './tabs.json';
 import temporaryZones from './temporaryZones.json';
 import zone from './zone.json';
@@ -55,6 +56,7 @@ export const en = {
   profile,
   rules,
   settings,
+  sites,
   tabs,
   temporaryZones,
   zone,

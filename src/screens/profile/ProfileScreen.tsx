@@ -7,6 +7,7 @@ import { ProfileContent } from '../../components/profile/ProfileContent';
 import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { SettingsButton } from '../../components/profile/SettingsButton';
 import { QueryContent } from '../../components/query/QueryContent';
+import { RulesLink } from '../../components/rules/RulesLink';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useAccountQuery } from '../../hooks/accountQueries';
 import { DOCUMENTS_KEY } from '../../hooks/documentQueries';
@@ -42,6 +43,7 @@ function SignedInProfile(): ReactElement {
       <QueryContent query={accountQuery} skeleton={<ProfileSkeleton />}>
         {(account) => <ProfileContent account={account} />}
       </QueryContent>
+      <RulesLink />
     </TabScreen>
   );
 }
@@ -49,6 +51,12 @@ function SignedInProfile(): ReactElement {
 export function ProfileScreen(): ReactElement {
   const userId = useSessionStore((state) => state.session?.userId);
 
-  if (userId === undefined) return <GuestTab name="profile" headerActions={<SettingsButton />} />;
+  if (userId === undefined) {
+    return (
+      <GuestTab name="profile" headerActions={<SettingsButton />}>
+        <RulesLink />
+      </GuestTab>
+    );
+  }
   return <SignedInProfile key={userId} />;
 }

@@ -6,14 +6,15 @@ import { useAirspaceStore } from '../../store/airspaceStore';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import type { TextButtonProps } from '../ui/TextButton';
 
-export function GeneralRules(): ReactElement | null {
+export function GeneralRules({ action }: { action?: TextButtonProps }): ReactElement | null {
   const { t, i18n } = useTranslation();
   const generalRules = useAirspaceStore((state) => state.data?.country.generalRules);
 
   if (!generalRules?.length) return null;
   return (
-    <Section title={t('check.generalRules')}>
+    <Section title={t('check.generalRules')} action={action}>
       <Card className="gap-2 px-3.5 py-3">
         {generalRules.map((rule) => (
           <View key={rule.en} className="flex-row gap-2.5">

@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { createUser, launchAs } from '../support/accounts';
+import { checkPosition, openMap, POSITIONS } from '../support/map';
+import { selectGerman } from '../support/settings';
+import { captureScreens } from './captureScreens';
+
+async function openRules(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: /^Rules/ }).click();
+}
+
+async function openGermanProfile(page: Page): Promise<void> {
+  await openMap(page, { position: POSITIONS.heliportOuterRing });
+  await selectGerman(page);
+  await page.getByRole('button', { name: 'Zurück' }).click();
+}
+
+captureScreens({
+  'check-alternative-height': async (page) => {
+    await openMap(page);
+    await checkPosition(page, POSITIONS.heliportOuterRing);
+  },
+  'check-alternative-start': async (page) => {
+    await openMap(page);
+    await checkPosition(page, POSITIONS.microlightField);
+    await page.getByRole('radio', { name: /18:\d\d,/ }).click();
+  },
+  'check-alternative-german': async (page) => {
+    await openGermanProfile(page);
+    await page.getByRole('button', { name: 'Schnellcheck' }).click();
+  },
+  'rules-guest': async (page) => {
+    await openMap(page);
+    await openRules(page);
+  },
+  'rules-drone': async (page) => {
+    await launchAs(page, await createUser(page.request, 'operator'));
+    await openRules(page);
+  },
+  'rules-german': async (page) => {
+    await openGermanProfile(page);
+    await page.getByRole('button', { name: /^Regeln/ }).click();
+  },
+});

@@ -1,0 +1,75 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildVolume, buildZone } from '../../../dev/fakes/zoneFactory';
+import { launchApp, TEST_NOW } from '../../../dev/testing/launchApp';
+import { pressButton } from '../../../dev/testing/screenSteps';
+import { createZoneServer } from '../../../dev/testing/zoneServer';
+import type { Position } from '../../types/geometry';
+
+const ZONE = buildZone({
+  volumes: [buildVolume({ lowerM: 47.6 })],
+  validTo: '2027-01-09T20:00:00Z',
+});
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
+
+async function openCheck(position: Position = [6.13, 49.61]) {
+  const { map } = await launchApp(createZoneServer([ZONE]));
+  act(() => map.getProps().onLongPress(position));
+}
+
+test('the height chip applies a height between two slider steps', async () => {
+  await openCheck();
+
+  await pressButton('Allowed up to 47 m');
+
+  expect(screen.getByRole('heading', { name: 'Allowed' })).toBeOnTheScreen();
+  expect(screen.getByText('47 m')).toBeOnTheScreen();
+});
+
+test('the start chip keeps the duration', async () => {
+  await openCheck();
+
+  await pressButton('Allowed from 21:00');
+
+  expect(screen.getByRole('heading', { name: 'Allowed' })).toBeOnTheScreen();
+  expect(screen.getByText('Today 21:00–22:00')).toBeOnTheScreen();
+});
+
+test('a cell of the hour strip selects its start', async () => {
+  await openCheck();
+
+  fireEvent.press(screen.getByRole('radio', { name: '22:00, Allowed' }));
+
+  expect(screen.getByRole('radio', { name: '22:00, Allowed' })).toBeChecked();
+  expect(screen.getByText('Today 22:00–23:00')).toBeOnTheScreen();
+});
+
+test('shows no hour strip without a verdict', async () => {
+  await openCheck([2.35, 48.85]);
+
+  expect(screen.queryByLabelText('Take-off hour')).toBeNull();
+});
+
+test('a flight in daylight shows the sun times without the darkness note', async () => {
+  await openCheck();
+
+  expect(screen.getByLabelText(/Sunset 16:5\d/)).toBeOnTheScreen();
+  expect(screen.queryByText(/runs into darkness/)).toBeNull();
+});
+
+test('a flight across sunset shows the darkness note', async () => {
+  await openCheck();
+
+  fireEvent.press(screen.getByRole('radio', { name: '16:00, Prohibited' }));
+
+  expect(screen.getByText(/runs into darkness/)).toBeOnTheScreen();
+});
+
+test('the general rules link to the Rules screen', async () => {
+  await openCheck();
+
+  await pressButton('All rules');
+
+  expect(screen.getByText('Distance from people')).toBeOnTheScreen();
+});

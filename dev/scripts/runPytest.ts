@@ -7,6 +7,7 @@ import { assertDatabaseReachable } from './server';
 const PYTEST_ARGS = [
   '--config-file=server/pyproject.toml',
   '--rootdir=.',
+  '--numprocesses=auto',
   '--override-ini=testpaths=server/tests dev/server/tests',
 ];
 

@@ -20,6 +20,7 @@ from dev.server.seed.flight_logs import seed_missing_flight_logs
 from dev.server.seed.operators import seed_missing_accounts
 from dev.server.seed.plans import seed_missing_plans
 from dev.server.seed.seeder import Seeder
+from dev.server.seed.sites import seed_missing_sites
 from dev.server.seed.users import UserKind, seed_user
 
 
@@ -49,6 +50,7 @@ async def seed_logins(context: AppContext) -> None:
         await seed_missing_plans(seeder)
         await seed_current_flights(seeder)
         await seed_missing_flight_logs(seeder)
+        await seed_missing_sites(seeder)
         await session.commit()
 
 

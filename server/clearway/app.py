@@ -37,6 +37,7 @@ from clearway.pilots.router import router as pilots_router
 from clearway.plan_api.routers import plan_routers
 from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
+from clearway.sites.router import router as sites_router
 from clearway.temporary_zones.router import router as temporary_zones_router
 from clearway.zones.cache import GZIP_LEVEL
 from clearway.zones.router import router as zones_router
@@ -90,6 +91,7 @@ def _create_api() -> FastAPI:
     app.include_router(documents_router)
     app.include_router(upload_router)
     app.include_router(drones_router)
+    app.include_router(sites_router)
     app.include_router(pilots_router)
     for plan_router in plan_routers:
         app.include_router(plan_router)

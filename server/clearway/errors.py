@@ -50,6 +50,7 @@ class ErrorCode(StrEnum):
     POSITION_STALE = "positionStale"
     POSITION_IMPRECISE = "positionImprecise"
     POSITION_TOO_FAR = "positionTooFar"
+    SITE_LIMIT_REACHED = "siteLimitReached"
     FILE_TOO_LARGE = "fileTooLarge"
     UNSUPPORTED_FILE_TYPE = "unsupportedFileType"
     FILE_EMPTY = "fileEmpty"
@@ -98,6 +99,7 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.POSITION_STALE: HTTPStatus.CONFLICT,
     ErrorCode.POSITION_IMPRECISE: HTTPStatus.CONFLICT,
     ErrorCode.POSITION_TOO_FAR: HTTPStatus.CONFLICT,
+    ErrorCode.SITE_LIMIT_REACHED: HTTPStatus.CONFLICT,
     ErrorCode.FILE_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.UNSUPPORTED_FILE_TYPE: HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
     ErrorCode.FILE_EMPTY: HTTPStatus.UNPROCESSABLE_ENTITY,

@@ -16,12 +16,14 @@ from clearway.context import AppContext
 from clearway.database import Database, get_advisory_lock_key
 from clearway.ingestion.service import ingest_feeds
 from clearway.plans.schedule import advance_plans
+from clearway.reminders.service import send_expiry_reminders
 from clearway.temporary_zones.service import remove_expired_zones
 
 # Intervals count from a fixed time, so all workers contend for a job's lock at the same moment.
 SCHEDULE_EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
 CLEANUP_INTERVAL_S = 600
 PLAN_ADVANCE_INTERVAL_S = 10
+REMINDER_INTERVAL_S = 3600
 
 
 @dataclass(frozen=True)
@@ -92,5 +94,10 @@ def _list_jobs(context: AppContext) -> list[Job]:
             name="delete_expired_records",
             interval_s=CLEANUP_INTERVAL_S,
             action=partial(delete_expired_records, context),
+        ),
+        Job(
+            name="send_expiry_reminders",
+            interval_s=REMINDER_INTERVAL_S,
+            action=partial(send_expiry_reminders, context),
         ),
     ]

@@ -18,6 +18,7 @@ from tests.support.clearance_requests import (
 from tests.support.factories import create_circle, create_window
 from tests.support.flight_log_requests import create_log, create_log_body
 from tests.support.plan_requests import APPROVAL_RECORD, activate_owner, submit_plan
+from tests.support.site_requests import SITE
 
 
 class Statuses(NamedTuple):
@@ -100,6 +101,9 @@ ROUTE_CASES = {
     "PUT /drones/{id}": RouteCase(OWNER, {"json": DRONE}),
     "POST /drones/{id}/archive": RouteCase(OWNER),
     "POST /drones/{id}/restore": RouteCase(OWNER),
+    "GET /sites": RouteCase(SIGNED_IN),
+    "PUT /sites/{id}": RouteCase(SIGNED_IN, {"json": SITE}),
+    "DELETE /sites/{id}": RouteCase(SIGNED_IN_NO_CONTENT),
     "GET /pilots": RouteCase(SIGNED_IN),
     # The other organization's admin takes the id first.
     "POST /pilots": RouteCase(
@@ -201,6 +205,7 @@ async def record_ids(callers):
         "operators": admin.operator_id,
         "documents": await admin.create_document(),
         "drones": await admin.create_drone(),
+        "sites": create_id(),
         "pilots": callers["org_pilot"].pilot_id,
     }
 

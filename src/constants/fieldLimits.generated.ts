@@ -144,6 +144,18 @@ export const FIELD_LIMITS = {
       "maxLength": 2000
     }
   },
+  "PreflightRequest": {
+    "maxHeightM": {
+      "maximum": 120,
+      "minimum": 1
+    },
+    "purpose": {
+      "maxLength": 120
+    },
+    "notes": {
+      "maxLength": 2000
+    }
+  },
   "PushTokenRequest": {
     "token": {
       "maxLength": 1024
@@ -161,6 +173,15 @@ export const FIELD_LIMITS = {
     },
     "reason": {
       "maxLength": 1000
+    }
+  },
+  "SiteRequest": {
+    "name": {
+      "maxLength": 60
+    },
+    "maxHeightM": {
+      "maximum": 120,
+      "minimum": 1
     }
   },
   "TemporaryZone": {

@@ -14,6 +14,8 @@ import clearway.notifications.models
 import clearway.operators.models
 import clearway.pilots.models
 import clearway.plans.models
+import clearway.reminders.models
+import clearway.sites.models
 import clearway.temporary_zones.models
 import clearway.zones.models  # noqa: F401
 from clearway.database import open_blocking_connection

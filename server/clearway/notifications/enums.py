@@ -6,6 +6,7 @@ class NotificationKind(StrEnum):
     CLEARANCE = "clearance"
     ZONE_CRITICAL = "zoneCritical"
     MESSAGE = "message"
+    REMINDER = "reminder"
 
 
 class NotificationTargetType(StrEnum):
@@ -15,6 +16,7 @@ class NotificationTargetType(StrEnum):
     ZONE = "zone"
     PROFILE = "profile"
     FEEDS = "feeds"
+    SITE = "site"
 
 
 class DeliveryChannel(StrEnum):

@@ -1,6 +1,7 @@
 """The text of every notification. Each language has one TOML file with a table per template."""
 
 import tomllib
+from datetime import date
 from importlib.resources import files
 
 from clearway.mail.catalogue import Language
@@ -22,8 +23,16 @@ def render_notification(notification: NotificationRow, language: Language) -> No
     return Notification(
         **notification.model_dump(),
         title=texts["title"],
-        body=texts["body"].format_map(notification.parameters),
+        body=texts["body"].format_map(_parse_parameters(notification.parameters)),
     )
+
+
+def _parse_parameters(parameters: dict[str, str]) -> dict[str, str | date]:
+    """A parameter named `*_date` is an ISO date, which each language's template formats."""
+    return {
+        name: date.fromisoformat(value) if name.endswith("_date") else value
+        for name, value in parameters.items()
+    }
 
 
 def create_excerpt(text: str) -> str:

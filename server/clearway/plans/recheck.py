@@ -18,7 +18,7 @@ from clearway.checks.enums import Verdict
 from clearway.clearances.enums import LandingCause
 from clearway.clearances.repository import get_latest_clearances
 from clearway.database import count_rows
-from clearway.notifications.service import notify_users
+from clearway.notifications.zone_alerts import ZoneAlert
 from clearway.plans.access import build_id_filter, get_owner_ids_by_plan_id
 from clearway.plans.airspace import (
     check_flight,
@@ -38,7 +38,7 @@ from clearway.plans.transitions import (
     publish_plan_changes,
     transition_plans,
 )
-from clearway.plans.zone_alerts import ZoneUpdate, create_zone_alerts
+from clearway.plans.zone_alerts import ZoneUpdate, list_plan_alerts
 from clearway.zones.enums import Restriction
 from clearway.zones.models import ZoneRow
 from clearway.zones.service import list_zones
@@ -52,11 +52,16 @@ class RecheckResult:
     """Active plans that must land."""
 
 
-async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> RecheckResult:
-    """`session` must have written `revision` at `now`, and so hold the revision lock."""
+async def recheck_plans(
+    session: AsyncSession, revision: int, now: datetime
+) -> tuple[RecheckResult, list[ZoneAlert]]:
+    """Update the plans, and return the zone alerts for the caller to send.
+
+    `session` must have written `revision` at `now`, and so hold the revision lock.
+    """
     if await count_rows(session, select(PlanRow).where(IS_UNFINISHED)) == 0:
         # Decoding the first revision of a national feed takes seconds.
-        return RecheckResult()
+        return RecheckResult(), []
     zones = await list_zones(session, after_revision=revision - 1)
     hashes_by_zone_id = await get_content_hashes(session, col(ZoneRow.revision) == revision)
     airspace = await asyncio.to_thread(Airspace, zones, coverage=None, has_zone_data=True)
@@ -67,10 +72,11 @@ async def recheck_plans(session: AsyncSession, revision: int, now: datetime) -> 
     owner_ids_by_plan_id = await get_owner_ids_by_plan_id(
         session, [update.plan for update in updates]
     )
-    await notify_users(session, create_zone_alerts(updates, owner_ids_by_plan_id), now=now)
+    alerts = list_plan_alerts(updates, owner_ids_by_plan_id)
 
     submitted_updates = [update for update in updates if update.plan.status != PlanStatus.DRAFT]
-    return await _apply_updates(session, submitted_updates, owner_ids_by_plan_id, revision, now)
+    result = await _apply_updates(session, submitted_updates, owner_ids_by_plan_id, revision, now)
+    return result, alerts
 
 
 async def _apply_updates(

@@ -1,12 +1,11 @@
-"""The `zoneCritical` notifications of one revision."""
+"""The critical zone changes of one revision that affect plans."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from clearway.checks.airspace import get_zone_sort_key
-from clearway.notifications.enums import NotificationKind, NotificationTargetType
-from clearway.notifications.service import Notice
+from clearway.notifications.enums import NotificationTargetType
+from clearway.notifications.zone_alerts import AlertSubject, ZoneAlert
 from clearway.plans.models import PlanRow
 from clearway.plans.snapshots import ZoneSnapshot
 
@@ -31,42 +30,23 @@ class ZoneUpdate:
         ]
 
 
-@dataclass(frozen=True)
-class ZoneAlert:
-    plan: PlanRow
-    zone: ZoneSnapshot
-    is_lifted: bool
-
-
-def create_zone_alerts(
+def list_plan_alerts(
     updates: Sequence[ZoneUpdate], owner_ids_by_plan_id: Mapping[UUID, set[UUID]]
-) -> list[Notice]:
-    """Return one notice per user, for the strictest zone. A lifted zone ranks last."""
-    alerts = [alert for update in updates for alert in _list_alerts(update)]
-    alerts.sort(key=lambda alert: (alert.is_lifted, get_zone_sort_key(alert.zone)))
-    alerts_by_user_id: dict[UUID, ZoneAlert] = {}
-    for alert in alerts:
-        for user_id in owner_ids_by_plan_id[alert.plan.id]:
-            alerts_by_user_id.setdefault(user_id, alert)
-    return [_create_notice(user_id, alert) for user_id, alert in alerts_by_user_id.items()]
-
-
-def _list_alerts(update: ZoneUpdate) -> list[ZoneAlert]:
-    critical_zones = [zone for zone in update.list_changed_zones() if zone.critical]
+) -> list[ZoneAlert]:
     return [
-        *(ZoneAlert(update.plan, zone, is_lifted=False) for zone in critical_zones),
-        *(ZoneAlert(update.plan, zone, is_lifted=True) for zone in update.list_lifted_zones()),
+        alert
+        for update in updates
+        for alert in _list_alerts(update, owner_ids_by_plan_id[update.plan.id])
     ]
 
 
-def _create_notice(user_id: UUID, alert: ZoneAlert) -> Notice:
-    plan = alert.plan
-    return Notice(
-        user_ids={user_id},
-        kind=NotificationKind.ZONE_CRITICAL,
-        template="zone_lifted" if alert.is_lifted else "zone_changed",
-        parameters={"zone_name": alert.zone.name, "purpose": plan.purpose or plan.reference},
-        # A lifted zone may no longer exist.
-        target_type=NotificationTargetType.PLAN if alert.is_lifted else NotificationTargetType.ZONE,
-        target_id=plan.id if alert.is_lifted else alert.zone.id,
+def _list_alerts(update: ZoneUpdate, owner_ids: set[UUID]) -> list[ZoneAlert]:
+    plan = update.plan
+    subject = AlertSubject(
+        NotificationTargetType.PLAN, plan.id, plan.purpose or plan.reference, owner_ids
     )
+    critical_zones = [zone for zone in update.list_changed_zones() if zone.critical]
+    return [
+        *(ZoneAlert(subject, zone, is_lifted=False) for zone in critical_zones),
+        *(ZoneAlert(subject, zone, is_lifted=True) for zone in update.list_lifted_zones()),
+    ]

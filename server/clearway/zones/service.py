@@ -1,8 +1,9 @@
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import ARRAY, String, any_, literal
 from sqlmodel import col, not_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -45,6 +46,20 @@ async def list_zones(session: AsyncSession, *, after_revision: int) -> list[Zone
     return await asyncio.to_thread(_decode_zones, result.all())
 
 
+async def list_zones_by_key(session: AsyncSession, feed_id: str, keys: Sequence[str]) -> list[Zone]:
+    """Bypass the session's identity map, which would serve this content again after an upsert."""
+    connection = await session.connection()
+    result = await connection.execute(
+        select(ZoneRow).where(
+            ZoneRow.feed_id == feed_id,
+            col(ZoneRow.key) == any_(literal(keys, ARRAY(String))),
+            not_(col(ZoneRow.is_removed)),
+        )
+    )
+    rows = (ZoneRow(**values) for values in result.mappings().all())
+    return await asyncio.to_thread(_decode_zones, rows)
+
+
 async def _list_removed_ids(session: AsyncSession, *, after_revision: int) -> list[UUID]:
     result = await session.exec(
         select(ZoneRow.id).where(ZoneRow.revision > after_revision, ZoneRow.is_removed)
@@ -52,7 +67,7 @@ async def _list_removed_ids(session: AsyncSession, *, after_revision: int) -> li
     return list(result)
 
 
-def _decode_zones(rows: Sequence[ZoneRow]) -> list[Zone]:
+def _decode_zones(rows: Iterable[ZoneRow]) -> list[Zone]:
     return [_decode_zone(row) for row in rows]
 
 

@@ -16,6 +16,7 @@ import { FONT_ASSETS } from './constants/fonts';
 import { useMembershipCacheReset } from './hooks/accountQueries';
 import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
 import { useFleetQueries } from './hooks/planFormQueries';
+import { useSitesQuery } from './hooks/siteQueries';
 import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
 import { useAccountLanguageSync, useLanguageTracking } from './hooks/useLanguage';
 import { useLocationTracking } from './hooks/useLocation';
@@ -39,6 +40,8 @@ function RunningApp(): ReactElement {
   useOutboxDelivery();
   // Caches the drones and pilots, so that the plan form offers them offline.
   useFleetQueries();
+  // Caches the saved sites, so that their list opens offline.
+  useSitesQuery();
   usePushRegistration();
 
   return (

@@ -27,6 +27,11 @@ const SCRIPTS: Record<NotificationKind, PushScript> = {
     title: 'New message',
     body: 'This scripted push opens the messages of one of your plans.',
   },
+  reminder: {
+    targetType: 'profile',
+    title: 'A document expires soon',
+    body: 'This scripted push opens your profile.',
+  },
 };
 
 export const SCRIPTED_KINDS = Object.keys(SCRIPTS) as NotificationKind[];

@@ -13,6 +13,7 @@ import type {
   PlanDetail,
   PlanReview,
   Preflight,
+  Site,
   TemporaryZone,
   TemporaryZoneImpact,
   ZoneDelta,
@@ -31,6 +32,7 @@ export interface StubRecords {
   documents: Document[];
   fileByDocumentId: Record<string, Blob>;
   drones: Drone[];
+  sites: Site[];
   /** GET /pilots lists only these; the other pilot routes also find `account.pilot`. */
   pilots: Pilot[];
   /** The registrations that an approver sees. */
@@ -81,10 +83,11 @@ export function buildRecords(overrides: Partial<StubRecords>): StubRecords {
     documents: [],
     fileByDocumentId: {},
     drones: [],
+    sites: [],
     pilots: [],
     operators: [],
     plans: [],
-    preflight: { submissionBlockers: [], earliestStart: null },
+    preflight: { submissionBlockers: [], earliestStart: null, warnings: [] },
     planReviews: [],
     feeds: [buildFeedReport()],
     temporaryZones: [],

@@ -35,6 +35,7 @@ const insurance = buildDocument({ sizeBytes: pdf.size });
 const BASE_RECORDS = {
   documents: [],
   drones: [],
+  sites: [],
   fileByDocumentId: { [insurance.id]: pdf },
   flightLogs: [],
   operators: [],

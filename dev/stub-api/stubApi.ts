@@ -18,6 +18,7 @@ import { pilotHandlers } from './routes/pilots';
 import { planHandlers } from './routes/plans';
 import { queueHandlers } from './routes/queue';
 import { registrationHandlers } from './routes/registration';
+import { siteHandlers } from './routes/sites';
 import { temporaryZoneHandlers } from './routes/temporaryZones';
 import type { Handlers } from './routeTypes';
 
@@ -28,6 +29,7 @@ const ALL_HANDLERS: Handlers<''> = {
   ...clearanceRequestHandlers,
   ...documentHandlers,
   ...droneHandlers,
+  ...siteHandlers,
   ...feedHandlers,
   ...flightLogHandlers,
   ...liveFlightHandlers,

@@ -9,17 +9,18 @@ import { getMapShapes, showBounds } from './map';
 import { reserveOpenPosition } from './plans';
 import { pressButton } from './signIn';
 
-/** Prohibits flights at an unused position for the next hour. */
+/** Prohibits flights for the next hour, by default at an unused position. */
 export async function createTemporaryZone(
   request: APIRequestContext,
   approver: TestUser,
   name: string,
+  center?: Position,
 ): Promise<TemporaryZone> {
   const start = new Date();
   return sendRequestAs(request, approver, 'PUT', `/temporary-zones/${crypto.randomUUID()}`, {
     data: {
       name,
-      area: { type: 'Circle', center: await reserveOpenPosition(), radiusM: 400 },
+      area: { type: 'Circle', center: center ?? (await reserveOpenPosition()), radiusM: 400 },
       lowerM: 0,
       upperM: 150,
       start,

@@ -53,6 +53,8 @@ export function useOpenNotification(): (notification: PushNotification) => void 
         return navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
       case 'feeds':
         return navigation.navigate('FeedList');
+      case 'site':
+        return navigation.navigate('SavedSiteList');
       case 'zone':
         navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
         void openZoneSheet(queryClient, targetId);

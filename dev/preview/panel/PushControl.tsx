@@ -16,6 +16,7 @@ const KIND_OPTIONS: Option<NotificationKind>[] = [
   { label: 'Clearance', value: 'clearance' },
   { label: 'Zone', value: 'zoneCritical' },
   { label: 'Message', value: 'message' },
+  { label: 'Reminder', value: 'reminder' },
 ];
 
 export function PushControl({ preview }: { preview: PreviewApi }) {

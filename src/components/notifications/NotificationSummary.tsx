@@ -13,6 +13,7 @@ const ICONS: Record<NotificationKind | 'profile', { icon: IconName; tone: Tone }
   clearance: { icon: 'radio', tone: 'approvalRequired' },
   zoneCritical: { icon: 'warning', tone: 'prohibited' },
   message: { icon: 'chatbubbles', tone: 'accent' },
+  reminder: { icon: 'alarm', tone: 'approvalRequired' },
   profile: { icon: 'person', tone: 'notice' },
 };
 
@@ -29,9 +30,11 @@ export function NotificationSummary({
   maxBodyLineCount,
   trailing,
 }: NotificationSummaryProps): ReactElement {
+  const { kind, targetType } = notification;
+
   return (
     <View className="flex-row gap-3 px-3.5 py-3">
-      <IconTile {...ICONS[notification.targetType === 'profile' ? 'profile' : notification.kind]} />
+      <IconTile {...ICONS[targetType === 'profile' && kind !== 'reminder' ? 'profile' : kind]} />
       <View className="flex-1 gap-0.5">
         <Text variant="bodyStrong" color={isRead ? 'textSecondary' : 'text'}>
           {notification.title}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useIsApproverMode } from '../../hooks/accountQueries';
 import type { Account } from '../../types/api';
 import { DocumentSection } from '../documents/DocumentSection';
+import { SavedSitesRow } from '../sites/SavedSitesRow';
+import { ListGroup } from '../ui/ListGroup';
 import { AccountDataStrip } from './AccountDataStrip';
 import { ApproverCard } from './ApproverCard';
 import { ChecklistSection } from './ChecklistSection';
@@ -55,6 +57,11 @@ export function ProfileContent({ account }: { account: Account }): ReactElement 
     <>
       {account.user.role === 'approver' && <ApproverCard email={account.user.email} />}
       {isApproverMode ? <ReviewSection /> : <PilotSections account={account} />}
+      {(isApproverMode || !account.operator) && (
+        <ListGroup>
+          <SavedSitesRow />
+        </ListGroup>
+      )}
     </>
   );
 }

@@ -76,6 +76,7 @@ test('register creates one Android channel per notification kind', async () => {
     ['clearance', { name: 'Take-off clearance' }],
     ['zoneCritical', { name: 'Critical airspace changes' }],
     ['message', { name: 'Messages' }],
+    ['reminder', { name: 'Expiry reminders' }],
   ]);
 });
 

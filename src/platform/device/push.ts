@@ -7,7 +7,13 @@ import type { PushGateway } from '../adapters';
 import type { PushData, PushNotification } from '../push';
 
 /** The server addresses an Android channel by the notification's kind. */
-const CHANNEL_IDS: NotificationKind[] = ['planStatus', 'clearance', 'zoneCritical', 'message'];
+const CHANNEL_IDS: NotificationKind[] = [
+  'planStatus',
+  'clearance',
+  'zoneCritical',
+  'message',
+  'reminder',
+];
 
 /** In the foreground the app shows its own toast. */
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {

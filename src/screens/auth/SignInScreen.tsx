@@ -12,11 +12,12 @@ function needsRegistration({ user, operator, invitations }: Account): boolean {
   return operator === null && invitations.length === 0 && user.role !== 'approver';
 }
 
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactElement {
   const expiredSessionEmail = useSessionStore((state) => state.session?.email);
   const [email, setEmail] = useState(expiredSessionEmail ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [account, setAccount] = useState<Account | null>(null);
+  const skipsRegistration = route.params?.skipsRegistration;
 
   // Going back from the code step returns to the email step.
   usePreventRemove(isCodeSent && account === null, () => setIsCodeSent(false));
@@ -24,9 +25,10 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   useEffect(() => {
     if (account === null) return;
     const isAboveTabs = navigation.getState().routes.at(-2)?.name === 'Tabs';
-    if (isAboveTabs && needsRegistration(account)) navigation.replace('Registration');
+    const opensRegistration = isAboveTabs && !skipsRegistration && needsRegistration(account);
+    if (opensRegistration) navigation.replace('Registration');
     else navigation.goBack();
-  }, [account, navigation]);
+  }, [account, navigation, skipsRegistration]);
 
   function showCodeStep(recipientEmail: string): void {
     setEmail(recipientEmail);

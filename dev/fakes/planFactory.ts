@@ -85,6 +85,7 @@ export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
     drone,
     pilot: { name: 'Sample Pilot', certNo, certExpires },
     operatorName: buildOperator().legalName,
+    operatorRegistrationNo: buildOperator().registrationNo,
     verdict: status === 'draft' ? null : 'approvalRequired',
     atsCoordination: false,
     needsClearance: false,

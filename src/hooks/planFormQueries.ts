@@ -12,7 +12,14 @@ import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
 import { PLANS_KEY } from '../services/queryKeys';
 import { showStorageErrorToast } from '../services/toasts';
-import type { Drone, Pilot, PlanDetail, PlanRequest, Preflight } from '../types/api';
+import type {
+  Drone,
+  Pilot,
+  PlanDetail,
+  PlanRequest,
+  Preflight,
+  PreflightRequest,
+} from '../types/api';
 import { ACCOUNT_KEY, useAccountQuery } from './accountQueries';
 import { useDronesQuery } from './droneQueries';
 import { usePilotsQuery } from './pilotQueries';
@@ -38,7 +45,7 @@ export function useFleetQueries(): FleetQueries {
 
 /** Keeps the previous result as placeholder data while `body` changes. */
 export function usePreflightQuery(
-  body: PlanRequest,
+  body: PreflightRequest,
   isEnabled: boolean,
 ): UseQueryResult<Preflight> {
   const { api, queryClient } = useServices();

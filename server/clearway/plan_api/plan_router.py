@@ -16,8 +16,9 @@ from clearway.plan_api.schemas import PlanDetail, PlanPage, PlanQuery
 from clearway.plan_api.serialization import SerializerDependency
 from clearway.plans import cancellation, drafts, submission
 from clearway.plans.access import get_accessible_plan
+from clearway.plans.booking_warnings import list_booking_warnings
 from clearway.plans.enums import SubmissionBlocker
-from clearway.plans.schemas import PlanRequest, Preflight
+from clearway.plans.schemas import PlanRequest, Preflight, PreflightRequest
 
 router = APIRouter(tags=["plans"])
 
@@ -42,19 +43,24 @@ async def list_plans(
 
 @router.post("/plans/preflight")
 async def check_plan(
-    request: PlanRequest,
+    request: PreflightRequest,
     user: UserDependency,
     context: ContextDependency,
     session: SessionDependency,
     now: NowDependency,
 ) -> Preflight:
-    """Return what would block the submission. Nothing is stored."""
+    """Return what would block the submission, and the booking warnings. Nothing is stored."""
     member = await find_member(session, user)
     if member is None or member.operator.status == OperatorStatus.DRAFT:
         blockers = [SubmissionBlocker.REGISTRATION_REQUIRED]
-        return Preflight(submission_blockers=blockers, earliest_start=None)
+        return Preflight(submission_blockers=blockers, earliest_start=None, warnings=[])
     await drafts.validate_draft(session, member, request, now)
-    return await run_preflight(session, context, member.operator, request, now)
+    result = await run_preflight(session, context, member.operator, request, now)
+    return Preflight(
+        submission_blockers=result.submission_blockers,
+        earliest_start=result.earliest_start,
+        warnings=await list_booking_warnings(session, member.operator.id, request),
+    )
 
 
 @router.get("/plans/{id}")

@@ -74,6 +74,7 @@ class PlanEvent(ApiModel):
 
 
 class PlanDetail(Plan):
+    operator_registration_no: str
     events: list[PlanEvent] = Field(description="Oldest first; empty for a draft.")
     submission_blockers: list[SubmissionBlocker] = Field(description="Empty unless a draft.")
     reviewer_id: UUID | None = Field(

@@ -70,18 +70,19 @@ class PlanSerializer:
             .order_by(col(PlanEventRow.version))
         )
         events = (await self.session.exec(event_statement)).all()
+        operator = await self.session.get_one(OperatorRow, plan.operator_id)
         return PlanDetail(
             **dict(summary),
+            operator_registration_no=operator.registration_no,
             events=[PlanEvent(**event.model_dump()) for event in events],
-            submission_blockers=await self._list_blockers(plan),
+            submission_blockers=await self._list_blockers(plan, operator),
             reviewer_id=_find_reviewer_id(events),
             server_time=self.now,
         )
 
-    async def _list_blockers(self, plan: PlanRow) -> list[SubmissionBlocker]:
+    async def _list_blockers(self, plan: PlanRow, operator: OperatorRow) -> list[SubmissionBlocker]:
         if plan.status != PlanStatus.DRAFT:
             return []
-        operator = await self.session.get_one(OperatorRow, plan.operator_id)
         preflight = await run_preflight(self.session, self.context, operator, plan, self.now)
         return preflight.submission_blockers
 

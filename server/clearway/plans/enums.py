@@ -67,3 +67,9 @@ class SubmissionBlocker(StrEnum):
     START_IN_PAST = "startInPast"
     START_TOO_SOON = "startTooSoon"
     PURPOSE_REQUIRED = "purposeRequired"
+
+
+class BookingWarning(StrEnum):
+    DRONE_BOOKED = "droneBooked"
+    PILOT_BOOKED = "pilotBooked"
+    OTHER_OPERATOR_OVERLAP = "otherOperatorOverlap"

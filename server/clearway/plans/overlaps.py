@@ -2,15 +2,18 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
-from sqlmodel import col, select
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.area import Area, PolygonArea
 from clearway.checks.geometry import CircleShape, create_polygon
 from clearway.checks.limits import MAX_FLIGHT_DURATION
+from clearway.checks.schemas import CheckRequest
 from clearway.plans.models import PlanRow
 from clearway.plans.transitions import OPEN_STATUSES
 
@@ -43,6 +46,33 @@ async def get_overlaps_by_plan_id(
         if _have_intersection(areas_by_plan_id[plan_id], candidate.area):
             overlaps_by_plan_id[plan_id].append(candidate)
     return overlaps_by_plan_id
+
+
+def build_concurrent_filter(start: datetime, end: datetime) -> ColumnElement[bool]:
+    """Match the open plans whose window intersects the window from `start` to `end`."""
+    return and_(
+        col(PlanRow.status).in_(OPEN_STATUSES),
+        col(PlanRow.start) > start - MAX_FLIGHT_DURATION,
+        col(PlanRow.start) < end,
+        col(PlanRow.end) > start,
+    )
+
+
+async def has_other_operator_overlap(
+    session: AsyncSession, operator_id: UUID, flight: CheckRequest
+) -> bool:
+    west, south, east, north = flight.area.create_shape().envelope.bounds
+    candidates = await session.exec(
+        select(PlanRow).where(
+            PlanRow.operator_id != operator_id,
+            build_concurrent_filter(flight.start, flight.end),
+            PlanRow.west <= east,
+            PlanRow.east >= west,
+            PlanRow.south <= north,
+            PlanRow.north >= south,
+        )
+    )
+    return any(_have_intersection(flight.area, candidate.area) for candidate in candidates)
 
 
 def _have_intersection(first: Area, second: Area) -> bool:

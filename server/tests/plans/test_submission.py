@@ -153,7 +153,14 @@ async def test_preflight_lists_blockers_and_earliest_start(owner):
     assert response.json() == {
         "submissionBlockers": ["droneRequired", "pilotRequired", "startTooSoon", "purposeRequired"],
         "earliestStart": "2026-06-15T11:10:00Z",
+        "warnings": [],
     }
+
+
+async def test_plan_detail_has_operator_registration_number(owner, approved_plan):
+    operator = (await owner.get_account())["operator"]
+
+    assert approved_plan["operatorRegistrationNo"] == operator["registrationNo"]
 
 
 async def test_retried_submission_has_no_second_effect(owner, approved_plan):

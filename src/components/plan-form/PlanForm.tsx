@@ -21,15 +21,17 @@ import { StackScreen } from '../ui/StackScreen';
 import { AreaCard } from './AreaCard';
 import { BlockerList } from './BlockerList';
 import { isListedBlocker, type PlanFormOverlay } from './blockers';
+import { BookingWarnings } from './BookingWarnings';
 import { FlightAreaEditor } from './FlightAreaEditor';
 import { PlanFields } from './PlanFields';
 import { PlanFormBanners } from './PlanFormBanners';
 import { PlanFormDialog } from './PlanFormDialog';
 import { buildPlanRequest, type PlanFormValues } from './planFormValues';
-import { usePlanForm } from './usePlanForm';
+import { type PlanFormMode, usePlanForm } from './usePlanForm';
 
 interface PlanFormProps {
-  /** Undefined for a new plan. */
+  mode?: PlanFormMode;
+  /** Only for the mode `edit`. */
   draftId?: string;
   initialValues: PlanFormValues;
   /** The reason for which the server refused the unsent draft. */
@@ -41,6 +43,7 @@ function isBlockerError(error: Error | null): boolean {
 }
 
 export function PlanForm({
+  mode = 'new',
   draftId,
   initialValues,
   rejectionError = null,
@@ -48,7 +51,7 @@ export function PlanForm({
   const { t } = useTranslation();
   const planId = useRecordId(draftId);
   const nowMs = useCurrentMinuteMs();
-  const state = usePlanForm(initialValues, draftId === undefined);
+  const state = usePlanForm(planId, initialValues, mode);
   const { form, values, flight, blockers, needsOperator } = state;
   const submitMutation = useSubmitPlanMutation(planId);
   const saveMutation = useSaveToOutboxMutation();
@@ -127,7 +130,7 @@ export function PlanForm({
   }
   return (
     <StackScreen
-      title={t(draftId ? 'planForm.editTitle' : 'planForm.newTitle')}
+      title={t(`planForm.${mode}Title`)}
       leaveAction="close"
       footer={
         <SubmitBar
@@ -163,6 +166,7 @@ export function PlanForm({
           <BlockerList state={state} onOverlayChange={changeOverlay} />
         </Section>
       )}
+      <BookingWarnings warnings={state.warnings} />
       <PlanFields
         state={state}
         onOpenPicker={(picker) => changeOverlay(needsOperator ? 'blockers' : picker)}

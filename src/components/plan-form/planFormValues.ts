@@ -1,6 +1,7 @@
 import { createDefaultArea } from '../../domain/flight/areaDraft';
 import { resolveTimeWindow } from '../../domain/flight/timeWindow';
 import { getBoundsCenter } from '../../domain/geometry/bounds';
+import { getCopyStartMs } from '../../domain/plans/copyStart';
 import { useCameraStore } from '../../store/cameraStore';
 import { getFlightOverArea } from '../../store/flightStore';
 import { useLocationStore } from '../../store/locationStore';
@@ -41,6 +42,10 @@ export function buildDraftValues(draft: PlanRequest): PlanFormValues {
     purpose: draft.purpose ?? '',
     notes: draft.notes ?? '',
   };
+}
+
+export function buildCopyValues(source: PlanRequest, nowMs: number): PlanFormValues {
+  return { ...buildDraftValues(source), startMs: getCopyStartMs(Date.parse(source.start), nowMs) };
 }
 
 export function buildPlanRequest(values: PlanFormValues, nowMs: number): PlanRequest {

@@ -10,12 +10,15 @@ import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useAirspaceStore } from '../../store/airspaceStore';
 import { usePlanDefaultsStore } from '../../store/planDefaultsStore';
 import { useIsSignedIn } from '../../store/sessionStore';
+import type { BookingWarning } from '../../types/api';
 import { isListedBlocker, type ListedBlocker } from './blockers';
 import { buildPlanRequest, type PlanFormValues } from './planFormValues';
 
+export type PlanFormMode = 'new' | 'edit' | 'copy';
+
 export interface PlanFormState {
   form: UseFormReturn<PlanFormValues>;
-  /** The form's values, with the default drone and pilot where none is chosen. */
+  /** The form's values, with the drone and pilot of `useFleetSelection`. */
   values: PlanFormValues;
   flight: Flight;
   checkResult: CheckResult;
@@ -23,16 +26,35 @@ export interface PlanFormState {
   blockers: ListedBlocker[];
   /** False while `blockers` belong to earlier values. */
   areBlockersCurrent: boolean;
+  warnings: BookingWarning[];
   earliestStartMs: number | null;
   isStartPrefilled: boolean;
   selectTime: (selection: TimeSelection) => void;
 }
 
-function useDefaultSelection(values: PlanFormValues): PlanFormValues {
+/**
+ * Fills in the default drone and pilot. A copy gets no default, so that an archived drone or a
+ * removed pilot is left unselected and never replaced unnoticed.
+ */
+function useFleetSelection(values: PlanFormValues, mode: PlanFormMode): PlanFormValues {
   const ownPilotId = useAccountQuery().data?.pilot?.id;
   const { dronesQuery, pilotsQuery } = useFleetQueries();
   const defaults = usePlanDefaultsStore();
   const pilots = pilotsQuery.data ?? [];
+
+  if (mode === 'copy') {
+    const isDroneUnavailable = dronesQuery.data?.every(
+      ({ id, archived }) => id !== values.droneId || archived,
+    );
+    const isPilotUnavailable = pilotsQuery.data?.every(
+      ({ id, status }) => id !== values.pilotId || status !== 'active',
+    );
+    return {
+      ...values,
+      droneId: isDroneUnavailable ? null : values.droneId,
+      pilotId: isPilotUnavailable ? null : values.pilotId,
+    };
+  }
   const defaultPilot = findDefaultPilot(pilots, [defaults.pilotId, ownPilotId]);
   const pilotId = values.pilotId ?? defaultPilot?.id ?? null;
   const defaultDrone = findDefaultDrone(dronesQuery.data ?? [], pilots, pilotId, defaults.droneId);
@@ -41,17 +63,22 @@ function useDefaultSelection(values: PlanFormValues): PlanFormValues {
 }
 
 /** The form's values and what follows from them: the verdict and the server's blockers. */
-export function usePlanForm(initialValues: PlanFormValues, isNewPlan: boolean): PlanFormState {
+export function usePlanForm(
+  planId: string,
+  initialValues: PlanFormValues,
+  mode: PlanFormMode,
+): PlanFormState {
   const form = useForm({ defaultValues: initialValues });
-  const values = useDefaultSelection(
+  const values = useFleetSelection(
     useWatch({ control: form.control, compute: (current: PlanFormValues) => current }),
+    mode,
   );
   const nowMs = useCurrentMinuteMs();
   const airspace = useAirspaceStore((state) => state.airspace);
   const isSignedIn = useIsSignedIn();
   const operator = useAccountQuery().data?.operator;
   const { dronesQuery, pilotsQuery } = useFleetQueries();
-  const [canPrefillStart, setCanPrefillStart] = useState(isNewPlan);
+  const [canPrefillStart, setCanPrefillStart] = useState(mode === 'new');
 
   const { area, maxHeightM, category, startMs, durationMs } = values;
   const flight = useMemo(
@@ -68,7 +95,7 @@ export function usePlanForm(initialValues: PlanFormValues, isNewPlan: boolean): 
     isError,
   } = usePreflightQuery(
     // The texts are omitted, so that typing sends no request.
-    buildPlanRequest({ ...values, purpose: '', notes: '' }, nowMs),
+    { ...buildPlanRequest({ ...values, purpose: '', notes: '' }, nowMs), planId },
     Boolean(operator) && !dronesQuery.isLoading && !pilotsQuery.isLoading,
   );
   const blockers: ListedBlocker[] = needsOperator
@@ -95,6 +122,7 @@ export function usePlanForm(initialValues: PlanFormValues, isNewPlan: boolean): 
     needsOperator,
     blockers: needsPrefill ? blockers.filter((blocker) => blocker !== 'startTooSoon') : blockers,
     areBlockersCurrent: needsOperator || !(isPlaceholderData || isFetching || isError),
+    warnings: preflight?.warnings ?? [],
     earliestStartMs,
     isStartPrefilled: canPrefillStart && startMs !== form.formState.defaultValues?.startMs,
     selectTime,

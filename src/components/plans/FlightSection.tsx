@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAreaBounds } from '../../domain/geometry/area';
-import { getBoundsCenter } from '../../domain/geometry/bounds';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { DroneSnapshot, Plan } from '../../types/api';
 import { useMassFormatter } from '../drones/useMassFormatter';
@@ -10,6 +8,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { getAreaSummary } from './areaSummary';
 import { getPlanTitle } from './planTitle';
 
 function DroneRow({ drone }: { drone: DroneSnapshot }): ReactElement {
@@ -46,6 +45,7 @@ export function FlightSection({ plan, hasPilotRow = true }: FlightSectionProps):
   const { t } = useTranslation();
   const { formatPosition } = useFormatters();
   const { area, category, drone, notes, pilot } = plan;
+  const areaSummary = getAreaSummary(area, t);
 
   return (
     <Section title={t('plans.flight.title')}>
@@ -57,14 +57,8 @@ export function FlightSection({ plan, hasPilotRow = true }: FlightSectionProps):
         />
         <ListRow
           icon="locate"
-          title={
-            area.type === 'Circle'
-              ? t('plans.flight.circle', { radiusM: area.radiusM })
-              : t('plans.flight.polygon')
-          }
-          subtitle={formatPosition(
-            area.type === 'Circle' ? area.center : getBoundsCenter(getAreaBounds(area)),
-          )}
+          title={areaSummary.title}
+          subtitle={formatPosition(areaSummary.center)}
         />
         {drone && <DroneRow drone={drone} />}
         {hasPilotRow && pilot && (

@@ -50,7 +50,11 @@ test('a plan that starts now is submitted with the time of submission', async ()
 test('a flight that needs approval is prefilled with the earliest start', async () => {
   await openPlanForm({
     zoneDelta: buildZoneDelta({ zones: [buildZone({ restriction: 'approvalRequired' })] }),
-    preflight: { submissionBlockers: ['startTooSoon'], earliestStart: '2027-01-09T14:40:00Z' },
+    preflight: {
+      submissionBlockers: ['startTooSoon'],
+      earliestStart: '2027-01-09T14:40:00Z',
+      warnings: [],
+    },
   });
 
   expect(screen.getByRole('button', { name: /^Start.*15:40/ })).toBeOnTheScreen();
@@ -68,10 +72,10 @@ test('a user without an operator sees the registration blocker and no field erro
 
 test('a blocker is refreshed on return from its fix', async () => {
   const { stubApi } = await openPlanForm({
-    preflight: { submissionBlockers: ['insuranceExpired'], earliestStart: null },
+    preflight: { submissionBlockers: ['insuranceExpired'], earliestStart: null, warnings: [] },
   });
   await pressButton(/Upload a valid policy/);
-  stubApi.records.preflight = { submissionBlockers: [], earliestStart: null };
+  stubApi.records.preflight = { submissionBlockers: [], earliestStart: null, warnings: [] };
 
   await pressButton('Close');
 
@@ -223,4 +227,16 @@ test('a draft from the server is submitted under its own id', async () => {
   await submitForm();
 
   expect(stubApi.records.plans).toMatchObject([{ id: draft.id, purpose: 'Roof inspection' }]);
+});
+
+test.each([
+  ['droneBooked', /This drone is already booked/],
+  ['pilotBooked', /This pilot is already booked/],
+  ['otherOperatorOverlap', /Another operator plans to fly here/],
+] as const)('shows the warning %s', async (warning, expectedText) => {
+  await openPlanForm({
+    preflight: { submissionBlockers: [], earliestStart: null, warnings: [warning] },
+  });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { FirstDownload } from '../../components/map/FirstDownload';
 import { PlanForm } from '../../components/plan-form/PlanForm';
 import { PlanFormSkeleton } from '../../components/plan-form/PlanFormSkeleton';
 import {
+  buildCopyValues,
   buildDraftValues,
   buildNewPlanValues,
   getDefaultFlight,
@@ -12,6 +13,7 @@ import {
 import { QueryContent } from '../../components/query/QueryContent';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { usePlanQuery } from '../../hooks/planQueries';
+import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { createRejectionError } from '../../services/outbox/outbox';
 import { useAirspaceStore } from '../../store/airspaceStore';
 import { filterByKind, getOutboxItems } from '../../store/outboxStore';
@@ -23,7 +25,9 @@ function ServerDraftForm({ planId }: { planId: string }): ReactElement {
 
   // The form reads its values once, so a cached copy is used only after its refetch has failed.
   if (planQuery.data && planQuery.isFetchedAfterMount) {
-    return <PlanForm draftId={planId} initialValues={buildDraftValues(planQuery.data)} />;
+    return (
+      <PlanForm mode="edit" draftId={planId} initialValues={buildDraftValues(planQuery.data)} />
+    );
   }
   return (
     <StackScreen title={t('planForm.editTitle')} leaveAction="close">
@@ -43,10 +47,29 @@ function DraftForm({ planId }: { planId: string }): ReactElement {
   if (unsentDraft === undefined) return <ServerDraftForm planId={planId} />;
   return (
     <PlanForm
+      mode="edit"
       draftId={planId}
       initialValues={buildDraftValues(unsentDraft.body)}
       rejectionError={createRejectionError(unsentDraft)}
     />
+  );
+}
+
+function CopyForm({ sourcePlanId }: { sourcePlanId: string }): ReactElement {
+  const { t } = useTranslation();
+  const planQuery = usePlanQuery(sourcePlanId);
+  const nowMs = useCurrentMinuteMs();
+  // Kept in state, because a reset of the source's query must not unmount the form.
+  const [source, setSource] = useState(planQuery.data);
+  if (!source && planQuery.data) setSource(planQuery.data);
+
+  if (source) return <PlanForm mode="copy" initialValues={buildCopyValues(source, nowMs)} />;
+  return (
+    <StackScreen title={t('planForm.copyTitle')} leaveAction="close">
+      <QueryContent query={planQuery} skeleton={<PlanFormSkeleton />} hasBanner={false}>
+        {() => <PlanFormSkeleton />}
+      </QueryContent>
+    </StackScreen>
   );
 }
 
@@ -63,8 +86,10 @@ function DefaultFlightForm(): ReactElement {
 }
 
 export function PlanFormScreen({ route }: RootScreenProps<'PlanForm'>): ReactElement {
-  const { planId, flight } = route.params;
+  const { planId, copyOfPlanId, flight } = route.params;
 
   if (planId !== undefined) return <DraftForm key={planId} planId={planId} />;
+  if (copyOfPlanId !== undefined)
+    return <CopyForm key={copyOfPlanId} sourcePlanId={copyOfPlanId} />;
   return flight ? <PlanForm initialValues={buildNewPlanValues(flight)} /> : <DefaultFlightForm />;
 }

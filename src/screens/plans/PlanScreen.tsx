@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessagesRow } from '../../components/messages/MessagesRow';
 import { CancelPlanButton } from '../../components/plans/CancelPlanButton';
 import { FlightSection } from '../../components/plans/FlightSection';
 import { hasFooterAction, PlanFooter } from '../../components/plans/PlanFooter';
+import { PlanLinks } from '../../components/plans/PlanLinks';
 import { PlanRequirements } from '../../components/plans/PlanRequirements';
 import { PlanSkeleton } from '../../components/plans/PlanSkeleton';
 import { PlanStatusNotice } from '../../components/plans/PlanStatusNotice';
@@ -13,7 +13,6 @@ import { PlanTimeline } from '../../components/plans/PlanTimeline';
 import { getPlanTitle } from '../../components/plans/planTitle';
 import { PlanZones } from '../../components/plans/PlanZones';
 import { QueryContent } from '../../components/query/QueryContent';
-import { ListGroup } from '../../components/ui/ListGroup';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { usePlanQuery } from '../../hooks/planQueries';
 import { useServerMinuteMs } from '../../hooks/useServerClock';
@@ -41,11 +40,7 @@ export function PlanScreen({ route }: RootScreenProps<'Plan'>): ReactElement {
             <PlanRequirements plan={plan} />
             <PlanStatusNotice plan={plan} />
             <PlanTimeline plan={plan} />
-            {plan.availableActions.includes('message') && (
-              <ListGroup>
-                <MessagesRow plan={plan} />
-              </ListGroup>
-            )}
+            <PlanLinks plan={plan} />
             <PlanZones plan={plan} />
             <FlightSection plan={plan} />
             <CancelPlanButton plan={plan} />

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlanDetail } from '../../types/api';
+import { AreaMap } from '../plans/AreaMap';
+import { Card } from '../ui/Card';
+import { LabelledValue } from '../ui/LabelledValue';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { TintedCard } from '../ui/TintedCard';
+import { PassStatusCard } from './PassStatusCard';
+import { usePassContent } from './usePassContent';
+
+const MAP_HEIGHT_PX = 180;
+
+export function FlightPass({ plan }: { plan: PlanDetail }): ReactElement {
+  const { t } = useTranslation();
+  const pass = usePassContent(plan);
+
+  return (
+    <>
+      <PassStatusCard plan={plan} pass={pass} />
+      {pass.conditions ? (
+        <TintedCard tone="approvalRequired" className="gap-1 p-3.5">
+          <Text role="heading" variant="label" color="approvalRequired">
+            {t('plans.notices.conditions')}
+          </Text>
+          <Text selectable>{pass.conditions}</Text>
+        </TintedCard>
+      ) : null}
+      {pass.sections.map(({ title, rows }) => (
+        <Section key={title} title={title}>
+          <Card className="gap-2.5 p-3.5">
+            {rows.map((row) => (
+              <LabelledValue key={row.label} {...row} />
+            ))}
+          </Card>
+        </Section>
+      ))}
+      <Card>
+        <AreaMap
+          area={plan.area}
+          maxHeightM={plan.maxHeightM}
+          startMs={Date.parse(plan.start)}
+          endMs={Date.parse(plan.end)}
+          heightPx={MAP_HEIGHT_PX}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasFlightPass } from '../../domain/plans/passStatus';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { Plan } from '../../types/api';
+import { MessagesRow } from '../messages/MessagesRow';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+
+export function PlanLinks({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+
+  return (
+    <ListGroup>
+      {plan.availableActions.includes('message') && <MessagesRow plan={plan} />}
+      {hasFlightPass(plan) && (
+        <ListRow
+          icon="id-card"
+          title={t('flightPass.title')}
+          subtitle={t('flightPass.hint')}
+          onPress={() => navigation.navigate('FlightPass', { planId: plan.id })}
+        />
+      )}
+      <ListRow
+        icon="copy"
+        title={t('plans.copy')}
+        onPress={() => navigation.navigate('PlanForm', { copyOfPlanId: plan.id })}
+      />
+    </ListGroup>
+  );
+}

@@ -54,7 +54,7 @@ export function QuickCheckContent({
         <View className="-mx-5 -my-1.5 h-11 justify-center">{alternatives}</View>
       )}
       <View className="mt-1">
-        <View className="flex-row flex-wrap gap-x-5">
+        <View className="flex-row flex-wrap gap-5">
           <View className={areaDraft.shape === 'polygon' ? 'w-full' : 'flex-1'}>
             <AreaSizeControl areaDraft={areaDraft} onEdit={onEditArea} onResizeEnd={onResizeEnd} />
           </View>

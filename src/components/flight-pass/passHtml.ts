@@ -51,13 +51,14 @@ export function renderPassHtml(pass: PassContent, language: string, t: TFunction
 <body>
   <header><h1>${title}</h1><p>${reference}</p></header>
   <section class="status" style="border-color: ${COLORS[PASS_STATUS_STYLES[pass.status].tone]}">
+    <p>${escapeHtml(t('flightPass.documentStatus', { time: pass.statusTime }))}</p>
     <h2>${escapeHtml(pass.statusTitle)}</h2>
     <p>${escapeHtml(pass.statusMessage)}</p>
     <p><strong>${escapeHtml(pass.confirmation)}</strong></p>
   </section>
   ${pass.conditions ? renderConditions(pass.conditions, t) : ''}
   <main>${pass.sections.map(renderSection).join('')}</main>
-  <footer>${escapeHtml(t('flightPass.documentNote', { time: pass.statusTime }))}</footer>
+  <footer>${escapeHtml(t('flightPass.documentNote'))}</footer>
 </body>
 </html>`;
 }

@@ -1,7 +1,7 @@
 import type { Position } from '../../types/geometry';
 import { AreaImportError } from './AreaImportError';
 import { listPolygons, parseJson, validateCrs } from './geoJson';
-import { createShape, type ImportedShape } from './importedShape';
+import { createImportedShape, type ImportedShape } from './importedShape';
 import { MAX_AREA_FILE_SIZE_BYTES, MAX_SHAPE_COUNT } from './importLimits';
 import { convertKmlToGeoJson } from './kml';
 
@@ -34,7 +34,7 @@ export function parseAreaFile(text: string): ImportedShape[] {
   validateDegrees(polygons.flatMap(({ rings }) => rings.flat()));
   validateCrs(geoJson);
 
-  const shapes = polygons.map(createShape).filter(({ outline }) => outline.length > 0);
+  const shapes = polygons.map(createImportedShape).filter(({ outline }) => outline.length > 0);
   if (shapes.length === 0)
     throw new AreaImportError('noPolygon', 'shapeCount=0, expected at least 1');
   if (shapes.length > MAX_SHAPE_COUNT) {

@@ -2,7 +2,7 @@ import { buildCurvedOutline } from '../../../dev/fakes/areaFileFactory';
 import type { Position } from '../../types/geometry';
 import { getOrientation } from '../geometry/edge';
 import { createFlightOutline } from './flightOutline';
-import { createShape, getAreaM2 } from './importedShape';
+import { createImportedShape, getAreaM2 } from './importedShape';
 import { MAX_SHAPE_VERTEX_COUNT } from './importLimits';
 
 const TRIANGLE: Position[] = [
@@ -17,7 +17,7 @@ const HOLE: Position[] = [
 ];
 
 function convertRings(...rings: Position[][]) {
-  return createFlightOutline(createShape({ name: null, partNumber: null, rings }, 0));
+  return createFlightOutline(createImportedShape({ name: null, partNumber: null, rings }, 0));
 }
 
 function isOutsideConvexRing(position: Position, ring: Position[]) {

@@ -11,7 +11,10 @@ export interface ImportedShape extends Omit<FilePolygon, 'rings'> {
   holes: Position[][];
 }
 
-export function createShape({ rings, ...polygon }: FilePolygon, index: number): ImportedShape {
+export function createImportedShape(
+  { rings, ...polygon }: FilePolygon,
+  index: number,
+): ImportedShape {
   // A KML file may list an inner boundary before the outer one.
   const [outline = [], ...holes] = rings
     .map(removeDuplicateVertices)

@@ -11,7 +11,8 @@ export function convertKmlToGeoJson(text: string): FeatureCollection<Geometry | 
     throw new AreaImportError('unsupportedFormat', `rootName=${rootName} is not "kml"`);
   }
 
-  for (const ring of document.getElementsByTagName('LinearRing')) {
+  // A live NodeList would traverse the whole document again after every mutation.
+  for (const ring of Array.from(document.getElementsByTagName('LinearRing'))) {
     for (const coordinates of ring.getElementsByTagName('coordinates')) {
       coordinates.textContent = normalizeCoordinates(coordinates.textContent ?? '');
     }

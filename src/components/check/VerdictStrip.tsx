@@ -6,11 +6,16 @@ import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useTimeWindow } from '../../hooks/useTimeWindow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { setStartTime } from '../../store/flightStore';
+import type { Verdict } from '../../types/api';
 import { SelectableHourStrip } from '../ui/HourStrip';
 import { VERDICT_STYLES } from './verdictStyles';
 
+interface VerdictStripProps extends Pick<Outlook, 'hourlyVerdicts'> {
+  flightVerdict: Verdict | null;
+}
+
 /** Each cell has the colour of the verdict that selecting its start gives. */
-export function VerdictStrip({ hourlyVerdicts }: Pick<Outlook, 'hourlyVerdicts'>): ReactElement {
+export function VerdictStrip({ hourlyVerdicts, flightVerdict }: VerdictStripProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const timeWindow = useTimeWindow();
@@ -20,13 +25,16 @@ export function VerdictStrip({ hourlyVerdicts }: Pick<Outlook, 'hourlyVerdicts'>
     tone: VERDICT_STYLES[verdict].tone,
     accessibilityLabel: `${formatInstant(startMs, nowMs)}, ${t(`check.verdicts.${verdict}`)}`,
   }));
+  const hourIndex = cells.findLastIndex(({ startMs }) => startMs <= timeWindow.startMs);
+  // A start later in the hour can have another verdict than the cell of that hour.
+  const selectedIndex = hourlyVerdicts[hourIndex]?.verdict === flightVerdict ? hourIndex : -1;
 
   return (
     <SelectableHourStrip
       accessibilityLabel={t('check.hourStrip')}
       cells={cells}
       startsNow={cells[0]?.startMs === nowMs}
-      selectedIndex={cells.findLastIndex(({ startMs }) => startMs <= timeWindow.startMs)}
+      selectedIndex={selectedIndex}
       onSelect={(startMs) => setStartTime(startMs === nowMs ? null : startMs)}
     />
   );

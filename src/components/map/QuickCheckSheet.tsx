@@ -63,7 +63,9 @@ export function QuickCheckSheet({ quickCheck, onPlanFlight }: QuickCheckSheetPro
         onZonePress={pushZoneDetail}
       >
         <TimeWindowRow />
-        {outlook && <VerdictStrip hourlyVerdicts={outlook.hourlyVerdicts} />}
+        {outlook && (
+          <VerdictStrip hourlyVerdicts={outlook.hourlyVerdicts} flightVerdict={verdict} />
+        )}
         {flight && <SunStrip flight={flight} />}
       </QuickCheckContent>
     </MapSheetFrame>

@@ -4,6 +4,7 @@ import { buildVolume, buildZone } from '../../../dev/fakes/zoneFactory';
 import { launchApp, TEST_NOW } from '../../../dev/testing/launchApp';
 import { pressButton } from '../../../dev/testing/screenSteps';
 import { createZoneServer } from '../../../dev/testing/zoneServer';
+import { setStartTime } from '../../store/flightStore';
 import type { Position } from '../../types/geometry';
 
 const ZONE = buildZone({
@@ -13,8 +14,8 @@ const ZONE = buildZone({
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
-async function openCheck(position: Position = [6.13, 49.61]) {
-  const { map } = await launchApp(createZoneServer([ZONE]));
+async function openCheck(position: Position = [6.13, 49.61], zone = ZONE) {
+  const { map } = await launchApp(createZoneServer([zone]));
   act(() => map.getProps().onLongPress(position));
 }
 
@@ -43,6 +44,23 @@ test('a cell of the hour strip selects its start', async () => {
 
   expect(screen.getByRole('radio', { name: '22:00, Allowed' })).toBeChecked();
   expect(screen.getByText('Today 22:00–23:00')).toBeOnTheScreen();
+});
+
+test('an Allowed cell is not selected for a Prohibited start later in its hour', async () => {
+  await openCheck([6.13, 49.61], { ...ZONE, validFrom: '2027-01-09T17:00:00Z' });
+
+  act(() => setStartTime(Date.parse('2027-01-09T16:30:00Z')));
+
+  expect(screen.getByRole('heading', { name: 'Prohibited' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '17:00, Allowed' })).not.toBeChecked();
+});
+
+test('the unrestricted period counts from the selected start', async () => {
+  await openCheck();
+
+  await pressButton('Allowed from 21:00');
+
+  expect(screen.getByText('No restriction published for 7 days from take-off')).toBeOnTheScreen();
 });
 
 test('shows no hour strip without a verdict', async () => {

@@ -28,6 +28,8 @@ def test_settings_come_from_environment():
         "smtp_security": "starttls",
         "smtp_username": "",
         "smtp_password": "",
+        "push_relay_url": None,
+        "push_ios_topic": "aero.clearway.app",
         "mail_from": "Clearway <no-reply@example.org>",
         "code_requests_per_address": 60,
         "retention_days": 1095,

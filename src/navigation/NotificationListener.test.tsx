@@ -23,6 +23,15 @@ test('a toast opens the target of its notification', async () => {
   expect(screen.getByText(plan.reference)).toBeOnTheScreen();
 });
 
+test('a plan that enters the queue shows no toast', async () => {
+  const { push } = await launchSignedIn(createStubApi());
+
+  act(() => push.emitReceive(buildNotification({ title: 'New plan', targetType: 'planReview' })));
+  await advanceClock();
+
+  expect(screen.queryByText('New plan')).toBeNull();
+});
+
 test('a push shows no second toast for a notification from the socket', async () => {
   const { push, sockets } = await launchSignedIn(createStubApi());
   const notification = buildNotification();

@@ -46,6 +46,9 @@ export function NotificationListener({ container }: NotificationListenerProps): 
     // The clearance screen shows these changes itself, where a toast would cover them.
     const isStatusChange = kind === 'clearance' || kind === 'planStatus';
     if (isStatusChange && isScreenOpen('Clearance', targetId)) return;
+    // On a busy shift, a toast for every arrival in the queue would keep the header covered.
+    const isQueueOpen = container.getCurrentRoute()?.name === 'Queue';
+    if (targetType === 'planReview' && (kind === 'planStatus' || isQueueOpen)) return;
 
     if (kind === 'planStatus') statusToastEndMsRef.current = Date.now() + MAX_TOAST_LIFETIME_MS;
     // A zone that rejects a plan also sends a zone alert, which must not replace the rejection.

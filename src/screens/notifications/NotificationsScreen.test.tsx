@@ -116,3 +116,17 @@ test('the permission banner opens the system settings', async () => {
 
   expect(device.getEvents()).toContainEqual({ type: 'openAppSettings' });
 });
+
+test('an expiry reminder leads to the documents in Profile', async () => {
+  const reminder = buildNotification({
+    kind: 'reminder',
+    targetType: 'profile',
+    title: 'Your insurance expires soon',
+  });
+  await launchSignedIn(createStubApi({ notifications: [reminder] }));
+  await pressButton(/^Notifications/);
+
+  await pressButton(/Your insurance expires soon/);
+
+  expect(screen.getByRole('heading', { name: 'Documents' })).toBeOnTheScreen();
+});

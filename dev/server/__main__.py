@@ -24,6 +24,9 @@ from dev.server.database import (
 from dev.server.environment import create_environment
 from dev.server.sample_country.writer import write_sample_country
 
+# dev/mail-catcher/ports.ts applies the same offset.
+SMTP_PORT_OFFSET = 25
+
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
 
@@ -48,7 +51,7 @@ def serve_api(
 
     # The settings are read from the environment, as in production.
     os.environ["DATABASE_URL"] = database_url
-    os.environ.update(create_environment(data_directory, port))
+    os.environ.update(create_environment(data_directory, smtp_port=port + SMTP_PORT_OFFSET))
     if not os.environ.get("CLEARWAY_COUNTRY_CONFIG"):
         config_path = write_sample_country(data_directory / "sample-country", clock.now())
         os.environ["CLEARWAY_COUNTRY_CONFIG"] = str(config_path)

@@ -3,18 +3,16 @@
 import secrets
 from pathlib import Path
 
-# dev/mail-catcher/ports.ts applies the same offset.
-SMTP_PORT_OFFSET = 25
 # Every end-to-end test requests its codes from the loopback address.
 CODE_REQUESTS_PER_ADDRESS = 100_000
 
 
-def create_environment(data_directory: Path, api_port: int) -> dict[str, str]:
+def create_environment(data_directory: Path, smtp_port: int) -> dict[str, str]:
     return {
         "CLEARWAY_SIGNING_SECRET": _get_or_create_secret(data_directory / "signing-secret"),
         "CLEARWAY_UPLOAD_DIRECTORY": str(data_directory / "uploads"),
         "CLEARWAY_SMTP_HOST": "127.0.0.1",
-        "CLEARWAY_SMTP_PORT": str(api_port + SMTP_PORT_OFFSET),
+        "CLEARWAY_SMTP_PORT": str(smtp_port),
         "CLEARWAY_SMTP_SECURITY": "none",
         "CLEARWAY_SMTP_USERNAME": "",
         "CLEARWAY_MAIL_FROM": "Clearway <clearway@example.org>",

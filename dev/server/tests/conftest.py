@@ -36,7 +36,7 @@ def clock():
 async def app(unused_database_url, tmp_path, clock, monkeypatch):
     create_database_if_missing(unused_database_url)
     run_migrations(unused_database_url)
-    for name, value in create_environment(tmp_path, api_port=8000).items():
+    for name, value in create_environment(tmp_path, smtp_port=8025).items():
         monkeypatch.setenv(name, value)
     settings = Settings(
         database_url=unused_database_url, country_config_path=write_sample_country(tmp_path, NOW)

@@ -2,7 +2,7 @@ from dev.server.environment import create_environment
 
 
 def get_signing_secret(data_directory):
-    return create_environment(data_directory, api_port=8000)["CLEARWAY_SIGNING_SECRET"]
+    return create_environment(data_directory, smtp_port=8025)["CLEARWAY_SIGNING_SECRET"]
 
 
 def test_signing_secret_survives_a_restart(tmp_path):

@@ -1,0 +1,1 @@
+"""Temporary deployments of the production server, for benchmarks and fault tests."""

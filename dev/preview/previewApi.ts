@@ -1,6 +1,6 @@
 /** The contract between the preview and its controllers: the device panel and Playwright. */
 import type { Session } from '../../src/store/sessionStore';
-import type { NotificationKind } from '../../src/types/api';
+import type { Language, NotificationKind } from '../../src/types/api';
 import type { Bounds, Position } from '../../src/types/geometry';
 import type { SimulatedDevice } from '../fakes/simulatedDevice';
 
@@ -19,6 +19,7 @@ export interface PreviewApi {
   subscribeToSession(listener: () => void): () => void;
   /** Stores `session`, or none for a guest, and reloads the app. */
   restartWithSession(session: Session | null): Promise<void>;
+  setLanguagePreference(language: Language): void;
   sendScriptedPush(kind: NotificationKind, delivery: PushDelivery): Promise<void>;
   /** Returns the coordinates, in the app's viewport, at which the main map shows `position`. */
   projectPosition(position: Position): { x: number; y: number };

@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import { createUser, launchAs } from '../support/accounts';
 import { setDeviceState } from '../support/device';
 import { openOperatorReview, searchOperators } from '../support/operatorReview';
-import { selectGerman } from '../support/settings';
 import { captureScreens } from './captureScreens';
 
 const OPERATOR_LIST_URL = /\/operators\?/;
@@ -18,14 +17,6 @@ async function openSubmittedOperator(page: Page): Promise<void> {
   const owner = await createUser(page.request, 'submittedOperator');
   await launchAs(page, await createUser(page.request, 'approver'));
   await openOperatorReview(page, owner.email);
-}
-
-async function openGermanOperatorQueue(page: Page): Promise<void> {
-  await openQueue(page);
-  await selectGerman(page);
-  await page.getByRole('button', { name: 'Zurück', exact: true }).click();
-  await page.getByRole('tab', { name: 'Eingang' }).click();
-  await page.getByRole('button', { name: /^Betreiber \d/ }).click();
 }
 
 captureScreens({
@@ -49,9 +40,9 @@ captureScreens({
     await page.route(OPERATOR_LIST_URL, (route) => route.abort());
     await openQueue(page);
   },
-  'operators-german': async (page) => {
-    await openGermanOperatorQueue(page);
-    await page.getByRole('button', { name: 'Alle Betreiber anzeigen' }).click();
+  'operators-list': async (page) => {
+    await openQueue(page);
+    await searchOperators(page, 'Sample');
   },
   'operators-no-match': async (page) => {
     await openQueue(page);
@@ -73,10 +64,8 @@ captureScreens({
     await page.getByRole('button', { name: 'Activate', exact: true }).click();
     await page.getByRole('button', { name: 'Activate operator' }).click();
   },
-  'review-reason-german': async (page) => {
-    await openGermanOperatorQueue(page);
-    await page.getByRole('button', { name: 'Wartezeit' }).first().click();
-    await page.getByRole('button', { name: 'Zurückgeben', exact: true }).click();
-    await page.getByRole('button', { name: 'Unleserlich' }).click();
+  'review-reason': async (page) => {
+    await openSubmittedOperator(page);
+    await page.getByRole('button', { name: 'Return', exact: true }).click();
   },
 });

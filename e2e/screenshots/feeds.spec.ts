@@ -12,7 +12,6 @@ import type { FeedReport } from '../../src/types/api';
 import { createUser, launchAs } from '../support/accounts';
 import { launchApp, setDeviceState } from '../support/device';
 import { typeSearchQuery } from '../support/map';
-import { selectGerman } from '../support/settings';
 import { openTab, pressButton } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
@@ -97,13 +96,6 @@ async function openConfirmation(page: Page): Promise<void> {
   await pressButton(page, 'Remove 12 zones');
 }
 
-async function openGermanFeedList(page: Page, feeds: FeedReport[]): Promise<void> {
-  await launchApprover(page, feeds);
-  await selectGerman(page);
-  await pressButton(page, 'Zurück');
-  await pressButton(page, /Zonen-Feeds/);
-}
-
 async function searchNotam(page: Page): Promise<void> {
   await page.route(/\/zones(\?|$)/, (route) =>
     route.fulfill({ json: buildZoneDelta({ zones: [NOTAM_ZONE] }) }),
@@ -182,6 +174,4 @@ captureScreens({
     await page.route('**/feeds', (route) => route.abort());
     await openFeedList(page);
   },
-  'feeds-held-german': (page) => openGermanFeedList(page, [HELD_FEED]),
-  'feeds-faults-german': (page) => openGermanFeedList(page, FAULTY_FEEDS),
 });

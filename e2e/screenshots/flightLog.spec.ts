@@ -5,7 +5,6 @@ import { createActiveFlight, shiftPlan } from '../support/clearance';
 import { setDeviceState } from '../support/device';
 import { createFlightLog, fillNewLog, LOG_URL, openLogbook } from '../support/flightLog';
 import { createPlan } from '../support/plans';
-import { selectGerman } from '../support/settings';
 import { openTab, pressButton } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
@@ -80,12 +79,7 @@ captureScreens({
     await pressButton(page, 'Save flight');
     await page.getByText(/^Not sent/).waitFor();
   },
-  'logbook-german': async (page) => {
-    await openIncidentLogbook(page);
-    await selectGerman(page);
-    await pressButton(page, 'Zurück');
-    await openTab(page, 'Flugbuch');
-  },
+  'logbook-incident': openIncidentLogbook,
   'log-detail': async (page) => {
     await openIncidentLogbook(page);
     await pressButton(page, /Thermal survey.*0:41/);

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { createUser, launchAs, sendRequestAs } from '../support/accounts';
 import {
@@ -11,7 +11,7 @@ import { setDeviceState } from '../support/device';
 import { downloadPassHtml, openFlightPass } from '../support/flightPass';
 import { launchConflictingCopy } from '../support/planCopy';
 import { pressButton } from '../support/signIn';
-import { captureScreens } from './captureScreens';
+import { captureScreens, saveScreenshot } from './captureScreens';
 
 const CONDITIONS = 'Stay west of the hospital. Give way to every helicopter.';
 const A4_LANDSCAPE_CONTENT_SIZE_PX = { width: 1027, height: 698 };
@@ -47,13 +47,6 @@ captureScreens({
     await launchPass(page, createActiveFlight);
     await page.getByText(/^Up to .* above ground$/).scrollIntoViewIfNeeded();
   },
-  'flight-pass-printed': async (page) => {
-    await launchPass(page, createActiveFlight);
-    const html = await downloadPassHtml(page);
-    await page.goto('about:blank');
-    await page.setViewportSize(A4_LANDSCAPE_CONTENT_SIZE_PX);
-    await page.setContent(html);
-  },
   'flight-pass-offline': async (page) => {
     await launchPass(page, createClearancePlan, 'open');
     await setDeviceState(page, { isOnline: false });
@@ -77,4 +70,13 @@ captureScreens({
     await pressButton(page, 'I am landing');
     await waitForStatus(page, 'Landing ordered');
   },
+});
+
+test('flight-pass-printed', async ({ page }) => {
+  await launchPass(page, createActiveFlight);
+  const html = await downloadPassHtml(page);
+  await page.goto('about:blank');
+  await page.setViewportSize(A4_LANDSCAPE_CONTENT_SIZE_PX);
+  await page.setContent(html);
+  await saveScreenshot(page, 'print', 'flight-pass');
 });

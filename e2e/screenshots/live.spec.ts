@@ -12,7 +12,6 @@ import {
 } from '../support/clearance';
 import { setDeviceState } from '../support/device';
 import { reserveOpenPosition } from '../support/plans';
-import { selectGerman } from '../support/settings';
 import { openTab, pressButton } from '../support/signIn';
 import { createTemporaryZone, fillTemporaryZoneForm } from '../support/temporaryZones';
 import { captureScreens } from './captureScreens';
@@ -121,12 +120,9 @@ captureScreens({
     await pressButton(page, 'Send landing order');
     await pressButton(page, /^All \d+$/);
   },
-  'live-zones-german': async (page) => {
-    await createTemporaryZone(page.request, await launchApprover(page), ZONE_NAME);
-    await selectGerman(page);
-    await pressButton(page, 'Zurück');
-    await openTab(page, 'Live');
-    await pressButton(page, /^Zonen \d+$/);
+  'live-zones': async (page) => {
+    await createTemporaryZone(page.request, await openLive(page), ZONE_NAME);
+    await pressButton(page, /^Zones \d+$/);
   },
   'live-offline': async (page) => {
     await createTemporaryZone(page.request, await openLive(page), ZONE_NAME);

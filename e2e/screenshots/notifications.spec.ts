@@ -10,7 +10,6 @@ import {
   sendScriptedPush,
 } from '../support/notifications';
 import { createPlan, publishZone, reserveOpenPosition } from '../support/plans';
-import { selectGerman } from '../support/settings';
 import { captureScreens } from './captureScreens';
 
 async function launchWithNotifications(page: Page, deviceState?: Partial<DeviceState>) {
@@ -74,11 +73,9 @@ captureScreens({
     await page.getByRole('textbox', { name: 'Your message' }).waitFor();
     await page.getByRole('button', { name: 'Back' }).click();
   },
-  'notifications-denied-offline-german': async (page) => {
+  'notifications-denied-offline': async (page) => {
     await launchWithNotifications(page, { pushPermission: 'denied' });
-    await selectGerman(page);
-    await page.getByRole('button', { name: 'Zurück' }).click();
-    await page.getByRole('button', { name: /^Mitteilungen, / }).click();
+    await openNotifications(page);
     await setDeviceState(page, { isOnline: false });
   },
   'notifications-empty': async (page) => {

@@ -2,18 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { createUser, launchAs } from '../support/accounts';
 import { checkPosition, openMap, POSITIONS } from '../support/map';
-import { selectGerman } from '../support/settings';
 import { captureScreens } from './captureScreens';
 
 async function openRules(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: /^Rules/ }).click();
-}
-
-async function openGermanProfile(page: Page): Promise<void> {
-  await openMap(page, { position: POSITIONS.heliportOuterRing });
-  await selectGerman(page);
-  await page.getByRole('button', { name: 'Zurück' }).click();
 }
 
 captureScreens({
@@ -26,10 +19,6 @@ captureScreens({
     await checkPosition(page, POSITIONS.microlightField);
     await page.getByRole('radio', { name: /18:\d\d,/ }).click();
   },
-  'check-alternative-german': async (page) => {
-    await openGermanProfile(page);
-    await page.getByRole('button', { name: 'Schnellcheck' }).click();
-  },
   'rules-guest': async (page) => {
     await openMap(page);
     await openRules(page);
@@ -37,9 +26,5 @@ captureScreens({
   'rules-drone': async (page) => {
     await launchAs(page, await createUser(page.request, 'operator'));
     await openRules(page);
-  },
-  'rules-german': async (page) => {
-    await openGermanProfile(page);
-    await page.getByRole('button', { name: /^Regeln/ }).click();
   },
 });

@@ -6,7 +6,6 @@ import { createUser, launchAs } from '../support/accounts';
 import { setDeviceState } from '../support/device';
 import { POSITIONS } from '../support/map';
 import { createPlan } from '../support/plans';
-import { selectGerman } from '../support/settings';
 import { captureScreens } from './captureScreens';
 
 async function clickButton(page: Page, name: string): Promise<void> {
@@ -45,12 +44,6 @@ async function openReview(page: Page): Promise<void> {
 captureScreens({
   'queue-plans': async (page) => {
     await openQueue(page);
-  },
-  'queue-plans-german': async (page) => {
-    await openQueue(page);
-    await selectGerman(page);
-    await clickButton(page, 'Zurück');
-    await page.getByRole('tab', { name: 'Eingang' }).click();
   },
   'queue-filters': async (page) => {
     await openQueue(page);

@@ -4,7 +4,6 @@ import { addDays, startOfHour } from 'date-fns';
 import { createUser, launchAs } from '../support/accounts';
 import { setDeviceState } from '../support/device';
 import { createPlan } from '../support/plans';
-import { selectGerman } from '../support/settings';
 import { captureScreens } from './captureScreens';
 
 type PlanOptions = Parameters<typeof createPlan>[2];
@@ -52,12 +51,7 @@ async function openPlan(page: Page, status: PlanOptions['status'], tab: string):
 
 captureScreens({
   'plans-upcoming': (page) => openPlans(page),
-  'plans-pending-german': async (page) => {
-    await openPlans(page, SAMPLE_PLANS, 'Pending');
-    await selectGerman(page);
-    await page.getByRole('button', { name: 'Zurück', exact: true }).click();
-    await page.getByRole('tab', { name: 'Pläne' }).click();
-  },
+  'plans-pending': (page) => openPlans(page, SAMPLE_PLANS, 'Pending'),
   'plans-empty': (page) => openPlans(page, []),
   'plans-loading': async (page) => {
     await page.route(PLAN_LIST_URL, () => undefined);

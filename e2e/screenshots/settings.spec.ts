@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { createUser, launchAs } from '../support/accounts';
 import { setDeviceState } from '../support/device';
-import { openMap, POSITIONS } from '../support/map';
-import { openSettings, selectGerman } from '../support/settings';
+import { openMap } from '../support/map';
+import { openSettings } from '../support/settings';
 import { captureScreens } from './captureScreens';
 
 async function openAdminSettings(page: Page): Promise<void> {
@@ -16,18 +16,11 @@ async function openSettingsRow(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).click();
 }
 
-async function openGermanMap(page: Page): Promise<void> {
-  await openMap(page, { position: POSITIONS.craneInHeliport });
-  await selectGerman(page);
-  await page.getByRole('button', { name: 'Zurück' }).click();
-  await page.getByRole('tab', { name: 'Karte' }).click();
-}
-
 captureScreens({
   'settings-signed-in': openAdminSettings,
-  'settings-guest-denied-german': async (page) => {
+  'settings-guest-denied': async (page) => {
     await openMap(page, { locationPermission: 'denied' });
-    await selectGerman(page);
+    await openSettings(page);
   },
   'settings-language': (page) => openSettingsRow(page, 'Language'),
   'settings-credits': (page) => openSettingsRow(page, 'Fonts and icons'),
@@ -38,16 +31,5 @@ captureScreens({
     await page.getByRole('button', { name: 'Delete my account' }).click();
     await setDeviceState(page, { isOnline: false });
     await page.getByRole('button', { name: 'Delete permanently' }).click();
-  },
-  'map-german': openGermanMap,
-  'check-german': async (page) => {
-    await openGermanMap(page);
-    await page.getByRole('button', { name: 'Schnellcheck' }).click();
-  },
-  'zone-german': async (page) => {
-    await openGermanMap(page);
-    await page.getByRole('button', { name: 'Zone oder Koordinaten' }).click();
-    await page.getByRole('searchbox').fill('city hospital');
-    await page.getByRole('button', { name: 'City hospital' }).last().click();
   },
 });

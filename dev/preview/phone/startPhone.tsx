@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { App } from '../../../src/App';
 import { SESSION_SECRET_KEY } from '../../../src/services/session';
+import { setLanguagePreference } from '../../../src/store/preferencesStore';
 import { useSessionStore } from '../../../src/store/sessionStore';
 import { createScriptedPush } from '../../fakes/scriptedPushes';
 import { SimulatedSafeAreaProvider } from '../../fakes/SimulatedSafeAreaProvider';
@@ -28,6 +29,7 @@ export function startPhone(apiBaseUrl: string): ReactElement {
       else await adapters.secureStore.writeSecret(SESSION_SECRET_KEY, JSON.stringify(session));
       window.location.reload();
     },
+    setLanguagePreference,
     async sendScriptedPush(kind, delivery) {
       deliverPush(push, await createScriptedPush(kind, adapters, apiBaseUrl), delivery);
     },

@@ -8,7 +8,7 @@ const PYTEST_ARGS = [
   '--config-file=server/pyproject.toml',
   '--rootdir=.',
   '--numprocesses=auto',
-  '--override-ini=testpaths=server/tests dev/server/tests',
+  '--override-ini=testpaths=server/tests dev/server/tests dev/deployment/tests',
 ];
 
 runScript(async () => {

@@ -5,6 +5,8 @@ from pathlib import Path
 
 # Every end-to-end test requests its codes from the loopback address.
 CODE_REQUESTS_PER_ADDRESS = 100_000
+# Tests and benchmarks send all their load from one address and a few sessions.
+REQUESTS_PER_MINUTE = 10_000_000
 
 
 def create_environment(data_directory: Path, smtp_port: int) -> dict[str, str]:
@@ -17,6 +19,8 @@ def create_environment(data_directory: Path, smtp_port: int) -> dict[str, str]:
         "CLEARWAY_SMTP_USERNAME": "",
         "CLEARWAY_MAIL_FROM": "Clearway <clearway@example.org>",
         "CLEARWAY_CODE_REQUESTS_PER_ADDRESS": str(CODE_REQUESTS_PER_ADDRESS),
+        "CLEARWAY_REQUESTS_PER_ADDRESS": str(REQUESTS_PER_MINUTE),
+        "CLEARWAY_REQUESTS_PER_SESSION": str(REQUESTS_PER_MINUTE),
     }
 
 

@@ -31,10 +31,12 @@ from clearway.live.router import router as live_router
 from clearway.live.schemas import LiveEvent
 from clearway.logs import configure_logging
 from clearway.message_api.router import router as messages_router
+from clearway.monitoring.middleware import MonitoringMiddleware
 from clearway.notifications.delivery import run_delivery_loops
 from clearway.notifications.router import router as notifications_router
 from clearway.pilots.router import router as pilots_router
 from clearway.plan_api.routers import plan_routers
+from clearway.request_limits import RequestLimitMiddleware
 from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
 from clearway.sites.router import router as sites_router
@@ -47,6 +49,9 @@ MAX_BODY_SIZE_BYTES = 64 * 1024
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = _create_api()
+    # The last middleware is the outermost, so refused requests are logged and counted too.
+    app.add_middleware(RequestLimitMiddleware, settings=settings)
+    app.add_middleware(MonitoringMiddleware)
     app.state.context = create_context(settings, gateways)
     return app
 

@@ -4,6 +4,7 @@ import asyncio
 import json
 import sys
 from collections.abc import Awaitable, Callable
+from contextlib import nullcontext
 from functools import partial
 from pathlib import Path
 from typing import Annotated
@@ -24,9 +25,14 @@ from clearway.gateways.clock import SystemClock
 from clearway.ingestion.service import IngestionResult, ingest_feeds
 from clearway.ingestion.sources import read_file
 from clearway.live.router import MAX_SOCKET_MESSAGE_SIZE_BYTES
-from clearway.logs import configure_logging
+from clearway.logs import configure_logging, logger
 from clearway.migrations.runner import require_current_schema, run_migrations
+from clearway.monitoring.metrics import enable_multiprocess_metrics
 from clearway.settings import DatabaseSettings, Settings, load_settings
+
+REQUEST_SHUTDOWN_TIMEOUT_S = 15
+# Uvicorn's default of 5 s kills a worker that is still importing modules on a busy host.
+WORKER_HEALTH_CHECK_TIMEOUT_S = 30
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -52,14 +58,20 @@ def serve_api(
     settings = load_settings(Settings)
     load_country_config(settings.country_config_path)
     require_current_schema(settings.database_url)
-    uvicorn.run(
-        "clearway.app:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=worker_count,
-        ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
-    )
+    logger.info("server_starting", host=host, port=port, worker_count=worker_count)
+    with enable_multiprocess_metrics() if worker_count > 1 else nullcontext():
+        uvicorn.run(
+            "clearway.app:create_production_app",
+            factory=True,
+            host=host,
+            port=port,
+            workers=worker_count,
+            ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
+            log_config=None,
+            access_log=False,
+            timeout_graceful_shutdown=REQUEST_SHUTDOWN_TIMEOUT_S,
+            timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_S,
+        )
 
 
 @cli.command("migrate")

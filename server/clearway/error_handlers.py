@@ -19,7 +19,8 @@ from clearway.errors import (
     FieldError,
     InvalidFieldsError,
 )
-from clearway.logs import logger
+from clearway.logs import current_request_id, logger
+from clearway.monitoring.exceptions import describe_exception
 
 MAX_FIELD_ERROR_COUNT = 20
 
@@ -37,47 +38,53 @@ def register_error_handlers(app: FastAPI) -> None:
 
 
 async def _handle_domain_error(request: Request, error: DomainError) -> JSONResponse:
-    return _create_response(error)
+    return create_error_response(error)
 
 
 async def _handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
     field_errors = map(_create_field_error, error.errors()[:MAX_FIELD_ERROR_COUNT])
-    return _create_response(InvalidFieldsError(*field_errors))
+    return create_error_response(InvalidFieldsError(*field_errors))
 
 
 async def _handle_undecodable_body(request: Request, error: HTTPException) -> JSONResponse:
     # FastAPI raises a 400 for JSON with invalid UTF-8, excessive nesting or an oversized integer.
     field_error = FieldError(field="body", code="jsonInvalid", detail=error.detail)
-    return _create_response(InvalidFieldsError(field_error))
+    return create_error_response(InvalidFieldsError(field_error))
 
 
 async def _handle_unknown_path(request: Request, error: HTTPException) -> JSONResponse:
     detail = f"no route matches path={request.scope['path']!r}"
-    return _create_response(DomainError(ErrorCode.NOT_FOUND, detail))
+    return create_error_response(DomainError(ErrorCode.NOT_FOUND, detail))
 
 
 async def _handle_unsupported_method(request: Request, error: HTTPException) -> JSONResponse:
     detail = f"method={request.method} is not allowed for path={request.scope['path']!r}"
-    return _create_response(
+    return create_error_response(
         DomainError(ErrorCode.METHOD_NOT_ALLOWED, detail, headers=error.headers)
     )
 
 
 async def _handle_oversized_body(request: Request, error: HTTPException) -> JSONResponse:
-    return _create_response(DomainError(ErrorCode.BODY_TOO_LARGE, error.detail))
+    return create_error_response(DomainError(ErrorCode.BODY_TOO_LARGE, error.detail))
 
 
 async def _handle_database_error(request: Request, error: Exception) -> JSONResponse:
-    logger.error("database_unavailable", reason=str(error))
-    return _create_response(DomainError(ErrorCode.DATABASE_UNAVAILABLE, "database is unavailable"))
+    logger.error("database_unavailable", reason=describe_exception(error))
+    return create_error_response(
+        DomainError(ErrorCode.DATABASE_UNAVAILABLE, "database is unavailable")
+    )
 
 
 async def _handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
     # Starlette re-raises `error` after this response, and Uvicorn logs its traceback.
-    return _create_response(DomainError(ErrorCode.INTERNAL_ERROR, "unhandled server exception"))
+    # The response bypasses every middleware, including the one that adds the request id.
+    headers = {"X-Request-ID": current_request_id.get()}
+    return create_error_response(
+        DomainError(ErrorCode.INTERNAL_ERROR, "unhandled server exception", headers=headers)
+    )
 
 
-def _create_response(error: DomainError) -> JSONResponse:
+def create_error_response(error: DomainError) -> JSONResponse:
     body = ErrorResponse(code=error.code, detail=error.detail, field_errors=error.field_errors)
     return JSONResponse(body.model_dump(), HTTP_STATUS_BY_ERROR_CODE[error.code], error.headers)
 

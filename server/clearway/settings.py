@@ -52,6 +52,15 @@ class Settings(DatabaseSettings):
     code_requests_per_address: int = Field(
         default=60, ge=1, validation_alias="CLEARWAY_CODE_REQUESTS_PER_ADDRESS"
     )
+    requests_per_address: int = Field(
+        default=1200, ge=1, validation_alias="CLEARWAY_REQUESTS_PER_ADDRESS"
+    )
+    requests_per_session: int = Field(
+        default=600, ge=1, validation_alias="CLEARWAY_REQUESTS_PER_SESSION"
+    )
+    metrics_token: str | None = Field(
+        default=None, min_length=32, validation_alias="CLEARWAY_METRICS_TOKEN", repr=False
+    )
     retention_days: int = Field(
         default=1095, ge=0, le=36500, validation_alias="CLEARWAY_RETENTION_DAYS"
     )

@@ -7,6 +7,7 @@ class ClearanceStatus(StrEnum):
     REFUSED = "refused"
     EXPIRED = "expired"
     REVOKED = "revoked"
+    ENDED = "ended"
 
 
 OPEN_CLEARANCE_STATUSES = (ClearanceStatus.PENDING, ClearanceStatus.GRANTED)

@@ -32,6 +32,7 @@ async def request_code(
         language=request.language,
         client_address=normalize_client_address(client_host),
         max_count_per_address=context.settings.code_requests_per_address,
+        signing_secret=context.settings.signing_secret,
         now=now,
     )
 

@@ -1,13 +1,14 @@
 """One-time sign-in codes and their limits."""
 
 import asyncio
-import secrets
+import hmac
 from dataclasses import replace
 from datetime import datetime, timedelta
+from uuid import UUID, uuid4
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import SignInCodeRow, SignInFailureRow
@@ -37,14 +38,20 @@ async def send_code(
     language: Language,
     client_address: str,
     max_count_per_address: int,
+    signing_secret: str,
     now: datetime,
 ) -> None:
-    """Mail a new code. Commits first, so that no lock or connection is held during delivery."""
+    """Mail the email's redeemable code again, or a new one if it has none.
+
+    Commits first, so that no lock or connection is held during delivery.
+    """
     await _enforce_send_limits(session, email, client_address, max_count_per_address, now)
-    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+    current_row = await _find_redeemable_code(session, email, now)
+    nonce = current_row.nonce if current_row else uuid4()
+    code = _derive_code(nonce, signing_secret)
     code_hash = await asyncio.to_thread(CODE_HASHER.hash, code)
     code_row = SignInCodeRow(
-        email=email, client_address=client_address, code_hash=code_hash, created_at=now
+        email=email, client_address=client_address, nonce=nonce, code_hash=code_hash, created_at=now
     )
     session.add(code_row)
     await session.commit()
@@ -66,7 +73,8 @@ async def redeem_code(session: AsyncSession, *, email: str, code: str, now: date
     code_row = await _find_redeemable_code(session, email, now)
     if code_row is not None:
         if await asyncio.to_thread(_matches_hash, code, code_row.code_hash):
-            code_row.is_used = True
+            copies = update(SignInCodeRow).filter_by(email=email, nonce=code_row.nonce)
+            await session.exec(copies.values(is_used=True))
             return
         code_row.failure_count += 1
         session.add(SignInFailureRow(email=email, created_at=now))
@@ -111,6 +119,11 @@ async def _find_redeemable_code(
     if latest is None or latest.is_used or latest.failure_count >= MAX_ATTEMPTS_PER_CODE:
         return None
     return latest if now < latest.created_at + timedelta(minutes=CODE_LIFETIME_MIN) else None
+
+
+def _derive_code(nonce: UUID, signing_secret: str) -> str:
+    digest = hmac.digest(signing_secret.encode(), f"sign_in_code:{nonce}".encode(), "sha256")
+    return str(int.from_bytes(digest) % 10**CODE_LENGTH).zfill(CODE_LENGTH)
 
 
 def _matches_hash(code: str, code_hash: str) -> bool:

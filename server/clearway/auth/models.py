@@ -34,6 +34,8 @@ class SignInCodeRow(SQLModel, table=True):
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     email: str = Field(index=True)
     client_address: str = Field(index=True)
+    # With the signing secret, it yields the code again for a repeated request.
+    nonce: UUID
     code_hash: str
     failure_count: int = 0
     is_used: bool = False

@@ -68,6 +68,36 @@ async def test_code_expires_after_ten_minutes(client, mail_sender, clock, age_s,
     assert (await verify_code(client, mail_sender.get_latest_code())).status_code == expected_status
 
 
+async def test_repeated_request_keeps_first_code_valid(client, mail_sender):
+    await request_code(client)
+    first_code = mail_sender.get_latest_code()
+
+    await request_code(client)
+
+    assert mail_sender.get_latest_code() == first_code
+    assert (await verify_code(client, first_code)).status_code == 200
+
+
+async def test_request_does_not_renew_used_code(client, mail_sender):
+    await request_code(client)
+    used_code = mail_sender.get_latest_code()
+    await verify_code(client, used_code)
+
+    await request_code(client)
+
+    assert (await verify_code(client, used_code)).status_code == 401
+
+
+async def test_request_does_not_renew_expired_code(client, mail_sender, clock):
+    await request_code(client)
+    expired_code = mail_sender.get_latest_code()
+    clock.advance_time(timedelta(minutes=10))
+
+    await request_code(client)
+
+    assert (await verify_code(client, expired_code)).status_code == 401
+
+
 async def test_concurrent_requests_redeem_code_once(client, mail_sender):
     await request_code(client)
     code = mail_sender.get_latest_code()

@@ -1,5 +1,6 @@
 """The FastAPI application."""
 
+import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -29,9 +30,11 @@ from clearway.jobs import run_scheduler
 from clearway.live.listener import run_listener
 from clearway.live.router import router as live_router
 from clearway.live.schemas import LiveEvent
-from clearway.logs import configure_logging
+from clearway.logs import configure_logging, logger
 from clearway.message_api.router import router as messages_router
+from clearway.monitoring.metrics import register_worker
 from clearway.monitoring.middleware import MonitoringMiddleware
+from clearway.monitoring.router import router as monitoring_router
 from clearway.notifications.delivery import run_delivery_loops
 from clearway.notifications.router import router as notifications_router
 from clearway.pilots.router import router as pilots_router
@@ -39,6 +42,7 @@ from clearway.plan_api.routers import plan_routers
 from clearway.request_limits import RequestLimitMiddleware
 from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
+from clearway.shutdown import limit_shutdown_time
 from clearway.sites.router import router as sites_router
 from clearway.temporary_zones.router import router as temporary_zones_router
 from clearway.zones.cache import GZIP_LEVEL
@@ -59,6 +63,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 def create_production_app() -> FastAPI:
     """The factory that each Uvicorn worker calls."""
     configure_logging()
+    register_worker()
     settings = load_settings(Settings)
     return create_app(settings, create_gateways(settings, SystemClock()))
 
@@ -107,12 +112,20 @@ def _create_api() -> FastAPI:
     app.include_router(messages_router)
     app.include_router(notifications_router)
     app.include_router(live_router)
+    app.include_router(monitoring_router)
     return app
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context = get_app_context(app)
-    async with run_listener(context), run_delivery_loops(context), run_scheduler(context):
+    async with (
+        limit_shutdown_time("listener", run_listener(context)),
+        limit_shutdown_time("probes", context.probes.run_tasks()),
+        limit_shutdown_time("deliveries", run_delivery_loops(context)),
+        limit_shutdown_time("jobs", run_scheduler(context)),
+    ):
+        logger.info("worker_started", pid=os.getpid())
         yield
     await context.database.close_connections()
+    logger.info("worker_stopped", pid=os.getpid())

@@ -7,6 +7,7 @@ from collections.abc import Awaitable, Callable
 from contextlib import nullcontext
 from functools import partial
 from pathlib import Path
+from subprocess import CalledProcessError
 from typing import Annotated
 
 import typer
@@ -15,6 +16,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.app import create_openapi_document
 from clearway.auth.users import grant_approver, revoke_approver
+from clearway.backup import create_backup
 from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.errors import DomainError, StartupError
@@ -29,8 +31,8 @@ from clearway.logs import configure_logging, logger
 from clearway.migrations.runner import require_current_schema, run_migrations
 from clearway.monitoring.metrics import enable_multiprocess_metrics
 from clearway.settings import DatabaseSettings, Settings, load_settings
+from clearway.shutdown import REQUEST_SHUTDOWN_TIMEOUT_S
 
-REQUEST_SHUTDOWN_TIMEOUT_S = 15
 # Uvicorn's default of 5 s kills a worker that is still importing modules on a busy host.
 WORKER_HEALTH_CHECK_TIMEOUT_S = 30
 
@@ -55,9 +57,13 @@ def serve_api(
 ) -> None:
     """Serve the HTTP API and run the periodic jobs."""
     # Prerequisites are checked here because a worker would report them as a traceback.
-    settings = load_settings(Settings)
-    load_country_config(settings.country_config_path)
-    require_current_schema(settings.database_url)
+    try:
+        settings = load_settings(Settings)
+        load_country_config(settings.country_config_path)
+        require_current_schema(settings.database_url)
+    except StartupError as error:
+        logger.critical("startup_failed", reason=str(error))
+        raise typer.Exit(1) from error
     logger.info("server_starting", host=host, port=port, worker_count=worker_count)
     with enable_multiprocess_metrics() if worker_count > 1 else nullcontext():
         uvicorn.run(
@@ -78,6 +84,26 @@ def serve_api(
 def migrate_database() -> None:
     """Apply the pending database migrations."""
     run_migrations(load_settings(DatabaseSettings).database_url)
+
+
+@cli.command("create-backup")
+def create_backup_directory(
+    parent_directory: Annotated[
+        Path, typer.Argument(metavar="DIRECTORY", exists=True, file_okay=False)
+    ],
+) -> None:
+    """Back up the database and the uploads into a new subdirectory, and print its path."""
+    settings = load_settings(Settings)
+    require_current_schema(settings.database_url)
+    try:
+        backup = create_backup(
+            settings.database_url, settings.upload_directory, parent_directory, SystemClock().now()
+        )
+    except (OSError, CalledProcessError) as error:
+        sys.exit(f"The backup failed: {error}")
+    typer.echo(backup.directory)
+    if backup.missing_file_refs:
+        sys.exit(f"CLEARWAY_UPLOAD_DIRECTORY lacks file_refs={backup.missing_file_refs}")
 
 
 @cli.command("ingest-feeds")

@@ -11,6 +11,7 @@ from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.gateways import Gateways
 from clearway.live.hub import LiveHub
+from clearway.monitoring.probes import Probes
 from clearway.settings import Settings
 from clearway.zones.cache import ResetResponseCache, ZoneCache
 
@@ -24,20 +25,23 @@ class AppContext:
     airspace_cache: AirspaceCache
     reset_response_cache: ResetResponseCache
     live_hub: LiveHub
+    probes: Probes
 
 
 def create_context(settings: Settings, gateways: Gateways) -> AppContext:
     country_config = load_country_config(settings.country_config_path)
-    database = Database(settings.database_url)
+    database = Database(settings.database_url, settings.database_timeout_s)
     zone_cache = ZoneCache(database)
+    airspace_cache = AirspaceCache(zone_cache, country_config.country.coverage)
     return AppContext(
         settings=settings,
         gateways=gateways,
         country_config=country_config,
         database=database,
-        airspace_cache=AirspaceCache(zone_cache, country_config.country.coverage),
+        airspace_cache=airspace_cache,
         reset_response_cache=ResetResponseCache(zone_cache),
         live_hub=LiveHub(),
+        probes=Probes(database, airspace_cache, gateways.clock),
     )
 
 

@@ -15,6 +15,7 @@ from clearway.accounts.cleanup import delete_expired_records
 from clearway.context import AppContext
 from clearway.database import Database, get_advisory_lock_key
 from clearway.ingestion.service import ingest_feeds
+from clearway.monitoring.metrics import JOB_FAILURES
 from clearway.plans.schedule import advance_plans
 from clearway.reminders.service import send_expiry_reminders
 from clearway.temporary_zones.service import remove_expired_zones
@@ -44,7 +45,8 @@ async def run_scheduler(context: AppContext) -> AsyncIterator[AsyncIOScheduler]:
         task = asyncio.create_task(run_job_exclusively(context.database, job))
         running_tasks.add(task)
         task.add_done_callback(running_tasks.discard)
-        await task
+        with JOB_FAILURES.labels(job.name).count_exceptions():
+            await task
 
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in _list_jobs(context):

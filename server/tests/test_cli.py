@@ -6,6 +6,7 @@ import sys
 from pathlib import Path
 
 import pytest
+from structlog.testing import capture_logs
 from typer.testing import CliRunner
 
 from clearway.cli import cli
@@ -48,9 +49,16 @@ def test_ingest_feeds_fails_when_feed_file_is_missing(run_command):
     assert run_command("ingest-feeds").exit_code == 1
 
 
-@pytest.mark.parametrize("command", ["serve", "ingest-feeds"])
-def test_command_requires_migrated_database(run_command, command):
-    assert "python -m clearway migrate" in str(run_command(command).exception)
+def test_ingest_feeds_requires_migrated_database(run_command):
+    assert "python -m clearway migrate" in str(run_command("ingest-feeds").exception)
+
+
+def test_serve_logs_that_it_requires_migrated_database(run_command):
+    with capture_logs() as events:
+        result = run_command("serve")
+
+    assert result.exit_code == 1
+    assert "python -m clearway migrate" in events[0]["reason"]
 
 
 @pytest.fixture

@@ -32,6 +32,9 @@ def test_settings_come_from_environment():
         "push_ios_topic": "aero.clearway.app",
         "mail_from": "Clearway <no-reply@example.org>",
         "code_requests_per_address": 60,
+        "requests_per_address": 1200,
+        "requests_per_session": 600,
+        "metrics_token": None,
         "retention_days": 1095,
     }
 
@@ -51,6 +54,7 @@ def test_argument_overrides_environment():
         ("CLEARWAY_INGESTION_INTERVAL_S", "5m"),
         ("CLEARWAY_SIGNING_SECRET", ""),
         ("CLEARWAY_SIGNING_SECRET", "s" * 31),
+        ("CLEARWAY_METRICS_TOKEN", "m" * 31),
         ("CLEARWAY_SMTP_SECURITY", "ssl"),
         ("CLEARWAY_MAIL_FROM", "Clearway"),
     ],

@@ -1,6 +1,7 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import make_msgid
@@ -9,10 +10,12 @@ from typing import Protocol
 from clearway.errors import DomainError, ErrorCode
 from clearway.gateways.clock import Clock
 from clearway.logs import logger
+from clearway.monitoring.exceptions import describe_exception
 from clearway.settings import Settings
 
 # Below the app's 10 s request timeout, so that the app receives the error.
 SMTP_TIMEOUT_S = 8
+MAX_SMTP_CONNECTION_COUNT = 32
 
 
 @dataclass(frozen=True)
@@ -36,12 +39,15 @@ class SmtpMailSender:
     def __init__(self, settings: Settings, clock: Clock) -> None:
         self._settings = settings
         self._clock = clock
+        # A stalled SMTP server must not occupy the default executor, which checks depend on.
+        self._executor = ThreadPoolExecutor(MAX_SMTP_CONNECTION_COUNT, thread_name_prefix="smtp")
 
     async def send_mail(self, mail: Mail) -> None:
+        loop = asyncio.get_running_loop()
         try:
-            await asyncio.to_thread(self._deliver_mail, mail)
+            await loop.run_in_executor(self._executor, self._deliver_mail, mail)
         except OSError as error:  # The base class of SMTPException and SSLError.
-            logger.error("mail_delivery_failed", reason=repr(error))
+            logger.error("mail_delivery_failed", reason=describe_exception(error))
             raise MailError from error
 
     def _deliver_mail(self, mail: Mail) -> None:

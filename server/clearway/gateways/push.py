@@ -8,6 +8,8 @@ from typing import Protocol
 import httpx
 from pydantic import BaseModel, ValidationError
 
+from clearway.monitoring.exceptions import describe_exception
+
 RELAY_TIMEOUT_S = 5
 # APNs reasons and FCM messages that concern only the token, in lowercase. gorush forwards no code.
 INVALID_TOKEN_ERRORS = (
@@ -72,11 +74,11 @@ class RelayPushSender:
     async def send_push(self, push: Push) -> None:
         response = await self._post_notification(self._create_notification(push))
         if response.logs:
-            reason = response.logs[0].error
+            # A transport error quotes the APNs URL, which ends with the token.
+            reason = response.logs[0].error.replace(push.token, "<token>")
             if any(error in reason.lower() for error in INVALID_TOKEN_ERRORS):
                 raise InvalidPushTokenError(reason)
-            # A transport error quotes the APNs URL, which ends with the token.
-            raise PushError(reason.replace(push.token, "<token>"))
+            raise PushError(reason)
         if response.counts == 0:
             raise PushError(f"relay has platform={push.platform} disabled")
 
@@ -91,7 +93,7 @@ class RelayPushSender:
                 raise PushError(f"relay returned status_code={response.status_code}")
             return RelayResponse.model_validate_json(response.content)
         except (httpx.HTTPError, TimeoutError, ValidationError) as error:
-            raise PushError(repr(error)) from error
+            raise PushError(describe_exception(error)) from error
 
     def _create_notification(self, push: Push) -> dict[str, object]:
         notification: dict[str, object] = {

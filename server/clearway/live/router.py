@@ -23,6 +23,7 @@ LISTENER_TIMEOUT_S = 5
 CLOSE_TIMEOUT_S = 5
 PING_INTERVAL_S = 25
 MAX_SOCKET_MESSAGE_SIZE_BYTES = 4096
+MAX_DISCARDED_MESSAGE_COUNT = 20
 
 router = APIRouter()
 
@@ -67,7 +68,7 @@ async def _serve_session(websocket: WebSocket, context: AppContext, session_id: 
             expires_at = await get_session_expiry(session, session_id)
         async with asyncio.TaskGroup() as tasks:
             sender = tasks.create_task(_send_events(websocket, subscription, expires_at, clock))
-            receiver = tasks.create_task(_discard_messages(websocket))
+            receiver = tasks.create_task(_discard_messages(websocket, subscription))
             close_code = await subscription.wait_for_close()
             sender.cancel()
             receiver.cancel()
@@ -91,10 +92,11 @@ async def _send_events(
     subscription.request_close(CloseCode.UNAUTHENTICATED)
 
 
-async def _discard_messages(websocket: WebSocket) -> None:
-    """Read until `WebSocketDisconnect` is raised."""
-    while True:
+async def _discard_messages(websocket: WebSocket, subscription: Subscription) -> None:
+    """Read until `WebSocketDisconnect` is raised. The app sends nothing after its token."""
+    for _ in range(MAX_DISCARDED_MESSAGE_COUNT + 1):
         await _receive_message(websocket)
+    subscription.request_close(CloseCode.TOO_MANY_MESSAGES)
 
 
 async def _receive_message(websocket: WebSocket) -> bytes:

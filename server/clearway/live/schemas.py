@@ -9,6 +9,7 @@ from clearway.schemas import ApiModel
 
 
 class CloseCode(IntEnum):
+    TOO_MANY_MESSAGES = 1008
     MESSAGE_TOO_BIG = 1009
     TRY_AGAIN_LATER = 1013
     UNAUTHENTICATED = 4401

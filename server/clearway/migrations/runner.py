@@ -1,5 +1,7 @@
 """Alembic, run from code."""
 
+from functools import cache
+
 from alembic import command
 from alembic.config import Config
 from alembic.migration import MigrationContext
@@ -19,9 +21,8 @@ def run_migrations(database_url: str) -> None:
 
 def require_current_schema(database_url: str) -> None:
     with open_blocking_connection(database_url) as connection:
-        current_revision = MigrationContext.configure(connection).get_current_revision()
-        scripts = ScriptDirectory.from_config(create_alembic_config(connection))
-    expected_revision = scripts.get_current_head()
+        current_revision = get_current_revision(connection)
+    expected_revision = get_expected_revision()
     if current_revision != expected_revision:
         raise StartupError(
             f"The database schema has revision={current_revision}, expected {expected_revision}. "
@@ -29,7 +30,16 @@ def require_current_schema(database_url: str) -> None:
         )
 
 
-def create_alembic_config(connection: Connection) -> Config:
+def get_current_revision(connection: Connection) -> str | None:
+    return MigrationContext.configure(connection).get_current_revision()
+
+
+@cache
+def get_expected_revision() -> str | None:
+    return ScriptDirectory.from_config(create_alembic_config()).get_current_head()
+
+
+def create_alembic_config(connection: Connection | None = None) -> Config:
     config = Config(attributes={"connection": connection})
     config.set_main_option("script_location", "clearway:migrations")
     return config

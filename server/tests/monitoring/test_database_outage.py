@@ -1,0 +1,41 @@
+"""The database's port accepts connections and never answers."""
+
+import socket
+
+import pytest
+
+from clearway.context import get_app_context
+from tests.support.settings import create_settings
+
+METRICS_TOKEN = "m" * 32
+
+
+@pytest.fixture
+def settings(tmp_path):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        database_url = f"postgresql://127.0.0.1:{listener.getsockname()[1]}/clearway"
+        settings = create_settings(database_url, tmp_path)
+        yield settings.model_copy(update={"metrics_token": METRICS_TOKEN})
+
+
+@pytest.fixture(autouse=True)
+async def run_probe_tasks(app, monkeypatch):
+    monkeypatch.setattr("clearway.monitoring.probes.PROBE_TIMEOUT_S", 0.01)
+    async with get_app_context(app).probes.run_tasks():
+        yield
+
+
+async def test_worker_is_live(client):
+    assert (await client.get("/health/live")).status_code == 200
+
+
+async def test_worker_is_not_ready(client):
+    response = await client.get("/health/ready")
+
+    assert (response.status_code, response.json()) == (503, {"status": "databaseUnavailable"})
+
+
+async def test_metrics_report_the_outage(client):
+    response = await client.get("/metrics", headers={"Authorization": f"Bearer {METRICS_TOKEN}"})
+
+    assert "\nclearway_database_up 0.0\n" in response.text

@@ -1,12 +1,12 @@
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import col, or_, select
+from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from clearway.auth.models import UserRow
-from clearway.database import count_rows
+from clearway.database import count_rows, get_advisory_lock_key
 from clearway.documents.enums import DocumentAction, DocumentType
 from clearway.documents.models import DocumentRow, ObsoleteFileRow
 from clearway.documents.schemas import Document
@@ -18,6 +18,9 @@ from clearway.operators.enums import OperatorStatus
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import IS_VISIBLE_TO_APPROVERS
 from clearway.pilots.membership import Member
+
+# A backup holds this lock exclusively.
+FILE_DELETION_LOCK_NAME = "file_deletion"
 
 
 def select_visible_documents(member: Member) -> SelectOfScalar[DocumentRow]:
@@ -91,7 +94,11 @@ async def discard_document(session: AsyncSession, document: DocumentRow) -> None
 
 
 async def delete_obsolete_files(session: AsyncSession, file_storage: FileStorage) -> None:
-    """Drain the queue and commit. A file that cannot be deleted stays queued for the next call."""
+    """Drain the queue and commit. Files stay queued during a backup, or if their deletion fails."""
+    lock_key = get_advisory_lock_key(FILE_DELETION_LOCK_NAME)
+    if not await session.scalar(select(func.pg_try_advisory_xact_lock_shared(lock_key))):
+        await session.commit()
+        return
     obsolete_files = await session.exec(select(ObsoleteFileRow).with_for_update(skip_locked=True))
     for obsolete_file in obsolete_files.all():
         try:

@@ -1,0 +1,72 @@
+"""A consistent backup of the database and the uploads, taken while the server runs."""
+
+import os
+import subprocess
+import tarfile
+from dataclasses import dataclass
+from datetime import datetime
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from psycopg.conninfo import conninfo_to_dict, make_conninfo
+from sqlmodel import func, select
+
+from clearway.database import get_advisory_lock_key, open_blocking_connection
+from clearway.documents.models import DocumentRow
+from clearway.documents.service import FILE_DELETION_LOCK_NAME
+
+DUMP_FILE_NAME = "database.dump"
+ARCHIVE_FILE_NAME = "uploads.tar"
+
+
+@dataclass(frozen=True)
+class Backup:
+    directory: Path
+    # The files that a document references and the upload directory lacks.
+    missing_file_refs: list[str]
+
+
+def create_backup(
+    database_url: str, upload_directory: Path, parent_directory: Path, now: datetime
+) -> Backup:
+    """The backup's directory gets its name only once it is complete."""
+    directory = parent_directory / f"{now:%Y%m%dT%H%M%SZ}"
+    with (
+        TemporaryDirectory(prefix="incomplete-", dir=parent_directory) as temporary_name,
+        open_blocking_connection(database_url) as connection,
+    ):
+        # This session-level lock precedes the snapshot, so every file of the snapshot still exists.
+        lock_key = get_advisory_lock_key(FILE_DELETION_LOCK_NAME)
+        connection.execute(select(func.pg_advisory_lock(lock_key)))
+        connection.commit()
+        connection.execution_options(isolation_level="REPEATABLE READ")
+        snapshot_id = connection.execute(select(func.pg_export_snapshot())).scalar_one()
+        paths = {upload_directory / ref for ref in connection.scalars(select(DocumentRow.file_ref))}
+        missing_paths = {path for path in paths if not path.exists()}
+
+        temporary_directory = Path(temporary_name)
+        _dump_database(database_url, snapshot_id, temporary_directory / DUMP_FILE_NAME)
+        _archive_files(paths - missing_paths, temporary_directory / ARCHIVE_FILE_NAME)
+        temporary_directory.rename(directory)
+    return Backup(directory, missing_file_refs=sorted(path.name for path in missing_paths))
+
+
+def _dump_database(database_url: str, snapshot_id: str, output_path: Path) -> None:
+    parameters = conninfo_to_dict(database_url)
+    environment = dict(os.environ)
+    # Other users of the host can read a process's arguments, but not its environment.
+    if password := parameters.pop("password", None):
+        environment["PGPASSWORD"] = str(password)
+    arguments = [
+        "--format=custom",
+        f"--snapshot={snapshot_id}",
+        f"--file={output_path}",
+        f"--dbname={make_conninfo('', **parameters)}",
+    ]
+    subprocess.run(["pg_dump", *arguments], env=environment, check=True)
+
+
+def _archive_files(paths: set[Path], output_path: Path) -> None:
+    with tarfile.open(output_path, "x", dereference=True) as archive:
+        for path in sorted(paths):
+            archive.add(path, arcname=path.name)

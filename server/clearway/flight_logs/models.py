@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlmodel import Field, Index, SQLModel
+from sqlmodel import Field, Index, SQLModel, text
 
 from clearway.flight_logs.enums import Deviation
 from clearway.json_column import PydanticJson
@@ -22,6 +22,13 @@ class FlightLogRow(SQLModel, table=True):
         ),
         Index("ix_flight_log_drone_order", "drone_id", "actual_start", "id"),
         Index("ix_flight_log_pilot_order", "pilot_id", "actual_start", "id"),
+        Index(
+            "ix_flight_log_incident_order",
+            "operator_id",
+            "actual_start",
+            "id",
+            postgresql_where=text("incident"),
+        ),
     )
 
     id: UUID = Field(primary_key=True)

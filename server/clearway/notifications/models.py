@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import Field, Index, SQLModel
+from sqlmodel import Field, Index, SQLModel, text
 
 from clearway.gateways.push import PushPlatform
 from clearway.notifications.enums import DeliveryChannel, NotificationKind, NotificationTargetType
@@ -12,7 +12,10 @@ class NotificationRow(SQLModel, table=True):
     """The text is rendered on each read, so it follows the user's current language."""
 
     __tablename__ = "notification"
-    __table_args__ = (Index("ix_notification_user_id_sent_at", "user_id", "sent_at", "id"),)
+    __table_args__ = (
+        Index("ix_notification_user_id_sent_at", "user_id", "sent_at", "id"),
+        Index("ix_notification_unread", "user_id", "kind", postgresql_where=text("NOT read")),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="user_account.id", ondelete="CASCADE")

@@ -47,6 +47,13 @@ class PlanTab(StrEnum):
     PAST = "past"
 
 
+STATUSES_BY_TAB = {
+    PlanTab.UPCOMING: [PlanStatus.APPROVED, PlanStatus.ACTIVE],
+    PlanTab.PENDING: [PlanStatus.DRAFT, PlanStatus.SUBMITTED],
+    PlanTab.PAST: [PlanStatus.REJECTED, PlanStatus.CANCELLED, PlanStatus.COMPLETED],
+}
+
+
 class SubmissionBlocker(StrEnum):
     """Each value is also an `ErrorCode`."""
 

@@ -2,12 +2,12 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlmodel import Field, Index, SQLModel
+from sqlmodel import Field, Index, SQLModel, column
 
 from clearway.checks.area import Area
 from clearway.checks.enums import Category, Verdict
 from clearway.json_column import PydanticJson
-from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
+from clearway.plans.enums import STATUSES_BY_TAB, PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot, ZoneSnapshot
 
 
@@ -18,7 +18,20 @@ class PlanRow(SQLModel, table=True):
     __table_args__ = (
         Index("ix_flight_plan_operator_order", "operator_id", "status", "start", "id"),
         Index("ix_flight_plan_queue_order", "status", "submitted_at", "id"),
-        Index("ix_flight_plan_status_start", "status", "start"),
+        Index("ix_flight_plan_extent", "status", "start", "end", "west", "east", "south", "north"),
+        # A scan of several statuses in ix_flight_plan_operator_order is not ordered by `start`.
+        # The included columns let a tab's count run as an index-only scan.
+        *(
+            Index(
+                f"ix_flight_plan_{tab}_order",
+                "operator_id",
+                "start",
+                "id",
+                postgresql_include=["end", "creator_id", "pilot_id"],
+                postgresql_where=column("status").in_([status.name for status in statuses]),
+            )
+            for tab, statuses in STATUSES_BY_TAB.items()
+        ),
     )
 
     id: UUID = Field(primary_key=True)

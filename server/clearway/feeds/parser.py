@@ -14,7 +14,11 @@ from clearway.feeds.keys import assign_keys
 from clearway.feeds.mapping_rules import find_matching_rules
 from clearway.feeds.normalization import normalize_record
 from clearway.feeds.notam.reader import read_notam_records
-from clearway.feeds.notam.relevance import find_irrelevance_reason
+from clearway.feeds.notam.relevance import (
+    OUTSIDE_COVERAGE_REASON,
+    find_irrelevance_reason,
+    is_outside_coverage,
+)
 from clearway.feeds.records import SourceRecord, UnreadableRecord
 from clearway.feeds.results import IgnoredRecord, ParsedFeed, RejectedRecord, WithdrawnRecord
 from clearway.feeds.schedules import get_validity, normalize_periods
@@ -62,6 +66,10 @@ def parse_feed(
         rules = find_matching_rules(metadata, feed.rules) if metadata else []
         if metadata and any(rule.drop for rule in rules):
             result.dropped_source_ids.append(metadata.source_id)
+            continue
+        if isinstance(record, UnreadableRecord) and is_outside_coverage(record, coverage_shape):
+            ignored_record = IgnoredRecord(record.source_id or "", OUTSIDE_COVERAGE_REASON)
+            result.ignored_records.append(ignored_record)
             continue
         try:
             if isinstance(record, UnreadableRecord):

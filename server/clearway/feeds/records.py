@@ -104,3 +104,5 @@ class UnreadableRecord:
     reason: str
     metadata: SourceRecord | None = None
     """The record without its volumes, or None if no member is readable."""
+    max_extent: Ring | None = None
+    """Encloses the zone, if a readable member bounds it."""

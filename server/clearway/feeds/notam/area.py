@@ -40,10 +40,20 @@ def read_area(item_e: str, q_circle: Circle | None) -> Area:
     return Area([q_circle], is_approximate=True)
 
 
+def build_max_extent(q_circle: Circle) -> Ring | None:
+    """Return a box around any area that `read_area` can return; None across the antimeridian."""
+    ring = _build_bounding_ring(Circle(q_circle.center, _get_max_extent_m(q_circle)))
+    return None if any(abs(longitude) == 180 for longitude, _ in ring) else ring
+
+
+def _get_max_extent_m(q_circle: Circle) -> float:
+    return MAX_EXTENT_RATIO * q_circle.radius_m + Q_ROUNDING_M
+
+
 def _is_plausible(shapes: list[Shape], q_circle: Circle, item_e: str) -> bool:
     """Refuse a far larger extent (a typing error), and a far smaller one beside other areas."""
     extent_m = max(_measure_extent_m(shape, q_circle.center) for shape in shapes)
-    if extent_m > MAX_EXTENT_RATIO * q_circle.radius_m + Q_ROUNDING_M:
+    if extent_m > _get_max_extent_m(q_circle):
         return False
     is_far_smaller = q_circle.radius_m > max(DEFAULT_Q_RADIUS_M, extent_m / MIN_EXTENT_RATIO)
     return not (is_far_smaller and FURTHER_AREA_WORDING.search(item_e))

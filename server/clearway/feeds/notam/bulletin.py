@@ -9,13 +9,24 @@ from clearway.feeds.notam.truncation import is_truncated
 from clearway.feeds.text import CONTROL_OR_SURROGATE
 
 NUMBER = r"\d?[A-Z]\d{1,5}/\d\d(?:\d\d)?"
-HEADER_START = rf"^ *\(? *{NUMBER}(?: ?[A-Z]\d\d)? +NOTAM[NRC]\b"
+# French briefings put the NOTAM office before the number, as in LFFA-R0001/26.
+OFFICE_PREFIX = r"(?:[A-Z]{4} ?- ?)?"
+# Without a type, only the item that follows tells a header from a reference in item E.
+FIRST_ITEM = r"\s+(?:Q\) *[A-Z]{4} */|DU *: *\d\d \d\d \d{4}.{0,60}\s+A\) *[A-Z]{4}\b)"
+HEADER_START = (
+    rf"^ *\(? *{OFFICE_PREFIX}{NUMBER}(?: ?[A-Z]\d\d)?"
+    rf"(?: +NOTAM[RC]\n *{OFFICE_PREFIX}{NUMBER}(?={FIRST_ITEM})"
+    r"| +NOTAM[NRC]\b"
+    rf"|(?: +NOTAM)?(?={FIRST_ITEM}))"
+)
 # Without these two, a NOTAM with a damaged header would become part of the preceding one.
 DAMAGED_HEADER_START = (
     rf"(?:\A|(?<=\n\n))(?:(?!{HEADER_START}).+\n){{0,3}}"
-    r" *A\) *[A-Z]{4}.*\sB\) *\d{10}"
+    r" *A\) *[A-Z]{4}.*\s(?:B\) *(?:\d{10}|\d{4} [A-Z]{3} \d\d|WIE\b|WEF\b)|Q\))"
 )
-TRUNCATED_HEADER_START = rf"(?<=\n\n)\(?{NUMBER}[ NOTAM]*\Z"
+TRUNCATED_HEADER_START = (
+    rf"(?<=\n\n)\(?{OFFICE_PREFIX}{NUMBER}[ NOTAM]*(?:\nDU.*)?(?:\n[QA]\).*)?\Z"
+)
 MESSAGE_START = re.compile(
     f"{HEADER_START}|{DAMAGED_HEADER_START}|{TRUNCATED_HEADER_START}", re.I | re.M
 )

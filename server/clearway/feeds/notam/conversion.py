@@ -75,4 +75,6 @@ def _build_record(notam: Notam, subject: NotamSubject) -> SourceRecord:
 def _read_daily_periods(item_d: str, validity: Validity) -> tuple[DailyPeriod, ...] | None:
     if not item_d:
         return ()
+    if validity.start is None:
+        return None  # The start determines the month and the year of a schedule's dates.
     return parse_schedule(item_d, valid_from=validity.start, valid_to=validity.end)

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 
 from clearway.feeds.errors import RecordError
-from clearway.feeds.notam.bulletin import NUMBER, Message
+from clearway.feeds.notam.bulletin import FIRST_ITEM, NUMBER, OFFICE_PREFIX, Message
 from clearway.feeds.notam.limits import LIMIT
 from clearway.feeds.notam.q_line import QLine, parse_q_line
 from clearway.feeds.notam.truncation import has_final_separator
@@ -14,10 +14,14 @@ from clearway.feeds.text import collapse_whitespace
 
 MAX_MESSAGE_LENGTH = 20_000
 HEADER = re.compile(
-    rf"(?P<number>{NUMBER})(?: ?(?P<part_letter>[A-Z])(?P<part_count>\d\d))?"
-    rf" NOTAM(?P<type>[NRC])\b(?:\s(?P<reference>{NUMBER}))?",
+    rf"{OFFICE_PREFIX}(?P<number>{NUMBER})(?: ?(?P<part_letter>[A-Z])(?P<part_count>\d\d))?"
+    rf"(?: NOTAM(?P<type>[NRC])\b(?:\s{OFFICE_PREFIX}(?P<reference>{NUMBER}))?"
+    rf"|(?: NOTAM)?(?={FIRST_ITEM}))",
     re.I | re.A,
 )
+# French briefings replace items B and C with "DU: 01 06 2026 08:00 AU: 30 06 2026 16:00".
+FRENCH_VALIDITY = re.compile(r"\sDU ?:(.{1,30}) AU ?:(.{1,30}?)(?=\sA\))", re.I)
+FRENCH_DATE_TIME = re.compile(r"(\d\d) (\d\d) 20(\d\d) (\d\d):(\d\d)")
 PART_MARKER = re.compile(r"(?:^|(?<=\) ))[/ ]*(?:END )?PART (\d\d?) OF (\d\d?)\b[/ ]*", re.I | re.M)
 HEADER_PART_MARKER = re.compile(r"PART (\d\d?) OF (\d\d?)\b", re.I)
 LABEL = re.compile(r"(?<!\S)([QA-E])\)", re.I | re.A)
@@ -59,16 +63,16 @@ class Notam:
 def parse_notam(message: Message) -> Notam:
     if len(message.text) > MAX_MESSAGE_LENGTH:
         raise RecordError(f"length={len(message.text)} exceeds max_length={MAX_MESSAGE_LENGTH}")
-    lines = _remove_enclosing_parentheses(message.text).split("\n")
-    text = "\n".join(collapse_whitespace(line) for line in lines)
+    text = _normalize_message(message.text)
     header = HEADER.match(text)
     if header is None:
-        raise RecordError(f"header={reprlib.repr(lines[0])} is not like 'A0001/26 NOTAMN'")
+        first_line = text.partition("\n")[0]
+        raise RecordError(f"header={reprlib.repr(first_line)} is not like 'A0001/26 NOTAMN'")
     items, remainder = _split_leading_items(text)
     item_e, item_f, item_g = _split_trailing_items(PART_MARKER.sub("", remainder).strip())
     if message.is_last and item_g is None and has_final_separator(message.text):
         raise RecordError(f"item E is incomplete after {item_e[-20:]!r}")
-    notam_type = header["type"].upper()
+    notam_type = (header["type"] or "N").upper()
     reference = header["reference"]
     return Notam(
         number=header["number"].upper(),
@@ -89,11 +93,25 @@ def parse_notam(message: Message) -> Notam:
 
 def find_source_id(text: str) -> str | None:
     """Identify an unreadable message. Item A names the FIR of most airspace NOTAMs too."""
-    number = re.match(rf"[( ]*({NUMBER})", text.upper())
+    number = re.match(rf"[( ]*{OFFICE_PREFIX}({NUMBER})", text.upper())
     fir = re.search(r"\s[QA]\) *([A-Z]{4})\b", text.upper())
     if number is None:
         return None
     return f"{fir[1]} {number[1]}" if fir else number[1]
+
+
+def find_leading_items(text: str) -> dict[str, str]:
+    """Return items Q to D of an unreadable message, or none if it may hold a second NOTAM."""
+    labels = LABEL.findall(text.upper())
+    if len(text) > MAX_MESSAGE_LENGTH or len(labels) != len(set(labels)):
+        return {}
+    items, _ = _split_leading_items(_normalize_message(text))
+    return items
+
+
+def _normalize_message(text: str) -> str:
+    lines = _remove_enclosing_parentheses(text).split("\n")
+    return "\n".join(collapse_whitespace(line) for line in lines)
 
 
 def _remove_enclosing_parentheses(text: str) -> str:
@@ -105,8 +123,8 @@ def _remove_enclosing_parentheses(text: str) -> str:
 
 def _split_leading_items(text: str) -> tuple[dict[str, str], str]:
     """Return items Q to D by label, and the text after `E)`, in which no label is searched."""
-    items: dict[str, str] = {}
     label = LABEL.search(text)
+    items = _read_french_validity(text[: label.end()]) if label else {}
     while label and label[1].upper() != "E":
         letter = label[1].upper()
         if letter in items:
@@ -116,6 +134,16 @@ def _split_leading_items(text: str) -> tuple[dict[str, str], str]:
         items[letter] = collapse_whitespace(HEADER_PART_MARKER.sub("", value)).upper()
         label = next_label
     return items, text[label.end() :] if label else ""
+
+
+def _read_french_validity(text: str) -> dict[str, str]:
+    match = FRENCH_VALIDITY.search(text)
+    if match is None:
+        return {}
+    return {
+        letter: FRENCH_DATE_TIME.sub(r"\3\2\1\4\5", value).strip().upper()
+        for letter, value in zip("BC", match.groups(), strict=True)
+    }
 
 
 def _split_trailing_items(text: str) -> tuple[str, str | None, str | None]:

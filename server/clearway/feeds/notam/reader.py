@@ -3,11 +3,11 @@
 from clearway.feeds.errors import RecordError
 from clearway.feeds.notam.bulletin import split_bulletin
 from clearway.feeds.notam.conversion import convert_notam
-from clearway.feeds.notam.items import Notam, find_source_id, parse_notam
+from clearway.feeds.notam.items import Notam, parse_notam
 from clearway.feeds.notam.parts import group_parts, join_parts
+from clearway.feeds.notam.unreadable import convert_unreadable_message
 from clearway.feeds.records import SourceRecord, UnreadableRecord
 from clearway.feeds.results import IgnoredRecord, WithdrawnRecord
-from clearway.zones.enums import Restriction
 
 Record = SourceRecord | UnreadableRecord | IgnoredRecord
 
@@ -20,7 +20,7 @@ def read_notam_records(content: bytes) -> list[Record]:
         try:
             indexes_by_part.setdefault(parse_notam(message), index)
         except RecordError as error:
-            records_by_index[index] = _create_unreadable_record(message.text, error)
+            records_by_index[index] = convert_unreadable_message(message.text, error)
 
     # Only a readable NOTAM withdraws another, so a damaged replacement leaves no gap.
     readable_notams: dict[int, Notam] = {}
@@ -31,7 +31,7 @@ def read_notam_records(content: bytes) -> list[Record]:
             records_by_index[index] = convert_notam(notam)
             readable_notams[index] = notam
         except RecordError as error:
-            records_by_index[index] = _create_unreadable_record(parts[0].original_text, error)
+            records_by_index[index] = convert_unreadable_message(parts[0].original_text, error)
 
     records_by_index.update(_withdraw_listed_notams(readable_notams))
     records = [records_by_index[index] for index in sorted(records_by_index)]
@@ -74,19 +74,3 @@ def _qualify_number(number: str, notam: Notam) -> tuple[str, str]:
 def _create_withdrawal(source_id: str, successor: Notam) -> WithdrawnRecord:
     action = "cancelled" if successor.is_cancellation else "replaced"
     return WithdrawnRecord(source_id, f"{action} by {successor.number}")
-
-
-def _create_unreadable_record(text: str, error: RecordError) -> UnreadableRecord:
-    source_id = find_source_id(text)
-    # The metadata lets a mapping rule drop the NOTAM by its identifier or text.
-    metadata = SourceRecord(
-        source_id=source_id or "",
-        name="",
-        restriction=Restriction.APPROVAL_REQUIRED,
-        reasons=[],
-        messages=[text],
-        contacts=[],
-        volumes=[],
-        periods=[],
-    )
-    return UnreadableRecord(source_id, None, str(error), metadata)

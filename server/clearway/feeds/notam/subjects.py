@@ -35,6 +35,9 @@ TEMPORARY_RESTRICTED_AREA_CODE = "RT"
 OVERFLYING_CODE = "RO"
 PLAIN_LANGUAGE_CODE = "XX"
 TRIGGER_CODE = "TT"
+# First letters of the subjects that are facilities, equipment, procedures, services or checklists.
+NON_AIRSPACE_SUBJECT_GROUPS = "CFGIKLMNPS"
+NON_AIRSPACE_SUBJECT_CODES = {"OA", "OE", "OL", "OR"}
 # A control zone or an aerodrome traffic zone that is activated or installed.
 NEW_CONTROL_ZONE_CODES = {"QACCA", "QACCS", "QAZCA", "QAZCS"}
 # Completely withdrawn, completed, deactivated and cancelled.
@@ -81,6 +84,13 @@ def find_subject(notam: Notam) -> NotamSubject | None:
     if subject is NotamSubject.PARACHUTING and re.search(r"(?:PARA|HANG)[ -]?GLID", text):
         return NotamSubject.GLIDING
     return subject
+
+
+def can_concern_airspace(q_line: QLine) -> bool:
+    """Return False only if `find_subject` finds no subject, whatever item E says."""
+    code = q_line.subject_code
+    is_other_subject = code[0] in NON_AIRSPACE_SUBJECT_GROUPS or code in NON_AIRSPACE_SUBJECT_CODES
+    return not is_other_subject or "W" in q_line.scope
 
 
 def is_large_trigger(notam: Notam) -> bool:

@@ -4,12 +4,16 @@ from zoneinfo import ZoneInfo
 
 from clearway.feeds.config import FeedConfig
 from clearway.feeds.parser import parse_feed
+from clearway.geojson import MultiPolygon
 from tests.feeds.builders import HILLY_TERRAIN, WEDNESDAY_NOON
 
 CENTER = "494500N 0060600E"
 CIRCLE = f"1NM RADIUS CENTRED ON {CENTER}"
 OPEN_TRIANGLE = "494400N 0060500E - 494600N 0060600E - 494400N 0060700E"
 TRIANGLE = f"{OPEN_TRIANGLE} - 494400N 0060500E"
+COVERAGE = MultiPolygon(
+    type="MultiPolygon", coordinates=[[[(6, 49), (7, 49), (7, 50), (6, 50), (6, 49)]]]
+)
 
 
 def create_notam(

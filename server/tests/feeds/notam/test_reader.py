@@ -1,14 +1,10 @@
 import pytest
 
-from clearway.geojson import MultiPolygon
-from tests.feeds.notam.bulletins import create_notam, list_keys, parse_notams
+from tests.feeds.notam.bulletins import COVERAGE, create_notam, list_keys, parse_notams
 
 ORIGINAL = create_notam()
 REPLACEMENT = create_notam("A0002/26 NOTAMR A0001/26")
 CANCELLATION = "A0003/26 NOTAMC A0002/26\nQ) EBBU/QRTXX//////\nA) ELLX B) 2606020800\nE) CANCELLED"
-COVERAGE = MultiPolygon(
-    type="MultiPolygon", coordinates=[[[(6, 49), (7, 49), (7, 50), (6, 50), (6, 49)]]]
-)
 
 
 @pytest.mark.parametrize(

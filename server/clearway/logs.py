@@ -5,6 +5,7 @@ import sys
 from contextvars import ContextVar
 from types import TracebackType
 
+import orjson
 import structlog
 from structlog.typing import EventDict, FilteringBoundLogger, Processor, WrappedLogger
 
@@ -23,8 +24,8 @@ def configure_logging() -> None:
         structlog.processors.ExceptionRenderer(lambda exc_info: serialize_exception(exc_info[1])),
     ]
     structlog.configure(
-        processors=[*processors, structlog.processors.JSONRenderer()],
-        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
+        processors=[*processors, structlog.processors.JSONRenderer(orjson.dumps)],
+        logger_factory=structlog.BytesLoggerFactory(sys.stderr.buffer),
     )
     handler = logging.StreamHandler(sys.stderr)
     handler.setFormatter(

@@ -1,7 +1,7 @@
 """The id, log line and metrics of each request."""
 
+import random
 import re
-import secrets
 from functools import cache
 from http import HTTPMethod, HTTPStatus
 from time import perf_counter
@@ -78,7 +78,7 @@ def _get_request_id(scope: Scope) -> str:
     incoming_id: bytes = dict(scope["headers"]).get(REQUEST_ID_HEADER, b"")
     if REQUEST_ID_PATTERN.fullmatch(incoming_id):
         return incoming_id.decode()
-    return secrets.token_hex(16)
+    return random.randbytes(16).hex()
 
 
 @cache

@@ -1,5 +1,6 @@
 """The FastAPI application."""
 
+import gc
 import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -13,6 +14,7 @@ from fastapi.openapi.constants import REF_TEMPLATE
 from clearway.accounts.router import router as accounts_router
 from clearway.accounts.sign_in_router import router as sign_in_router
 from clearway.body_limit import BodyLimitMiddleware
+from clearway.checks.refresh import run_airspace_refresh
 from clearway.checks.router import router as checks_router
 from clearway.clearance_api.router import router as clearances_router
 from clearway.context import create_context, get_app_context
@@ -45,10 +47,14 @@ from clearway.settings import Settings, load_settings
 from clearway.shutdown import limit_shutdown_time
 from clearway.sites.router import router as sites_router
 from clearway.temporary_zones.router import router as temporary_zones_router
-from clearway.zones.cache import GZIP_LEVEL
+from clearway.zones.compression import GZIP_LEVEL
 from clearway.zones.router import router as zones_router
 
 MAX_BODY_SIZE_BYTES = 64 * 1024
+# A smaller body fits in three packets, so compression would cost CPU and save no round trip.
+MIN_GZIP_SIZE_BYTES = 4 * 1024
+# At Python's default, loading thousands of rows triggers repeated scans of the whole heap.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -62,6 +68,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     """The factory that each Uvicorn worker calls."""
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     configure_logging()
     register_worker()
     settings = load_settings(Settings)
@@ -88,13 +95,16 @@ def _create_api() -> FastAPI:
         # Both pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # FastAPI would look up three OpenTelemetry providers for each request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.add_middleware(BodyLimitMiddleware, max_size_bytes=MAX_BODY_SIZE_BYTES)
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_GZIP_SIZE_BYTES, compresslevel=GZIP_LEVEL)
     register_error_handlers(app)
+    # Routers are matched in order, which is noticeable only in a route as fast as the check.
+    app.include_router(checks_router)
     app.include_router(country_router)
     app.include_router(zones_router)
-    app.include_router(checks_router)
     app.include_router(sign_in_router)
     app.include_router(accounts_router)
     app.include_router(reviews_router)
@@ -122,6 +132,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with (
         limit_shutdown_time("listener", run_listener(context)),
         limit_shutdown_time("probes", context.probes.run_tasks()),
+        limit_shutdown_time("airspace", run_airspace_refresh(context)),
         limit_shutdown_time("deliveries", run_delivery_loops(context)),
         limit_shutdown_time("jobs", run_scheduler(context)),
     ):

@@ -66,18 +66,22 @@ def serve_api(
         raise typer.Exit(1) from error
     logger.info("server_starting", host=host, port=port, worker_count=worker_count)
     with enable_multiprocess_metrics() if worker_count > 1 else nullcontext():
-        uvicorn.run(
-            "clearway.app:create_production_app",
-            factory=True,
-            host=host,
-            port=port,
-            workers=worker_count,
-            ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
-            log_config=None,
-            access_log=False,
-            timeout_graceful_shutdown=REQUEST_SHUTDOWN_TIMEOUT_S,
-            timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_S,
-        )
+        run_uvicorn("clearway.app:create_production_app", host, port, worker_count)
+
+
+def run_uvicorn(factory_path: str, host: str, port: int, worker_count: int) -> None:
+    uvicorn.run(
+        factory_path,
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        ws_max_size=MAX_SOCKET_MESSAGE_SIZE_BYTES,
+        log_config=None,
+        access_log=False,
+        timeout_graceful_shutdown=REQUEST_SHUTDOWN_TIMEOUT_S,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_S,
+    )
 
 
 @cli.command("migrate")

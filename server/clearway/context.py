@@ -13,7 +13,7 @@ from clearway.gateways import Gateways
 from clearway.live.hub import LiveHub
 from clearway.monitoring.probes import Probes
 from clearway.settings import Settings
-from clearway.zones.cache import ResetResponseCache, ZoneCache
+from clearway.zones.cache import DeltaResponseCache, ResetResponseCache, ZoneCache
 
 
 @dataclass(frozen=True)
@@ -24,6 +24,7 @@ class AppContext:
     database: Database
     airspace_cache: AirspaceCache
     reset_response_cache: ResetResponseCache
+    delta_response_cache: DeltaResponseCache
     live_hub: LiveHub
     probes: Probes
 
@@ -40,6 +41,7 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
         database=database,
         airspace_cache=airspace_cache,
         reset_response_cache=ResetResponseCache(zone_cache),
+        delta_response_cache=DeltaResponseCache(database),
         live_hub=LiveHub(),
         probes=Probes(database, airspace_cache, gateways.clock),
     )

@@ -3,7 +3,8 @@ from pathlib import Path
 
 import pytest
 
-from clearway.checks.geometry import CircleShape, create_polygon
+from clearway.checks.geometry import CircleShape
+from clearway.checks.indexed_polygon import IndexedPolygon, create_polygon
 from clearway.country.config import load_country_config
 from clearway.feeds.parser import parse_feed
 from clearway.zones.enums import Restriction, ZoneKind
@@ -41,7 +42,7 @@ def zones_by_name(parsed_feeds):
 @pytest.fixture(scope="module")
 def named_polygons(zones_by_name):
     return [
-        (name, create_polygon(volume.geometry.coordinates))
+        (name, IndexedPolygon(volume.geometry.coordinates))
         for name, zone in zones_by_name.items()
         for volume in zone.volumes
     ]
@@ -69,7 +70,7 @@ def test_every_zone_is_inside_the_coverage(country_config, named_polygons):
     ]
 
     outside_names = [
-        name for name, polygon in named_polygons if not any(polygon.within(coverage_parts))
+        name for name, polygon in named_polygons if not any(polygon.geometry.within(coverage_parts))
     ]
 
     assert outside_names == []

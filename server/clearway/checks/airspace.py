@@ -4,18 +4,19 @@ The app repeats it in src/domain/airspace/ to answer offline. Both implementatio
 in tests/checks/airspace_cases.json.
 """
 
-from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import chain
 from typing import Protocol
 from uuid import UUID
 
-import shapely
-
+from clearway.checks.activity import ZoneActivity
 from clearway.checks.area import Area
+from clearway.checks.bounds_index import BoundsIndex
 from clearway.checks.enums import Category, UnavailableReason, Verdict
-from clearway.checks.geometry import Shape, create_polygon, is_shape_inside_polygon
+from clearway.checks.geometry import Shape
+from clearway.checks.indexed_polygon import IndexedPolygon
 from clearway.geojson import MultiPolygon
 from clearway.zones.enums import Restriction
 from clearway.zones.schemas import Volume, Zone
@@ -35,7 +36,7 @@ VERDICT_BY_RESTRICTION = {
 CLEARANCE_CATEGORIES = (Category.SPECIFIC, Category.CERTIFIED)
 
 # Planar geometry does not wrap, so an area across the antimeridian or a pole is never covered.
-WORLD_POLYGON = shapely.box(-180, -90, 180, 90)
+WORLD_POLYGON = IndexedPolygon([[(-180, -90), (180, -90), (180, 90), (-180, 90), (-180, -90)]])
 
 
 class MatchedZone(Protocol):
@@ -47,45 +48,62 @@ class MatchedZone(Protocol):
     heliport_clearance: bool
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class IndexedVolume:
     zone: Zone
+    activity: ZoneActivity
     volume: Volume
-    polygon: shapely.Polygon
+    polygon: IndexedPolygon
 
 
 class Airspace:
     """A spatial index of zones. `coverage=None` means no coverage limit.
 
-    Its geometries stay unprepared, because prepared ones cannot be shared between threads.
+    It reuses the indexed volumes of `previous` for the `Zone` objects that both contain.
     """
 
     def __init__(
-        self, zones: Sequence[Zone], coverage: MultiPolygon | None, has_zone_data: bool
+        self,
+        zones: Sequence[Zone],
+        coverage: MultiPolygon | None,
+        has_zone_data: bool,
+        previous: "Airspace | None" = None,
     ) -> None:
         self.has_zone_data = has_zone_data
-        self._volumes = [
-            IndexedVolume(zone, volume, create_polygon(volume.geometry.coordinates))
-            for zone in zones
-            for volume in zone.volumes
-        ]
-        self._tree = shapely.STRtree([volume.polygon for volume in self._volumes])
-        self._coverage_polygons = (
-            [WORLD_POLYGON]
-            if coverage is None
-            else [create_polygon(rings) for rings in coverage.coordinates]
-        )
+        # An IndexedVolume keeps its zone alive, so no other object can have that zone's identity.
+        reusable_volumes = previous._volumes_by_zone_identity if previous else {}
+        self._volumes_by_zone_identity: dict[int, list[IndexedVolume]] = {
+            id(zone): reusable_volumes.get(id(zone)) or _index_zone(zone)
+            for zone in sorted(zones, key=get_zone_sort_key)
+        }
+        self._volumes = list(chain.from_iterable(self._volumes_by_zone_identity.values()))
+        self._index = BoundsIndex([volume.polygon.bounds for volume in self._volumes])
+        self._coverage_polygons = [WORLD_POLYGON] if coverage is None else _index_coverage(coverage)
 
     def find_candidate_volumes(self, shape: Shape) -> list[IndexedVolume]:
-        """Return the volumes whose bounding box intersects that of `shape`."""
-        return [self._volumes[index] for index in self._tree.query(shape.envelope)]
+        """Return the volumes whose bounding box intersects that of `shape`, in zone sort order."""
+        return [self._volumes[index] for index in sorted(self._index.find_indices(shape.bounds))]
 
     def has_candidate_volume(self, bounds: Sequence[float]) -> bool:
         """Return whether a volume's bounding box intersects (west, south, east, north)."""
-        return len(self._tree.query(shapely.box(*bounds))) > 0
+        return len(self._index.find_indices(bounds)) > 0
 
     def covers_shape(self, shape: Shape) -> bool:
-        return any(is_shape_inside_polygon(shape, polygon) for polygon in self._coverage_polygons)
+        return any(map(shape.is_inside, self._coverage_polygons))
+
+
+def _index_zone(zone: Zone) -> list[IndexedVolume]:
+    activity = ZoneActivity(zone)
+    return [
+        IndexedVolume(zone, activity, volume, IndexedPolygon(volume.geometry.coordinates))
+        for volume in zone.volumes
+    ]
+
+
+def _index_coverage(coverage: MultiPolygon) -> list[IndexedPolygon]:
+    """Put the mainland before the islands, since most checks end there."""
+    polygons = [IndexedPolygon(rings) for rings in coverage.coordinates]
+    return sorted(polygons, key=lambda polygon: polygon.geometry.area, reverse=True)
 
 
 @dataclass(frozen=True)
@@ -145,34 +163,21 @@ def _find_unavailable_reason(airspace: Airspace, shape: Shape) -> UnavailableRea
 def _find_matching_zones(
     airspace: Airspace, shape: Shape, max_height_m: float, start: datetime, end: datetime
 ) -> list[Zone]:
-    zones_by_id: dict[UUID, Zone] = {}
+    start_s, end_s = start.timestamp(), end.timestamp()
+    zones: list[Zone] = []
     for candidate in airspace.find_candidate_volumes(shape):
+        is_matched = zones and zones[-1] is candidate.zone
         if (
-            candidate.zone.id not in zones_by_id
+            not is_matched
             and _overlaps_height_band(candidate.volume, max_height_m)
-            and _is_zone_active(candidate.zone, start, end)
+            and candidate.activity.is_active(start_s, end_s)
             and shape.intersects(candidate.polygon)
         ):
-            zones_by_id[candidate.zone.id] = candidate.zone
-    return sorted(zones_by_id.values(), key=get_zone_sort_key)
+            zones.append(candidate.zone)
+    return zones
 
 
 def _overlaps_height_band(volume: Volume, max_height_m: float) -> bool:
     # A floor equal to max_height_m does not count: Swiss control zones start at exactly 120 m
     # so that a flight at 120 m is free.
     return volume.lower_m < max_height_m and (volume.upper_m is None or volume.upper_m >= 0)
-
-
-def _is_zone_active(zone: Zone, start: datetime, end: datetime) -> bool:
-    """Return whether `zone` is active at `start` or at any later time before `end`."""
-    active_time = _find_first_active_time(zone, start)
-    return active_time is not None and (active_time == start or active_time < end)
-
-
-def _find_first_active_time(zone: Zone, start: datetime) -> datetime | None:
-    time = start if zone.valid_from is None else max(start, zone.valid_from)
-    intervals = zone.inactive_intervals
-    index = bisect_right(intervals, time, key=lambda interval: interval.end)
-    if index < len(intervals) and intervals[index].start <= time:
-        time = intervals[index].end
-    return time if zone.valid_to is None or time < zone.valid_to else None

@@ -6,12 +6,8 @@ import shapely
 from pydantic import Field, field_validator
 from pydantic_core import PydanticCustomError
 
-from clearway.checks.geometry import (
-    CircleShape,
-    PolygonShape,
-    create_polygon,
-    get_metres_per_degree,
-)
+from clearway.checks.geometry import CircleShape, PolygonShape, get_metres_per_degree
+from clearway.checks.indexed_polygon import create_polygon
 from clearway.checks.limits import (
     MAX_POLYGON_EXTENT_M,
     MAX_POLYGON_VERTEX_COUNT,

@@ -5,19 +5,27 @@ from datetime import datetime, timedelta
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.airspace import Airspace
+from clearway.checks.serialization import CheckSerializer
 from clearway.geojson import MultiPolygon
 from clearway.zones.cache import ZoneCache
 from clearway.zones.freshness import Freshness
 from clearway.zones.schemas import ZoneDelta
 
 MAX_SNAPSHOT_AGE = timedelta(seconds=1)
+# Applies while a refresh is running, because a national feed's revision takes a second to index.
+MAX_FALLBACK_SNAPSHOT_AGE = timedelta(seconds=5)
 
 
 @dataclass(frozen=True)
 class AirspaceSnapshot:
     airspace: Airspace
+    serializer: CheckSerializer
     freshness: Freshness
     read_at: datetime
+
+    def is_newer_than(self, max_age: timedelta, now: datetime) -> bool:
+        # The absolute value also expires the snapshot when the clock is set back.
+        return abs(now - self.read_at) < max_age
 
 
 class AirspaceCache:
@@ -31,12 +39,21 @@ class AirspaceCache:
         self._airspace_lock = asyncio.Lock()
         self._airspace_key: tuple[str, bool] | None = None
         self._airspace = Airspace([], coverage, has_zone_data=False)
+        self._serializer = CheckSerializer()
 
     async def get_snapshot(self, now: datetime) -> AirspaceSnapshot:
-        """Return a snapshot that is less than MAX_SNAPSHOT_AGE old."""
+        """Return a snapshot within MAX_SNAPSHOT_AGE, or MAX_FALLBACK_SNAPSHOT_AGE."""
+        max_age = MAX_FALLBACK_SNAPSHOT_AGE if self._snapshot_lock.locked() else MAX_SNAPSHOT_AGE
+        if self._snapshot and self._snapshot.is_newer_than(max_age, now):
+            return self._snapshot
+        return await self.refresh_snapshot(now, MAX_SNAPSHOT_AGE)
+
+    async def refresh_snapshot(
+        self, now: datetime, max_age: timedelta = timedelta(0)
+    ) -> AirspaceSnapshot:
+        """Wait for a running refresh, then replace the snapshot if it has reached `max_age`."""
         async with self._snapshot_lock:
-            # The absolute value also expires the snapshot when the clock is set back.
-            if self._snapshot is None or abs(now - self._snapshot.read_at) >= MAX_SNAPSHOT_AGE:
+            if self._snapshot is None or not self._snapshot.is_newer_than(max_age, now):
                 delta = await self._zone_cache.get_reset_delta(now)
                 self._snapshot = await self._create_snapshot(delta, now)
             return self._snapshot
@@ -52,7 +69,8 @@ class AirspaceCache:
         async with self._airspace_lock:
             if self._airspace_key != (delta.cursor, has_zone_data):
                 self._airspace = await asyncio.to_thread(
-                    Airspace, delta.zones, self._coverage, has_zone_data
+                    Airspace, delta.zones, self._coverage, has_zone_data, self._airspace
                 )
+                self._serializer = CheckSerializer()
                 self._airspace_key = (delta.cursor, has_zone_data)
-            return AirspaceSnapshot(self._airspace, freshness, read_at=now)
+            return AirspaceSnapshot(self._airspace, self._serializer, freshness, read_at=now)

@@ -6,15 +6,12 @@ An edge is a straight line in longitude and latitude (RFC 7946, section 3.1.1).
 import math
 from collections.abc import Sequence
 
-import shapely
-
+from clearway.checks.indexed_polygon import Bounds, IndexedPolygon, create_polygon
 from clearway.geojson import Position, Ring
 
 WGS84_EQUATORIAL_RADIUS_M = 6_378_137
 WGS84_FLATTENING = 1 / 298.257223563
 WGS84_ECCENTRICITY_SQUARED = WGS84_FLATTENING * (2 - WGS84_FLATTENING)
-
-ORIGIN = shapely.Point(0, 0)
 
 
 def get_metres_per_degree(latitude: float) -> tuple[float, float]:
@@ -29,10 +26,6 @@ def get_metres_per_degree(latitude: float) -> tuple[float, float]:
     )
 
 
-def create_polygon(rings: Sequence[Ring]) -> shapely.Polygon:
-    return shapely.Polygon(rings[0], rings[1:])
-
-
 class CircleShape:
     """A circle, tested by distance in an equirectangular projection around its center."""
 
@@ -43,41 +36,49 @@ class CircleShape:
         self._metres_per_degree = get_metres_per_degree(latitude)
         half_width_deg = radius_m / self._metres_per_degree[0]
         half_height_deg = radius_m / self._metres_per_degree[1]
-        self.reference_point = shapely.points(center)
-        self.envelope = shapely.box(
+        self.bounds: Bounds = (
             longitude - half_width_deg,
             latitude - half_height_deg,
             longitude + half_width_deg,
             latitude + half_height_deg,
         )
 
-    def intersects(self, geometry: shapely.Geometry) -> bool:
-        projected_geometry = shapely.transform(
-            geometry, lambda positions: (positions - self._center) * self._metres_per_degree
-        )
-        return bool(shapely.dwithin(projected_geometry, ORIGIN, self._radius_m))
+    def intersects(self, polygon: IndexedPolygon) -> bool:
+        return self._touches_boundary(polygon) or polygon.contains_position(self._center)
+
+    def is_inside(self, polygon: IndexedPolygon) -> bool:
+        """Touching the boundary of `polygon` counts as outside."""
+        return polygon.contains_position(self._center) and not self._touches_boundary(polygon)
 
     def is_within_distance(self, position: Position, distance_m: float) -> bool:
-        expanded_circle = CircleShape(self._center, self._radius_m + distance_m)
-        return expanded_circle.intersects(shapely.points(position))
+        longitude, latitude = self._center
+        x_scale, y_scale = self._metres_per_degree
+        x_m, y_m = (position[0] - longitude) * x_scale, (position[1] - latitude) * y_scale
+        return math.hypot(x_m, y_m) <= self._radius_m + distance_m
+
+    def _touches_boundary(self, polygon: IndexedPolygon) -> bool:
+        return polygon.has_edge_within_distance(
+            self._center, self._radius_m, self._metres_per_degree
+        )
 
 
 class PolygonShape:
     def __init__(self, rings: Sequence[Ring]) -> None:
-        self._polygon = create_polygon(rings)
-        self.reference_point = shapely.points(rings[0][0])
-        self.envelope = self._polygon.envelope
+        self._rings = rings
+        self._geometry = create_polygon(rings)
+        self.bounds: Bounds = self._geometry.bounds
 
-    def intersects(self, geometry: shapely.Geometry) -> bool:
-        return bool(self._polygon.intersects(geometry))
+    def intersects(self, polygon: IndexedPolygon) -> bool:
+        return bool(self._geometry.intersects(polygon.geometry))
+
+    def is_inside(self, polygon: IndexedPolygon) -> bool:
+        """Touching the boundary of `polygon` counts as outside."""
+        return polygon.contains_position(self._rings[0][0]) and not self._geometry.intersects(
+            polygon.geometry.boundary
+        )
 
     def is_within_distance(self, position: Position, distance_m: float) -> bool:
-        return CircleShape(position, distance_m).intersects(self._polygon)
+        return CircleShape(position, distance_m).intersects(IndexedPolygon(self._rings))
 
 
 Shape = CircleShape | PolygonShape
-
-
-def is_shape_inside_polygon(shape: Shape, polygon: shapely.Polygon) -> bool:
-    """Return whether `shape` is wholly inside `polygon` and does not touch its boundary."""
-    return polygon.contains(shape.reference_point) and not shape.intersects(polygon.boundary)

@@ -5,6 +5,7 @@ from pydantic import AwareDatetime, Field
 from clearway.checks.area import Area
 from clearway.checks.enums import Category, UnavailableReason, Verdict
 from clearway.checks.limits import MAX_HEIGHT_M, MIN_HEIGHT_M
+from clearway.fields import UtcTime
 from clearway.schemas import ApiModel
 from clearway.zones.enums import Restriction, ZoneKind
 
@@ -14,8 +15,8 @@ class CheckRequest(ApiModel):
     max_height_m: float = Field(
         ge=MIN_HEIGHT_M, le=MAX_HEIGHT_M, strict=True, description="Height above ground."
     )
-    start: AwareDatetime
-    end: AwareDatetime
+    start: UtcTime
+    end: UtcTime
     category: Category | None = None
 
 

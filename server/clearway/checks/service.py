@@ -3,12 +3,11 @@ from datetime import datetime
 from clearway.checks.airspace import check_airspace
 from clearway.checks.cache import AirspaceCache
 from clearway.checks.flight_window import validate_flight_window
-from clearway.checks.schemas import CheckRequest, CheckResponse, ZoneSummary
+from clearway.checks.schemas import CheckRequest, CheckResponse
 
 
-async def run_check(
-    airspace_cache: AirspaceCache, request: CheckRequest, *, now: datetime
-) -> CheckResponse:
+async def run_check(airspace_cache: AirspaceCache, request: CheckRequest, *, now: datetime) -> str:
+    """Return a `CheckResponse` as JSON."""
     validate_flight_window(request.start, request.end, now=now)
     snapshot = await airspace_cache.get_snapshot(now)
     result = check_airspace(
@@ -19,12 +18,13 @@ async def run_check(
         end=request.end,
         category=request.category,
     )
-    return CheckResponse(
+    response = CheckResponse(
         verdict=result.verdict,
         unavailable_reason=result.unavailable_reason,
-        zones=[ZoneSummary.model_validate(zone, from_attributes=True) for zone in result.zones],
+        zones=[],
         ats_coordination=result.ats_coordination,
         needs_clearance=result.needs_clearance,
         data_as_of=snapshot.freshness.data_as_of,
         is_data_stale=snapshot.freshness.is_stale(now),
     )
+    return snapshot.serializer.serialize_response(response, result.zones)

@@ -12,7 +12,7 @@ from clearway.feed_reports.rejections import sanitize_text
 from clearway.feeds.config import FeedConfig, TerrainConfig
 from clearway.feeds.parser import READERS_BY_FORMAT, parse_feed
 from clearway.feeds.results import ParsedFeed
-from clearway.ingestion.loading import parse_country_feed
+from clearway.ingestion.parsing import parse_country_feed
 from clearway.zones.enums import Restriction
 from clearway.zones.freshness import MAX_EXPIRED_ZONE_PERCENT, can_feed_expire, compute_feed_expiry
 

@@ -1,12 +1,15 @@
 """Converts published text to plain text that PostgreSQL and JSON can hold."""
 
 import re
+from functools import lru_cache
 
 from clearway.feeds.markup import remove_markup
 
 CONTROL_OR_SURROGATE = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff\ufeff]")
 
 
+# Feeds repeat the same codes, messages and contacts in thousands of records.
+@lru_cache(maxsize=256)
 def convert_to_plain_text(text: str) -> str:
     """Remove HTML markup, control characters, lone surrogates, blank lines and extra spaces."""
     text = CONTROL_OR_SURROGATE.sub("", remove_markup(text))

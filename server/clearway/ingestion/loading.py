@@ -5,19 +5,23 @@ import hashlib
 import pickle
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import partial
 from pathlib import Path
 
 import clearway
 from clearway.country.config import CountryConfig
 from clearway.feeds.config import FeedConfig, TerrainConfig
-from clearway.feeds.parser import parse_feed
 from clearway.feeds.results import ParsedFeed
 from clearway.feeds.terrain.grid import Terrain
+from clearway.ingestion.child_process import run_in_child_process
+from clearway.ingestion.parsing import parse_country_feed
 from clearway.ingestion.sources import fetch_document
 from clearway.zones.models import AppliedDocument, FeedStatus
 
 # Schedules are expanded by parsing. This also limits the effect of a source's faulty validators.
 REPARSE_PERIOD = timedelta(days=1)
+# Up to this size, a parse takes less time than the start of a process.
+MAX_THREAD_PARSE_SIZE_BYTES = 256 * 1024
 # The source files identify a release even if its version number was not raised.
 SERVER_CODE_HASH = hashlib.sha256(
     b"".join(path.read_bytes() for path in sorted(Path(clearway.__file__).parent.rglob("*.py")))
@@ -51,23 +55,10 @@ async def load_feed(
         current.reparse_at = previous.reparse_at
         return LoadedFeed(current, parsed_feed=None)
 
-    parsed_feed = await asyncio.to_thread(
-        parse_country_feed, document.content, feed, country_config, now
-    )
-    return LoadedFeed(current, parsed_feed)
-
-
-def parse_country_feed(
-    content: bytes, feed: FeedConfig, country_config: CountryConfig, now: datetime
-) -> ParsedFeed:
-    return parse_feed(
-        content,
-        feed=feed,
-        terrain=country_config.terrain,
-        time_zone=country_config.time_zone,
-        now=now,
-        coverage=country_config.country.coverage,
-    )
+    parse_document = partial(parse_country_feed, document.content, feed, country_config, now)
+    if len(document.content) <= MAX_THREAD_PARSE_SIZE_BYTES:
+        return LoadedFeed(current, await asyncio.to_thread(parse_document))
+    return LoadedFeed(current, await run_in_child_process(parse_document))
 
 
 def _find_reusable_document(

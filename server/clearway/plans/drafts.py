@@ -53,7 +53,7 @@ async def validate_draft(
     """Return the column values for `request`, whose times may be in the past."""
     reference_time = max(MIN_DRAFT_START, min(now, request.start))
     validate_flight_window(request.start, request.end, now=reference_time)
-    west, south, east, north = request.area.create_shape().envelope.bounds
+    west, south, east, north = request.area.create_shape().bounds
     drone = (
         await get_drone_snapshot(session, member, request.drone_id) if request.drone_id else None
     )

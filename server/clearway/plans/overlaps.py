@@ -11,9 +11,10 @@ from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.area import Area, PolygonArea
-from clearway.checks.geometry import CircleShape, create_polygon
+from clearway.checks.indexed_polygon import IndexedPolygon
 from clearway.checks.limits import MAX_FLIGHT_DURATION
 from clearway.checks.schemas import CheckRequest
+from clearway.plans.access import build_id_filter
 from clearway.plans.models import PlanRow
 from clearway.plans.transitions import OPEN_STATUSES
 
@@ -28,7 +29,7 @@ async def get_overlaps_by_plan_id(
         .select_from(PlanRow)
         .join(other, col(other.id) != PlanRow.id)
         .where(
-            col(PlanRow.id).in_(list(areas_by_plan_id)),
+            build_id_filter(list(areas_by_plan_id)),
             col(other.status).in_(OPEN_STATUSES),
             # Implied by the next two conditions, but it bounds the index scan.
             col(other.start) > col(PlanRow.start) - MAX_FLIGHT_DURATION,
@@ -61,7 +62,7 @@ def build_concurrent_filter(start: datetime, end: datetime) -> ColumnElement[boo
 async def has_other_operator_overlap(
     session: AsyncSession, operator_id: UUID, flight: CheckRequest
 ) -> bool:
-    west, south, east, north = flight.area.create_shape().envelope.bounds
+    west, south, east, north = flight.area.create_shape().bounds
     candidates = await session.exec(
         select(PlanRow).where(
             PlanRow.operator_id != operator_id,
@@ -77,8 +78,5 @@ async def has_other_operator_overlap(
 
 def _have_intersection(first: Area, second: Area) -> bool:
     if isinstance(second, PolygonArea):
-        return first.create_shape().intersects(create_polygon(second.coordinates))
-    if isinstance(first, PolygonArea):
-        return _have_intersection(second, first)
-    combined_circle = CircleShape(first.center, first.radius_m + second.radius_m)
-    return combined_circle.intersects(second.create_shape().reference_point)
+        return first.create_shape().intersects(IndexedPolygon(second.coordinates))
+    return first.create_shape().is_within_distance(second.center, second.radius_m)

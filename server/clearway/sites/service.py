@@ -23,7 +23,7 @@ async def save_site(
     # Serializes a user's saves, so that concurrent requests cannot exceed MAX_SITE_COUNT.
     lock_key = get_advisory_lock_key(f"sites:{user_id}")
     await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
-    west, south, east, north = request.area.create_shape().envelope.bounds
+    west, south, east, north = request.area.create_shape().bounds
     values = dict(request, west=west, south=south, east=east, north=north)
     if site := await session.get(SiteRow, (user_id, site_id)):
         return site.sqlmodel_update(values)

@@ -1,19 +1,20 @@
 """A worker's in-memory copies of the zones. Every call returns the current revision."""
 
 import asyncio
-import gzip
+from collections import OrderedDict
 from datetime import datetime
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.database import Database
-from clearway.zones.enums import FeedDefect
-from clearway.zones.revisions import find_revision
+from clearway.zones.compression import CompressedDelta
+from clearway.zones.freshness import Freshness, get_freshness
+from clearway.zones.revisions import find_revision, get_current_revision
 from clearway.zones.schemas import Zone, ZoneDelta
 from clearway.zones.service import get_delta
 
-GZIP_LEVEL = 6
+MAX_CACHED_DELTA_COUNT = 16
 
 
 class ZoneCache:
@@ -27,7 +28,7 @@ class ZoneCache:
 
     async def get_reset_delta(self, now: datetime) -> ZoneDelta:
         """Return every zone, with the current cursor and freshness."""
-        async with self._database.create_snapshot_session() as session:
+        async with self._database.create_reserved_session() as session:
             # Connect before locking: the lock's waiters can hold every pooled connection.
             await session.connection()
             return await self.read_reset_delta(session, now)
@@ -51,23 +52,38 @@ class ZoneCache:
 
 
 class ResetResponseCache:
-    """The gzipped JSON of every zone, rebuilt when the revision or the freshness changes."""
+    """The response with every zone, serialized once per revision."""
 
     def __init__(self, zone_cache: ZoneCache) -> None:
         self._zone_cache = zone_cache
         self._lock = asyncio.Lock()
-        self._cache_key: tuple[str, datetime | None, FeedDefect | None] | None = None
-        self._compressed_body = b""
+        self._compressed_delta: CompressedDelta | None = None
 
     async def get_compressed_body(self, now: datetime) -> bytes:
         async with self._lock:
             delta = await self._zone_cache.get_reset_delta(now)
-            cache_key = (delta.cursor, delta.data_as_of, delta.feed_defect)
-            if cache_key != self._cache_key:
-                self._compressed_body = await asyncio.to_thread(_compress_delta, delta)
-                self._cache_key = cache_key
-            return self._compressed_body
+            if self._compressed_delta is None or self._compressed_delta.cursor != delta.cursor:
+                self._compressed_delta = await asyncio.to_thread(CompressedDelta, delta)
+            return self._compressed_delta.get_body(Freshness(delta.data_as_of, delta.feed_defect))
 
 
-def _compress_delta(delta: ZoneDelta) -> bytes:
-    return gzip.compress(delta.model_dump_json().encode(), GZIP_LEVEL)
+class DeltaResponseCache:
+    """The latest non-empty deltas. After a revision, most phones request the same one at once."""
+
+    def __init__(self, database: Database) -> None:
+        self._database = database
+        self._lock = asyncio.Lock()
+        self._deltas_by_since: OrderedDict[str, CompressedDelta] = OrderedDict()
+
+    async def get_compressed_body(self, since: str, now: datetime) -> bytes:
+        async with self._lock, self._database.create_reserved_session() as session:
+            cursor = str((await get_current_revision(session)).cursor)
+            compressed_delta = self._deltas_by_since.pop(since, None)
+            if compressed_delta is None or compressed_delta.cursor != cursor:
+                base_revision = await find_revision(session, since)
+                delta = await get_delta(session, base_revision=base_revision, now=now)
+                compressed_delta = await asyncio.to_thread(CompressedDelta, delta)
+            self._deltas_by_since[since] = compressed_delta
+            if len(self._deltas_by_since) > MAX_CACHED_DELTA_COUNT:
+                self._deltas_by_since.popitem(last=False)
+            return compressed_delta.get_body(await get_freshness(session, now))

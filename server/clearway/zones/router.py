@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Header, Query, Response
 
 from clearway.context import ContextDependency
-from clearway.zones.revisions import find_revision
+from clearway.zones.revisions import find_revision, get_current_revision
 from clearway.zones.schemas import ZoneDelta
 from clearway.zones.service import get_delta
 
@@ -20,12 +20,16 @@ async def list_zones(
 ) -> ZoneDelta | Response:
     """Return the changes after `since`, or every zone if `since` is absent or unknown."""
     now = context.gateways.clock.now()
-    async with context.database.create_snapshot_session() as session:
+    async with context.database.create_reserved_session() as session:
         base_revision = await find_revision(session, since)
-        if base_revision is not None:
+        if base_revision and base_revision.number == (await get_current_revision(session)).number:
             return await get_delta(session, base_revision=base_revision, now=now)
 
-    body = await context.reset_response_cache.get_compressed_body(now)
+    if base_revision:
+        base_cursor = str(base_revision.cursor)
+        body = await context.delta_response_cache.get_compressed_body(base_cursor, now)
+    else:
+        body = await context.reset_response_cache.get_compressed_body(now)
     if "gzip" in accept_encoding:
         headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
         return Response(body, headers=headers, media_type="application/json")

@@ -1,7 +1,9 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
 
+from clearway.checks.geometry import PolygonShape
 from clearway.context import get_app_context
 from tests.support.clock import NOW
 from tests.support.factories import create_record, format_feed_table
@@ -46,3 +48,38 @@ async def test_added_feed_without_data_invalidates_airspace(cache, ingest_record
     await run_ingestion(format_feed_table("main"), format_feed_table("missing"))
 
     assert (await cache.get_snapshot(ONE_SECOND_LATER)).airspace.has_zone_data is False
+
+
+async def test_new_revision_reuses_indexed_polygon_of_unchanged_zone(cache, ingest_records):
+    world = PolygonShape([[(-180, -90), (180, -90), (0, 90), (-180, -90)]])
+    await ingest_records(create_record("A"))
+    [initial_volume] = (await cache.get_snapshot(NOW)).airspace.find_candidate_volumes(world)
+    await ingest_records(create_record("A"), create_record("B"))
+
+    volumes = (await cache.get_snapshot(ONE_SECOND_LATER)).airspace.find_candidate_volumes(world)
+
+    assert initial_volume.polygon in [volume.polygon for volume in volumes]
+
+
+@pytest.mark.parametrize(("elapsed_s", "expected_wait"), [(4.9, False), (5, True)])
+async def test_request_waits_for_running_refresh_only_past_fallback_age(
+    cache, elapsed_s, expected_wait
+):
+    await cache.get_snapshot(NOW)
+    later = NOW + timedelta(seconds=elapsed_s)
+
+    refreshed_snapshot, snapshot = await asyncio.gather(
+        cache.refresh_snapshot(later), cache.get_snapshot(later)
+    )
+
+    assert (snapshot is refreshed_snapshot) is expected_wait
+
+
+async def test_new_revision_discards_serialized_summaries(cache, ingest_records):
+    await ingest_records(create_record("A"))
+    initial_snapshot = await cache.get_snapshot(NOW)
+    await ingest_records(create_record("B"))
+
+    snapshot = await cache.refresh_snapshot(NOW)
+
+    assert snapshot.serializer is not initial_snapshot.serializer

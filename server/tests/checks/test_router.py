@@ -146,7 +146,7 @@ async def test_input_at_limit_is_accepted(post_check, overrides):
         ({"maxHeightM": True}, "maxHeightM", "floatType"),
         ({"category": "military"}, "category", "enum"),
         ({"start": "2026-06-15T10:00:00"}, "start", "timezoneAware"),
-        ({"end": "9999-12-31T23:59:59-23:00"}, "end", "durationTooLong"),
+        ({"end": "9999-12-31T23:59:59-23:00"}, "end", "timeOutOfRange"),
         (create_window(duration=timedelta(0)), "end", "endNotAfterStart"),
         (create_window(duration=timedelta(hours=-1)), "end", "endNotAfterStart"),
         (create_window(duration=timedelta(hours=12, seconds=1)), "end", "durationTooLong"),

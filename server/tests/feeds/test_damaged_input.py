@@ -8,7 +8,7 @@ import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
-from clearway.checks.geometry import create_polygon
+from clearway.checks.indexed_polygon import create_polygon
 from clearway.feeds.errors import FeedError
 from tests.feeds.builders import (
     SQUARE,

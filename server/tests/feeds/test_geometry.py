@@ -4,7 +4,7 @@ from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 from pyproj import Geod
 
-from clearway.checks.geometry import create_polygon
+from clearway.checks.indexed_polygon import create_polygon
 from clearway.feeds.errors import RecordError
 from clearway.feeds.geometry import build_polygons
 from clearway.feeds.records import Circle

@@ -21,7 +21,7 @@ HTTP_DATE = "Mon, 15 Jun 2026 09:00:00 GMT"
 @pytest.fixture
 def parse_spy(monkeypatch):
     spy = Mock(wraps=parse_feed)
-    monkeypatch.setattr("clearway.ingestion.loading.parse_feed", spy)
+    monkeypatch.setattr("clearway.ingestion.parsing.parse_feed", spy)
     return spy
 
 

@@ -1,7 +1,9 @@
 import asyncio
 from datetime import timedelta
 
-from clearway.zones.cache import ResetResponseCache, ZoneCache
+from structlog.testing import capture_logs
+
+from clearway.zones.cache import DeltaResponseCache, ResetResponseCache, ZoneCache
 from tests.support.clock import NOW
 from tests.support.factories import create_record
 from tests.support.responses import list_source_ids
@@ -51,3 +53,38 @@ async def test_new_freshness_replaces_body(ingest_records, fetch_delta, clock):
     await ingest_records(create_record())
 
     assert (await fetch_delta())["dataAsOf"] == "2026-06-15T11:00:00Z"
+
+
+async def test_new_freshness_serializes_no_zone(ingest_records, fetch_delta, clock):
+    await ingest_records(create_record())
+    await fetch_delta()
+    clock.advance_time(timedelta(hours=1))
+    await ingest_records(create_record())
+
+    with capture_logs() as logs:
+        await fetch_delta()
+
+    assert "zones_serialized" not in [log["event"] for log in logs]
+
+
+async def test_concurrent_delta_requests_share_one_body(database, ingest_records, fetch_delta):
+    cache = DeltaResponseCache(database)
+    since = (await fetch_delta())["cursor"]
+    await ingest_records(create_record())
+
+    bodies = await asyncio.gather(
+        cache.get_compressed_body(since, NOW), cache.get_compressed_body(since, NOW)
+    )
+
+    assert bodies[0] is bodies[1]
+
+
+async def test_new_revision_replaces_cached_delta(client, ingest_records, fetch_delta):
+    since = (await fetch_delta())["cursor"]
+    await ingest_records(create_record("A"))
+    await client.get("/zones", params={"since": since})
+    await ingest_records(create_record("B"))
+
+    response = await client.get("/zones", params={"since": since})
+
+    assert list_source_ids(response.json()) == ["B"]

@@ -1,6 +1,7 @@
 """Field types that accept the spellings in which publishers deviate from the standards."""
 
 import re
+from functools import lru_cache
 from typing import Annotated, Any, TypeVar
 
 from pydantic import (
@@ -24,6 +25,7 @@ LANGUAGE_TAG = re.compile(r"(?P<language>[A-Z]{2})(?:_.*)?")
 DEFAULT_LANGUAGE = "en"
 
 
+@lru_cache(maxsize=256)
 def normalize_key(key: str) -> str:
     """Return one spelling for `siteURL`, `siteUrl` and `site_url`."""
     return SEPARATORS.sub("", key).lower()

@@ -4,9 +4,9 @@ import math
 from typing import NamedTuple
 
 import numpy as np
-import shapely
 from shapely.geometry import shape
 
+from clearway.checks.indexed_polygon import create_polygon
 from clearway.feeds.config import TerrainConfig
 from clearway.feeds.terrain.raster import ElevationRaster, Elevations
 from clearway.geojson import MultiPolygon, Polygon
@@ -41,7 +41,7 @@ class TerrainGrid:
         Missing data widens it: to the whole grid's range at or beyond the coverage's border, and
         without limit inside the coverage.
         """
-        area = shapely.Polygon(polygon.coordinates[0], polygon.coordinates[1:])
+        area = create_polygon(polygon.coordinates)
         elevations_m = self._raster.list_elevations(area)
         if not np.isnan(elevations_m).any():
             return _compute_range(elevations_m)

@@ -1,14 +1,12 @@
 """A north-up raster of elevations in geographic coordinates."""
 
-import math
 from dataclasses import dataclass
 
 import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-# Keeps the cells that a geometry touches only along their edge, whatever the rounding error.
-EDGE_TOLERANCE_CELLS = 1e-6
+from clearway.feeds.terrain.scanline import Coordinates, find_cell_spans
 
 Elevations = NDArray[np.float32]
 
@@ -29,7 +27,7 @@ class ElevationRaster:
         return shapely.box(self.west, south, east, self.north)
 
     def list_elevations(self, area: shapely.Geometry) -> Elevations:
-        """Return the cells that `area` touches, and a NaN if it extends beyond the raster."""
+        """Return each cell that `area` touches at least once, and a NaN beyond the raster."""
         envelope = self.build_envelope()
         if envelope.covers(area):
             return np.concatenate(self._list_row_spans(area))
@@ -37,27 +35,22 @@ class ElevationRaster:
         return np.concatenate([*spans, np.array([np.nan], np.float32)])
 
     def _list_row_spans(self, area: shapely.Geometry) -> list[Elevations]:
-        """Clip `area` to each row: a connected part touches every cell between its bounds."""
         if area.is_empty:
             return []
         origin = (self.west, self.north)
         cell_size = (self.cell_width_deg, -self.cell_height_deg)
-        cell_area = shapely.transform(area, lambda positions: (positions - origin) / cell_size)
-        left, top, right, bottom = cell_area.bounds
-        rows = np.arange(len(self.elevations_m))[_build_cell_slice(top, bottom)]
-        row_boxes = shapely.box(
-            left - 1, rows - EDGE_TOLERANCE_CELLS, right + 1, rows + 1 + EDGE_TOLERANCE_CELLS
-        )
-        parts, row_indices = shapely.get_parts(
-            shapely.intersection(cell_area, row_boxes), return_index=True
-        )
+        rings = [(ring - origin) / cell_size for ring in _list_rings(area)]
         return [
-            self.elevations_m[row, _build_cell_slice(bounds[0], bounds[2])]
-            for row, bounds in zip(rows[row_indices], shapely.bounds(parts).tolist(), strict=True)
-            if not math.isnan(bounds[0])
+            self.elevations_m[row, start_column:end_column]
+            for row, start_column, end_column in find_cell_spans(rings, len(self.elevations_m))
         ]
 
 
-def _build_cell_slice(start: float, end: float) -> slice:
-    first_index = max(0, math.floor(start - EDGE_TOLERANCE_CELLS))
-    return slice(first_index, math.floor(end + EDGE_TOLERANCE_CELLS) + 1)
+def _list_rings(area: shapely.Geometry) -> list[Coordinates]:
+    if isinstance(area, shapely.Polygon):
+        return [shapely.get_coordinates(ring) for ring in shapely.get_rings(area)]
+    if isinstance(area, shapely.Point | shapely.LineString):
+        # A path that returns along itself is a ring without an interior.
+        positions = shapely.get_coordinates(area)
+        return [np.concatenate([positions, positions[::-1]])]
+    return [ring for part in area.geoms for ring in _list_rings(part)]

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PositionCheck } from '../../domain/flight/positionCheck';
 import { DEFAULT_TIME_SELECTION } from '../../domain/flight/timeWindow';
-import type { PositionCheck } from '../../hooks/usePositionCheck';
 import { useFormatters } from '../../i18n/useFormatters';
 import { setTimeSelection } from '../../store/flightStore';
 import { openQuickCheck } from '../../store/mapSheetStore';

@@ -3,8 +3,8 @@ import Flatbush from 'flatbush';
 import type { Country, Volume, Zone } from '../../types/api';
 import type { Bounds } from '../../types/geometry';
 import { mergeBounds } from '../geometry/bounds';
+import { getGeometryBounds } from '../geometry/lazyPolygon';
 import { memoizeByIdentity } from '../geometry/memoize';
-import { getPolygonBounds } from '../geometry/polygon';
 
 interface AirspaceInput {
   zones: Zone[];
@@ -13,28 +13,30 @@ interface AirspaceInput {
   hasZoneData: boolean;
 }
 
-export interface Airspace extends AirspaceInput {
+interface ZoneIndexes {
   zonesById: Map<string, Zone>;
   /** The bounds of `zones`. Null without zones, because a Flatbush index cannot be empty. */
   spatialIndex: Flatbush | null;
 }
 
+export interface Airspace extends AirspaceInput, ZoneIndexes {}
+
 export function getVolumeBounds(volume: Volume): Bounds {
-  return getPolygonBounds(volume.geometry.coordinates);
+  return getGeometryBounds(volume.geometry);
 }
 
 export const getZoneBounds = memoizeByIdentity((zone: Zone): Bounds =>
   mergeBounds(zone.volumes.map(getVolumeBounds)),
 );
 
+/** The first sync after a launch replaces the coverage, and usually keeps the zones. */
+const getZoneIndexes = memoizeByIdentity((zones: Zone[]): ZoneIndexes => ({
+  zonesById: new Map(zones.map((zone) => [zone.id, zone])),
+  spatialIndex: zones.length === 0 ? null : createSpatialIndex(zones),
+}));
+
 export function createAirspace({ zones, coverage, hasZoneData }: AirspaceInput): Airspace {
-  return {
-    zones,
-    coverage,
-    hasZoneData,
-    zonesById: new Map(zones.map((zone) => [zone.id, zone])),
-    spatialIndex: zones.length === 0 ? null : createSpatialIndex(zones),
-  };
+  return { zones, coverage, hasZoneData, ...getZoneIndexes(zones) };
 }
 
 function createSpatialIndex(zones: Zone[]): Flatbush {

@@ -1,3 +1,5 @@
+import type CheapRuler from 'cheap-ruler';
+
 import type { Bounds, Position } from '../../types/geometry';
 
 export function getPositionsBounds(positions: readonly Position[]): Bounds {
@@ -5,8 +7,9 @@ export function getPositionsBounds(positions: readonly Position[]): Bounds {
   let south = Infinity;
   let east = -Infinity;
   let north = -Infinity;
-  for (const position of positions) {
-    // Without a JIT, array destructuring creates an iterator for every position.
+  // Without a JIT, `for...of` and array destructuring allocate for every position.
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index]!;
     const longitude = position[0];
     const latitude = position[1];
     if (longitude < west) west = longitude;
@@ -38,6 +41,14 @@ export function mergeBounds(boundsList: readonly Bounds[]): Bounds {
 /** Touching counts. */
 export function intersectsBounds(a: Bounds, b: Bounds): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
+/** Returns 0 for a position inside `bounds`. */
+export function getBoundsDistanceM(bounds: Bounds, position: Position, ruler: CheapRuler): number {
+  return Math.hypot(
+    Math.max(bounds[0] - position[0], 0, position[0] - bounds[2]) * ruler.kx,
+    Math.max(bounds[1] - position[1], 0, position[1] - bounds[3]) * ruler.ky,
+  );
 }
 
 /** Returns the intersection of two bounds that intersect. */

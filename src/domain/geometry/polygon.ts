@@ -3,51 +3,84 @@ import { getPositionsBounds, intersectsBounds, mergeBounds } from './bounds';
 import { type Edge, getOrientation } from './edge';
 import { memoizeByIdentity } from './memoize';
 
-const CHUNK_EDGE_COUNT = 32;
+const LEAF_EDGE_COUNT = 32;
+const BRANCH_CHILD_COUNT = 8;
 
 /** Consecutive edges of a ring. A search skips them together when it misses their `bounds`. */
-interface EdgeChunk {
-  positions: Position[];
-  bounds: Bounds;
-}
+type EdgeNode =
+  | { bounds: Bounds; positions: Position[]; children: null }
+  | { bounds: Bounds; positions: null; children: EdgeNode[] };
 
-const getEdgeIndex = memoizeByIdentity((rings: readonly Ring[]) => {
-  const chunks: EdgeChunk[] = [];
+const getEdgeTree = memoizeByIdentity((rings: readonly Ring[]): EdgeNode => {
+  const leaves: EdgeNode[] = [];
   for (const ring of rings) {
-    for (let index = 0; index < ring.length - 1; index += CHUNK_EDGE_COUNT) {
-      const positions = ring.slice(index, index + CHUNK_EDGE_COUNT + 1);
-      chunks.push({ positions, bounds: getPositionsBounds(positions) });
+    for (let index = 0; index < ring.length - 1; index += LEAF_EDGE_COUNT) {
+      const positions = ring.slice(index, index + LEAF_EDGE_COUNT + 1);
+      leaves.push({ bounds: getPositionsBounds(positions), positions, children: null });
     }
   }
-  return { chunks, bounds: mergeBounds(chunks.map(({ bounds }) => bounds)) };
+  return createRootNode(leaves);
 });
 
-export function getPolygonBounds(rings: readonly Ring[]): Bounds {
-  return getEdgeIndex(rings).bounds;
+function createRootNode(nodes: EdgeNode[]): EdgeNode {
+  if (nodes.length <= BRANCH_CHILD_COUNT) {
+    return {
+      bounds: mergeBounds(nodes.map(({ bounds }) => bounds)),
+      positions: null,
+      children: nodes,
+    };
+  }
+  const branches: EdgeNode[] = [];
+  for (let index = 0; index < nodes.length; index += BRANCH_CHILD_COUNT) {
+    branches.push(createRootNode(nodes.slice(index, index + BRANCH_CHILD_COUNT)));
+  }
+  return createRootNode(branches);
 }
 
-/** Whether an edge whose bounding box intersects `bounds` passes `predicate`. */
+export function getPolygonBounds(rings: readonly Ring[]): Bounds {
+  return getEdgeTree(rings).bounds;
+}
+
+export function countVertices(rings: readonly Ring[]): number {
+  return rings.reduce((count, ring) => count + ring.length, 0);
+}
+
+/**
+ * Whether an edge whose bounding box intersects `bounds` passes `predicate`. `canSkipBounds` tells
+ * that no edge inside its argument can pass.
+ */
 export function hasEdgeInBounds(
   rings: readonly Ring[],
   bounds: Bounds,
   predicate: (edge: Edge) => boolean,
+  canSkipBounds?: (nodeBounds: Bounds) => boolean,
+): boolean {
+  function hasEdgeInNode(node: EdgeNode): boolean {
+    if (!intersectsBounds(node.bounds, bounds) || canSkipBounds?.(node.bounds)) return false;
+    return node.children
+      ? node.children.some(hasEdgeInNode)
+      : hasEdgeInPolyline(node.positions, bounds, predicate);
+  }
+  return hasEdgeInNode(getEdgeTree(rings));
+}
+
+function hasEdgeInPolyline(
+  positions: Position[],
+  bounds: Bounds,
+  predicate: (edge: Edge) => boolean,
 ): boolean {
   const [west, south, east, north] = bounds;
-  for (const chunk of getEdgeIndex(rings).chunks) {
-    if (!intersectsBounds(chunk.bounds, bounds)) continue;
-    let start: Position | undefined;
-    for (const end of chunk.positions) {
-      if (
-        start !== undefined &&
-        (start[1] >= south || end[1] >= south) &&
-        (start[1] <= north || end[1] <= north) &&
-        (start[0] >= west || end[0] >= west) &&
-        (start[0] <= east || end[0] <= east) &&
-        predicate({ start, end })
-      ) {
-        return true;
-      }
-      start = end;
+  for (let index = 1; index < positions.length; index++) {
+    const start = positions[index - 1]!;
+    const end = positions[index]!;
+    if (
+      (start[1] >= south || end[1] >= south) &&
+      (start[1] <= north || end[1] <= north) &&
+      (start[0] >= west || end[0] >= west) &&
+      (start[0] <= east || end[0] <= east) &&
+      predicate({ start, end })
+    ) {
+      return true;
     }
   }
   return false;

@@ -1,16 +1,19 @@
 // server/clearway/checks/geometry.py is the server's counterpart.
 import type { Area } from '../../types/api';
 import type { Bounds, Position, Ring } from '../../types/geometry';
-import { intersectsBounds } from './bounds';
+import { getBoundsDistanceM, intersectsBounds } from './bounds';
 import { getCircleBounds } from './circle';
 import { createRuler } from './distance';
-import { getEdgeBounds, getEdgeDistanceM, intersectsEdge } from './edge';
+import { type Edge, getEdgeBounds, getEdgeDistanceM, intersectsEdge } from './edge';
 import {
   findEdgesInBounds,
   getPolygonBounds,
   hasEdgeInBounds,
   isPositionInPolygon,
 } from './polygon';
+
+/** Leaves an edge that exactly touches a circle to the test of its own distance. */
+const ROUNDING_MARGIN_M = 0.001;
 
 /** An area, prepared for tests against many polygons. */
 interface Shape {
@@ -41,10 +44,12 @@ export function isShapeInsidePolygon(shape: Shape, rings: readonly Ring[]): bool
 function createCircleShape(center: Position, radiusM: number): Shape {
   const bounds = getCircleBounds(center, radiusM);
   const ruler = createRuler(center[1]);
+  const isEdgeInRange = (edge: Edge) => getEdgeDistanceM(edge, center, ruler) <= radiusM;
+  const isOutOfRange = (nodeBounds: Bounds) =>
+    getBoundsDistanceM(nodeBounds, center, ruler) > radiusM + ROUNDING_MARGIN_M;
   return {
     bounds,
-    intersectsBoundary: (rings) =>
-      hasEdgeInBounds(rings, bounds, (edge) => getEdgeDistanceM(edge, center, ruler) <= radiusM),
+    intersectsBoundary: (rings) => hasEdgeInBounds(rings, bounds, isEdgeInRange, isOutOfRange),
     hasReferencePositionIn: (rings) => isPositionInPolygon(center, rings),
   };
 }

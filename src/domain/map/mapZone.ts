@@ -1,15 +1,29 @@
 import { MAX_HEIGHT_M } from '../../constants/limits';
 import type { Zone } from '../../types/api';
-import type { Bounds } from '../../types/geometry';
-import { type Airspace, getVolumeBounds, getZoneBounds } from '../airspace/airspace';
+import type { Bounds, Position } from '../../types/geometry';
+import { getVolumeBounds, getZoneBounds } from '../airspace/airspace';
 import { overlapsHeightBand } from '../airspace/heightBand';
+import { getBoundsCenter } from '../geometry/bounds';
 import { memoizeByIdentity } from '../geometry/memoize';
-import { getScreenExtentDeg } from './zoom';
+import { getZoneLayer, type ZoneLayer } from './zoneLayer';
+import { getScreenExtentDeg, projectLatitude } from './zoom';
+
+/** Represents a zone, or one volume of it, in a cluster. */
+export interface ZonePoint {
+  zone: Zone;
+  layer: ZoneLayer;
+  bounds: Bounds;
+  position: Position;
+  projectedLatitude: number;
+}
 
 /** A zone with the values that the map derives from it, whatever the viewport and filter are. */
 export interface MapZone {
   zone: Zone;
   bounds: Bounds;
+  point: ZonePoint;
+  /** The screen extent of `bounds`. */
+  totalExtentDeg: number;
   /** The screen extent of the largest volume. */
   extentDeg: number;
   /** False when every volume is above the highest possible flight. */
@@ -17,17 +31,30 @@ export interface MapZone {
 }
 
 /** In order of priority for the polygon budget: reachable zones first, then the largest. */
-export const getMapZones = memoizeByIdentity((airspace: Airspace): MapZone[] =>
-  airspace.zones
+export const getMapZones = memoizeByIdentity((zones: Zone[]): MapZone[] =>
+  zones
     .map(createMapZone)
     .sort((a, b) => Number(b.isReachable) - Number(a.isReachable) || b.extentDeg - a.extentDeg),
 );
 
+export const getVolumePoints = memoizeByIdentity((zone: Zone): ZonePoint[] =>
+  zone.volumes.map((volume) => createZonePoint(zone, getVolumeBounds(volume))),
+);
+
 function createMapZone(zone: Zone): MapZone {
+  const bounds = getZoneBounds(zone);
   return {
     zone,
-    bounds: getZoneBounds(zone),
+    bounds,
+    point: createZonePoint(zone, bounds),
+    totalExtentDeg: getScreenExtentDeg(bounds),
     extentDeg: Math.max(...zone.volumes.map(getVolumeBounds).map(getScreenExtentDeg)),
     isReachable: zone.volumes.some((volume) => overlapsHeightBand(volume, MAX_HEIGHT_M)),
   };
+}
+
+function createZonePoint(zone: Zone, bounds: Bounds): ZonePoint {
+  const position = getBoundsCenter(bounds);
+  const projectedLatitude = projectLatitude(position[1]);
+  return { zone, layer: getZoneLayer(zone), bounds, position, projectedLatitude };
 }

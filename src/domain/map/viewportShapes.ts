@@ -38,7 +38,7 @@ export function getViewportShapes(
   selectedZoneId: string | null,
 ): ViewportShapes {
   const camera = createCamera(viewport);
-  const mapZones = getMapZones(scene.airspace).filter(
+  const mapZones = getMapZones(scene.airspace.zones).filter(
     ({ zone, bounds }) =>
       intersectsBounds(bounds, camera.cullingBounds) && isZoneVisible(scene, zone),
   );
@@ -50,7 +50,7 @@ export function getViewportShapes(
     polygons: footprints
       .map((footprint) => createZonePolygon(scene, footprint, camera.zoom))
       .sort((a, b) => STRICTNESS_BY_LAYER[a.layer] - STRICTNESS_BY_LAYER[b.layer]),
-    clusters: clusterZones(scene.airspace, undrawnZones, camera),
+    clusters: clusterZones(undrawnZones, camera),
   };
 }
 
@@ -72,10 +72,11 @@ function selectFootprints(
   }
 
   const minExtentDeg = MIN_POLYGON_SIZE_PX * getDegreesPerPixel(camera.zoom);
+  const largeZones = mapZones.filter(({ extentDeg }) => extentDeg >= minExtentDeg);
   for (const priorityBounds of [camera.screenBounds, camera.cullingBounds]) {
-    for (const { zone, bounds, extentDeg } of mapZones) {
+    for (const { zone, bounds } of largeZones) {
       if (budget.isFull()) break;
-      if (extentDeg < minExtentDeg || !intersectsBounds(bounds, priorityBounds)) continue;
+      if (!intersectsBounds(bounds, priorityBounds)) continue;
       if (zone === selectedZone || drawnZones.has(zone)) continue;
       const footprints = findFootprintsInBounds(zone, camera.cullingBounds);
       if (budget.tryAddFootprints(footprints)) drawnZones.add(zone);

@@ -1,17 +1,15 @@
 import Supercluster from 'supercluster';
 
+import type { Zone } from '../../types/api';
 import type { Bounds, Position } from '../../types/geometry';
-import { type Airspace, getVolumeBounds } from '../airspace/airspace';
 import { clipBounds, getBoundsCenter, intersectsBounds, mergeBounds } from '../geometry/bounds';
 import type { Camera } from './camera';
-import { getMapZones, type MapZone } from './mapZone';
-import { getZoneLayer, STRICTNESS_BY_LAYER, type ZoneLayer } from './zoneLayer';
-import { getDegreesPerPixel, getScreenExtentDeg, memoizeByZoom, TILE_SIZE_PX } from './zoom';
+import { getVolumePoints, type MapZone, type ZonePoint } from './mapZone';
+import { STRICTNESS_BY_LAYER, type ZoneLayer } from './zoneLayer';
+import { getDegreesPerPixel, TILE_SIZE_PX } from './zoom';
 
 /** At least 45 px on screen between two zoom levels, which is more than a touch target. */
 const CLUSTER_RADIUS_PX = 64;
-/** Without a JIT, Supercluster takes a noticeable part of a frame for more points than this. */
-const MAX_UNCACHED_ZONE_COUNT = 200;
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
 export interface ZoneCluster {
@@ -24,51 +22,39 @@ export interface ZoneCluster {
   bounds: Bounds;
 }
 
-/** A zone, or one volume of it. */
-interface ZonePoint {
-  mapZone: MapZone;
-  layer: ZoneLayer;
-  position: Position;
-  bounds: Bounds;
-}
-
 /** Never empty. */
 type PointGroup = ZonePoint[];
 
-const getAirspaceGroups = memoizeByZoom((airspace: Airspace, zoom: number): PointGroup[] =>
-  mergeNearbyGroups(createSinglePointGroups(getMapZones(airspace), zoom), zoom),
-);
-
-export function clusterZones(
-  airspace: Airspace,
-  mapZones: MapZone[],
-  camera: Camera,
-): ZoneCluster[] {
+export function clusterZones(mapZones: MapZone[], camera: Camera): ZoneCluster[] {
   const { zoom, screenBounds, cullingBounds } = camera;
-  const candidateGroups =
-    mapZones.length > MAX_UNCACHED_ZONE_COUNT
-      ? getAirspaceGroups(airspace, zoom)
-      : createSinglePointGroups(mapZones, zoom);
-  const includedZones = new Set(mapZones);
-  const isPointIncluded = ({ mapZone, bounds }: ZonePoint) =>
-    includedZones.has(mapZone) && intersectsBounds(bounds, cullingBounds);
-  const groups = candidateGroups
-    .map((points) => points.filter(isPointIncluded))
-    .filter((points) => points.length > 0);
+  const radiusDeg = CLUSTER_RADIUS_PX * getDegreesPerPixel(zoom);
+  const groups = groupByGridCell(listPoints(mapZones, radiusDeg, cullingBounds), radiusDeg);
   return mergeNearbyGroups(groups, zoom).map((points) => createZoneCluster(points, screenBounds));
 }
 
 /** A zone has one point, or one for each volume when they span more than a cluster does. */
-function createSinglePointGroups(mapZones: MapZone[], zoom: number): PointGroup[] {
-  const clusterRadiusDeg = CLUSTER_RADIUS_PX * getDegreesPerPixel(zoom);
-  return mapZones.flatMap((mapZone) => {
-    const layer = getZoneLayer(mapZone.zone);
-    const isCompact = getScreenExtentDeg(mapZone.bounds) < clusterRadiusDeg;
-    const boundsList = isCompact ? [mapZone.bounds] : mapZone.zone.volumes.map(getVolumeBounds);
-    return boundsList.map((bounds) => [
-      { mapZone, layer, position: getBoundsCenter(bounds), bounds },
-    ]);
+function listPoints(mapZones: MapZone[], radiusDeg: number, cullingBounds: Bounds): ZonePoint[] {
+  const points: ZonePoint[] = [];
+  const isInView = ({ bounds }: ZonePoint) => intersectsBounds(bounds, cullingBounds);
+  mapZones.forEach(({ zone, point, totalExtentDeg }) => {
+    if (totalExtentDeg < radiusDeg) points.push(point);
+    else points.push(...getVolumePoints(zone).filter(isInView));
   });
+  return points;
+}
+
+/** Bounds the input of Supercluster, which without a JIT takes several frames for a country. */
+function groupByGridCell(points: ZonePoint[], cellSizeDeg: number): PointGroup[] {
+  const columnCount = Math.ceil(360 / cellSizeDeg) + 1;
+  const groupsByCellIndex = new Map<number, PointGroup>();
+  points.forEach((point) => {
+    const rowIndex = Math.floor(point.projectedLatitude / cellSizeDeg);
+    const cellIndex = rowIndex * columnCount + Math.floor(point.position[0] / cellSizeDeg);
+    const group = groupsByCellIndex.get(cellIndex);
+    if (group) group.push(point);
+    else groupsByCellIndex.set(cellIndex, [point]);
+  });
+  return [...groupsByCellIndex.values()];
 }
 
 function mergeNearbyGroups(groups: PointGroup[], zoom: number): PointGroup[] {
@@ -87,32 +73,42 @@ function mergeNearbyGroups(groups: PointGroup[], zoom: number): PointGroup[] {
   return clusterIndex.getClusters(WORLD_BOUNDS, zoom).map(({ properties }) => {
     if (!('cluster_id' in properties)) return properties.points;
     const leaves = clusterIndex.getLeaves(properties.cluster_id, Infinity);
-    return leaves.flatMap((leaf) => leaf.properties.points);
+    // `flatMap` copies one element at a time.
+    return new Array<ZonePoint>().concat(...leaves.map((leaf) => leaf.properties.points));
   });
 }
 
 function createZoneCluster(points: PointGroup, screenBounds: Bounds): ZoneCluster {
   const centroid = getCentroid(points);
-  const zoneCount = new Set(points.map(({ mapZone }) => mapZone)).size;
-  const layer = [...new Set(points.map((point) => point.layer))].reduce((a, b) =>
-    STRICTNESS_BY_LAYER[a] > STRICTNESS_BY_LAYER[b] ? a : b,
-  );
+  const zones = new Set<Zone>();
+  const boundsList: Bounds[] = [];
+  let layer: ZoneLayer = 'notice';
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index]!;
+    zones.add(point.zone);
+    boundsList.push(point.bounds);
+    if (point.layer !== layer && STRICTNESS_BY_LAYER[point.layer] > STRICTNESS_BY_LAYER[layer]) {
+      layer = point.layer;
+    }
+  }
   return {
-    key: `${centroid.join(',')}:${layer}:${zoneCount}`,
-    position: getMarkerPosition(points, centroid, screenBounds),
-    zoneCount,
+    key: `${centroid.join(',')}:${layer}:${zones.size}`,
+    position: getMarkerPosition(boundsList, centroid, screenBounds),
+    zoneCount: zones.size,
     layer,
-    bounds: mergeBounds(points.map(({ bounds }) => bounds)),
+    bounds: mergeBounds(boundsList),
   };
 }
 
 /** Returns `centroid`, unless it is off screen while some of the zones are on screen. */
-function getMarkerPosition(points: PointGroup, centroid: Position, screenBounds: Bounds): Position {
+function getMarkerPosition(
+  boundsList: Bounds[],
+  centroid: Position,
+  screenBounds: Bounds,
+): Position {
   if (intersectsBounds([...centroid, ...centroid], screenBounds)) return centroid;
 
-  const onScreenBounds = points
-    .map(({ bounds }) => bounds)
-    .filter((bounds) => intersectsBounds(bounds, screenBounds));
+  const onScreenBounds = boundsList.filter((bounds) => intersectsBounds(bounds, screenBounds));
   if (onScreenBounds.length === 0) return centroid;
   return getBoundsCenter(clipBounds(mergeBounds(onScreenBounds), screenBounds));
 }
@@ -120,7 +116,8 @@ function getMarkerPosition(points: PointGroup, centroid: Position, screenBounds:
 function getCentroid(points: PointGroup): Position {
   let longitudeSum = 0;
   let latitudeSum = 0;
-  for (const { position } of points) {
+  for (let index = 0; index < points.length; index++) {
+    const { position } = points[index]!;
     longitudeSum += position[0];
     latitudeSum += position[1];
   }

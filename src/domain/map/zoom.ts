@@ -23,6 +23,11 @@ export function getLatitudeScale(bounds: Bounds): number {
   return 1 / Math.cos((latitude * Math.PI) / 180);
 }
 
+/** Returns the distance from the equator on screen, in degrees of longitude. */
+export function projectLatitude(latitude: number): number {
+  return (Math.asinh(Math.tan((latitude * Math.PI) / 180)) * 180) / Math.PI;
+}
+
 /** Returns the longer side of `bounds` on screen, in degrees of longitude. */
 export function getScreenExtentDeg(bounds: Bounds): number {
   return Math.max(bounds[2] - bounds[0], (bounds[3] - bounds[1]) * getLatitudeScale(bounds));

@@ -8,6 +8,7 @@ from tempfile import TemporaryDirectory
 from uuid import uuid4
 
 from clearway.context import AppContext, create_context
+from clearway.database import COMMAND_TIMEOUT_S
 from clearway.gateways import create_gateways
 from clearway.gateways.clock import SystemClock
 from clearway.migrations.runner import run_migrations
@@ -46,7 +47,10 @@ async def create_deployment(**variables: str) -> AsyncIterator[Deployment]:
         with TemporaryDirectory(prefix="clearway-") as directory_name:
             directory = Path(directory_name)
             environment = _create_defaults(directory) | variables | {"DATABASE_URL": database_url}
-            settings = Settings.model_validate(environment)
+            # Bulk seeding can exceed a worker's statement timeout.
+            settings = Settings.model_validate(
+                {**environment, "CLEARWAY_DATABASE_TIMEOUT_S": COMMAND_TIMEOUT_S}, extra="ignore"
+            )
             context = create_context(settings, create_gateways(settings, SystemClock()))
             try:
                 yield Deployment(directory, environment, context)

@@ -2,31 +2,34 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import partial
 from typing import TypeVar
 
 from sqlalchemy import URL, ColumnElement, Connection, NullPool, create_engine, func, make_url
 from sqlalchemy.exc import ArgumentError, DBAPIError
-from sqlalchemy.ext.asyncio import create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import SQLModel, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
+from clearway.database_connection import CONNECT_TIMEOUT_S, open_connection
 from clearway.errors import StartupError
 
-CONNECT_TIMEOUT_S = 5
+# A command can wait for the feed lock of a worker's ingestion.
+COMMAND_TIMEOUT_S = 600
 
 RowT = TypeVar("RowT", bound=SQLModel)
 
 
 class Database:
-    """A worker's connection pool. It connects on first use."""
+    """A worker's connection pools. They connect on first use."""
 
-    def __init__(self, database_url: str) -> None:
-        self._engine = create_async_engine(
-            parse_database_url(database_url), pool_pre_ping=True, hide_parameters=True
-        )
-        self._snapshot_engine = self._engine.execution_options(
-            isolation_level="REPEATABLE READ", postgresql_readonly=True
+    def __init__(self, database_url: str, timeout_s: float = COMMAND_TIMEOUT_S) -> None:
+        """`timeout_s` limits each statement and each wait for a pooled connection."""
+        self._engine = _create_engine(database_url, timeout_s, pool_size=5, max_overflow=10)
+        self._snapshot_engine = _create_snapshot_engine(self._engine)
+        self._reserved_engine = _create_snapshot_engine(
+            _create_engine(database_url, timeout_s, pool_size=3, max_overflow=0)
         )
 
     def create_session(self) -> AsyncSession:
@@ -36,8 +39,34 @@ class Database:
         """Return a read-only session whose queries all see the same committed state."""
         return AsyncSession(self._snapshot_engine)
 
+    def create_reserved_session(self) -> AsyncSession:
+        """Return a snapshot session from a separate pool, for short reads of zones and events.
+
+        Writes that wait for a lock, and exports, can occupy the whole main pool.
+        """
+        return AsyncSession(self._reserved_engine)
+
     async def close_connections(self) -> None:
         await self._engine.dispose()
+        await self._reserved_engine.dispose()
+
+
+def _create_engine(
+    database_url: str, timeout_s: float, *, pool_size: int, max_overflow: int
+) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(database_url),
+        async_creator=partial(open_connection, database_url, timeout_s),
+        pool_size=pool_size,
+        max_overflow=max_overflow,
+        pool_timeout=timeout_s,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+
+
+def _create_snapshot_engine(engine: AsyncEngine) -> AsyncEngine:
+    return engine.execution_options(isolation_level="REPEATABLE READ", postgresql_readonly=True)
 
 
 def parse_database_url(database_url: str) -> URL:

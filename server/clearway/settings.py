@@ -30,6 +30,9 @@ class Settings(DatabaseSettings):
     ingestion_interval_s: int = Field(
         default=300, ge=1, validation_alias="CLEARWAY_INGESTION_INTERVAL_S"
     )
+    database_timeout_s: int = Field(
+        default=30, ge=1, le=3600, validation_alias="CLEARWAY_DATABASE_TIMEOUT_S"
+    )
     # RFC 7518 requires an HS256 key of at least 256 bits.
     signing_secret: str = Field(
         min_length=32, validation_alias="CLEARWAY_SIGNING_SECRET", repr=False

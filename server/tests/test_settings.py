@@ -21,6 +21,7 @@ def test_settings_come_from_environment():
         "database_url": "postgresql:///clearway",
         "country_config_path": Path("country.toml"),
         "ingestion_interval_s": 60,
+        "database_timeout_s": 30,
         "signing_secret": "s" * 32,
         "upload_directory": Path("uploads"),
         "smtp_host": "127.0.0.1",

@@ -4,16 +4,15 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
-from psycopg import AsyncConnection
-
 from clearway.broadcasts import BROADCAST_CHANNEL
 from clearway.context import AppContext
-from clearway.database import CONNECT_TIMEOUT_S
+from clearway.database_connection import open_connection
 from clearway.live.dispatch import dispatch_broadcast
 from clearway.live.schemas import CloseCode
 from clearway.logs import logger
 
 RECONNECT_DELAY_S = 1
+HEARTBEAT_INTERVAL_S = 5
 
 
 @asynccontextmanager
@@ -39,21 +38,20 @@ async def _maintain_connection(context: AppContext) -> None:
 
 
 async def _receive_broadcasts(context: AppContext) -> None:
-    hub = context.live_hub
-    # The connection only reads, so without keepalives it would never detect a dead peer.
-    connection = await AsyncConnection.connect(
-        context.settings.database_url,
-        autocommit=True,
-        connect_timeout=CONNECT_TIMEOUT_S,
-        keepalives_idle=10,
-        keepalives_interval=5,
-        keepalives_count=3,
-    )
-    async with connection, aclosing(connection.notifies()) as broadcasts:
-        await connection.execute(f"LISTEN {BROADCAST_CHANNEL}")
-        hub.listening.set()
-        async for broadcast in broadcasts:
-            if hub.has_subscriptions():
-                now = context.gateways.clock.now()
-                async with context.database.create_session() as session:
-                    await dispatch_broadcast(session, hub, broadcast.payload, now)
+    connection = await open_connection(context.settings.database_url, HEARTBEAT_INTERVAL_S)
+    async with connection:
+        await connection.set_autocommit(True)
+        while True:
+            # A repeated LISTEN has no effect, but fails if the server has stopped responding.
+            await connection.execute(f"LISTEN {BROADCAST_CHANNEL}")
+            context.live_hub.listening.set()
+            async with aclosing(connection.notifies(timeout=HEARTBEAT_INTERVAL_S)) as broadcasts:
+                async for broadcast in broadcasts:
+                    await _dispatch_payload(context, broadcast.payload)
+
+
+async def _dispatch_payload(context: AppContext, payload: str) -> None:
+    if context.live_hub.has_subscriptions():
+        now = context.gateways.clock.now()
+        async with context.database.create_reserved_session() as session:
+            await dispatch_broadcast(session, context.live_hub, payload, now)

@@ -33,7 +33,11 @@ async def lock_current_revision(session: AsyncSession) -> int:
 
 async def create_revision(session: AsyncSession) -> ZoneRevision:
     """Increment the counter, which stays locked until the transaction of `session` ends."""
-    result = await session.exec(select(ZoneRevisionCounter).with_for_update())
+    # Row share locks bypass a waiting writer, so overlapping submissions would starve it. Table
+    # locks are granted in order, and this mode still admits plain reads.
+    connection = await session.connection()
+    await connection.exec_driver_sql("LOCK TABLE zone_revision_counter IN EXCLUSIVE MODE")
+    result = await session.exec(select(ZoneRevisionCounter))
     counter = result.one()
     revision = ZoneRevision(number=counter.revision + 1)
     session.add(revision)

@@ -16,13 +16,13 @@ async def run_race(database, first, second, *, blocked_table):
     async with database.create_session() as session:
         await session.exec(text(f"LOCK TABLE {blocked_table} IN SHARE MODE"))
         first_task = asyncio.create_task(first)
-        await _wait_until_blocked(database, waiter_count=1)
+        await wait_until_blocked(database, waiter_count=1)
         second_task = asyncio.create_task(second)
-        await _wait_until_blocked(database, waiter_count=2)
+        await wait_until_blocked(database, waiter_count=2)
     return await asyncio.gather(first_task, second_task)
 
 
-async def _wait_until_blocked(database, waiter_count):
+async def wait_until_blocked(database, waiter_count):
     async with asyncio.timeout(LOCK_WAIT_TIMEOUT_S), database.create_session() as session:
         while await session.scalar(WAITER_COUNT_QUERY) < waiter_count:
             # pg_stat_activity is cached for the length of a transaction.

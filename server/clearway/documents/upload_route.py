@@ -15,6 +15,8 @@ from clearway.context import get_app_context
 from clearway.documents.file_inspection import MAX_FILE_SIZE_BYTES, FileTooLargeError
 from clearway.documents.uploads import enforce_document_limit
 from clearway.errors import create_field_error
+from clearway.gateways.file_storage import StorageError
+from clearway.logs import logger
 from clearway.pilots.membership import find_member, require_member
 
 
@@ -35,6 +37,10 @@ class UploadRoute(APIRoute):
             except HTTPException as error:
                 if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
                     raise FileTooLargeError from error
+                # Starlette spools a file of over 1 MiB to the temporary directory.
+                if isinstance(error.__cause__, OSError):
+                    logger.error("upload_spooling_failed", reason=repr(error.__cause__))
+                    raise StorageError from error
                 raise create_field_error("body", "multipartInvalid", error.detail) from error
 
         return handle_upload

@@ -56,6 +56,7 @@ class DiskFileStorage:
                 # The file that this one replaces is deleted next.
                 await file.flush()
                 await asyncio.to_thread(os.fsync, file.fileno())
+            await asyncio.to_thread(self._sync_directory)
         except OSError as error:
             logger.error("file_write_failed", reason=repr(error))
             with suppress(OSError):
@@ -65,7 +66,7 @@ class DiskFileStorage:
 
     async def open_file(self, file_ref: str) -> AsyncIterator[bytes]:
         try:
-            return _read_chunks(await aiofiles.open(self._directory / file_ref, "rb"))
+            return read_chunks(await aiofiles.open(self._directory / file_ref, "rb"))
         except OSError as error:
             logger.error("file_read_failed", reason=repr(error))
             raise StorageError from error
@@ -77,6 +78,14 @@ class DiskFileStorage:
     async def list_files(self, saved_before: datetime) -> set[str]:
         return await asyncio.to_thread(self._scan_directory, saved_before)
 
+    def _sync_directory(self) -> None:
+        """A file's own fsync does not make its directory entry survive a power failure."""
+        descriptor = os.open(self._directory, os.O_RDONLY)
+        try:
+            os.fsync(descriptor)
+        finally:
+            os.close(descriptor)
+
     def _scan_directory(self, saved_before: datetime) -> set[str]:
         file_refs = set()
         for path in self._directory.glob(FILE_REF_GLOB):
@@ -86,7 +95,7 @@ class DiskFileStorage:
         return file_refs
 
 
-async def _read_chunks(file: AsyncBufferedReader) -> AsyncIterator[bytes]:
+async def read_chunks(file: AsyncBufferedReader) -> AsyncIterator[bytes]:
     try:
         while chunk := await file.read(CHUNK_SIZE_BYTES):
             yield chunk

@@ -20,7 +20,11 @@ from clearway.notifications.push_tokens import delete_push_token
 from clearway.notifications.rendering import create_excerpt, render_notification
 
 POLL_INTERVAL_S = 1
-DELIVERY_LIFETIME = timedelta(hours=24)
+# A late push would look like a current alert. An email must outlast an outage over a weekend.
+DELIVERY_LIFETIMES = {
+    DeliveryChannel.PUSH: timedelta(hours=24),
+    DeliveryChannel.EMAIL: timedelta(days=7),
+}
 # A batch is sent concurrently. Each email occupies a thread and an SMTP connection.
 BATCH_SIZES = {DeliveryChannel.PUSH: 50, DeliveryChannel.EMAIL: 2}
 
@@ -80,7 +84,7 @@ async def _attempt_delivery(
         notification_id=str(delivery.notification.id),
         attempt_count=delivery.attempt_count,
     )
-    if context.gateways.clock.now() >= delivery.notification.sent_at + DELIVERY_LIFETIME:
+    if context.gateways.clock.now() >= delivery.notification.sent_at + DELIVERY_LIFETIMES[channel]:
         log.error("delivery_expired")
         return True
     try:

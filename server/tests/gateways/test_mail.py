@@ -1,3 +1,6 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from clearway.gateways.mail import Mail, MailError, SmtpMailSender
@@ -46,3 +49,14 @@ async def test_untrusted_certificate_raises_mail_error(send_mail, monkeypatch):
 
     with pytest.raises(MailError):
         await send_mail()
+
+
+def test_delivery_does_not_use_default_executor(send_mail, smtp_server):
+    closed_executor = ThreadPoolExecutor()
+    closed_executor.shutdown()
+
+    with asyncio.Runner(loop_factory=asyncio.new_event_loop) as runner:
+        runner.get_loop().set_default_executor(closed_executor)
+        runner.run(send_mail())
+
+    assert len(smtp_server.messages) == 1

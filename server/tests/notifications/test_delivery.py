@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 
 from clearway.context import get_app_context
-from clearway.notifications.delivery import DELIVERY_LIFETIME, deliver_batch, run_delivery_loops
+from clearway.notifications.delivery import DELIVERY_LIFETIMES, deliver_batch, run_delivery_loops
 from clearway.notifications.enums import DeliveryChannel
 from clearway.notifications.outbox import LEASE_DURATION, claim_deliveries
 from tests.support.clock import NOW
@@ -84,7 +84,7 @@ async def test_push_is_retried_after_server_error(context, database, user, clock
 
 
 async def test_expired_push_is_not_sent(context, database, user, push_relay):
-    await notify_user(database, user, now=NOW - DELIVERY_LIFETIME)
+    await notify_user(database, user, now=NOW - DELIVERY_LIFETIMES[PUSH])
 
     await deliver_batch(context, PUSH)
 
@@ -182,6 +182,17 @@ async def test_email_is_retried_after_failure(context, database, user, clock, ma
     [mail] = mail_sender.mails
     assert mail.recipient == user.email
     assert "Land {now}" in mail.body
+
+
+@pytest.mark.parametrize(("outage_days", "expected_count"), [(3, 1), (7, 0)])
+async def test_email_is_retried_for_seven_days(
+    context, database, user, mail_sender, outage_days, expected_count
+):
+    await notify_user(database, user, now=NOW - timedelta(days=outage_days), sends_email=True)
+
+    await deliver_batch(context, EMAIL)
+
+    assert len(mail_sender.mails) == expected_count
 
 
 async def test_ordinary_notice_queues_no_email(context, database, user):

@@ -18,8 +18,10 @@ export function buildClearance(overrides: Partial<Clearance> = {}): Clearance {
     lng: 6.095,
     status: 'pending',
     expiresAt: '2027-01-09T13:40:00Z',
+    decidedAt: isGranted || overrides.status === 'refused' ? REQUESTED_AT : null,
     validFrom: isGranted ? REQUESTED_AT : null,
     validUntil: isGranted ? PLAN_END : null,
+    revokedAt: overrides.status === 'revoked' ? REQUESTED_AT : null,
     reason: null,
     ...overrides,
   };

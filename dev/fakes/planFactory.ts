@@ -100,6 +100,7 @@ export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
     clearance: null,
     clearanceOpensAt: null,
     landingOrder: null,
+    landingOrders: overrides.landingOrder ? [overrides.landingOrder] : [],
     logCount: 0,
     availableActions: OWNER_ACTIONS_BY_STATUS[status],
     events,
@@ -118,7 +119,6 @@ export function buildPlanReview(overrides: ReviewOverrides = {}): PlanReview {
   return {
     operator: buildOperator(),
     pilot: { ...pilot, email: pilot.inviteEmail },
-    drone: buildDrone(),
     documents: [buildDocument({ availableActions: [] })],
     overlappingPlans: [],
     isOwnOperator: false,

@@ -32,6 +32,8 @@ async def shift_plan(
         .values(
             requested_at=col(ClearanceRow.requested_at) + offset,
             expires_at=col(ClearanceRow.expires_at) + offset,
+            decided_at=col(ClearanceRow.decided_at) + offset,
+            revoked_at=col(ClearanceRow.revoked_at) + offset,
             valid_from=col(ClearanceRow.valid_from) + offset,
             valid_until=col(ClearanceRow.valid_until) + offset,
         )

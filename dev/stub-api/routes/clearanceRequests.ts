@@ -4,7 +4,7 @@ import type { LandingOrder } from '../../../src/types/api';
 import { buildClearance } from '../../fakes/clearanceFactory';
 import { getPage } from '../pagination';
 import { getPlan, savePlan } from '../planRecords';
-import { getRecord, type StubRecords } from '../records';
+import { getRecord, type StubRecords, upsertRecord } from '../records';
 import type { Handlers } from '../routeTypes';
 
 export type ClearanceRequestHandlers = Handlers<'/plans/{id}/clearance' | '/landing-orders'>;
@@ -36,7 +36,9 @@ export const clearanceRequestHandlers: ClearanceRequestHandlers = {
   'POST /landing-orders/{id}/acknowledge': ({ records, params }) => {
     const order = getRecord(listLandingOrders(records), params.id);
     const landingOrder = { ...order, acknowledgedAt: new Date().toISOString() };
-    savePlan(records, { ...getPlan(records, order.planId), landingOrder });
+    const plan = getPlan(records, order.planId);
+    const landingOrders = upsertRecord(plan.landingOrders, landingOrder);
+    savePlan(records, { ...plan, landingOrder, landingOrders });
     return landingOrder;
   },
 };

@@ -43,18 +43,24 @@ export const liveFlightHandlers: LiveFlightHandlers = {
         landingOrder?.acknowledgedAt === null,
     ),
   'POST /clearances/{id}/grant': ({ records, params }) =>
-    updateClearance(records, params.id, { status: 'granted' }),
+    updateClearance(records, params.id, { status: 'granted', decidedAt: new Date().toISOString() }),
   'POST /clearances/{id}/refuse': ({ records, params, body }) =>
-    updateClearance(records, params.id, { status: 'refused', ...body }),
-  'POST /clearances/{id}/revoke': ({ records, params, body }) =>
-    updateClearance(records, params.id, { status: 'revoked', ...body }),
-  'POST /plans/{id}/landing-order': ({ records, params, body }) =>
-    savePlan(records, {
-      ...getPlan(records, params.id),
-      landingOrder: buildLandingOrder({
-        ...body,
-        planId: params.id,
-        issuedAt: new Date().toISOString(),
-      }),
+    updateClearance(records, params.id, {
+      status: 'refused',
+      decidedAt: new Date().toISOString(),
+      ...body,
     }),
+  'POST /clearances/{id}/revoke': ({ records, params, body }) =>
+    updateClearance(records, params.id, {
+      status: 'revoked',
+      revokedAt: new Date().toISOString(),
+      ...body,
+    }),
+  'POST /plans/{id}/landing-order': ({ records, params, body }) => {
+    const plan = getPlan(records, params.id);
+    const issuedAt = new Date().toISOString();
+    const landingOrder = buildLandingOrder({ ...body, planId: plan.id, issuedAt });
+    const landingOrders = [...plan.landingOrders, landingOrder];
+    return savePlan(records, { ...plan, landingOrder, landingOrders });
+  },
 };

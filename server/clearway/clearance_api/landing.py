@@ -9,13 +9,14 @@ from clearway.auth.models import UserRow
 from clearway.clearance_api.schemas import LandingOrderRequest
 from clearway.clearances.enums import LandingCause
 from clearway.clearances.models import LandingOrderRow
+from clearway.clearances.repository import list_landing_orders
 from clearway.errors import NotFoundError
 from clearway.plans.decisions import lock_reviewed_operator
 from clearway.plans.enums import PlanStatus
 from clearway.plans.landing_orders import (
     LandingTarget,
     issue_landing_orders,
-    record_acknowledgement,
+    record_acknowledgements,
 )
 from clearway.plans.models import PlanRow
 from clearway.plans.schedule import lock_plan
@@ -50,6 +51,6 @@ async def acknowledge_landing_order(
     if order is None or order.pilot_user_id != user.id:
         raise NotFoundError("landing order", order_id)
     plan = await lock_plan(session, order.plan_id, now)
-    await session.refresh(order)
-    await record_acknowledgement(session, plan, order, now)
+    orders = await list_landing_orders(session, [plan.id])
+    await record_acknowledgements(session, plan, orders[: order.sequence_number], now)
     return order

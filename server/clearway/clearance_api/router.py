@@ -111,7 +111,7 @@ async def order_landing(
     serializer: SerializerDependency,
     now: NowDependency,
 ) -> PlanDetail:
-    """A plan with an unacknowledged order is returned unchanged."""
+    """The order is stored and sent even if an earlier one is unacknowledged."""
     plan = await landing.order_landing(session, id, reviewer, request, now)
     await session.commit()
     return await serializer.serialize_detail(plan)
@@ -129,6 +129,7 @@ async def list_landing_orders(
 async def acknowledge_landing_order(
     id: UUID, user: UserDependency, session: SessionDependency, now: NowDependency
 ) -> LandingOrder:
+    """Also acknowledges the earlier orders for the same plan."""
     order = await landing.acknowledge_landing_order(session, id, user, now)
     await session.commit()
     return serialize_landing_order(order)

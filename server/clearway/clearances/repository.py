@@ -23,21 +23,28 @@ async def get_latest_clearances(
     session: AsyncSession, plan_ids: Sequence[UUID]
 ) -> dict[UUID, ClearanceRow]:
     """Map plan ids to clearances. Only a plan's latest clearance can be open."""
-    return await _get_latest_rows(session, ClearanceRow, plan_ids)
+    return {row.plan_id: row for row in await _list_rows(session, ClearanceRow, plan_ids)}
 
 
 async def get_latest_landing_orders(
     session: AsyncSession, plan_ids: Sequence[UUID]
 ) -> dict[UUID, LandingOrderRow]:
-    """Map plan ids to orders. Only a plan's latest order can be unacknowledged."""
-    return await _get_latest_rows(session, LandingOrderRow, plan_ids)
+    """Map plan ids to orders. If a plan's latest order is acknowledged, so are the others."""
+    return {order.plan_id: order for order in await list_landing_orders(session, plan_ids)}
 
 
-async def _get_latest_rows(
+async def list_landing_orders(
+    session: AsyncSession, plan_ids: Sequence[UUID]
+) -> Sequence[LandingOrderRow]:
+    """The orders of each plan are oldest first."""
+    return await _list_rows(session, LandingOrderRow, plan_ids)
+
+
+async def _list_rows(
     session: AsyncSession, table: type[RowT], plan_ids: Sequence[UUID]
-) -> dict[UUID, RowT]:
+) -> Sequence[RowT]:
     if not plan_ids:
-        return {}
+        return []
     rows = await session.exec(
         select(table)
         .where(col(table.plan_id) == any_(literal(plan_ids, ARRAY(Uuid))))
@@ -45,4 +52,4 @@ async def _get_latest_rows(
         # A row may have been loaded before its plan was locked.
         .execution_options(populate_existing=True)
     )
-    return {row.plan_id: row for row in rows}
+    return rows.all()

@@ -16,8 +16,12 @@ class Clearance(ApiModel):
     lng: float
     status: ClearanceStatus
     expires_at: datetime = Field(description="When the request expires if it is still pending.")
+    decided_at: datetime | None = Field(description="When it was granted or refused.")
     valid_from: datetime | None = Field(description="Null unless it was granted.")
-    valid_until: datetime | None = Field(description="Null unless it was granted.")
+    valid_until: datetime | None = Field(
+        description="Null unless it was granted. The plan's end, or its earlier completion."
+    )
+    revoked_at: datetime | None
     reason: str | None = Field(description="The approver's reason to refuse or revoke.")
 
 

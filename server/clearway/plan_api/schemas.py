@@ -2,15 +2,14 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from clearway.checks.area import Area
 from clearway.checks.enums import Category, Verdict
 from clearway.checks.schemas import ZoneSummary
 from clearway.clearances.schemas import Clearance, LandingOrder
 from clearway.documents.schemas import Document
-from clearway.drones.schemas import Drone
-from clearway.fields import BLANK_AS_NONE, OptionalName
+from clearway.fields import BLANK_AS_NONE, OptionalName, UtcTime
 from clearway.messages.schemas import Message
 from clearway.operators.schemas import Operator
 from clearway.pagination import Page, PageQuery
@@ -76,6 +75,7 @@ class PlanEvent(ApiModel):
 class PlanDetail(Plan):
     operator_registration_no: str
     events: list[PlanEvent] = Field(description="Oldest first; empty for a draft.")
+    landing_orders: list[LandingOrder] = Field(description="Oldest first.")
     submission_blockers: list[SubmissionBlocker] = Field(description="Empty unless a draft.")
     reviewer_id: UUID | None = Field(
         description="Null while undecided, and after an automatic decision."
@@ -85,10 +85,10 @@ class PlanDetail(Plan):
 
 class PlanQuery(PageQuery):
     tab: PlanTab
-    from_time: AwareDatetime | None = Field(
+    from_time: UtcTime | None = Field(
         default=None, alias="from", description="Only plans that end after this time."
     )
-    to_time: AwareDatetime | None = Field(
+    to_time: UtcTime | None = Field(
         default=None, alias="to", description="Only plans that start before this time."
     )
 
@@ -122,12 +122,11 @@ class QueuePage(Page[QueuePlan]):
 
 
 class PlanReview(ApiModel):
-    """`operator`, `pilot` and `drone` are the current records, not the plan's snapshots."""
+    """`operator` and `pilot` are the current records, not the plan's snapshots."""
 
     plan: PlanDetail
     operator: Operator
     pilot: OwnerContact
-    drone: Drone
     documents: list[Document] = Field(description="The operator's and the pilot's.")
     overlapping_plans: list[Plan]
     is_own_operator: bool = Field(description="The approver belongs to it and cannot decide.")

@@ -8,16 +8,21 @@ from sqlmodel import col, select
 
 from clearway.auth.dependencies import UserDependency
 from clearway.clearances.models import ClearanceRow
-from clearway.clearances.repository import get_latest_clearances, get_latest_landing_orders
+from clearway.clearances.repository import (
+    get_latest_clearances,
+    get_latest_landing_orders,
+    list_landing_orders,
+)
 from clearway.clearances.serialization import serialize_clearance, serialize_landing_order
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency
+from clearway.messages.participants import create_participant
 from clearway.messages.summaries import get_thread_summaries
 from clearway.operators.models import OperatorRow
 from clearway.pilots.membership import Member, find_member
 from clearway.plan_api.preflight import run_preflight
 from clearway.plan_api.schemas import Plan, PlanDetail, PlanEvent
-from clearway.plans.access import get_owner_ids_by_plan_id
+from clearway.plans.access import build_id_filter, build_ownership_filter
 from clearway.plans.enums import PlanAction, PlanActor, PlanStatus, SubmissionBlocker
 from clearway.plans.models import PlanEventRow, PlanRow
 from clearway.plans.schedule import get_clearance_opening_time, list_due_transitions
@@ -35,23 +40,27 @@ class PlanSerializer:
 
     async def serialize_plans(self, plans: Sequence[PlanRow]) -> list[Plan]:
         member = await find_member(self.session, self.viewer)
-        owner_ids_by_plan_id = await get_owner_ids_by_plan_id(self.session, plans)
         plan_ids = [plan.id for plan in plans]
-        threads = await get_thread_summaries(self.session, plan_ids, self.viewer)
-        name_statement = select(OperatorRow.id, OperatorRow.legal_name).where(
-            col(OperatorRow.id).in_({plan.operator_id for plan in plans})
+        participant = create_participant(self.viewer, member)
+        threads = await get_thread_summaries(self.session, plan_ids, participant)
+        ownership_rows = await self.session.exec(
+            select(PlanRow.id, OperatorRow.legal_name, build_ownership_filter(member).is_(True))
+            .join(OperatorRow)
+            .where(build_id_filter(plan_ids))
         )
-        names_by_operator_id = dict((await self.session.exec(name_statement)).all())
+        ownership_by_plan_id = {
+            plan_id: (name, is_owner) for plan_id, name, is_owner in ownership_rows
+        }
         clearances_by_plan_id = await get_latest_clearances(self.session, plan_ids)
         orders_by_plan_id = await get_latest_landing_orders(self.session, plan_ids)
 
         def serialize_plan(plan: PlanRow) -> Plan:
             clearance = clearances_by_plan_id.get(plan.id)
             order = orders_by_plan_id.get(plan.id)
-            is_owner = self.viewer.id in owner_ids_by_plan_id[plan.id]
+            operator_name, is_owner = ownership_by_plan_id[plan.id]
             return Plan(
-                **dict(plan),
-                operator_name=names_by_operator_id[plan.operator_id],
+                **vars(plan),
+                operator_name=operator_name,
                 unread_message_count=threads[plan.id].unread_count,
                 last_message=threads[plan.id].last_message,
                 clearance=serialize_clearance(clearance, self.now) if clearance else None,
@@ -71,10 +80,12 @@ class PlanSerializer:
         )
         events = (await self.session.exec(event_statement)).all()
         operator = await self.session.get_one(OperatorRow, plan.operator_id)
+        orders = await list_landing_orders(self.session, [plan.id]) if summary.landing_order else []
         return PlanDetail(
             **dict(summary),
             operator_registration_no=operator.registration_no,
             events=[PlanEvent(**event.model_dump()) for event in events],
+            landing_orders=[serialize_landing_order(order) for order in orders],
             submission_blockers=await self._list_blockers(plan, operator),
             reviewer_id=_find_reviewer_id(events),
             server_time=self.now,

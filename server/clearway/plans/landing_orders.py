@@ -1,6 +1,7 @@
 """Orders to land an active flight. The plan keeps its status."""
 
-from collections.abc import Sequence
+from collections import Counter
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID, uuid4
@@ -8,10 +9,11 @@ from uuid import UUID, uuid4
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.bulk_writes import insert_rows
 from clearway.checks.schemas import ZoneSummary
 from clearway.clearances.enums import LandingCause
 from clearway.clearances.models import LandingOrderRow
-from clearway.clearances.repository import get_latest_landing_orders
+from clearway.clearances.repository import list_landing_orders
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
 from clearway.pilots.models import PilotRow
@@ -37,51 +39,50 @@ async def issue_landing_orders(
     issuer_id: UUID | None = None,
     reason: str | None = None,
 ) -> None:
-    """The plans must be locked and active. One with an unacknowledged order gets no second."""
+    """The plans must be locked and active."""
     if not targets:
         return
     plans = [target.plan for target in targets]
     plan_ids = [plan.id for plan in plans]
-    latest_orders = await get_latest_landing_orders(session, plan_ids)
+    order_counts = Counter(order.plan_id for order in await list_landing_orders(session, plan_ids))
     pilot_user_ids = await _get_pilot_user_ids(session, plan_ids)
-    orders = []
-    for target in targets:
-        latest_order = latest_orders.get(target.plan.id)
-        if latest_order is None or latest_order.acknowledged_at is not None:
-            orders.append(
-                LandingOrderRow(
-                    id=target.order_id,
-                    plan_id=target.plan.id,
-                    sequence_number=latest_order.sequence_number + 1 if latest_order else 1,
-                    pilot_user_id=pilot_user_ids[target.plan.id],
-                    issuer_id=issuer_id,
-                    cause=cause,
-                    reason=reason,
-                    zones=list(target.zones),
-                    issued_at=now,
-                )
-            )
-    session.add_all(orders)
+    orders = [
+        {
+            "id": target.order_id,
+            "plan_id": target.plan.id,
+            "sequence_number": order_counts[target.plan.id] + 1,
+            "pilot_user_id": pilot_user_ids[target.plan.id],
+            "issuer_id": issuer_id,
+            "cause": cause,
+            "reason": reason,
+            "zones": list(target.zones),
+            "issued_at": now,
+        }
+        for target in targets
+    ]
+    await insert_rows(session, LandingOrderRow, orders)
     await revoke_open_clearances(session, plans, now, revoker_id=issuer_id, reason=reason)
 
-    recipient_ids = await _get_recipient_ids(session, plans, orders)
-    plans_by_id = {plan.id: plan for plan in plans}
+    recipient_ids = await _get_recipient_ids(session, plans, pilot_user_ids)
     notices = [
-        _create_notice(plans_by_id[order.plan_id], order, recipient_ids[order.plan_id])
-        for order in orders
+        _create_notice(target, cause, reason, recipient_ids[target.plan.id]) for target in targets
     ]
     await notify_users(session, notices, now=now)
     await publish_plan_changes(session, plans, recipient_ids)
 
 
-async def record_acknowledgement(
-    session: AsyncSession, plan: PlanRow, order: LandingOrderRow, now: datetime
+async def record_acknowledgements(
+    session: AsyncSession, plan: PlanRow, orders: Iterable[LandingOrderRow], now: datetime
 ) -> None:
-    """`order` must have been read under the row lock of `plan`."""
-    if order.acknowledged_at is None:
+    """`orders` must have been read under the row lock of `plan`."""
+    open_orders = [order for order in orders if order.acknowledged_at is None]
+    if not open_orders:
+        return
+    for order in open_orders:
         order.acknowledged_at = now
-        recipient_ids = await _get_recipient_ids(session, [plan], [order])
-        await publish_plan_changes(session, [plan], recipient_ids)
+    pilot_user_ids = {plan.id: open_orders[-1].pilot_user_id}
+    recipient_ids = await _get_recipient_ids(session, [plan], pilot_user_ids)
+    await publish_plan_changes(session, [plan], recipient_ids)
 
 
 async def _get_pilot_user_ids(
@@ -96,27 +97,29 @@ async def _get_pilot_user_ids(
 
 
 async def _get_recipient_ids(
-    session: AsyncSession, plans: Sequence[PlanRow], orders: Sequence[LandingOrderRow]
+    session: AsyncSession, plans: Sequence[PlanRow], pilot_user_ids: Mapping[UUID, UUID | None]
 ) -> dict[UUID, set[UUID]]:
     """Map each plan to its owners and its pilot, who is no owner after a removal."""
     recipient_ids = await get_owner_ids_by_plan_id(session, plans)
-    for order in orders:
-        if order.pilot_user_id is not None:
-            recipient_ids[order.plan_id].add(order.pilot_user_id)
+    for plan_id, pilot_user_id in pilot_user_ids.items():
+        if pilot_user_id is not None:
+            recipient_ids[plan_id].add(pilot_user_id)
     return recipient_ids
 
 
-def _create_notice(plan: PlanRow, order: LandingOrderRow, user_ids: set[UUID]) -> Notice:
+def _create_notice(
+    target: LandingTarget, cause: LandingCause, reason: str | None, user_ids: set[UUID]
+) -> Notice:
     return Notice(
         user_ids=user_ids,
         kind=NotificationKind.CLEARANCE,
-        template=f"landing_{order.cause.name.lower()}",
+        template=f"landing_{cause.name.lower()}",
         parameters={
-            "purpose": plan.purpose,
-            "reason": order.reason or "",
-            "zone_name": order.zones[0].name if order.zones else "",
+            "purpose": target.plan.purpose,
+            "reason": reason or "",
+            "zone_name": target.zones[0].name if target.zones else "",
         },
         target_type=NotificationTargetType.PLAN,
-        target_id=plan.id,
+        target_id=target.plan.id,
         sends_email=True,
     )

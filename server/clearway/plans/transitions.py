@@ -14,6 +14,7 @@ from clearway.live.events import LiveResource, publish_change
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
 from clearway.plans.access import get_owner_ids_by_plan_id
+from clearway.plans.clearance_completion import end_granted_clearances
 from clearway.plans.clearance_revocation import revoke_open_clearances
 from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanEventRow, PlanRow
@@ -49,7 +50,7 @@ async def transition_plans(
     """Apply `transitions` in order, with their events, notifications and live changes.
 
     The caller holds each plan's row lock and commits. Only a plan's last transition notifies.
-    A plan that loses its approval also loses its clearance.
+    A plan that completes or loses its approval also loses its clearance.
     """
     if not transitions:
         return
@@ -64,6 +65,7 @@ async def transition_plans(
         if event["from_status"] == PlanStatus.APPROVED and transition.to_status != PlanStatus.ACTIVE
     ]
     await revoke_open_clearances(session, withdrawn_plans, now)
+    await end_granted_clearances(session, plans)
     owner_ids_by_plan_id = await get_owner_ids_by_plan_id(session, plans)
     notices = [
         _create_notice(transition, owner_ids_by_plan_id[transition.plan.id])

@@ -23,6 +23,7 @@ from tests.support.plan_requests import (
     submit_plan,
 )
 
+FLIGHT_TIMES = {"actualStart": "2026-06-15T12:00:00Z", "actualEnd": "2026-06-15T12:10:00Z"}
 HELIPORT_FEED_TABLE = format_feed_table(
     rules_toml='rules = [{ match = { identifier = "NEW" }, set = { heliport_clearance = true } }]'
 )
@@ -50,6 +51,67 @@ async def test_late_job_dates_activation_at_start(database, clock, owner, cleare
 
     events = (await fetch_plan(owner, cleared_plan))["events"]
     assert (events[2]["toStatus"], events[2]["occurredAt"]) == ("active", cleared_plan["start"])
+
+
+@pytest.mark.parametrize("action", ["grant", "refuse"])
+async def test_clearance_has_decision_time(clock, approver, requested_plan, action):
+    clock.advance_time(timedelta(minutes=2))
+
+    plan = read_body(await decide_clearance(approver, requested_plan, action))
+
+    assert plan["clearance"]["decidedAt"] == "2026-06-15T11:47:00Z"
+
+
+async def test_revocation_keeps_decision_time(clock, approver, cleared_plan):
+    clock.advance_time(timedelta(minutes=2))
+
+    clearance = read_body(await decide_clearance(approver, cleared_plan, "revoke"))["clearance"]
+
+    assert clearance["decidedAt"] == "2026-06-15T11:45:00Z"
+    assert clearance["revokedAt"] == "2026-06-15T11:47:00Z"
+
+
+async def test_log_ends_clearance(clock, owner, active_plan):
+    clock.advance_time(timedelta(minutes=20))
+
+    await create_log(owner, planId=active_plan["id"], **FLIGHT_TIMES)
+
+    clearance = (await fetch_plan(owner, active_plan))["clearance"]
+    assert (clearance["status"], clearance["validUntil"]) == ("ended", "2026-06-15T12:20:00Z")
+
+
+@pytest.mark.parametrize(
+    ("start", "expected_deviations"), [("12:15", []), ("12:25", ["notCleared"])]
+)
+async def test_ended_clearance_covers_only_earlier_take_offs(
+    clock, owner, active_plan, start, expected_deviations
+):
+    clock.advance_time(timedelta(minutes=20))
+    await create_log(owner, planId=active_plan["id"], **FLIGHT_TIMES)
+    clock.advance_time(timedelta(minutes=10))
+    times = {"actualStart": f"2026-06-15T{start}:00Z", "actualEnd": "2026-06-15T12:30:00Z"}
+
+    log = await create_log(owner, planId=active_plan["id"], **times)
+
+    assert log["deviations"] == expected_deviations
+
+
+async def test_plan_end_ends_clearance(database, clock, owner, active_plan):
+    clock.advance_time(timedelta(hours=2))
+
+    await advance_plans(database, clock)
+
+    clearance = (await fetch_plan(owner, active_plan))["clearance"]
+    assert (clearance["status"], clearance["validUntil"]) == ("ended", active_plan["end"])
+
+
+async def test_completion_keeps_revocation(database, clock, owner, approver, active_plan):
+    await decide_clearance(approver, active_plan, "revoke")
+    clock.advance_time(timedelta(hours=2))
+
+    await advance_plans(database, clock)
+
+    assert await fetch_statuses(owner, active_plan) == ("completed", "revoked")
 
 
 async def test_grant_checks_eligibility_again(owner, approver, requested_plan):

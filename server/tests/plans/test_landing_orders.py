@@ -137,11 +137,48 @@ async def test_order_is_sent_by_email(app, owner, pilot, approver, pilot_flight,
     assert recipients == {owner.email, pilot.email}
 
 
-async def test_second_cause_adds_no_order_while_unacknowledged(pilot, approver, order_id):
+@pytest.mark.usefixtures("order_id")
+async def test_second_cause_adds_order_while_first_is_unacknowledged(pilot, approver):
     read_body(await save_temporary_zone(approver))
 
+    assert sorted(await pilot.list_values("/landing-orders", "cause")) == [
+        "authority",
+        "zonesChanged",
+    ]
+    assert await list_notification_titles(pilot, "clearance") == ["Land now", "Land now"]
+
+
+@pytest.mark.usefixtures("order_id")
+async def test_plan_lists_reason_of_every_order(approver, pilot_flight):
+    plan = read_body(await order_landing(approver, pilot_flight, reason="Fire nearby"))
+
+    assert [order["reason"] for order in plan["landingOrders"]] == [
+        "Helicopter inbound",
+        "Fire nearby",
+    ]
+
+
+async def test_retry_before_acknowledgement_adds_no_order(pilot, approver, pilot_flight, order_id):
+    read_body(await order_landing(approver, pilot_flight, order_id))
+
     assert await pilot.list_values("/landing-orders") == [order_id]
-    assert await list_notification_titles(pilot, "clearance") == ["Land now"]
+
+
+@pytest.mark.usefixtures("order_id")
+async def test_acknowledgement_includes_earlier_orders(pilot, approver, pilot_flight):
+    plan = read_body(await order_landing(approver, pilot_flight))
+
+    await acknowledge_order(pilot, plan["landingOrder"]["id"])
+
+    assert await pilot.list_values("/landing-orders") == []
+
+
+async def test_acknowledgement_excludes_later_orders(pilot, approver, pilot_flight, order_id):
+    plan = read_body(await order_landing(approver, pilot_flight))
+
+    await acknowledge_order(pilot, order_id)
+
+    assert await pilot.list_values("/landing-orders") == [plan["landingOrder"]["id"]]
 
 
 async def test_retry_after_acknowledgement_adds_no_order(pilot, approver, pilot_flight, order_id):
@@ -176,7 +213,9 @@ async def test_order_stays_unacknowledged_after_plan_ends(database, clock, pilot
 
 
 @pytest.mark.usefixtures("order_id")
-async def test_log_by_pilot_acknowledges_order(pilot, pilot_flight):
+async def test_log_by_pilot_acknowledges_all_orders(pilot, approver, pilot_flight):
+    read_body(await order_landing(approver, pilot_flight))
+
     await log_flight(pilot, pilot_flight)
 
     assert await pilot.list_values("/landing-orders") == []

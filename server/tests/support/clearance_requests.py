@@ -29,8 +29,8 @@ async def decide_clearance(approver, plan, action="grant"):
     return await approver.post(f"/clearances/{plan['clearance']['id']}/{action}", json=body)
 
 
-async def order_landing(approver, plan, order_id=None):
-    body = {"id": order_id or create_id(), **REASON}
+async def order_landing(approver, plan, order_id=None, **overrides):
+    body = {"id": order_id or create_id(), **REASON} | overrides
     return await approver.post(f"/plans/{plan['id']}/landing-order", json=body)
 
 

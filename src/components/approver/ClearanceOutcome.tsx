@@ -10,6 +10,7 @@ const STYLES = {
   refused: { icon: 'close', tone: 'prohibited' },
   expired: { icon: 'time-outline', tone: 'approvalRequired' },
   revoked: { icon: 'close', tone: 'prohibited' },
+  ended: { icon: 'checkmark', tone: 'textSecondary' },
 } as const;
 
 interface ClearanceOutcomeProps {

@@ -36,7 +36,8 @@ export function listPassSections(
   const area = getAreaSummary(plan.area, t);
   const isApproved = hasFlightPass(plan) || plan.status === 'completed';
   const approval = isApproved ? events.findLast(({ toStatus }) => toStatus === 'approved') : null;
-  const grant = isApproved && clearance?.status === 'granted' ? clearance : null;
+  const wasGranted = clearance?.status === 'granted' || clearance?.status === 'ended';
+  const grant = isApproved && wasGranted ? clearance : null;
 
   return [
     createSection(t('flightPass.sections.operator'), [

@@ -17,7 +17,7 @@ import { PilotPhone } from './PilotPhone';
 function listActions(flight: PlanWithPhone): FlightAction[] {
   const { clearance, landingOrder, status } = flight;
   const actions: FlightAction[] = [];
-  if (status !== 'completed' && clearance?.status === 'granted') {
+  if (clearance?.status === 'granted') {
     actions.push({ type: 'revoke', flight, clearanceId: clearance.id });
   }
   if (status === 'active' && landingOrder?.acknowledgedAt !== null) {

@@ -1,12 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type {
-  Clearance,
-  ClearanceStatus,
-  LandingOrder,
-  PlanDetail,
-  PlanEvent,
-} from '../../types/api';
+import type { LandingOrder, PlanDetail, PlanEvent } from '../../types/api';
 import { getLandingOrderSummary } from '../clearance/landingOrderSummary';
 import type { Tone } from '../ui/tones';
 import type { ZoneNameFormatter } from '../zones/useZoneNameFormatter';
@@ -14,13 +8,19 @@ import type { TimelineEntry } from './TimelineRow';
 
 type HistoryEntry = Pick<TimelineEntry, 'title' | 'detail' | 'tone'> & { timeMs: number };
 
-const CLEARANCE_TONES: Record<ClearanceStatus, Tone> = {
-  pending: 'accent',
-  granted: 'allowed',
-  refused: 'prohibited',
-  expired: 'approvalRequired',
-  revoked: 'prohibited',
-};
+const CLEARANCE_TONES = {
+  clearanceRequested: 'accent',
+  clearanceGranted: 'allowed',
+  clearanceRefused: 'prohibited',
+  clearanceExpired: 'approvalRequired',
+  clearanceRevoked: 'prohibited',
+} as const;
+
+type ClearanceEvent = [
+  name: keyof typeof CLEARANCE_TONES,
+  occurredAt: string | null,
+  detail?: string | null,
+];
 
 function isReturnToReview({ fromStatus, toStatus }: PlanEvent): boolean {
   return toStatus === 'submitted' && fromStatus !== 'draft';
@@ -51,17 +51,26 @@ function createEventEntry(event: PlanEvent, t: TFunction): HistoryEntry {
   };
 }
 
-function createClearanceEntry(
-  { status, reason, requestedAt }: Clearance,
+function listClearanceEntries(
+  { clearance, landingOrder }: PlanDetail,
   t: TFunction,
-): HistoryEntry {
-  const outcome = status === 'pending' ? null : t(`clearance.phases.${status}.title`);
-  return {
-    title: t('plans.events.clearanceRequested'),
-    detail: [outcome, reason].filter(Boolean).join(' · '),
-    tone: CLEARANCE_TONES[status],
-    timeMs: Date.parse(requestedAt),
-  };
+): HistoryEntry[] {
+  if (!clearance) return [];
+  const { decidedAt, expiresAt, reason, requestedAt, revokedAt, status } = clearance;
+  const events: ClearanceEvent[] = [
+    ['clearanceRequested', requestedAt],
+    status === 'refused'
+      ? ['clearanceRefused', decidedAt, reason]
+      : ['clearanceGranted', decidedAt],
+    ['clearanceExpired', status === 'expired' ? expiresAt : null],
+    // The entry of the landing order that revoked the clearance has the same reason.
+    ['clearanceRevoked', revokedAt, landingOrder ? null : reason],
+  ];
+  return events.flatMap(([name, occurredAt, detail]) => {
+    if (!occurredAt) return [];
+    const title = t(`plans.events.${name}`);
+    return { title, detail, tone: CLEARANCE_TONES[name], timeMs: Date.parse(occurredAt) };
+  });
 }
 
 function listLandingOrderEntries(
@@ -83,15 +92,16 @@ function listLandingOrderEntries(
   ];
 }
 
-/** The status changes, the latest clearance and the latest landing order, oldest first. */
+/** The status changes, the latest clearance and the landing orders, oldest first. */
 export function listHistoryEntries(
-  { events, clearance, landingOrder }: PlanDetail,
+  plan: PlanDetail,
   t: TFunction,
   formatZoneName: ZoneNameFormatter,
 ): HistoryEntry[] {
+  // The sort is stable, so a grant precedes the activation that it causes.
   return [
-    ...events.map((event) => createEventEntry(event, t)),
-    ...(clearance ? [createClearanceEntry(clearance, t)] : []),
-    ...(landingOrder ? listLandingOrderEntries(landingOrder, t, formatZoneName) : []),
+    ...listClearanceEntries(plan, t),
+    ...plan.events.map((event) => createEventEntry(event, t)),
+    ...plan.landingOrders.flatMap((order) => listLandingOrderEntries(order, t, formatZoneName)),
   ].sort((a, b) => a.timeMs - b.timeMs);
 }

@@ -104,6 +104,7 @@ export function getClearanceState(input: ClearanceInput): ClearanceState {
   }
   const status = getClearanceStatus(clearance, nowMs);
   if (status === 'granted') return getGrantedState(plan, clearance, nowMs);
+  if (status === 'ended') return { kind: 'closed', phase: status };
   if (status === 'pending') {
     const startMs = Date.parse(clearance.requestedAt);
     return { kind: 'countdown', phase: status, startMs, endMs: Date.parse(clearance.expiresAt) };

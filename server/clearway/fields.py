@@ -1,17 +1,21 @@
-"""Field types for text that users enter."""
+"""Field types for the text and times that users enter."""
 
 import re
 import unicodedata
+from datetime import UTC, datetime
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, BeforeValidator, Field
+from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
 from pydantic_core import PydanticCustomError
 
 # Control characters other than tab and line breaks, and lone surrogates.
 INVALID_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udfff]")
 # Pasted text can carry a zero-width space, direction marks or a byte order mark.
 INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
+# Near the years 1 and 9999, a conversion to UTC overflows `datetime`.
+MIN_TIME = datetime(2000, 1, 1, tzinfo=UTC)
+MAX_TIME = datetime(3000, 1, 1, tzinfo=UTC)
 
 
 def _normalize_text(value: object) -> object:
@@ -31,6 +35,12 @@ def _normalize_line(value: object) -> object:
 
 def _replace_blank_with_none(value: object) -> object:
     return None if _normalize_text(value) == "" else value
+
+
+def _convert_to_utc(time: datetime) -> datetime:
+    if not MIN_TIME <= time < MAX_TIME:
+        raise PydanticCustomError("time_out_of_range", "time is outside the years 2000 to 2999")
+    return time.astimezone(UTC)
 
 
 def normalize_email(text: str) -> str:
@@ -56,3 +66,4 @@ Name = Annotated[str, Field(min_length=1, max_length=120), SINGLE_LINE]
 Identifier = Annotated[str, Field(min_length=1, max_length=40), SINGLE_LINE]
 OptionalName = Annotated[Name | None, BLANK_AS_NONE]
 OptionalIdentifier = Annotated[Identifier | None, BLANK_AS_NONE]
+UtcTime = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]

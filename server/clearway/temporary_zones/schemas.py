@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from clearway.checks.area import Area
-from clearway.fields import Name
+from clearway.fields import Name, UtcTime
 from clearway.pagination import Page
 from clearway.reviews.schemas import Reason
 from clearway.schemas import ApiModel
@@ -18,8 +18,8 @@ class TemporaryZoneRequest(ApiModel):
     area: Area
     lower_m: float = Field(ge=0, le=MAX_ZONE_HEIGHT_M, description="Floor above ground.")
     upper_m: float = Field(ge=1, le=MAX_ZONE_HEIGHT_M, description="Ceiling above ground.")
-    start: AwareDatetime = Field(description="A past time means now.")
-    end: AwareDatetime
+    start: UtcTime = Field(description="A past time means now.")
+    end: UtcTime
     restriction: Restriction
     reason: Reason = Field(description="Published as the zone's `ruleText`.")
 

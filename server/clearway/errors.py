@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     INVALID_STATUS = "invalidStatus"
     VERSION_CONFLICT = "versionConflict"
     ALREADY_MEMBER = "alreadyMember"
+    REGISTRATION_NUMBER_IN_USE = "registrationNumberInUse"
     PLAN_ALREADY_SUBMITTED = "planAlreadySubmitted"
     FLIGHT_ACTIVE = "flightActive"
     OPERATOR_PENDING = "operatorPending"
@@ -74,6 +75,7 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.INVALID_STATUS: HTTPStatus.CONFLICT,
     ErrorCode.VERSION_CONFLICT: HTTPStatus.CONFLICT,
     ErrorCode.ALREADY_MEMBER: HTTPStatus.CONFLICT,
+    ErrorCode.REGISTRATION_NUMBER_IN_USE: HTTPStatus.CONFLICT,
     ErrorCode.PLAN_ALREADY_SUBMITTED: HTTPStatus.CONFLICT,
     ErrorCode.FLIGHT_ACTIVE: HTTPStatus.CONFLICT,
     ErrorCode.OPERATOR_PENDING: HTTPStatus.CONFLICT,

@@ -39,7 +39,7 @@ async def seed_draft_registration(seeder: Seeder, sample: SampleOperator) -> Mem
         id=uuid4(),
         type=sample.type,
         legal_name=sample.legal_name,
-        registration_no=sample.registration_no,
+        registration_no=seeder.resolve_registration_no(sample.registration_no),
         country=seeder.context.country_config.country.code,
     )
     return await save_registration(seeder.session, user, request, seeder.now)

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import date, datetime
+from uuid import uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -29,6 +30,10 @@ class Seeder:
         return (
             sample_email.replace("@", f"+{self.subaddress}@") if self.subaddress else sample_email
         )
+
+    def resolve_registration_no(self, sample_number: str) -> str:
+        """Vary a repeated sample's number, which only one active operator may have."""
+        return f"{sample_number[:3]}{uuid4().hex[:13]}" if self.subaddress else sample_number
 
     async def get_or_create_user(self, sample_email: str) -> UserRow:
         email = self.resolve_email(sample_email)

@@ -1,10 +1,12 @@
 from datetime import datetime
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.accounts.invitations import lock_related_operators
 from clearway.accounts.plan_erasure import erase_user_from_plans
+from clearway.accounts.text_erasure import delete_reminders
 from clearway.auth.models import UserRow
 from clearway.documents.models import DocumentRow
 from clearway.documents.service import discard_document, invalidate_open_review
@@ -22,18 +24,21 @@ async def delete_account(session: AsyncSession, user: UserRow, now: datetime) ->
     member = await find_member(session, user)
     await erase_user_from_plans(session, user, member, now)
     is_erased_pilot = col(PilotRow.invite_email) == user.email
-    is_erased_document = col(DocumentRow.pilot_id).in_(select(PilotRow.id).where(is_erased_pilot))
-    documents = select(DocumentRow).where(is_erased_document)
+    is_erased_document: ColumnElement[bool] = col(DocumentRow.pilot_id).in_(
+        select(PilotRow.id).where(is_erased_pilot)
+    )
     if member is not None and member.is_owner:
         await anonymize_operator(session, member.operator, now)
         is_erased_pilot |= col(PilotRow.operator_id) == member.operator.id
-        is_owned_document = col(DocumentRow.operator_id) == member.operator.id
-        documents = select(DocumentRow).where(is_erased_document | is_owned_document)
+        is_erased_document |= col(DocumentRow.operator_id) == member.operator.id
 
-    for document in (await session.exec(documents)).all():
+    pilots = (await session.exec(select(PilotRow).where(is_erased_pilot))).all()
+    documents = (await session.exec(select(DocumentRow).where(is_erased_document))).all()
+    await delete_reminders(session, pilots, documents)
+    for document in documents:
         await discard_document(session, document)
         invalidate_open_review(await session.get_one(OperatorRow, document.operator_id))
     await erase_pilots_from_logs(session, is_erased_pilot)
-    for pilot in (await session.exec(select(PilotRow).where(is_erased_pilot))).all():
+    for pilot in pilots:
         await anonymize_pilot(session, pilot)
     await session.delete(user)

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.accounts.text_erasure import delete_sent_messages, erase_operator_texts
 from clearway.auth.models import UserRow
 from clearway.errors import DomainError, ErrorCode
 from clearway.pilots.membership import Member
@@ -41,4 +42,8 @@ async def erase_user_from_plans(
         plan.pilot = None
         # Notes often hold contact data.
         plan.notes = ""
+    await delete_sent_messages(session, user.id)
+    # Precedes the cancellation, whose notifications quote each plan's purpose.
+    if owned_operator_id is not None:
+        await erase_operator_texts(session, owned_operator_id)
     await cancel_locked_plans(session, plans, PlanStatusReason.ACCOUNT_DELETED, now)

@@ -12,6 +12,7 @@ from clearway.errors import DomainError, ErrorCode, NotFoundError, create_field_
 from clearway.live.events import LiveResource, publish_change
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
+from clearway.operators.duplicates import require_available_number
 from clearway.operators.enums import OperatorStatus, ReviewAction
 from clearway.operators.models import OperatorDecisionRow, OperatorRow
 from clearway.operators.service import (
@@ -97,6 +98,8 @@ async def decide_operator(
             f"operator has version={operator.version}, expected {request.expected_version}",
         )
     require_operator_status(operator, transition.source)
+    if transition.target == OperatorStatus.ACTIVE:
+        await require_available_number(session, operator)
     operator.status = transition.target
     operator.status_reason = request.reason if transition.requires_reason else None
     operator.version += 1

@@ -38,6 +38,9 @@ class OwnerContact(Certificate):
 class OperatorDetail(Operator):
     owner: OwnerContact
     documents: list[Document]
+    duplicates: list[Operator] = Field(
+        description="Other operators with the same registration number, without drafts."
+    )
     is_own_operator: bool = Field(description="The approver belongs to it and cannot decide.")
     available_actions: list[ReviewAction]
 

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from clearway.auth.models import UserRow
 from clearway.documents.models import DocumentRow
 from clearway.documents.service import serialize_document
+from clearway.operators.duplicates import list_duplicates
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import IS_VISIBLE_TO_APPROVERS, serialize_operator
 from clearway.pagination import fetch_page
@@ -54,6 +55,7 @@ async def get_operator_detail(
         **operator.model_dump(),
         owner=serialize_contact(owner, today),
         documents=[serialize_document(document, None, today) for document in documents],
+        duplicates=list(map(serialize_operator, await list_duplicates(session, operator))),
         is_own_operator=is_own,
         available_actions=[] if is_own else actions,
     )

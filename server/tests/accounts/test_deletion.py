@@ -1,21 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from sqlmodel import SQLModel
 
 from clearway.accounts.cleanup import delete_expired_records
 from clearway.context import get_app_context
 from tests.support.accounts import PILOT
-
-
-async def dump_database(database):
-    async with database.create_session() as session:
-        return str(
-            [
-                (await session.exec(table.select())).all()
-                for table in SQLModel.metadata.sorted_tables
-            ]
-        )
+from tests.support.database_dump import dump_database
 
 
 async def test_individual_deletion_erases_personal_data_and_files(users, database, settings):

@@ -114,7 +114,7 @@ class UserFactory:
         return owner
 
     async def create_org_admin(self):
-        return await self.create_submitted_owner(type="organization")
+        return await self.create_submitted_owner(type="organization", registrationNo=uuid4().hex)
 
     async def create_org_pilot(self, admin):
         pilot = await self.create_user()

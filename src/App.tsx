@@ -21,6 +21,7 @@ import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
 import { useAccountLanguageSync, useLanguageTracking } from './hooks/useLanguage';
 import { useLocationTracking } from './hooks/useLocation';
 import { useOutboxDelivery } from './hooks/useOutbox';
+import { usePendingSignOuts } from './hooks/usePendingSignOuts';
 import { usePushRegistration } from './hooks/usePushRegistration';
 import { ServicesContext } from './hooks/useServices';
 import { useStoredData } from './hooks/useStoredData';
@@ -43,6 +44,7 @@ function RunningApp(): ReactElement {
   // Caches the saved sites, so that their list opens offline.
   useSitesQuery();
   usePushRegistration();
+  usePendingSignOuts();
 
   return (
     <>

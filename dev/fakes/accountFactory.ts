@@ -74,6 +74,7 @@ export function buildOperatorDetail(overrides: Partial<OperatorDetail> = {}): Op
       certDaysUntilExpiry: 1250,
     },
     documents: [],
+    duplicates: [],
     isOwnOperator: false,
     availableActions: ['activate', 'return'],
     ...overrides,

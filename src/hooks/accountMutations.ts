@@ -1,14 +1,14 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { sendRequest } from '../services/api/client';
+import { sendSignOut } from '../services/pendingSignOuts';
 import { endSession } from '../services/session';
+import { useSessionStore } from '../store/sessionStore';
 import type { Language } from '../types/api';
 import { ACCOUNT_KEY } from './accountQueries';
 import { useServices } from './useServices';
 
 export const END_SESSION_KEY = ['endSession'];
-
-const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 export function useUpdateLanguageMutation(): UseMutationResult<unknown, Error, Language> {
   const { api, queryClient } = useServices();
@@ -28,11 +28,9 @@ export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationKey: END_SESSION_KEY,
     mutationFn: async () => {
-      // The token must leave the device even when the server cannot be reached.
-      await sendRequest(
-        (signal) => services.api.DELETE('/auth/session', { signal }),
-        SIGN_OUT_TIMEOUT_MS,
-      ).catch(() => undefined);
+      const { session } = useSessionStore.getState();
+      // The user's data must leave the device even if both the request and the storage fail.
+      if (session) await sendSignOut(services, session.token).catch(() => undefined);
       await endSession(services);
     },
   });

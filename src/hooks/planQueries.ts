@@ -2,7 +2,6 @@
 import {
   type InfiniteData,
   type QueryClient,
-  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -14,6 +13,7 @@ import {
 import { addDays, parseISO } from 'date-fns';
 import { useEffect, useMemo } from 'react';
 
+import { type CachedPlan, reconcilePlanDetail } from '../domain/plans/cachedPlan';
 import { type ApiClient, sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
 import { PLANS_KEY } from '../services/queryKeys';
@@ -67,7 +67,7 @@ export function usePlansQuery(
   });
 }
 
-function getPlanQueryOptions(api: ApiClient, planId: string): UseQueryOptions<PlanDetail> {
+function getPlanQueryOptions(api: ApiClient, planId: string): UseQueryOptions<CachedPlan> {
   return {
     queryKey: [...PLAN_DETAILS_KEY, planId],
     queryFn: async () => {
@@ -85,7 +85,7 @@ function getPlanQueryOptions(api: ApiClient, planId: string): UseQueryOptions<Pl
 export function usePlanQuery(
   planId: string,
   { isPolling = false } = {},
-): UseQueryResult<PlanDetail> {
+): UseQueryResult<CachedPlan> {
   return useQuery({
     ...getPlanQueryOptions(useServices().api, planId),
     refetchInterval: isPolling && FLIGHT_POLL_INTERVAL_MS,
@@ -104,32 +104,32 @@ function useCompleteTab(tab: PlanTab): { plans: Plan[] | undefined; isCurrent: b
   return { plans: data?.plans, isCurrent: isLoaded && !hasNextPage };
 }
 
-/** A clearance or a landing order can change without a new `version`. */
-function getRevisionKey({ version, clearance, landingOrder }: Plan): string {
-  return [version, clearance?.id, clearance?.status, landingOrder?.id].join();
-}
+/** Updates each detail before its refetch, which may fail, so that none stays valid wrongly. */
+function reconcileDetails(queryClient: QueryClient, listedPlans: Plan[]): void {
+  const plansById = new Map(listedPlans.map((plan) => [plan.id, plan]));
+  const entries = queryClient.getQueriesData<CachedPlan>({ queryKey: PLAN_DETAILS_KEY });
 
-/** Keeps the data during the refetch, so that an open screen does not lose its state. */
-async function refetchOrResetQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  await queryClient.refetchQueries({ queryKey });
-  await queryClient.resetQueries({ queryKey, predicate: ({ state }) => state.status === 'error' });
-}
+  for (const [queryKey, detail] of entries) {
+    const reconciledDetail = detail && reconcilePlanDetail(detail, plansById.get(detail.id));
+    if (reconciledDetail === detail) continue;
 
-/** Without this, a plan that was rejected since its last visit would open offline as approved. */
-function removeOutdatedDetails(queryClient: QueryClient, plans: Plan[]): void {
-  const revisionKeysByPlanId = new Map(plans.map((plan) => [plan.id, getRevisionKey(plan)]));
-
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: PLAN_DETAILS_KEY })) {
-    const { queryKey } = query;
-    const detail = queryClient.getQueryData<PlanDetail>(queryKey);
-    if (!detail || getRevisionKey(detail) === revisionKeysByPlanId.get(detail.id)) continue;
-
-    if (!query.isActive()) {
-      queryClient.removeQueries({ queryKey });
-    } else if (detail.status === 'approved' || detail.status === 'active') {
-      void refetchOrResetQuery(queryClient, queryKey);
-    }
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+    // A running request may predate the change.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, reconciledDetail, { updatedAt });
+    void queryClient.invalidateQueries({ queryKey });
   }
+}
+
+/** A finished plan leaves the offline cache once no screen shows it. */
+function removeFinishedDetails(queryClient: QueryClient, unfinishedPlans: Plan[]): void {
+  const planIds = new Set<unknown>(unfinishedPlans.map((plan) => plan.id));
+
+  queryClient.removeQueries({
+    queryKey: PLAN_DETAILS_KEY,
+    type: 'inactive',
+    predicate: ({ queryKey }) => !planIds.has(queryKey.at(-1)),
+  });
 }
 
 /** Sends one request at a time, so that a long list does not delay the user's own requests. */
@@ -141,7 +141,7 @@ async function fetchMissingDetails(
 ): Promise<void> {
   for (const plan of plans) {
     if (signal.aborted) return;
-    await queryClient.prefetchQuery({ ...getPlanQueryOptions(api, plan.id), staleTime: 'static' });
+    await queryClient.prefetchQuery({ ...getPlanQueryOptions(api, plan.id), staleTime: Infinity });
   }
 }
 
@@ -157,10 +157,16 @@ export function useUnfinishedPlans(): Plan[] {
     [isSignedIn, pending.plans, upcoming.plans],
   );
 
+  // The upcoming tab alone shows that an approval has ended, even if the pending tab fails to load.
+  useEffect(() => {
+    if (upcoming.isCurrent) reconcileDetails(queryClient, upcoming.plans ?? []);
+  }, [queryClient, upcoming.isCurrent, upcoming.plans]);
+
   useEffect(() => {
     if (!isCurrent) return;
     const controller = new AbortController();
-    removeOutdatedDetails(queryClient, plans);
+    removeFinishedDetails(queryClient, plans);
+    reconcileDetails(queryClient, plans);
     void fetchMissingDetails(queryClient, api, plans, controller.signal);
     return () => controller.abort();
   }, [api, isCurrent, plans, queryClient]);

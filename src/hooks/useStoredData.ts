@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { restoreSession } from '../services/session';
 import { persistQueries } from '../services/storage/persistQueries';
 import { persistStore } from '../services/storage/persistStore';
+import { STORED_FORMATS } from '../services/storage/storedFormats';
 import { showStorageErrorToast } from '../services/toasts';
 import { setAirspaceData } from '../store/airspaceStore';
 import { useLandingOrderStore } from '../store/landingOrderStore';
@@ -19,13 +20,14 @@ export function useStoredData(): boolean {
 
   useEffect(() => {
     const { airspaceCache, fileStore, queryClient } = services;
+    const { landingOrders, mapSettings, planDefaults, preferences, serverClock } = STORED_FORMATS;
     const airspaceLoad = airspaceCache.loadData().then((data) => data && setAirspaceData(data));
     const subscriptions = [
-      persistStore(useLandingOrderStore, fileStore, 'landing-orders-v1', showStorageErrorToast),
-      persistStore(useMapSettingsStore, fileStore, 'map-settings-v1', showStorageErrorToast),
-      persistStore(usePlanDefaultsStore, fileStore, 'plan-defaults-v1', showStorageErrorToast),
-      persistStore(usePreferencesStore, fileStore, 'preferences-v1', showStorageErrorToast),
-      persistStore(useServerClockStore, fileStore, 'server-clock-v1', showStorageErrorToast),
+      persistStore(useLandingOrderStore, fileStore, landingOrders, showStorageErrorToast),
+      persistStore(useMapSettingsStore, fileStore, mapSettings, showStorageErrorToast),
+      persistStore(usePlanDefaultsStore, fileStore, planDefaults, showStorageErrorToast),
+      persistStore(usePreferencesStore, fileStore, preferences, showStorageErrorToast),
+      persistStore(useServerClockStore, fileStore, serverClock, showStorageErrorToast),
       restoreSession(services).then(() =>
         persistQueries(queryClient, fileStore, showStorageErrorToast),
       ),

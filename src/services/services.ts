@@ -8,6 +8,7 @@ import { type ApiClient, createApiClient } from './api/client';
 import { createOutbox, type Outbox } from './outbox/outbox';
 import { sendRecord } from './outbox/sendRecord';
 import { createQueryClient } from './queryClient';
+import { STORED_FORMATS } from './storage/storedFormats';
 import { createUserList, type UserList } from './storage/userList';
 
 /** The objects that live as long as the app. */
@@ -34,7 +35,12 @@ export function createServices(
     fileStore,
     outbox: createOutbox(fileStore, (record) => sendRecord(api, queryClient, record)),
     queryClient,
-    recordedFlights: createUserList(fileStore, 'recorded-flights-v1', useRecordedFlightStore),
+    recordedFlights: createUserList(
+      fileStore,
+      STORED_FORMATS.recordedFlights,
+      useRecordedFlightStore,
+      (flight) => flight.plan.id,
+    ),
     secureStore,
     sharing,
   };

@@ -3,8 +3,10 @@ import { setPlanDefaults } from '../store/planDefaultsStore';
 import { setPrefersPilotMode } from '../store/preferencesStore';
 import { clearSession, type Session, setSession, useSessionStore } from '../store/sessionStore';
 import type { Services } from './services';
+import { readSecretValue } from './storage/readSecretValue';
+import { STORED_FORMATS } from './storage/storedFormats';
 
-export const SESSION_SECRET_KEY = 'session-v1';
+export const SESSION_SECRET_KEY = STORED_FORMATS.session.name;
 
 async function selectUser(
   { outbox, recordedFlights }: Services,
@@ -13,10 +15,11 @@ async function selectUser(
   await Promise.all([outbox.selectUser(userId), recordedFlights.selectUser(userId)]);
 }
 
+/** Starts as a guest if the secure store is unreadable. */
 export async function restoreSession(services: Services): Promise<void> {
-  const json = await services.secureStore.readSecret(SESSION_SECRET_KEY);
-  if (json === null) return;
-  const session = JSON.parse(json) as Session;
+  const { secureStore } = services;
+  const session = await readSecretValue(secureStore, STORED_FORMATS.session).catch(() => null);
+  if (session === null) return;
   setSession(session);
   await selectUser(services, session.userId);
 }

@@ -15,7 +15,7 @@ export function OperatorDetails({ operator }: { operator: OperatorDetail }): Rea
   const { t, i18n } = useTranslation();
   const { formatInstant } = useFormatters();
   const nowMs = useCurrentMinuteMs();
-  const { country, documents, statusReason, submittedAt } = operator;
+  const { country, documents, duplicates, statusReason, submittedAt } = operator;
 
   const cells = [
     { label: t('approver.review.country'), value: getCountryName(country, i18n.language) },
@@ -24,6 +24,9 @@ export function OperatorDetails({ operator }: { operator: OperatorDetail }): Rea
       value: submittedAt ? formatInstant(Date.parse(submittedAt), nowMs) : '–',
     },
   ];
+  const duplicateNames = duplicates
+    .map(({ legalName, status }) => `${legalName} (${t(`profile.statuses.${status}`)})`)
+    .join(', ');
 
   return (
     <>
@@ -38,6 +41,14 @@ export function OperatorDetails({ operator }: { operator: OperatorDetail }): Rea
           message={statusReason}
         />
       ) : null}
+      {duplicates.length > 0 && (
+        <NoticeCard
+          icon="warning"
+          tone="approvalRequired"
+          title={t('approver.review.duplicates.title')}
+          message={t('approver.review.duplicates.message', { names: duplicateNames })}
+        />
+      )}
       {operator.isOwnOperator && (
         <NoticeCard
           icon="lock-closed"

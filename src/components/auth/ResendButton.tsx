@@ -14,7 +14,7 @@ interface ResendButtonProps {
   onPress: () => void;
 }
 
-/** Counts down from its mount, then offers a new code. */
+/** Counts down from its mount, then offers to send the code again. */
 export function ResendButton({ isLoading, onPress }: ResendButtonProps): ReactElement {
   const { t } = useTranslation();
   const [remainingS, setRemainingS] = useState(RESEND_DELAY_S);

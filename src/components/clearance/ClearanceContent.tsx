@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import { useServerNowMs } from '../../hooks/useServerClock';
-import type { PlanDetail } from '../../types/api';
+import { OutdatedPlanBanner } from '../plans/OutdatedPlanBanner';
 import { PlanStatusNotice } from '../plans/PlanStatusNotice';
 import { Banner } from '../ui/Banner';
 import { AuthorityPhoneRow } from './AuthorityPhoneRow';
@@ -24,7 +25,7 @@ function getContactAgeMs(serverTime: string, nowMs: number): number | null {
   return ageMs < -MAX_CLOCK_LAG_MS ? null : Math.max(0, ageMs);
 }
 
-export function ClearanceContent({ plan }: { plan: PlanDetail }): ReactElement {
+export function ClearanceContent({ plan }: { plan: CachedPlan }): ReactElement {
   const { t } = useTranslation();
   const nowMs = useServerNowMs();
   const state = useClearanceState(plan, nowMs);
@@ -35,6 +36,14 @@ export function ClearanceContent({ plan }: { plan: PlanDetail }): ReactElement {
   const hasLostContact =
     state.kind === 'countdown' && (contactAgeMs === null || contactAgeMs >= CONTACT_TIMEOUT_MS);
 
+  if (plan.isOutdated && !landingOrder) {
+    return (
+      <>
+        <OutdatedPlanBanner />
+        <AuthorityPhoneRow />
+      </>
+    );
+  }
   return (
     <>
       {hasLostContact && (

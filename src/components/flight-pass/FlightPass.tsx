@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlanDetail } from '../../types/api';
+import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { AreaMap } from '../plans/AreaMap';
 import { Card } from '../ui/Card';
 import { LabelledValue } from '../ui/LabelledValue';
@@ -13,7 +13,7 @@ import { usePassContent } from './usePassContent';
 
 const MAP_HEIGHT_PX = 180;
 
-export function FlightPass({ plan }: { plan: PlanDetail }): ReactElement {
+export function FlightPass({ plan }: { plan: CachedPlan }): ReactElement {
   const { t } = useTranslation();
   const pass = usePassContent(plan);
 

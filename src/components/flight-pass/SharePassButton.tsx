@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { getCurrentLanguage } from '../../i18n';
 import { useAdapters } from '../../platform/AdaptersContext';
-import type { PlanDetail } from '../../types/api';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { renderPassHtml } from './passHtml';
 import { usePassContent } from './usePassContent';
 
-export function SharePassButton({ plan }: { plan: PlanDetail }): ReactElement {
+export function SharePassButton({ plan }: { plan: CachedPlan }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useAdapters();
   const pass = usePassContent(plan);

@@ -8,4 +8,5 @@ export const PASS_STATUS_STYLES: Record<PassStatus, StatusIconProps> = {
   landingOrdered: { icon: 'arrow-down-circle', tone: 'prohibited' },
   ended: { icon: 'close-circle', tone: 'prohibited' },
   notApproved: { icon: 'ban', tone: 'prohibited' },
+  outdated: { icon: 'alert-circle', tone: 'prohibited' },
 };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { getPassStatus, type PassStatus } from '../../domain/plans/passStatus';
 import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import { useServerNowMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { PlanDetail } from '../../types/api';
 import { getLandingOrderSummary } from '../clearance/landingOrderSummary';
 import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { listPassSections, type PassSection } from './passSections';
@@ -23,7 +23,7 @@ export interface PassContent {
   sections: PassSection[];
 }
 
-export function usePassContent(plan: PlanDetail): PassContent {
+export function usePassContent(plan: CachedPlan): PassContent {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const formatZoneName = useZoneNameFormatter();

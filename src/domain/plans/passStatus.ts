@@ -2,14 +2,24 @@ import type { Plan } from '../../types/api';
 import { getClearanceState } from '../clearance/clearanceState';
 
 export type PassStatus =
-  'valid' | 'notYetValid' | 'clearanceMissing' | 'landingOrdered' | 'ended' | 'notApproved';
+  | 'valid'
+  | 'notYetValid'
+  | 'clearanceMissing'
+  | 'landingOrdered'
+  | 'ended'
+  | 'notApproved'
+  | 'outdated';
 
 export function hasFlightPass({ status }: Plan): boolean {
   return status === 'approved' || status === 'active';
 }
 
 /** Only `valid` permits a flight. `nowMs` is on the server's clock. */
-export function getPassStatus(plan: Plan, hasLandingOrder: boolean, nowMs: number): PassStatus {
+export function getPassStatus(
+  plan: Plan & { isOutdated?: boolean },
+  hasLandingOrder: boolean,
+  nowMs: number,
+): PassStatus {
   const { phase } = getClearanceState({
     plan,
     hasLandingOrder,
@@ -22,6 +32,7 @@ export function getPassStatus(plan: Plan, hasLandingOrder: boolean, nowMs: numbe
   if (!hasFlightPass(plan)) return plan.status === 'completed' ? 'ended' : 'notApproved';
   if (phase === 'ended') return 'ended';
   if (hasLandingOrder) return 'landingOrdered';
+  if (plan.isOutdated) return 'outdated';
   if (phase === 'notRequired') {
     return plan.status === 'active' || nowMs >= Date.parse(plan.start) ? 'valid' : 'notYetValid';
   }

@@ -90,6 +90,14 @@ describe('OperatorReviewScreen', () => {
     expect(screen.getByText('All clear')).toBeOnTheScreen();
   });
 
+  test('names another operator with the same number', async () => {
+    await openReview({
+      duplicates: [buildOperatorDetail({ legalName: 'Sample Surveys', status: 'suspended' })],
+    });
+
+    expect(screen.getByText(/Also used by Sample Surveys \(Suspended\)/)).toBeOnTheScreen();
+  });
+
   test('a blank reason blocks the return', async () => {
     const { api } = await openReview();
     await typeReturnReason('  ');

@@ -113,21 +113,21 @@ test.each([
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('pilot@example.org');
 });
 
-test('no new code is offered during the countdown', async () => {
+test('no resend is offered during the countdown', async () => {
   await openEmailStep();
   await pressButton('Send code');
 
   await advanceClock(5000);
 
-  expect(screen.getByText('Send a new code in 0:24')).toBeOnTheScreen();
+  expect(screen.getByText('Send the code again in 0:24')).toBeOnTheScreen();
 });
 
-test('a new code can be sent after 30 seconds', async () => {
+test('the code can be sent again after 30 seconds', async () => {
   const { api } = await openEmailStep();
   await pressButton('Send code');
   await advanceClock(30_000);
 
-  await pressButton('Send a new code');
+  await pressButton('Send the code again');
 
   expect(api.records.mails).toHaveLength(2);
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CancelPlanButton } from '../../components/plans/CancelPlanButton';
 import { FlightSection } from '../../components/plans/FlightSection';
+import { OutdatedPlanBanner } from '../../components/plans/OutdatedPlanBanner';
 import { hasFooterAction, PlanFooter } from '../../components/plans/PlanFooter';
 import { PlanLinks } from '../../components/plans/PlanLinks';
 import { PlanRequirements } from '../../components/plans/PlanRequirements';
@@ -36,10 +37,16 @@ export function PlanScreen({ route }: RootScreenProps<'Plan'>): ReactElement {
       <QueryContent query={planQuery} skeleton={<PlanSkeleton />}>
         {(plan) => (
           <>
-            <PlanSummaryCard plan={plan} />
-            <PlanRequirements plan={plan} />
-            <PlanStatusNotice plan={plan} />
-            <PlanTimeline plan={plan} />
+            {plan.isOutdated ? (
+              <OutdatedPlanBanner />
+            ) : (
+              <>
+                <PlanSummaryCard plan={plan} />
+                <PlanRequirements plan={plan} />
+                <PlanStatusNotice plan={plan} />
+                <PlanTimeline plan={plan} />
+              </>
+            )}
             <PlanLinks plan={plan} />
             <PlanZones plan={plan} />
             <FlightSection plan={plan} />

@@ -1,4 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createMemoryFileStore } from '../../../dev/fakes/memoryFileStore';
+import { createKillableFileStore } from '../../../dev/fakes/storageFaults';
 import { buildCountry, buildZone } from '../../../dev/fakes/zoneFactory';
 import { createAirspaceCache } from './airspaceCache';
 
@@ -30,10 +33,7 @@ test('metadata of another cursor is ignored', async () => {
   const fileStore = createMemoryFileStore();
   await createAirspaceCache(fileStore).saveData(MORNING_DATA);
 
-  await fileStore.writeText(
-    'airspace-metadata-v1.2.json',
-    JSON.stringify({ cursor: 'second', dataAsOf: NOON }),
-  );
+  await fileStore.writeText('airspace-metadata-v1.2.json', JSON.stringify(CHANGED_DATA));
 
   expect(await createAirspaceCache(fileStore).loadData()).toEqual(MORNING_DATA);
 });
@@ -48,4 +48,27 @@ test('a snapshot that failed to save is written with the next sync', async () =>
   await cache.saveData(CHANGED_DATA);
 
   expect(await createAirspaceCache(fileStore).loadData()).toEqual(CHANGED_DATA);
+});
+
+test.each([
+  [0, 'old', MORNING_DATA],
+  [1, 'old', MORNING_DATA],
+  [2, 'old', MORNING_DATA],
+  [3, 'new', CHANGED_DATA],
+  [4, 'new', CHANGED_DATA],
+  [5, 'new', CHANGED_DATA],
+  [6, 'new', CHANGED_DATA],
+  [7, 'new', CHANGED_DATA],
+])('a kill after %i steps of a save leaves wholly %s data', async (stepCount, _age, expected) => {
+  const fileStore = createMemoryFileStore();
+  const killableFileStore = createKillableFileStore(fileStore);
+  const cache = createAirspaceCache(killableFileStore);
+  await cache.saveData(MORNING_DATA);
+  killableFileStore.killAfter(stepCount);
+
+  void cache.saveData(CHANGED_DATA);
+  await setImmediate();
+
+  expect(killableFileStore.isKilled()).toBe(true);
+  expect(await createAirspaceCache(fileStore).loadData()).toEqual(expected);
 });

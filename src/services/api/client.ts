@@ -21,7 +21,7 @@ export function createApiClient(
 ): ApiClient {
   function fetchWithSession(request: Request): Promise<Response> {
     for (const [name, value] of Object.entries(getAuthorizationHeaders())) {
-      request.headers.set(name, value);
+      if (!request.headers.has(name)) request.headers.set(name, value);
     }
     return network.fetch(request);
   }

@@ -52,6 +52,15 @@ test('the reconnect delay doubles up to its maximum', () => {
   expect(delaysMs).toEqual([750, 1500, 3000, 6000, 12_000, 22_500, 22_500]);
 });
 
+test.each([
+  [0, 500],
+  [0.9, 950],
+])('the random value %d gives a first reconnect delay of %i ms', (randomValue, expectedDelayMs) => {
+  jest.mocked(Math.random).mockReturnValue(randomValue);
+
+  expect(openConnection().measureReconnectDelayMs()).toBe(expectedDelayMs);
+});
+
 test('a ready event resets the reconnect delay', () => {
   const { sockets, measureReconnectDelayMs } = openConnection();
   measureReconnectDelayMs();

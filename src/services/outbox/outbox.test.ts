@@ -1,5 +1,6 @@
 import { createMemoryFileStore } from '../../../dev/fakes/memoryFileStore';
 import { buildPlan } from '../../../dev/fakes/planFactory';
+import { corruptFiles } from '../../../dev/fakes/storageFaults';
 import { getOutboxItems, type OutboxRecord } from '../../store/outboxStore';
 import { ApiError } from '../api/ApiError';
 import { createOutbox } from './outbox';
@@ -101,4 +102,44 @@ test('clearing the outbox deletes its file', async () => {
   await outbox.clearItems();
 
   expect(await fileStore.listFileNames()).toEqual([]);
+});
+
+describe.each(['unreadable', 'JSON of another type'] as const)('while the file is %s', (fault) => {
+  async function restartWithFault() {
+    const { fileStore, sendRecord } = await createOutboxWithItem();
+    const outbox = createOutbox(await corruptFiles(fileStore, 'outbox', fault), sendRecord);
+    await outbox.selectUser('first-user');
+    return { outbox, recoveredOutbox: createOutbox(fileStore, sendRecord) };
+  }
+
+  test('a save keeps the items of that file', async () => {
+    const { outbox, recoveredOutbox } = await restartWithFault();
+
+    await outbox.saveRecords([buildRecord('second')]);
+
+    await recoveredOutbox.selectUser('first-user');
+    expect(getOutboxItems()).toMatchObject([{ id: 'first' }, { id: 'second' }]);
+  });
+
+  test('an item that is saved does not return after its delivery', async () => {
+    const { outbox, recoveredOutbox } = await restartWithFault();
+    await outbox.saveRecords([buildRecord('second')]);
+    await recoveredOutbox.selectUser('first-user');
+
+    await recoveredOutbox.deliverItems();
+
+    await recoveredOutbox.selectUser('first-user');
+    expect(getOutboxItems()).toEqual([]);
+  });
+});
+
+test('a save first loads an outbox whose directory could not be listed', async () => {
+  const { fileStore, outbox } = await createOutboxWithItem();
+  const listFileNames = jest.spyOn(fileStore, 'listFileNames').mockRejectedValue(new Error('EIO'));
+  await outbox.selectUser('first-user');
+  listFileNames.mockRestore();
+
+  await outbox.saveRecords([buildRecord('second')]);
+
+  expect(getOutboxItems()).toMatchObject([{ id: 'first' }, { id: 'second' }]);
 });

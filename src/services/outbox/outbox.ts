@@ -7,6 +7,7 @@ import {
   useOutboxStore,
 } from '../../store/outboxStore';
 import { ApiError, type ApiErrorCode } from '../api/ApiError';
+import { STORED_FORMATS } from '../storage/storedFormats';
 import { createTaskQueue } from '../storage/taskQueue';
 import { createUserList, type UserList } from '../storage/userList';
 
@@ -37,8 +38,9 @@ export function createOutbox(
 ): Outbox {
   const { selectUser, updateItems, clearItems } = createUserList(
     fileStore,
-    'outbox-v1',
+    STORED_FORMATS.outbox,
     useOutboxStore,
+    (item) => item.id,
   );
   // Separate from the list's queue: a slow request must not delay a save.
   const enqueueDelivery = createTaskQueue();

@@ -1,10 +1,14 @@
 import type { FileStore } from '../../platform/adapters';
+import { parseJson } from './parseJson';
+import type { StoredFormat } from './storedFormats';
 import { createTaskQueue } from './taskQueue';
 
 /** A JSON value that survives the app being killed at any point of a write. */
 export interface DurableFile<Value> {
-  /** Returns the newest complete generation, or null when there is none. */
+  /** Returns the newest valid generation, or null when there is none. */
   readValue(): Promise<Value | null>;
+  /** Rejects instead of returning null if a generation is unreadable or has an unknown shape. */
+  readValueOrThrow(): Promise<Value | null>;
   writeValue(value: Value): Promise<void>;
   deleteValue(): Promise<void>;
 }
@@ -15,7 +19,7 @@ export interface DurableFile<Value> {
  */
 export function createDurableFile<Value extends object>(
   fileStore: FileStore,
-  name: string,
+  { name, schema }: StoredFormat<Value>,
 ): DurableFile<Value> {
   const fileNamePrefix = `${name}.`;
   const enqueueTask = createTaskQueue();
@@ -40,21 +44,36 @@ export function createDurableFile<Value extends object>(
 
   async function writeGeneration(value: Value): Promise<void> {
     const generations = await listGenerationsNewestFirst();
-    await fileStore.writeText(getFileName((generations[0] ?? 0) + 1), JSON.stringify(value));
+    const fileName = getFileName((generations[0] ?? 0) + 1);
+    try {
+      await fileStore.writeText(fileName, JSON.stringify(value));
+    } catch (error) {
+      // On a full disk, a partial snapshot would take the space that the outbox needs.
+      await Promise.allSettled([fileStore.deleteFile(fileName)]);
+      throw error;
+    }
     await deleteGenerations(generations);
   }
 
-  return {
-    async readValue() {
-      for (const generation of await listGenerationsNewestFirst()) {
-        try {
-          return JSON.parse(await fileStore.readText(getFileName(generation))) as Value;
-        } catch {
-          // An interrupted write leaves invalid JSON, and the generation before it is intact.
-        }
+  /** An older generation exists only if the write of the newer one was never acknowledged. */
+  async function readValueOrThrow(): Promise<Value | null> {
+    const errors: unknown[] = [];
+    for (const generation of await listGenerationsNewestFirst()) {
+      try {
+        const json = parseJson(await fileStore.readText(getFileName(generation)));
+        if (json !== undefined) return schema.parse(json);
+      } catch (error) {
+        errors.push(error);
       }
-      return null;
-    },
+    }
+    if (errors.length === 0) return null;
+    throw new Error(`No generation of name=${name} is readable`, { cause: errors[0] });
+  }
+
+  return {
+    readValue: () => readValueOrThrow().catch(() => null),
+
+    readValueOrThrow,
 
     writeValue: (value) => enqueueTask(() => writeGeneration(value)),
 

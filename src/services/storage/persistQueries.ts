@@ -1,20 +1,14 @@
-import {
-  dehydrate,
-  type DehydratedState,
-  hydrate,
-  type Query,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { dehydrate, hydrate, type Query, type QueryCacheNotifyEvent, type QueryClient } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
 import type { FileStore, Unsubscribe } from '../../platform/adapters';
 import { useSessionStore } from '../../store/sessionStore';
 import { createDurableFile } from './durableFile';
+import { STORED_FORMATS } from './storedFormats';
 
-interface SavedQueries {
-  userId: string | null;
-  state: DehydratedState;
-}
+/** Each write serializes the whole cache, so a write after each of N prefetches takes O(N²). */
+const MAX_UNBATCHED_QUERY_COUNT = 50;
+const BATCH_DELAY_MS = 3000;
 
 function getUserId(): string | null {
   return useSessionStore.getState().session?.userId ?? null;
@@ -34,18 +28,46 @@ function hasSameContent(first: unknown, second: unknown): boolean {
   return shallow({ ...first, serverTime: null }, { ...second, serverTime: null });
 }
 
+/** The first data of a query that no screen shows. If it is lost, the next launch fetches it. */
+function isPrefetchEvent(event: QueryCacheNotifyEvent): boolean {
+  return (
+    event.type === 'updated' &&
+    event.action.type === 'success' &&
+    !event.action.manual &&
+    event.query.state.dataUpdateCount === 1 &&
+    event.query.getObserversCount() === 0
+  );
+}
+
 /** Restores the signed-in user's persisted queries, then saves each change until unsubscribed. */
 export async function persistQueries(
   queryClient: QueryClient,
   fileStore: FileStore,
   onWriteError: () => void,
 ): Promise<Unsubscribe> {
-  const file = createDurableFile<SavedQueries>(fileStore, 'queries-v1');
+  const file = createDurableFile(fileStore, STORED_FORMATS.queries);
   const saved = await file.readValue();
   if (saved?.userId === getUserId()) hydrate(queryClient, saved.state);
   const savedDataByQuery = new WeakMap<object, unknown>();
+  const unsavedQueries = new Set<object>();
+  let batchTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  return queryClient.getQueryCache().subscribe((event) => {
+  function saveQueries(): void {
+    clearTimeout(batchTimeoutId);
+    batchTimeoutId = undefined;
+    if (unsavedQueries.size === 0) return;
+    const changedQueries = [...unsavedQueries];
+    unsavedQueries.clear();
+
+    const state = dehydrate(queryClient, { shouldDehydrateQuery: isPersistedQuery });
+    file.writeValue({ userId: getUserId(), state }).catch(() => {
+      for (const query of changedQueries) savedDataByQuery.delete(query);
+      onWriteError();
+    });
+  }
+
+  const queryCache = queryClient.getQueryCache();
+  const unsubscribe = queryCache.subscribe((event) => {
     const isDataEvent =
       event.type === 'removed' ||
       (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
@@ -55,10 +77,17 @@ export async function persistQueries(
     if (hasSameContent(savedDataByQuery.get(query), data)) return;
 
     savedDataByQuery.set(query, data);
-    const state = dehydrate(queryClient, { shouldDehydrateQuery: isPersistedQuery });
-    file.writeValue({ userId: getUserId(), state }).catch(() => {
-      savedDataByQuery.delete(query);
-      onWriteError();
-    });
+    unsavedQueries.add(query);
+    if (isPrefetchEvent(event) && queryCache.getAll().length > MAX_UNBATCHED_QUERY_COUNT) {
+      batchTimeoutId ??= setTimeout(saveQueries, BATCH_DELAY_MS);
+    } else {
+      // The changes of one synchronous operation, such as a sign-out, share a write.
+      void Promise.resolve().then(saveQueries);
+    }
   });
+
+  return () => {
+    unsubscribe();
+    clearTimeout(batchTimeoutId);
+  };
 }

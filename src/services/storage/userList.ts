@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand';
 
 import type { FileStore } from '../../platform/adapters';
-import { createDurableFile, type DurableFile } from './durableFile';
+import { type ListFile, openListFile } from './listFile';
+import type { StoredFormat } from './storedFormats';
 import { createTaskQueue } from './taskQueue';
 
 /** A durable list with one file for each user. */
@@ -16,30 +17,40 @@ export interface UserList<Item> {
 /** `store` changes only after a write has succeeded. */
 export function createUserList<Item>(
   fileStore: FileStore,
-  name: string,
+  { name, schema }: StoredFormat<Item[]>,
   store: StoreApi<{ items: Item[] }>,
+  getItemId: (item: Item) => string,
 ): UserList<Item> {
   const enqueueTask = createTaskQueue();
-  let file: DurableFile<Item[]> | null = null;
+  let selectedUserId: string | null = null;
+  let file: ListFile<Item> | null = null;
+
+  async function loadItems(): Promise<void> {
+    if (selectedUserId === null) return;
+    file = await openListFile(fileStore, { name: `${name}-${selectedUserId}`, schema }, getItemId);
+    store.setState({ items: file?.initialItems ?? [] });
+  }
 
   return {
     selectUser: (userId) =>
       enqueueTask(async () => {
+        selectedUserId = userId;
+        file = null;
         store.setState({ items: [] });
-        file = userId === null ? null : createDurableFile(fileStore, `${name}-${userId}`);
-        store.setState({ items: (await file?.readValue()) ?? [] });
+        await loadItems();
       }),
     updateItems: (update) =>
       enqueueTask(async () => {
+        if (file === null) await loadItems();
         const items = update(store.getState().items);
         if (items === store.getState().items) return;
-        if (file === null) throw new Error(`The list name=${name} has no selected user`);
-        await file.writeValue(items);
+        if (file === null) throw new Error(`Cannot open name=${name} for userId=${selectedUserId}`);
+        await file.writeItems(items);
         store.setState({ items });
       }),
     clearItems: () =>
       enqueueTask(async () => {
-        await file?.deleteValue();
+        await file?.deleteItems();
         store.setState({ items: [] });
       }),
   };

@@ -1,0 +1,97 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildDrone, buildPilot } from '../dev/fakes/accountFactory';
+import { buildActiveFlight, buildClearance } from '../dev/fakes/clearanceFactory';
+import { buildNotification } from '../dev/fakes/planFactory';
+import { createStubApi } from '../dev/stub-api/stubApi';
+import { advanceClock, launchSignedIn, TEST_NOW } from '../dev/testing/launchApp';
+import { fillField, pressButton } from '../dev/testing/screenSteps';
+import type { PlanDetail } from './types/api';
+
+const OUTDATED_TITLE = 'This plan has changed';
+const HEIGHT_LABEL = 'Maximum height reached (m)';
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
+
+async function openPlan(plan: PlanDetail) {
+  const api = createStubApi({ plans: [plan], drones: [buildDrone()], pilots: [buildPilot()] });
+  const launchPush = buildNotification({ targetId: plan.id });
+  const fetchDetail = jest.fn(api.fetch);
+  const { adapters, sockets } = await launchSignedIn(api, {
+    launchPush,
+    fetch: (request) => (request.url.endsWith(plan.id) ? fetchDetail : api.fetch)(request),
+  });
+  await advanceClock();
+
+  return {
+    /** The lists report `changes`, and every later request for the detail fails. */
+    async changePlan(changes: Partial<PlanDetail>) {
+      api.records.plans = [{ ...plan, ...changes }];
+      fetchDetail.mockRejectedValue(new TypeError('Network request failed'));
+      act(() => sockets.getLatest().acceptConnection());
+      await advanceClock();
+      await advanceClock();
+    },
+    restoreDetailRequests: () => fetchDetail.mockImplementation(api.fetch),
+    async relaunchOffline() {
+      const { fileStore } = adapters;
+      await launchSignedIn(api, { launchPush, fileStore, deviceState: { isOnline: false } });
+      await advanceClock();
+    },
+  };
+}
+
+test('a plan that became active keeps a valid pass offline', async () => {
+  const { changePlan, relaunchOffline } = await openPlan(
+    buildActiveFlight({ status: 'approved', version: 3 }),
+  );
+  await changePlan({ status: 'active', version: 4 });
+
+  await relaunchOffline();
+  await pressButton(/Flight pass/);
+
+  expect(screen.getByRole('heading', { name: 'Valid now' })).toBeOnTheScreen();
+});
+
+test('the pass of a plan that has ended keeps its details offline, and is not valid', async () => {
+  const plan = buildActiveFlight();
+  const { changePlan, relaunchOffline } = await openPlan(plan);
+  await changePlan({ status: 'completed' });
+
+  await relaunchOffline();
+  await pressButton(/Flight pass/);
+
+  expect(screen.getByRole('heading', { name: OUTDATED_TITLE })).toBeOnTheScreen();
+  expect(screen.getByText(plan.operatorRegistrationNo)).toBeOnTheScreen();
+});
+
+test('an outdated pass shows the new status after the next response', async () => {
+  const { changePlan, restoreDetailRequests } = await openPlan(buildActiveFlight());
+  await changePlan({ status: 'completed' });
+  restoreDetailRequests();
+
+  await pressButton(/Flight pass/);
+
+  expect(screen.getByRole('heading', { name: 'No longer valid' })).toBeOnTheScreen();
+});
+
+test('a clearance that the list reports as revoked is not shown as granted', async () => {
+  const { changePlan } = await openPlan(buildActiveFlight());
+  await pressButton('Show take-off clearance');
+
+  await changePlan({ clearance: buildClearance({ status: 'revoked' }) });
+
+  expect(screen.getByText(OUTDATED_TITLE)).toBeOnTheScreen();
+  expect(screen.queryByText(/You may take off/)).toBeNull();
+});
+
+test('an open log form keeps its input when the plan ends', async () => {
+  const { changePlan } = await openPlan(buildActiveFlight({ availableActions: ['logFlight'] }));
+  await pressButton('I have landed');
+  await pressButton('Finish');
+  await fillField(HEIGHT_LABEL, '85');
+
+  await changePlan({ status: 'completed' });
+
+  expect(screen.getByLabelText(HEIGHT_LABEL)).toHaveDisplayValue('85');
+});

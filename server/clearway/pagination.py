@@ -1,22 +1,24 @@
 """Keyset pagination by time and id."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
+from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Query
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy.orm import Mapped
 from sqlmodel import tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from clearway.errors import create_field_error
+from clearway.fields import UtcTime
 from clearway.schemas import ApiModel
 
 ItemT = TypeVar("ItemT")
 
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+CURSOR_ADAPTER = TypeAdapter(tuple[UtcTime, UUID])
 
 
 class PageQuery(ApiModel):
@@ -52,11 +54,14 @@ async def fetch_page(
     if len(rows) <= query.limit:
         return rows, None
     last_time, last_id = (getattr(rows[query.limit - 1], column.name) for column in sort_key)
-    cursor = urlsafe_b64encode(CURSOR_ADAPTER.dump_json((last_time, last_id))).decode()
-    return rows[: query.limit], cursor
+    return rows[: query.limit], encode_cursor(last_time, last_id)
 
 
-def _decode_cursor(cursor: str) -> tuple[AwareDatetime, UUID]:
+def encode_cursor(time: datetime, row_id: UUID) -> str:
+    return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((time, row_id))).decode()
+
+
+def _decode_cursor(cursor: str) -> tuple[UtcTime, UUID]:
     try:
         return CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:

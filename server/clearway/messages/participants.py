@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
 from clearway.messages.models import MessageRow
-from clearway.pilots.membership import find_member
+from clearway.pilots.membership import Member, find_member
 
 
 @dataclass(frozen=True)
@@ -34,7 +34,10 @@ class Participant:
 
 
 async def get_participant(session: AsyncSession, user: UserRow) -> Participant:
-    member = await find_member(session, user)
+    return create_participant(user, await find_member(session, user))
+
+
+def create_participant(user: UserRow, member: Member | None) -> Participant:
     if member is None:
         return Participant(user, operator_id=None, pilot_id=None)
     return Participant(user, operator_id=member.operator.id, pilot_id=member.pilot.id)

@@ -5,9 +5,8 @@ from uuid import UUID
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.auth.models import UserRow
 from clearway.messages.models import MessageRow
-from clearway.messages.participants import get_participant
+from clearway.messages.participants import Participant
 from clearway.messages.schemas import Message
 from clearway.messages.serialization import serialize_messages
 
@@ -19,10 +18,9 @@ class ThreadSummary:
 
 
 async def get_thread_summaries(
-    session: AsyncSession, plan_ids: Collection[UUID], user: UserRow
+    session: AsyncSession, plan_ids: Collection[UUID], participant: Participant
 ) -> dict[UUID, ThreadSummary]:
-    """Return a summary for each of `plan_ids`. The caller has checked the user's access."""
-    participant = await get_participant(session, user)
+    """Return a summary for each of `plan_ids`. The caller has checked the access."""
     plan_id = col(MessageRow.plan_id)
     unread_count = func.count().filter(participant.build_unread_condition())
     statement = (
@@ -32,7 +30,8 @@ async def get_thread_summaries(
         .order_by(plan_id, col(MessageRow.sent_at).desc(), col(MessageRow.id).desc())
     )
     rows = (await session.exec(statement)).all()
-    last_messages = await serialize_messages(session, [message for message, _ in rows], user)
+    messages = [message for message, _ in rows]
+    last_messages = await serialize_messages(session, messages, participant.user)
     return dict.fromkeys(plan_ids, ThreadSummary()) | {
         message.plan_id: ThreadSummary(count, message)
         for message, (_, count) in zip(last_messages, rows, strict=True)

@@ -65,7 +65,7 @@ async def get_queue_page(
     )
     overlaps_by_plan_id = await get_overlaps_by_plan_id(session, plans)
     items = [
-        QueuePlan(**dict(plan), overlap_count=len(overlaps_by_plan_id[plan.id]))
+        QueuePlan(**vars(plan), overlap_count=len(overlaps_by_plan_id[plan.id]))
         for plan in await serializer.serialize_plans(plans)
     ]
     is_only_page = not query.cursor and next_cursor is None

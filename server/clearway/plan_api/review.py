@@ -7,8 +7,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.documents.models import DocumentRow
 from clearway.documents.service import serialize_document
-from clearway.drones.models import DroneRow
-from clearway.drones.schemas import Drone
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import serialize_operator
 from clearway.pilots.membership import is_own_operator
@@ -25,7 +23,6 @@ async def build_review(
 ) -> PlanReview:
     operator = await session.get_one(OperatorRow, plan.operator_id)
     pilot = await session.get_one(PilotRow, plan.pilot_id)
-    drone = await session.get_one(DroneRow, plan.drone_id)
     documents = await session.exec(
         select(DocumentRow)
         .where(
@@ -39,7 +36,6 @@ async def build_review(
         plan=await serializer.serialize_detail(plan),
         operator=serialize_operator(operator),
         pilot=serialize_contact(pilot, today),
-        drone=Drone(**drone.model_dump(), available_actions=[]),
         documents=[serialize_document(document, None, today) for document in documents],
         overlapping_plans=await serializer.serialize_plans(overlaps_by_plan_id[plan.id]),
         is_own_operator=await is_own_operator(session, serializer.viewer, operator),

@@ -17,7 +17,22 @@ class PlanRow(SQLModel, table=True):
     __tablename__ = "flight_plan"
     __table_args__ = (
         Index("ix_flight_plan_operator_order", "operator_id", "status", "start", "id"),
-        Index("ix_flight_plan_queue_order", "status", "submitted_at", "id"),
+        # The included columns are those of the queue's filters and search.
+        Index(
+            "ix_flight_plan_queue_order",
+            "submitted_at",
+            "id",
+            postgresql_include=[
+                "category",
+                "ats_coordination",
+                "needs_clearance",
+                "operator_id",
+                "reference",
+                "purpose",
+                "pilot",
+            ],
+            postgresql_where=column("status") == PlanStatus.SUBMITTED.name,
+        ),
         Index("ix_flight_plan_extent", "status", "start", "end", "west", "east", "south", "north"),
         # A scan of several statuses in ix_flight_plan_operator_order is not ordered by `start`.
         # The included columns let a tab's count run as an index-only scan.

@@ -1,4 +1,4 @@
-"""Add the indexes of the plan tabs, plan overlaps, incidents and unread notifications."""
+"""Add the indexes of the plan tabs, queue, overlaps, incidents and unread notifications."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -28,6 +28,22 @@ def upgrade() -> None:
         ["status", "start", "end", "west", "east", "south", "north"],
     )
     op.drop_index("ix_flight_plan_status_start")
+    op.drop_index("ix_flight_plan_queue_order")
+    op.create_index(
+        "ix_flight_plan_queue_order",
+        "flight_plan",
+        ["submitted_at", "id"],
+        postgresql_include=[
+            "category",
+            "ats_coordination",
+            "needs_clearance",
+            "operator_id",
+            "reference",
+            "purpose",
+            "pilot",
+        ],
+        postgresql_where=sa.text("status = 'SUBMITTED'"),
+    )
     op.create_index(
         "ix_flight_log_incident_order",
         "flight_log",
@@ -45,6 +61,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index("ix_notification_unread")
     op.drop_index("ix_flight_log_incident_order")
+    op.drop_index("ix_flight_plan_queue_order")
+    op.create_index("ix_flight_plan_queue_order", "flight_plan", ["status", "submitted_at", "id"])
     op.create_index("ix_flight_plan_status_start", "flight_plan", ["status", "start"])
     op.drop_index("ix_flight_plan_extent")
     for tab in STATUSES_BY_TAB:

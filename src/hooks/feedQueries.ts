@@ -36,6 +36,12 @@ export function useFeedsQuery(): UseQueryResult<FeedReport[]> {
   });
 }
 
+/** The zones, of all feeds, whose removal waits for a confirmation. */
+export function useHeldZoneCount(): number {
+  const { data: feeds = [] } = useFeedsQuery();
+  return feeds.flatMap((feed) => feed.heldRemovals?.zones ?? []).length;
+}
+
 export function useConfirmRemovalsMutation(): UseMutationResult<
   FeedReport,
   Error,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHeldZoneCount } from '../../hooks/feedQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { HeldRemovalsLink } from '../feeds/HeldRemovalsLink';
 import { PagedList, type PagedQuery } from '../query/PagedList';
@@ -42,6 +43,7 @@ export function QueueList({
 }: QueueListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const hasHeldRemovals = useHeldZoneCount() > 0 && !isFiltered;
 
   const emptyState = isFiltered ? (
     <EmptyState icon="search" {...t('approver.queue.noMatch', { returnObjects: true })}>
@@ -66,7 +68,7 @@ export function QueueList({
       query={query}
       header={
         <>
-          {!isFiltered && <HeldRemovalsLink />}
+          {hasHeldRemovals && <HeldRemovalsLink />}
           {hasOperatorListLink && (
             <ListGroup>
               <ListRow
@@ -78,7 +80,7 @@ export function QueueList({
           )}
         </>
       }
-      emptyState={emptyState}
+      emptyState={!hasHeldRemovals && emptyState}
       getGroupKey={({ section }) => section}
       renderGroupHeader={({ section }) => (
         <Text role="heading" variant="label" color="textTertiary">

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { useClearanceQueueQuery } from '../../hooks/clearanceReviewQueries';
+import { useHeldZoneCount } from '../../hooks/feedQueries';
 import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
 import { type PlanQueueFilter, usePlanQueueQuery } from '../../hooks/planReviewQueries';
 import type { Operator, Plan, QueuePlan } from '../../types/api';
@@ -56,6 +57,9 @@ export function useQueue(
   const clearanceCount = clearancePlans?.length ?? 0;
   const planCount = plansQuery.data?.totalCount ?? 0;
   const operatorCount = operatorsQuery.data?.length ?? 0;
+  // The held removals are one row, which matches no search or filter.
+  const isFiltered = search !== undefined || Object.values(planFilter).some(Boolean);
+  const holdCount = useHeldZoneCount() > 0 && !isFiltered ? 1 : 0;
 
   const clearances: PagedQuery<QueueItem> = {
     ...clearancesQuery,
@@ -84,7 +88,10 @@ export function useQueue(
   return {
     all: {
       query: concatenateQueries(clearances, concatenateQueries(plans, operators)),
-      countText: formatCount(clearanceCount + planCount + operatorCount, operators.hasNextPage),
+      countText: formatCount(
+        clearanceCount + planCount + operatorCount + holdCount,
+        operators.hasNextPage,
+      ),
     },
     clearances: { query: clearances, countText: formatCount(clearanceCount) },
     plans: { query: plans, countText: formatCount(planCount) },

@@ -76,6 +76,15 @@ test('the queue links to the held zones', async () => {
   expect(screen.getByText('Harbour')).toBeOnTheScreen();
 });
 
+test('the queue counts the held removals as a waiting item', async () => {
+  await launchApprover([buildFeedWithHold([prison, harbour])]);
+
+  await openTab('Queue');
+
+  expect(screen.getByText('All 1')).toBeOnTheScreen();
+  expect(screen.queryByText('All clear')).not.toBeOnTheScreen();
+});
+
 test('a feed notification opens the list', async () => {
   const { push } = await launchApprover([buildFeedReport()]);
 

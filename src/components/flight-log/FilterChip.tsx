@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Chip } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
-import { ListGroup } from '../ui/ListGroup';
+import { OptionList } from '../ui/OptionList';
 import { OptionRow } from '../ui/OptionRow';
 import type { SelectOption } from '../ui/SelectField';
 
@@ -39,16 +39,18 @@ export function FilterChip({
       />
       {isOpen && (
         <Dialog title={title} onClose={() => setIsOpen(false)}>
-          <ListGroup>
-            {allOptions.map(({ value: optionValue, ...option }) => (
+          <OptionList
+            options={allOptions}
+            getSearchText={({ label }) => label}
+            renderOption={({ value: optionValue, ...option }) => (
               <OptionRow
                 key={optionValue ?? 'all'}
                 {...option}
                 isSelected={optionValue === value}
                 onPress={() => selectValue(optionValue)}
               />
-            ))}
-          </ListGroup>
+            )}
+          />
         </Dialog>
       )}
     </>

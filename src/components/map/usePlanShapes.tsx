@@ -18,6 +18,9 @@ import { createPlanPolygon } from './planPolygons';
 import { Z_INDEXES } from './zIndexes';
 import type { LayerShapes } from './zoneShapes';
 
+/** Each polygon is a native view. The plans beyond this count keep their pin. */
+const MAX_PLAN_POLYGON_COUNT = 100;
+
 function createLayerPolygon({ id, version, area, status }: Plan): MapPolygon {
   const isApproved = status === 'approved' || status === 'active';
   return createPlanPolygon(`plan:${id}:${version}`, area, isApproved ? 'filled' : 'outlined');
@@ -45,7 +48,7 @@ export function usePlanShapes(onSharedPinPress: (plans: Plan[]) => void): LayerS
     }
 
     return {
-      polygons: visiblePlans.map(createLayerPolygon),
+      polygons: visiblePlans.slice(0, MAX_PLAN_POLYGON_COUNT).map(createLayerPolygon),
       markers: clusterPlans(visiblePlans, zoom).map(({ position, plans }) => ({
         key: `plan-pin:${plans[0].id}:${plans.length}`,
         position,

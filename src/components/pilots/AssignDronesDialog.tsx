@@ -6,7 +6,7 @@ import { showSuccessToast } from '../../services/toasts';
 import type { Drone, Pilot } from '../../types/api';
 import { SubmitBar } from '../form/SubmitBar';
 import { Dialog } from '../ui/Dialog';
-import { ListGroup } from '../ui/ListGroup';
+import { OptionList } from '../ui/OptionList';
 import { OptionRow } from '../ui/OptionRow';
 import { Text } from '../ui/Text';
 import { useAssignmentText } from './useAssignmentText';
@@ -45,8 +45,10 @@ export function AssignDronesDialog({
   return (
     <Dialog title={t('pilots.drones.assignTitle')} onClose={onClose}>
       <Text color="textSecondary">{t('pilots.drones.explanation')}</Text>
-      <ListGroup>
-        {drones.map((drone) => (
+      <OptionList
+        options={drones}
+        getSearchText={({ name }) => name}
+        renderOption={(drone) => (
           <OptionRow
             key={drone.id}
             role="checkbox"
@@ -55,8 +57,8 @@ export function AssignDronesDialog({
             isSelected={selectedIds.includes(drone.id)}
             onPress={() => toggleDrone(drone.id)}
           />
-        ))}
-      </ListGroup>
+        )}
+      />
       <SubmitBar label={t('common.save')} mutation={assignMutation} onSubmit={saveAssignment} />
     </Dialog>
   );

@@ -6,7 +6,7 @@ import { useDronesQuery } from '../../hooks/droneQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { QueryContent } from '../query/QueryContent';
 import { Button } from '../ui/Button';
-import { ListGroup } from '../ui/ListGroup';
+import { OptionList } from '../ui/OptionList';
 import { OptionRow } from '../ui/OptionRow';
 import { Text } from '../ui/Text';
 
@@ -29,8 +29,10 @@ export function DroneOptions({ selectedId, onSelect }: DroneOptionsProps): React
           activeDrones.length === 0 ? (
             <Text color="textSecondary">{t('planForm.noDrones')}</Text>
           ) : (
-            <ListGroup>
-              {activeDrones.map(({ id, name, manufacturer, model }) => (
+            <OptionList
+              options={activeDrones}
+              getSearchText={({ name, manufacturer, model }) => `${name} ${manufacturer} ${model}`}
+              renderOption={({ id, name, manufacturer, model }) => (
                 <OptionRow
                   key={id}
                   label={name}
@@ -38,8 +40,8 @@ export function DroneOptions({ selectedId, onSelect }: DroneOptionsProps): React
                   isSelected={id === selectedId}
                   onPress={() => onSelect(id)}
                 />
-              ))}
-            </ListGroup>
+              )}
+            />
           )
         }
       </QueryContent>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePilotsQuery } from '../../hooks/pilotQueries';
 import { getPilotName } from '../pilots/pilotName';
 import { QueryContent } from '../query/QueryContent';
-import { ListGroup } from '../ui/ListGroup';
+import { OptionList } from '../ui/OptionList';
 import { OptionRow } from '../ui/OptionRow';
 
 interface PilotOptionsProps {
@@ -19,20 +19,20 @@ export function PilotOptions({ selectedId, onSelect }: PilotOptionsProps): React
   return (
     <QueryContent query={pilotsQuery} hasBanner={false}>
       {(pilots) => (
-        <ListGroup>
-          {pilots
-            .filter(({ status }) => status !== 'removed')
-            .map((pilot) => (
-              <OptionRow
-                key={pilot.id}
-                label={getPilotName(pilot)}
-                description={pilot.status === 'invited' ? t('planForm.pilotInvited') : undefined}
-                isDisabled={pilot.status === 'invited'}
-                isSelected={pilot.id === selectedId}
-                onPress={() => onSelect(pilot.id)}
-              />
-            ))}
-        </ListGroup>
+        <OptionList
+          options={pilots.filter(({ status }) => status !== 'removed')}
+          getSearchText={getPilotName}
+          renderOption={(pilot) => (
+            <OptionRow
+              key={pilot.id}
+              label={getPilotName(pilot)}
+              description={pilot.status === 'invited' ? t('planForm.pilotInvited') : undefined}
+              isDisabled={pilot.status === 'invited'}
+              isSelected={pilot.id === selectedId}
+              onPress={() => onSelect(pilot.id)}
+            />
+          )}
+        />
       )}
     </QueryContent>
   );

@@ -14,6 +14,11 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Cached data must not outlive the user's access to it. */
+export function hasLostAccess(error: QueryStatus['error']): boolean {
+  return hasErrorCode(error, 'notFound') || hasErrorCode(error, 'forbidden');
+}
+
 /** Renders a query's loading, error and offline states around its content. */
 export function QueryContent<Data>({
   query,
@@ -23,10 +28,8 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>): ReactElement {
   const { data, error, refetch } = query;
-  // Cached data must not outlive the user's access to it.
-  const hasLostAccess = hasErrorCode(error, 'notFound') || hasErrorCode(error, 'forbidden');
 
-  if (data === undefined || hasLostAccess) {
+  if (data === undefined || hasLostAccess(error)) {
     return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : skeleton;
   }
   return (

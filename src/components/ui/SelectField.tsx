@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from './Dialog';
 import { Field, type FieldProps } from './Field';
-import { ListGroup } from './ListGroup';
+import { OptionList } from './OptionList';
 import { OptionRow, type OptionRowProps } from './OptionRow';
 import { PickerButton } from './PickerButton';
 
@@ -43,16 +43,18 @@ export function SelectField({
       />
       {isOpen && (
         <Dialog title={fieldProps.label} onClose={() => setIsOpen(false)}>
-          <ListGroup>
-            {options.map(({ value: optionValue, ...option }) => (
+          <OptionList
+            options={options}
+            getSearchText={({ label, description = '' }) => `${label} ${description}`}
+            renderOption={({ value: optionValue, ...option }) => (
               <OptionRow
                 key={optionValue}
                 {...option}
                 isSelected={optionValue === value}
                 onPress={() => selectValue(optionValue)}
               />
-            ))}
-          </ListGroup>
+            )}
+          />
         </Dialog>
       )}
     </Field>

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DroneList } from '../../components/drones/DroneList';
-import { DroneListSkeleton } from '../../components/drones/DroneListSkeleton';
-import { QueryContent } from '../../components/query/QueryContent';
 import { Button } from '../../components/ui/Button';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useAccountQuery } from '../../hooks/accountQueries';
@@ -18,7 +16,7 @@ export function DroneListScreen({ navigation }: RootScreenProps<'DroneList'>): R
   return (
     <StackScreen
       title={t('drones.title')}
-      onRefresh={dronesQuery.refetch}
+      isScrollable={false}
       footer={
         canAddDrone && (
           <Button
@@ -29,9 +27,7 @@ export function DroneListScreen({ navigation }: RootScreenProps<'DroneList'>): R
         )
       }
     >
-      <QueryContent query={dronesQuery} skeleton={<DroneListSkeleton />}>
-        {(drones) => <DroneList drones={drones} isReadOnly={!canAddDrone} />}
-      </QueryContent>
+      <DroneList query={dronesQuery} isReadOnly={!canAddDrone} />
     </StackScreen>
   );
 }

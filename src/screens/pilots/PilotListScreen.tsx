@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PilotList } from '../../components/pilots/PilotList';
-import { QueryContent } from '../../components/query/QueryContent';
 import { Button } from '../../components/ui/Button';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useAccountQuery } from '../../hooks/accountQueries';
@@ -17,7 +16,7 @@ export function PilotListScreen({ navigation }: RootScreenProps<'PilotList'>): R
   return (
     <StackScreen
       title={t('pilots.title')}
-      onRefresh={pilotsQuery.refetch}
+      isScrollable={false}
       footer={
         account?.availableActions.includes('managePilots') && (
           <Button
@@ -28,9 +27,7 @@ export function PilotListScreen({ navigation }: RootScreenProps<'PilotList'>): R
         )
       }
     >
-      <QueryContent query={pilotsQuery}>
-        {(pilots) => <PilotList pilots={pilots} ownPilotId={account?.pilot?.id} />}
-      </QueryContent>
+      <PilotList query={pilotsQuery} ownPilotId={account?.pilot?.id} />
     </StackScreen>
   );
 }

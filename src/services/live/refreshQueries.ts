@@ -1,7 +1,8 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
-async function refreshQuery(queryClient: QueryClient, query: Query): Promise<void> {
-  const filters = { predicate: (candidate: Query) => candidate === query };
+async function refreshBatch(queryClient: QueryClient, queries: Query[]): Promise<void> {
+  const batch = new Set(queries);
+  const filters = { predicate: (query: Query) => batch.has(query) };
   await queryClient.refetchQueries(
     { ...filters, fetchStatus: 'fetching' },
     { cancelRefetch: false },
@@ -16,5 +17,10 @@ async function refreshQuery(queryClient: QueryClient, query: Query): Promise<voi
  */
 export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   const queries = queryClient.getQueryCache().findAll({ queryKey });
-  await Promise.all(queries.map((query) => refreshQuery(queryClient, query)));
+  // Each batch scans the whole cache, so the queries without a running request share one.
+  const batches = [
+    queries.filter(({ state }) => state.fetchStatus !== 'fetching'),
+    ...queries.filter(({ state }) => state.fetchStatus === 'fetching').map((query) => [query]),
+  ];
+  await Promise.all(batches.map((batch) => refreshBatch(queryClient, batch)));
 }

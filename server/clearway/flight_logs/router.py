@@ -2,14 +2,16 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
+from fastapi.responses import StreamingResponse
 from sqlmodel import col, select
 
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency
 from clearway.flight_logs.access import build_log_filter, get_log
 from clearway.flight_logs.enums import ExportFormat
-from clearway.flight_logs.export.csv_file import create_csv_file
+from clearway.flight_logs.export.csv_file import stream_csv_file
 from clearway.flight_logs.export.report import create_report
+from clearway.flight_logs.export.spooling import spool_chunks
 from clearway.flight_logs.models import FlightLogRow
 from clearway.flight_logs.schemas import (
     ExportQuery,
@@ -54,8 +56,9 @@ async def get_flight_log_summary(
     query: Annotated[SummaryQuery, Query()],
     member: OptionalMemberDependency,
     session: SessionDependency,
+    now: NowDependency,
 ) -> FlightLogSummary:
-    return await summarize_logs(session, build_log_filter(member, query), query.time_zone)
+    return await summarize_logs(session, build_log_filter(member, query), query.time_zone, now)
 
 
 @router.get("/export", response_class=Response, responses={200: {"content": EXPORT_CONTENT}})
@@ -68,16 +71,17 @@ async def export_flight_logs(
 ) -> Response:
     # Returns the connection to the pool, so that a request never holds two.
     await session.close()
-    async with context.database.create_snapshot_session() as snapshot_session:
-        if query.format == ExportFormat.CSV:
-            content = await create_csv_file(snapshot_session, member, query)
-        else:
-            content = await create_report(snapshot_session, member, query, now)
+    media_type = MEDIA_TYPES[query.format]
     headers = {
         "Cache-Control": "no-store",
         "Content-Disposition": f'attachment; filename="flight-log.{query.format}"',
     }
-    return Response(content, headers=headers, media_type=MEDIA_TYPES[query.format])
+    async with context.database.create_snapshot_session() as snapshot_session:
+        if query.format == ExportFormat.HTML:
+            report = await create_report(snapshot_session, member, query, now)
+            return Response(report, headers=headers, media_type=media_type)
+        chunks = await spool_chunks(stream_csv_file(snapshot_session, member, query))
+        return StreamingResponse(chunks, headers=headers, media_type=media_type)
 
 
 @router.get("/{id}")

@@ -1,12 +1,12 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
-from clearway.fields import MULTI_LINE, SINGLE_LINE
+from clearway.fields import MULTI_LINE, SINGLE_LINE, UtcTime
 from clearway.flight_logs.enums import Deviation, ExportFormat, FlightLogAction
 from clearway.mail.catalogue import Language
 from clearway.pagination import Page, PageQuery
@@ -14,32 +14,16 @@ from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
 from clearway.schemas import ApiModel
 
 MAX_LOGGED_HEIGHT_M = 10_000
-MIN_TIME = datetime(2000, 1, 1, tzinfo=UTC)
-MAX_TIME = datetime(3000, 1, 1, tzinfo=UTC)
 TIME_ZONE_NAMES = available_timezones()
-# PostgreSQL parses these IANA names as fixed offsets, but `ZoneInfo` applies daylight saving time.
-REGION_BY_ABBREVIATION = {
-    "CET": "Europe/Brussels",
-    "EET": "Europe/Athens",
-    "MET": "Europe/Brussels",
-    "WET": "Europe/Lisbon",
-}
 
 
-def _convert_to_utc(time: datetime) -> datetime:
-    if not MIN_TIME <= time < MAX_TIME:
-        raise PydanticCustomError("time_out_of_range", "time is outside the years 2000 to 2999")
-    return time.astimezone(UTC)
-
-
-def _normalize_time_zone_name(name: str) -> str:
+def _validate_time_zone_name(name: str) -> str:
     if name not in TIME_ZONE_NAMES:
         raise PydanticCustomError("unknown_time_zone", "value is not an IANA time zone name")
-    return REGION_BY_ABBREVIATION.get(name, name)
+    return name
 
 
-UtcTime = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
-TimeZoneName = Annotated[str, AfterValidator(_normalize_time_zone_name)]
+TimeZoneName = Annotated[str, AfterValidator(_validate_time_zone_name)]
 
 
 class FlightLogRequest(ApiModel):

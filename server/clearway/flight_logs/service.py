@@ -33,7 +33,7 @@ async def save_log(
 
 
 def serialize_log(log: FlightLogRow) -> FlightLog:
-    return FlightLog(**dict(log), available_actions=[FlightLogAction.EDIT])
+    return FlightLog(**vars(log), available_actions=[FlightLogAction.EDIT])
 
 
 async def _create_log(

@@ -1,12 +1,16 @@
 """Totals of flight logs. A flight counts in the month of its take-off."""
 
-from typing import Any, TypeVar
+from datetime import datetime
+from operator import attrgetter
+from typing import Any
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, select
-from sqlmodel import col, func
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Select, select
+from sqlmodel import col, func, literal
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.drones.models import DroneRow
+from clearway.fields import MIN_TIME
 from clearway.flight_logs.models import FlightLogRow
 from clearway.flight_logs.schemas import (
     DroneTotals,
@@ -17,52 +21,64 @@ from clearway.flight_logs.schemas import (
 )
 from clearway.pilots.models import PilotRow
 
-TotalsT = TypeVar("TotalsT", bound=FlightTotals)
-
 
 async def summarize_logs(
-    session: AsyncSession, condition: ColumnElement[bool], time_zone_name: str
+    session: AsyncSession, condition: ColumnElement[bool], time_zone_name: str, now: datetime
 ) -> FlightLogSummary:
-    duration_s = func.coalesce(func.sum(FlightLogRow.duration_s), 0).label("duration_s")
+    month_starts = _list_month_starts(ZoneInfo(time_zone_name), now)
+    connection = await session.connection()
+    rows = (await connection.execute(_select_totals(condition, month_starts))).mappings().all()
+    by_month = [
+        MonthTotals(**row, month=f"{month_starts[row['month_number'] - 1]:%Y-%m}")
+        for row in rows
+        if row["month_number"]
+    ]
+    return FlightLogSummary(
+        totals=FlightTotals(
+            flight_count=sum(month.flight_count for month in by_month),
+            duration_s=sum(month.duration_s for month in by_month),
+            incident_count=sum(month.incident_count for month in by_month),
+        ),
+        by_month=sorted(by_month, key=attrgetter("month")),
+        by_drone=[DroneTotals(**row) for row in rows if row["drone_id"]],
+        by_pilot=[PilotTotals(**row) for row in rows if row["pilot_id"]],
+    )
+
+
+def _list_month_starts(time_zone: ZoneInfo, now: datetime) -> list[datetime]:
+    """Cover every valid take-off. The extra year at each end allows for the zone's offset."""
+    return [
+        datetime(year, month, 1, tzinfo=time_zone)
+        for year in range(MIN_TIME.year - 1, now.year + 2)
+        for month in range(1, 13)
+    ]
+
+
+def _select_totals(condition: ColumnElement[bool], month_starts: list[datetime]) -> Select[Any]:
+    """Scan the logs once. Each row has one of `month_number`, `drone_id` and `pilot_id`."""
+    # This binary search, which counts from 1, is faster than a time zone conversion of each row.
+    month_number = func.width_bucket(
+        FlightLogRow.actual_start, literal(month_starts, ARRAY(DateTime(timezone=True)))
+    )
+    drone_id, pilot_id = col(FlightLogRow.drone_id), col(FlightLogRow.pilot_id)
     totals = (
         select(
-            duration_s,
+            month_number.label("month_number"),
+            drone_id,
+            pilot_id,
+            func.sum(FlightLogRow.duration_s).label("duration_s"),
             func.count().label("flight_count"),
             func.count().filter(col(FlightLogRow.incident)).label("incident_count"),
         )
-        .select_from(FlightLogRow)
         .where(condition)
+        .group_by(func.grouping_sets(month_number, drone_id, pilot_id))
+        .subquery()
     )
-
-    month_start = func.date_trunc("month", func.timezone(time_zone_name, FlightLogRow.actual_start))
-    by_month = (
-        totals.add_columns(func.to_char(month_start, "YYYY-MM").label("month"))
-        .group_by(month_start)
-        .order_by(month_start)
+    name = func.coalesce(DroneRow.name, PilotRow.name, func.nullif(PilotRow.invite_email, ""))
+    return (
+        select(totals, name.label("name"))
+        .select_from(totals)
+        .outerjoin(DroneRow, totals.c.drone_id == DroneRow.id)
+        .outerjoin(PilotRow, totals.c.pilot_id == PilotRow.id)
+        .order_by(totals.c.duration_s.desc(), totals.c.drone_id, totals.c.pilot_id)
     )
-    by_drone = (
-        totals.add_columns(col(DroneRow.id).label("drone_id"), col(DroneRow.name))
-        .join(DroneRow)
-        .group_by(col(DroneRow.id))
-        .order_by(duration_s.desc(), col(DroneRow.id))
-    )
-    pilot_name = func.coalesce(PilotRow.name, func.nullif(PilotRow.invite_email, ""))
-    by_pilot = (
-        totals.add_columns(col(PilotRow.id).label("pilot_id"), pilot_name.label("name"))
-        .join(PilotRow)
-        .group_by(col(PilotRow.id))
-        .order_by(duration_s.desc(), col(PilotRow.id))
-    )
-    return FlightLogSummary(
-        totals=(await _fetch_totals(session, totals, FlightTotals))[0],
-        by_month=await _fetch_totals(session, by_month, MonthTotals),
-        by_drone=await _fetch_totals(session, by_drone, DroneTotals),
-        by_pilot=await _fetch_totals(session, by_pilot, PilotTotals),
-    )
-
-
-async def _fetch_totals(
-    session: AsyncSession, statement: Select[Any], schema: type[TotalsT]
-) -> list[TotalsT]:
-    connection = await session.connection()
-    return [schema.model_validate(row) for row in (await connection.execute(statement)).mappings()]

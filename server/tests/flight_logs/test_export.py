@@ -1,13 +1,15 @@
 import csv
+import tempfile
 from codecs import BOM_UTF8
 from io import StringIO
 
 import pytest
 
 from clearway.flight_logs.enums import Deviation
-from clearway.flight_logs.export import report
+from clearway.flight_logs.export import report, rows
 from clearway.flight_logs.export.catalogue import CATALOGUE
 from clearway.flight_logs.export.csv_file import escape_cell
+from clearway.gateways.file_storage import StorageError
 from clearway.mail.catalogue import Language
 from tests.support.flight_log_requests import create_log, export_logs
 from tests.support.responses import list_field_errors
@@ -128,3 +130,23 @@ async def test_report_in_abbreviated_time_zone_includes_flight_at_month_boundary
     response = await export_logs(owner, "html", timeZone="CET")
 
     assert "Night survey" in response.text
+
+
+async def test_csv_joins_batches_in_take_off_order(monkeypatch, owner):
+    monkeypatch.setattr(rows, "BATCH_ROW_COUNT", 1)
+    await create_log(owner, purpose="Bridge", actualStart="2026-06-15T08:10:00Z")
+    await create_log(owner, purpose="Quarry")
+
+    response = await export_logs(owner, "csv")
+
+    assert [row["Purpose"] for row in parse_csv(response)] == ["Quarry", "Bridge"]
+
+
+async def test_csv_fails_with_storage_error_when_file_cannot_be_written(
+    monkeypatch, tmp_path, owner
+):
+    monkeypatch.setattr(tempfile, "tempdir", str(tmp_path / "missing"))
+
+    response = await export_logs(owner, "csv")
+
+    assert response.json()["code"] == StorageError().code

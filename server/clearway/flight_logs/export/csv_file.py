@@ -2,6 +2,8 @@
 
 import csv
 import re
+from codecs import BOM_UTF8
+from collections.abc import AsyncIterator
 from datetime import UTC, datetime, tzinfo
 from io import StringIO
 from zoneinfo import ZoneInfo
@@ -10,8 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.flight_logs.access import build_log_filter
 from clearway.flight_logs.export.catalogue import CATALOGUE, ExportTexts
-from clearway.flight_logs.export.rows import stream_logs
-from clearway.flight_logs.models import FlightLogRow
+from clearway.flight_logs.export.rows import ExportedLog, stream_log_batches
 from clearway.flight_logs.schemas import ExportQuery
 from clearway.pilots.membership import Member
 
@@ -40,18 +41,16 @@ FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 LOSSY_NUMBER_PATTERN = re.compile(r"0\d+|\d{12,}|\d+[eE]\d+")
 
 
-async def create_csv_file(session: AsyncSession, member: Member, query: ExportQuery) -> bytes:
+async def stream_csv_file(
+    session: AsyncSession, member: Member, query: ExportQuery
+) -> AsyncIterator[bytes]:
     texts = CATALOGUE[query.language]
     time_zone = ZoneInfo(query.time_zone)
-    output = StringIO()
-    # Quoting keeps a cell whole in an importer that splits at both commas and semicolons.
-    writer = csv.DictWriter(output, COLUMNS, delimiter=texts.csv_delimiter, quoting=csv.QUOTE_ALL)
-    writer.writerow({column: texts.labels[column] for column in COLUMNS})
-    async for log in stream_logs(session, build_log_filter(member, query)):
-        cells = _format_cells(log, texts, time_zone)
-        writer.writerow({column: escape_cell(text) for column, text in cells.items()})
     # Without a byte order mark, Excel decodes the file with a legacy code page.
-    return output.getvalue().encode("utf-8-sig")
+    yield BOM_UTF8 + _encode_rows([texts.labels], texts.csv_delimiter)
+    async for logs in stream_log_batches(session, build_log_filter(member, query)):
+        rows = [_format_cells(log, texts, time_zone) for log in logs]
+        yield _encode_rows(rows, texts.csv_delimiter)
 
 
 def escape_cell(text: str) -> str:
@@ -59,7 +58,15 @@ def escape_cell(text: str) -> str:
     return f"'{text}" if is_interpreted else text
 
 
-def _format_cells(log: FlightLogRow, texts: ExportTexts, time_zone: ZoneInfo) -> dict[str, str]:
+def _encode_rows(rows: list[dict[str, str]], delimiter: str) -> bytes:
+    output = StringIO()
+    # Quoting keeps a cell whole in an importer that splits at both commas and semicolons.
+    writer = csv.writer(output, delimiter=delimiter, quoting=csv.QUOTE_ALL)
+    writer.writerows([escape_cell(row[column]) for column in COLUMNS] for row in rows)
+    return output.getvalue().encode()
+
+
+def _format_cells(log: ExportedLog, texts: ExportTexts, time_zone: ZoneInfo) -> dict[str, str]:
     return {
         "take_off": _format_time(log.actual_start, time_zone),
         "landing": _format_time(log.actual_end, time_zone),
@@ -67,11 +74,11 @@ def _format_cells(log: FlightLogRow, texts: ExportTexts, time_zone: ZoneInfo) ->
         "duration_min": f"{round(log.duration_s / 60, 2):g}".replace(".", texts.decimal_separator),
         "purpose": log.purpose,
         "plan": log.plan_reference or "",
-        "drone": log.drone.name,
-        "model": f"{log.drone.manufacturer} {log.drone.model}",
-        "serial": log.drone.serial,
-        "pilot": log.pilot.name if log.pilot else texts.labels["deleted_pilot"],
-        "certificate": (log.pilot.cert_no or "") if log.pilot else "",
+        "drone": log.drone_name,
+        "model": log.drone_model,
+        "serial": log.drone_serial,
+        "pilot": log.pilot_name or texts.labels["deleted_pilot"],
+        "certificate": log.pilot_cert_no or "",
         "max_height_m": str(log.max_height_m),
         "incident": texts.labels["yes" if log.incident else "no"],
         "deviations": ", ".join(texts.deviations[deviation] for deviation in log.deviations),
@@ -83,4 +90,5 @@ def _format_cells(log: FlightLogRow, texts: ExportTexts, time_zone: ZoneInfo) ->
 
 
 def _format_time(time: datetime, time_zone: tzinfo) -> str:
-    return f"{time.astimezone(time_zone):%Y-%m-%d %H:%M:%S}"
+    # `strftime` takes twice as long.
+    return time.astimezone(time_zone).isoformat(" ")[: len("YYYY-MM-DD hh:mm:ss")]

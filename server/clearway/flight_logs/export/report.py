@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from clearway.errors import create_field_error
 from clearway.flight_logs.access import build_log_filter
 from clearway.flight_logs.export.catalogue import CATALOGUE, ExportTexts
-from clearway.flight_logs.export.rows import stream_logs
+from clearway.flight_logs.export.rows import stream_log_batches
 from clearway.flight_logs.schemas import ExportQuery
 from clearway.flight_logs.summary import summarize_logs
 from clearway.pilots.membership import Member
@@ -59,7 +59,7 @@ async def create_report(
     session: AsyncSession, member: Member, query: ExportQuery, now: datetime
 ) -> bytes:
     condition = build_log_filter(member, query)
-    summary = await summarize_logs(session, condition, query.time_zone)
+    summary = await summarize_logs(session, condition, query.time_zone, now)
     flight_count = summary.totals.flight_count
     if flight_count > MAX_REPORT_FLIGHT_COUNT:
         detail = f"flight_count={flight_count} exceeds max_flight_count={MAX_REPORT_FLIGHT_COUNT}"
@@ -67,7 +67,7 @@ async def create_report(
 
     texts = CATALOGUE[query.language]
     time_zone = ZoneInfo(query.time_zone)
-    logs = [log async for log in stream_logs(session, condition)]
+    logs = [log async for batch in stream_log_batches(session, condition) for log in batch]
     logs_by_month = defaultdict(list)
     for log in logs:
         logs_by_month[f"{log.actual_start.astimezone(time_zone):%Y-%m}"].append(log)

@@ -1,24 +1,66 @@
 from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, select
+from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.flight_logs.enums import Deviation
 from clearway.flight_logs.models import FlightLogRow
 
 BATCH_ROW_COUNT = 200
 
 
-async def stream_logs(
+class ExportedLog(NamedTuple):
+    """Avoids the cost of a `FlightLogRow` and of validating its two snapshots."""
+
+    actual_start: datetime
+    actual_end: datetime
+    duration_s: int
+    purpose: str
+    plan_reference: str | None
+    max_height_m: int
+    incident: bool
+    deviations: list[Deviation]
+    notes: str
+    corrected_at: datetime | None
+    drone_name: str
+    drone_model: str
+    drone_serial: str
+    # None once the pilot's account is deleted.
+    pilot_name: str | None
+    pilot_cert_no: str | None
+
+
+# In the order of the fields of `ExportedLog`.
+EXPORT_STATEMENT = select(
+    col(FlightLogRow.actual_start),
+    col(FlightLogRow.actual_end),
+    col(FlightLogRow.duration_s),
+    col(FlightLogRow.purpose),
+    col(FlightLogRow.plan_reference),
+    col(FlightLogRow.max_height_m),
+    col(FlightLogRow.incident),
+    col(FlightLogRow.deviations),
+    col(FlightLogRow.notes),
+    col(FlightLogRow.corrected_at),
+    func.jsonb_extract_path_text(FlightLogRow.drone, "name"),
+    func.concat_ws(
+        " ",
+        func.jsonb_extract_path_text(FlightLogRow.drone, "manufacturer"),
+        func.jsonb_extract_path_text(FlightLogRow.drone, "model"),
+    ),
+    func.jsonb_extract_path_text(FlightLogRow.drone, "serial"),
+    func.jsonb_extract_path_text(FlightLogRow.pilot, "name"),
+    func.jsonb_extract_path_text(FlightLogRow.pilot, "certNo"),
+).order_by(col(FlightLogRow.actual_start), col(FlightLogRow.id))
+
+
+async def stream_log_batches(
     session: AsyncSession, condition: ColumnElement[bool]
-) -> AsyncIterator[FlightLogRow]:
+) -> AsyncIterator[list[ExportedLog]]:
     """Yield the oldest take-off first. The event loop serves other requests between batches."""
-    statement = (
-        select(FlightLogRow)
-        .where(condition)
-        .order_by(col(FlightLogRow.actual_start), col(FlightLogRow.id))
-        .execution_options(yield_per=BATCH_ROW_COUNT)
-    )
-    async for batch in (await session.stream_scalars(statement)).partitions():
-        for log in batch:
-            yield log
+    statement = EXPORT_STATEMENT.where(condition).execution_options(yield_per=BATCH_ROW_COUNT)
+    async for rows in (await session.stream(statement)).partitions():
+        yield [ExportedLog(*row) for row in rows]

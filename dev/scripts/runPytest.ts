@@ -8,6 +8,8 @@ const PYTEST_ARGS = [
   '--config-file=server/pyproject.toml',
   '--rootdir=.',
   '--numprocesses=auto',
+  // Keeps the tests that share a fault scenario in one process.
+  '--dist=loadgroup',
   '--override-ini=testpaths=server/tests dev/server/tests dev/deployment/tests',
 ];
 

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlmodel import col, select
+from sqlmodel import col, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.accounts.text_erasure import delete_sent_messages, erase_operator_texts
@@ -14,6 +14,7 @@ from clearway.plans.cancellation import cancel_locked_plans
 from clearway.plans.enums import PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanRow
 from clearway.plans.schedule import lock_plans
+from clearway.plans.transitions import IS_UNFINISHED
 
 
 async def erase_user_from_plans(
@@ -23,25 +24,17 @@ async def erase_user_from_plans(
     owned_operator_id = member.operator.id if member is not None and member.is_owner else None
     pilot_statement = select(PilotRow.id).where(PilotRow.invite_email == user.email)
     pilot_ids = set(await session.exec(pilot_statement))
+    is_erased = or_(PlanRow.operator_id == owned_operator_id, col(PlanRow.pilot_id).in_(pilot_ids))
     # Deleting the user's row clears `creator_id`, so those plans are locked in order too.
-    locked_plans = await lock_plans(
-        session,
-        (col(PlanRow.operator_id) == owned_operator_id)
-        | col(PlanRow.pilot_id).in_(pilot_ids)
-        | (col(PlanRow.creator_id) == user.id),
-        now,
-    )
-    plans = [
-        plan
-        for plan in locked_plans
-        if plan.operator_id == owned_operator_id or plan.pilot_id in pilot_ids
-    ]
+    locked_ids = select(PlanRow.id).where(is_erased | (col(PlanRow.creator_id) == user.id))
+    await session.exec(locked_ids.order_by(col(PlanRow.id)).with_for_update(key_share=True))
+    # The finished plans, which can be numerous, are never loaded.
+    plans = await lock_plans(session, is_erased & IS_UNFINISHED, now)
     for plan in plans:
         if plan.status == PlanStatus.ACTIVE:
             raise DomainError(ErrorCode.FLIGHT_ACTIVE, f"plan_id={plan.id} has status=active")
-        plan.pilot = None
-        # Notes often hold contact data.
-        plan.notes = ""
+    # Notes often hold contact data.
+    await session.exec(update(PlanRow).where(is_erased).values(pilot=None, notes=""))
     await delete_sent_messages(session, user.id)
     # Precedes the cancellation, whose notifications quote each plan's purpose.
     if owned_operator_id is not None:

@@ -54,26 +54,23 @@ async def erase_operator_texts(session: AsyncSession, operator_id: UUID) -> None
     await _delete_operator_notifications(session, operator_id)
     await session.exec(delete(MessageRow).filter_by(operator_id=operator_id))
     await session.exec(
-        update(PlanRow).filter_by(operator_id=operator_id).values(purpose=PlanRow.reference)
+        update(PlanRow)
+        .filter_by(operator_id=operator_id)
+        .values(purpose=PlanRow.reference, drone=_replace_drone_name(PlanRow))
     )
     await session.exec(
-        update(FlightLogRow).filter_by(operator_id=operator_id).values(purpose="", notes="")
+        update(FlightLogRow)
+        .filter_by(operator_id=operator_id)
+        .values(purpose="", notes="", drone=_replace_drone_name(FlightLogRow))
     )
-    await _replace_drone_names(session, operator_id)
-
-
-async def _replace_drone_names(session: AsyncSession, operator_id: UUID) -> None:
     await session.exec(
         update(DroneRow).filter_by(operator_id=operator_id).values(name=DroneRow.model)
     )
-    for table in (PlanRow, FlightLogRow):
-        snapshot = cast(table.drone, JSONB)
-        await session.exec(
-            update(table)
-            .filter_by(operator_id=operator_id)
-            .values(drone=snapshot.concat(func.jsonb_build_object("name", snapshot["model"])))
-            .execution_options(synchronize_session=False)
-        )
+
+
+def _replace_drone_name(table: type[PlanRow] | type[FlightLogRow]) -> ColumnElement[object]:
+    snapshot = cast(table.drone, JSONB)
+    return cast(snapshot.concat(func.jsonb_build_object("name", snapshot["model"])), JSONB)
 
 
 async def _delete_operator_notifications(session: AsyncSession, operator_id: UUID) -> None:

@@ -57,20 +57,20 @@ async def get_owner_ids_by_plan_id(
     session: AsyncSession, plans: Sequence[PlanRow]
 ) -> defaultdict[UUID, set[UUID]]:
     rows = await session.exec(
-        select(PlanRow.id, UserRow.id)
+        select(PlanRow.id, PilotRow.user_id)
         .select_from(PlanRow)
         .join(OperatorRow, col(OperatorRow.id) == PlanRow.operator_id)
         .join(PilotRow, col(PilotRow.operator_id) == PlanRow.operator_id)
-        .join(UserRow, col(UserRow.id) == PilotRow.user_id)
         .where(
             build_id_filter([plan.id for plan in plans]),
             PilotRow.status == PilotStatus.ACTIVE,
-            (col(UserRow.id) == OperatorRow.owner_user_id)
-            | (col(UserRow.id) == PlanRow.creator_id)
+            (col(PilotRow.user_id) == OperatorRow.owner_user_id)
+            | (col(PilotRow.user_id) == PlanRow.creator_id)
             | (col(PilotRow.id) == PlanRow.pilot_id),
         )
     )
     owner_ids_by_plan_id: defaultdict[UUID, set[UUID]] = defaultdict(set)
     for plan_id, user_id in rows:
-        owner_ids_by_plan_id[plan_id].add(user_id)
+        if user_id is not None:
+            owner_ids_by_plan_id[plan_id].add(user_id)
     return owner_ids_by_plan_id

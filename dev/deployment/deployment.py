@@ -24,6 +24,10 @@ from dev.server.environment import create_environment
 from dev.server.sample_country.writer import write_sample_country
 
 
+class DeploymentSettings(Settings, extra="ignore"):
+    """Accepts the variables that only libraries read, such as FORWARDED_ALLOW_IPS."""
+
+
 @dataclass(frozen=True)
 class Deployment:
     directory: Path
@@ -48,8 +52,8 @@ async def create_deployment(**variables: str) -> AsyncIterator[Deployment]:
             directory = Path(directory_name)
             environment = _create_defaults(directory) | variables | {"DATABASE_URL": database_url}
             # Bulk seeding can exceed a worker's statement timeout.
-            settings = Settings.model_validate(
-                {**environment, "CLEARWAY_DATABASE_TIMEOUT_S": COMMAND_TIMEOUT_S}, extra="ignore"
+            settings = DeploymentSettings.model_validate(
+                {**environment, "CLEARWAY_DATABASE_TIMEOUT_S": COMMAND_TIMEOUT_S}
             )
             context = create_context(settings, create_gateways(settings, SystemClock()))
             try:

@@ -41,6 +41,9 @@ class AirspaceCache:
         self._airspace = Airspace([], coverage, has_zone_data=False)
         self._serializer = CheckSerializer()
 
+    def has_snapshot(self) -> bool:
+        return self._snapshot is not None
+
     async def get_snapshot(self, now: datetime) -> AirspaceSnapshot:
         """Return a snapshot within MAX_SNAPSHOT_AGE, or MAX_FALLBACK_SNAPSHOT_AGE."""
         max_age = MAX_FALLBACK_SNAPSHOT_AGE if self._snapshot_lock.locked() else MAX_SNAPSHOT_AGE

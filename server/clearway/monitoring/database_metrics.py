@@ -32,7 +32,7 @@ class DatabaseMetrics:
 
 
 async def read_database_metrics(database: Database, now: datetime) -> list[Metric]:
-    async with database.create_snapshot_session() as session:
+    async with database.create_reserved_session() as session:
         return [
             *await _read_feed_metrics(session, now),
             *await _read_outbox_metrics(session, now),

@@ -3,10 +3,11 @@
 import random
 import re
 from functools import cache
-from http import HTTPMethod, HTTPStatus
+from http import HTTPMethod
 from time import perf_counter
 
 from prometheus_client import Histogram
+from starlette.status import HTTP_101_SWITCHING_PROTOCOLS, HTTP_500_INTERNAL_SERVER_ERROR
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from clearway.logs import current_request_id, logger
@@ -41,12 +42,12 @@ class MonitoringMiddleware:
         request_id = _get_request_id(scope)
         # Not reset: the 500 handler and Uvicorn's traceback come later in the request's own task.
         current_request_id.set(request_id)
-        status: int = HTTPStatus.INTERNAL_SERVER_ERROR
+        status = HTTP_500_INTERNAL_SERVER_ERROR
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status
             if message["type"] in RESPONSE_START_TYPES:
-                status = message.get("status") or HTTPStatus.SWITCHING_PROTOCOLS
+                status = message.get("status") or HTTP_101_SWITCHING_PROTOCOLS
                 header = (REQUEST_ID_HEADER, request_id.encode())
                 message["headers"] = [*message.get("headers", ()), header]
             await send(message)
@@ -63,7 +64,7 @@ class MonitoringMiddleware:
         if method not in KNOWN_METHODS:
             method = "OTHER"
         # A socket's lifetime is not a latency.
-        if status != HTTPStatus.SWITCHING_PROTOCOLS:
+        if status != HTTP_101_SWITCHING_PROTOCOLS:
             _get_histogram(method, route, status).observe(duration_s)
         self._logger.info(
             "request_finished",

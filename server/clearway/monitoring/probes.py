@@ -1,6 +1,5 @@
 """A worker's checks of its dependencies. Each answers within PROBE_TIMEOUT_S."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from enum import StrEnum
@@ -26,46 +25,34 @@ class Probes:
     def __init__(self, database: Database, airspace_cache: AirspaceCache, clock: Clock) -> None:
         self._database = database
         self._airspace_cache = airspace_cache
-        self._clock = clock
-        self._has_zone_index = False
         self._schema_call = SharedCall("schema", self._is_schema_current)
-        self._zone_index_call = SharedCall("zone_index", self._load_zone_index)
         self._metrics_call = SharedCall(
             "metrics", lambda: read_database_metrics(database, clock.now())
         )
 
     @asynccontextmanager
     async def run_tasks(self) -> AsyncIterator[None]:
-        """Start loading the zone index. The exit cancels the probes in progress."""
-        self._zone_index_call.start_task()
+        """The exit cancels the probes in progress."""
         try:
             yield
         finally:
-            for call in (self._schema_call, self._zone_index_call, self._metrics_call):
-                await call.cancel_task()
+            await self._schema_call.cancel_task()
+            await self._metrics_call.cancel_task()
 
     async def check_readiness(self) -> Readiness:
-        # Only the first load counts: a rebuild would make every worker unready at the same time.
-        index_timeout_s = 0 if self._has_zone_index else PROBE_TIMEOUT_S
-        is_schema_current, _ = await asyncio.gather(
-            self._schema_call.get_result(PROBE_TIMEOUT_S),
-            self._zone_index_call.get_result(index_timeout_s),
-        )
+        is_schema_current = await self._schema_call.get_result(PROBE_TIMEOUT_S)
         if is_schema_current is None:
             return Readiness.DATABASE_UNAVAILABLE
         if not is_schema_current:
             return Readiness.SCHEMA_MISMATCH
-        return Readiness.READY if self._has_zone_index else Readiness.LOADING_ZONES
+        # Only the first index counts: a rebuild would make every worker unready at the same time.
+        return Readiness.READY if self._airspace_cache.has_snapshot() else Readiness.LOADING_ZONES
 
     async def get_database_metrics(self) -> DatabaseMetrics:
         return DatabaseMetrics(await self._metrics_call.get_result(PROBE_TIMEOUT_S))
 
     async def _is_schema_current(self) -> bool:
-        async with self._database.create_session() as session:
+        async with self._database.create_reserved_session() as session:
             connection = await session.connection()
             current_revision = await connection.run_sync(get_current_revision)
         return current_revision == get_expected_revision()
-
-    async def _load_zone_index(self) -> None:
-        await self._airspace_cache.get_snapshot(self._clock.now())
-        self._has_zone_index = True

@@ -19,14 +19,11 @@ class SharedCall(Generic[ResultT]):
         self._action = action
         self._task: asyncio.Task[ResultT | None] | None = None
 
-    def start_task(self) -> asyncio.Task[ResultT | None]:
-        if self._task is None or self._task.done():
-            self._task = asyncio.create_task(self._run_action())
-        return self._task
-
     async def get_result(self, timeout_s: float) -> ResultT | None:
         """Return None if `action` raises or exceeds `timeout_s`."""
-        task = self.start_task()
+        if self._task is None or self._task.done():
+            self._task = asyncio.create_task(self._run_action())
+        task = self._task
         await asyncio.wait([task], timeout=timeout_s)
         return task.result() if task.done() else None
 

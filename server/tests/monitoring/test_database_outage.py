@@ -5,9 +5,8 @@ import socket
 import pytest
 
 from clearway.context import get_app_context
+from tests.support.metrics import METRICS_TOKEN, fetch_metrics
 from tests.support.settings import create_settings
-
-METRICS_TOKEN = "m" * 32
 
 
 @pytest.fixture
@@ -36,6 +35,4 @@ async def test_worker_is_not_ready(client):
 
 
 async def test_metrics_report_the_outage(client):
-    response = await client.get("/metrics", headers={"Authorization": f"Bearer {METRICS_TOKEN}"})
-
-    assert "\nclearway_database_up 0.0\n" in response.text
+    assert (await fetch_metrics(client))["clearway_database_up"] == 0

@@ -16,6 +16,7 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 
 USERNAME = "clearway"
 PASSWORD = "sample-password"
+UNKNOWN_RECIPIENT = "unknown-recipient@example.org"
 AUTH_COMMAND = b"AUTH PLAIN " + b64encode(f"\0{USERNAME}\0{PASSWORD}".encode())
 
 
@@ -54,6 +55,8 @@ class SmtpHandler(BaseRequestHandler):
             case b"AUTH":
                 self.is_authenticated = line == AUTH_COMMAND
                 self.send_reply("235 accepted" if self.is_authenticated else "535 rejected")
+            case b"RCPT" if UNKNOWN_RECIPIENT.encode() in line:
+                self.send_reply(f"550 <{UNKNOWN_RECIPIENT}> is unknown")
             case b"MAIL" | b"RCPT" | b"RSET":
                 self.send_reply("250 accepted" if self.is_authenticated else "530 rejected")
             case b"DATA":

@@ -1,8 +1,10 @@
 """Writes of many rows in one statement. The ORM builds an object and a statement for each row."""
 
 from collections.abc import Mapping, Sequence
+from enum import Enum
 
-from sqlalchemy import ARRAY, TableValuedAlias, cast, func, insert, literal, update
+from pydantic_core import to_json
+from sqlalchemy import JSON, TableValuedAlias, cast, column, func, insert, literal, update
 from sqlalchemy.orm import class_mapper
 from sqlalchemy.orm.attributes import instance_state, set_committed_value
 from sqlmodel import SQLModel
@@ -21,33 +23,41 @@ async def insert_rows(
 
 
 async def flush_rows(session: AsyncSession, rows: Sequence[SQLModel]) -> None:
-    """Write the modified columns of `rows`, which must be locked and have the primary key `id`."""
+    """Write the modified columns of `rows`, which must be locked and have the primary key `id`.
+
+    Other modified rows of `session` stay unflushed.
+    """
     if not rows:
         return
     table = type(rows[0])
     columns = class_mapper(table).columns
-    unmodified_names = set.intersection(*(instance_state(row).unmodified for row in rows))
+    unmodified_names = set(columns.keys())
+    for row in rows:
+        unmodified_names = instance_state(row).unmodified_intersection(unmodified_names)
     names = sorted(set(columns.keys()) - unmodified_names)
     if not names:
         return
     values = [{name: getattr(row, name) for name in ("id", *names)} for row in rows]
-    # This precedes the statement, whose autoflush would otherwise write each row.
+    source = _build_source_table(table, values)
+    with session.no_autoflush:
+        await session.exec(
+            update(table)
+            .where(columns.id == source.c.id)
+            .values({name: source.c[name] for name in names})
+            .execution_options(synchronize_session=False)
+        )
     for row, row_values in zip(rows, values, strict=True):
         for name in names:
             set_committed_value(row, name, row_values[name])
-    source = _build_source_table(table, values)
-    await session.exec(
-        update(table)
-        .where(columns.id == source.c.id)
-        .values({name: source.c[name] for name in names})
-        .execution_options(synchronize_session=False)
-    )
 
 
 def _build_source_table(table: type[SQLModel], rows: Sequence[ColumnValues]) -> TableValuedAlias:
-    """Bind one array per column, so that the parameter count is independent of the row count."""
-    arrays = []
-    for name in rows[0]:
-        array_type = ARRAY(class_mapper(table).columns[name].type, dimensions=1)
-        arrays.append(cast(literal([row[name] for row in rows], array_type), array_type))
-    return func.unnest(*arrays).table_valued(*rows[0]).render_derived()
+    """Bind `rows` as one JSON document, because psycopg escapes array elements in Python."""
+    # An enum column stores the member's name, whereas JSON would have its value.
+    records = [
+        {name: value.name if isinstance(value, Enum) else value for name, value in row.items()}
+        for row in rows
+    ]
+    document = cast(literal(to_json(records).decode()), JSON)
+    columns = [column(name, class_mapper(table).columns[name].type) for name in rows[0]]
+    return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)

@@ -13,6 +13,7 @@ from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlmodel import col, func, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.bulk_writes import flush_rows
 from clearway.checks.airspace import Airspace, get_zone_sort_key
 from clearway.checks.enums import Verdict
 from clearway.clearances.enums import LandingCause
@@ -107,6 +108,8 @@ async def _apply_updates(
             transitions.append(transition)
         else:
             plans_without_transition.append(plan)
+    await flush_rows(session, plans_without_transition)
+    await flush_rows(session, [target.plan for target in landing_targets])
     await transition_plans(session, transitions, now)
     await issue_landing_orders(session, landing_targets, LandingCause.ZONES_CHANGED, now)
     await publish_plan_changes(session, plans_without_transition, owner_ids_by_plan_id)
@@ -144,13 +147,17 @@ def _list_updates(
 ) -> list[ZoneUpdate]:
     """`hashes_by_zone_id` has the zones of `airspace` and those that the revision removed."""
     updates = []
+    snapshots_by_zone_id: dict[UUID, ZoneSnapshot] = {}
     for plan in plans:
         matched_zones = check_flight(airspace, plan).zones
         if plan.status == PlanStatus.DRAFT:
             # A draft stores no hashes to compare. An interval refresh preserves `updated_at`.
             matched_zones = [zone for zone in matched_zones if zone.updated_at == now]
         kept_zones = [zone for zone in plan.zones if zone.id not in hashes_by_zone_id]
-        written_zones = create_zone_snapshots(matched_zones, hashes_by_zone_id)
+        new_zones = [zone for zone in matched_zones if zone.id not in snapshots_by_zone_id]
+        for snapshot in create_zone_snapshots(new_zones, hashes_by_zone_id):
+            snapshots_by_zone_id[snapshot.id] = snapshot
+        written_zones = [snapshots_by_zone_id[zone.id] for zone in matched_zones]
         current_zones = sorted(kept_zones + written_zones, key=get_zone_sort_key)
         if current_zones != plan.zones:
             updates.append(ZoneUpdate(plan, plan.zones, current_zones))

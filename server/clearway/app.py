@@ -8,7 +8,6 @@ from importlib.metadata import version
 from typing import Any
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.openapi.constants import REF_TEMPLATE
 
 from clearway.accounts.router import router as accounts_router
@@ -42,17 +41,15 @@ from clearway.notifications.router import router as notifications_router
 from clearway.pilots.router import router as pilots_router
 from clearway.plan_api.routers import plan_routers
 from clearway.request_limits import RequestLimitMiddleware
+from clearway.response_compression import CompressionMiddleware
 from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
 from clearway.shutdown import limit_shutdown_time
 from clearway.sites.router import router as sites_router
 from clearway.temporary_zones.router import router as temporary_zones_router
-from clearway.zones.compression import GZIP_LEVEL
 from clearway.zones.router import router as zones_router
 
 MAX_BODY_SIZE_BYTES = 64 * 1024
-# A smaller body fits in three packets, so compression would cost CPU and save no round trip.
-MIN_GZIP_SIZE_BYTES = 4 * 1024
 # At Python's default, loading thousands of rows triggers repeated scans of the whole heap.
 GC_ALLOCATION_THRESHOLD = 20_000
 
@@ -99,7 +96,7 @@ def _create_api() -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.add_middleware(BodyLimitMiddleware, max_size_bytes=MAX_BODY_SIZE_BYTES)
-    app.add_middleware(GZipMiddleware, minimum_size=MIN_GZIP_SIZE_BYTES, compresslevel=GZIP_LEVEL)
+    app.add_middleware(CompressionMiddleware)
     register_error_handlers(app)
     # Routers are matched in order, which is noticeable only in a route as fast as the check.
     app.include_router(checks_router)

@@ -19,7 +19,7 @@ from clearway.checks.geometry import Shape
 from clearway.checks.indexed_polygon import IndexedPolygon
 from clearway.geojson import MultiPolygon
 from clearway.zones.enums import Restriction
-from clearway.zones.schemas import Volume, Zone
+from clearway.zones.schemas import Zone
 
 RESTRICTIONS_STRICTEST_FIRST = (
     Restriction.PROHIBITED,
@@ -52,7 +52,7 @@ class MatchedZone(Protocol):
 class IndexedVolume:
     zone: Zone
     activity: ZoneActivity
-    volume: Volume
+    lower_m: float
     polygon: IndexedPolygon
 
 
@@ -93,10 +93,12 @@ class Airspace:
 
 
 def _index_zone(zone: Zone) -> list[IndexedVolume]:
+    """Omit the volumes below the ground, where no flight can enter them."""
     activity = ZoneActivity(zone)
     return [
-        IndexedVolume(zone, activity, volume, IndexedPolygon(volume.geometry.coordinates))
+        IndexedVolume(zone, activity, volume.lower_m, IndexedPolygon(volume.geometry.coordinates))
         for volume in zone.volumes
+        if volume.upper_m is None or volume.upper_m >= 0
     ]
 
 
@@ -169,15 +171,11 @@ def _find_matching_zones(
         is_matched = zones and zones[-1] is candidate.zone
         if (
             not is_matched
-            and _overlaps_height_band(candidate.volume, max_height_m)
+            # A floor equal to max_height_m does not count: Swiss control zones start at exactly
+            # 120 m so that a flight at 120 m is free.
+            and candidate.lower_m < max_height_m
             and candidate.activity.is_active(start_s, end_s)
             and shape.intersects(candidate.polygon)
         ):
             zones.append(candidate.zone)
     return zones
-
-
-def _overlaps_height_band(volume: Volume, max_height_m: float) -> bool:
-    # A floor equal to max_height_m does not count: Swiss control zones start at exactly 120 m
-    # so that a flight at 120 m is free.
-    return volume.lower_m < max_height_m and (volume.upper_m is None or volume.upper_m >= 0)

@@ -7,7 +7,7 @@ from clearway.checks.indexed_polygon import Bounds
 
 # The largest circle of a check is 0.09° high, so a query reads only a few cells.
 CELL_SIZE_DEG = 0.1
-MAX_CELL_COUNT = 400
+MAX_CELL_COUNT = 2_500
 
 Cell = tuple[int, int]
 Entry = tuple[int, float, float, float, float]

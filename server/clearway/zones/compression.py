@@ -2,10 +2,10 @@ import zlib
 from operator import attrgetter
 
 from clearway.logs import logger
+from clearway.response_compression import GZIP_LEVEL
 from clearway.zones.freshness import Freshness
 from clearway.zones.schemas import ZoneDelta
 
-GZIP_LEVEL = 6
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 

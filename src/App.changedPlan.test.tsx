@@ -85,13 +85,25 @@ test('a clearance that the list reports as revoked is not shown as granted', asy
   expect(screen.queryByText(/You may take off/)).toBeNull();
 });
 
-test('an open log form keeps its input when the plan ends', async () => {
+test('an outdated plan offers no further take-off', async () => {
   const { changePlan } = await openPlan(buildActiveFlight({ availableActions: ['logFlight'] }));
   await pressButton('I have landed');
-  await pressButton('Finish');
-  await fillField(HEIGHT_LABEL, '85');
+  await pressButton('Fly again');
 
   await changePlan({ status: 'completed' });
+
+  expect(screen.queryByText('Taking off now')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
+test('an open log form keeps its input when the refetch of its plan fails', async () => {
+  const { changePlan } = await openPlan(
+    buildActiveFlight({ status: 'completed', availableActions: ['logFlight'] }),
+  );
+  await pressButton('Log this flight');
+  await fillField(HEIGHT_LABEL, '85');
+
+  await changePlan({ logCount: 1 });
 
   expect(screen.getByLabelText(HEIGHT_LABEL)).toHaveDisplayValue('85');
 });

@@ -8,13 +8,13 @@ import {
   isAirborne,
   setLanding,
 } from '../../domain/flight-log/recordedFlight';
+import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useSaveRecordedFlightMutation } from '../../hooks/useRecordedFlights';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerNowMs } from '../../hooks/useServerClock';
 import { useAdapters } from '../../platform/AdaptersContext';
 import { useOutboxItems } from '../../store/outboxStore';
 import { useRecordedFlightStore } from '../../store/recordedFlightStore';
-import type { Plan } from '../../types/api';
 import { useClearanceState } from '../clearance/useClearanceState';
 import { Button } from '../ui/Button';
 import { DashedBanner } from '../ui/DashedBanner';
@@ -22,13 +22,13 @@ import { LandedDialog } from './LandedDialog';
 import { LegStatus } from './LegStatus';
 
 /** Records the landings and take-offs of an active plan, and opens the log form with them. */
-export function LandedButton({ plan }: { plan: Plan }): ReactElement {
+export function LandedButton({ plan }: { plan: CachedPlan }): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const navigation = useRootNavigation();
   const nowMs = useServerNowMs();
   const { phase } = useClearanceState(plan, nowMs);
-  const mayTakeOff = phase === 'granted' || phase === 'notRequired';
+  const mayTakeOff = !plan.isOutdated && (phase === 'granted' || phase === 'notRequired');
   const flight = useRecordedFlightStore(({ items }) =>
     items.find((item) => item.plan.id === plan.id),
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getClearanceAction, getLogAction } from '../../domain/clearance/planActions';
+import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Plan } from '../../types/api';
 import { Button } from '../ui/Button';
@@ -16,7 +17,7 @@ export function hasFooterAction(plan: Plan, nowMs: number): boolean {
   );
 }
 
-export function PlanFooter({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement {
+export function PlanFooter({ plan, nowMs }: { plan: CachedPlan; nowMs: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 

@@ -16,6 +16,8 @@ from dev.deployment.polling import wait_until
 from dev.deployment.ports import LOOPBACK_HOST, find_free_port
 
 REQUEST_TIMEOUT_S = 120
+# .ci/install-test selects a virtual environment outside the checkout.
+SERVER_PYTHON_PATH = os.environ.get("SERVER_PYTHON_PATH", sys.executable)
 
 
 @dataclass(frozen=True)
@@ -44,7 +46,7 @@ async def run_server(
     log_path = deployment.directory / f"server-{port}.log"
     with log_path.open("ab") as log_file:
         process = await asyncio.create_subprocess_exec(
-            *[sys.executable, "-m", "clearway", "serve"],
+            *[SERVER_PYTHON_PATH, "-m", "clearway", "serve"],
             *["--port", str(port), "--workers", str(worker_count)],
             env={**os.environ, **deployment.environment},
             stdout=log_file,

@@ -4,6 +4,8 @@ import { getOutline } from './outline';
 // Each polygon is a native view.
 const MAX_POLYGON_COUNT = 200;
 const MAX_VERTEX_COUNT = 10_000;
+/** Finding an outline that fits a smaller remainder would simplify every zone in view. */
+const MIN_FREE_VERTEX_COUNT = 200;
 
 /** Collects the footprints that one viewport draws. */
 export class PolygonBudget {
@@ -13,7 +15,10 @@ export class PolygonBudget {
   constructor(private readonly zoom: number) {}
 
   isFull(): boolean {
-    return this.footprints.length === MAX_POLYGON_COUNT;
+    return (
+      this.footprints.length === MAX_POLYGON_COUNT ||
+      MAX_VERTEX_COUNT - this.vertexCount < MIN_FREE_VERTEX_COUNT
+    );
   }
 
   /** Adds all of `footprints` or, if they do not fit, none. Returns whether they fit. */

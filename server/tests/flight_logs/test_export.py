@@ -88,7 +88,7 @@ async def test_report_has_audit_details(owner):
     query = {"timeZone": "Europe/Luxembourg", "language": "de", "to": "2026-06-30T22:00:00Z"}
     expected_texts = [
         "Sample Operator",
-        "OP-1",
+        (await owner.get_account())["operator"]["registrationNo"],
         "30.06.2026",
         "Europe/Luxembourg",
         "15.06.2026, 12:00 CEST",

@@ -5,6 +5,7 @@ import { findChromiumPath } from './dev/scripts/chromium';
 import {
   E2E_API_PORT,
   E2E_API_URL,
+  E2E_DATABASE_NAME,
   E2E_PREVIEW_URL,
   E2E_RUN_NAME,
 } from './dev/scripts/e2eEnvironment';
@@ -27,6 +28,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**', use: { deviceScaleFactor: 1 } },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testDir: 'benchmarks/screens', use: { trace: 'off' } },
   ],
   use: {
     baseURL: E2E_PREVIEW_URL,
@@ -55,7 +57,7 @@ export default defineConfig({
       command: [
         `"${getPythonPath()}" -m dev.server`,
         `--port ${E2E_API_PORT}`,
-        `--fresh-database clearway_${E2E_RUN_NAME}`,
+        `--fresh-database ${E2E_DATABASE_NAME}`,
         `--data-directory dev/.data/${E2E_RUN_NAME}`,
       ].join(' '),
       // The specs expect the sample country, whatever the developer's shell selects.

@@ -7,6 +7,8 @@ import type { SimulatedDevice } from '../fakes/simulatedDevice';
 /** The localStorage key of a JSON `Partial<DeviceState>`, read once when the page loads. */
 export const DEVICE_STORAGE_KEY = 'clearway-preview-device';
 
+export const LONG_PRESS_DURATION_MS = 500;
+
 /** A push arrives in the foreground, is tapped while the app runs, or is tapped and starts it. */
 export type PushDelivery = 'receive' | 'open' | 'coldStart';
 

@@ -2,9 +2,8 @@ import type { LeafletMouseEvent, Map as LeafletMap } from 'leaflet';
 
 import type { Unsubscribe } from '../../../src/platform/adapters';
 import type { MapViewProps } from '../../../src/platform/map';
+import { LONG_PRESS_DURATION_MS } from '../previewApi';
 import { convertToPosition } from './coordinates';
-
-const LONG_PRESS_DURATION_MS = 500;
 
 /** Reports each press once, as either a press or a long press, for both mouse and touch. */
 export function watchPressGestures(

@@ -1,4 +1,10 @@
-import { dehydrate, hydrate, type Query, type QueryCacheNotifyEvent, type QueryClient } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  type Query,
+  type QueryCacheNotifyEvent,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
 import type { FileStore, Unsubscribe } from '../../platform/adapters';

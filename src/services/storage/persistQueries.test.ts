@@ -1,0 +1,58 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { createMemoryFileStore } from '../../../dev/fakes/memoryFileStore';
+import { useSessionStore } from '../../store/sessionStore';
+import { persistQueries } from './persistQueries';
+
+function prefetchPlans(queryClient: QueryClient, tab: string, planCount: number) {
+  return Promise.all(
+    Array.from({ length: planCount }, (_, index) =>
+      queryClient.prefetchQuery({
+        queryKey: [tab, index],
+        queryFn: () => ({ status: 'approved' }),
+      }),
+    ),
+  );
+}
+
+async function createLargeCache() {
+  useSessionStore.setState({ session: { token: 'token', userId: 'user', email: 'a@example.org' } });
+  const fileStore = createMemoryFileStore();
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity, meta: { isPersisted: true } } },
+  });
+  await prefetchPlans(queryClient, 'upcoming', 100);
+  await persistQueries(queryClient, fileStore, jest.fn());
+  return { queryClient, writeSpy: jest.spyOn(fileStore, 'writeText') };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('prefetches into a large cache share one write', async () => {
+  const { queryClient, writeSpy } = await createLargeCache();
+
+  await prefetchPlans(queryClient, 'pending', 10);
+  await prefetchPlans(queryClient, 'past', 10);
+  await jest.runAllTimersAsync();
+
+  expect(writeSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a changed record in a large cache is written without delay', async () => {
+  const { queryClient, writeSpy } = await createLargeCache();
+
+  queryClient.setQueryData(['upcoming', 0], { status: 'rejected' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(writeSpy).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('rejected'));
+});
+
+test('removing every query takes one write', async () => {
+  const { queryClient, writeSpy } = await createLargeCache();
+
+  queryClient.removeQueries();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(writeSpy).toHaveBeenCalledTimes(1);
+});

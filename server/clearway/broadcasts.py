@@ -9,8 +9,8 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 BROADCAST_CHANNEL = "broadcasts"
-# An id takes 39 bytes of JSON, and PostgreSQL refuses a payload of 8000 bytes.
-MAX_IDS_PER_BROADCAST = 150
+# An id with a user id takes 78 bytes of JSON, and PostgreSQL refuses a payload of 8000 bytes.
+MAX_IDS_PER_BROADCAST = 100
 
 
 def split_ids(ids: Iterable[UUID]) -> list[list[UUID]]:

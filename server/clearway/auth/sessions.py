@@ -52,8 +52,8 @@ async def get_session_user(
     return user
 
 
-async def get_session_expiry(session: AsyncSession, session_id: UUID) -> datetime:
-    return _require_session(await session.get(UserSessionRow, session_id)).expires_at
+async def get_user_session(session: AsyncSession, session_id: UUID) -> UserSessionRow:
+    return _require_session(await session.get(UserSessionRow, session_id))
 
 
 async def lock_session(session: AsyncSession, session_id: UUID) -> None:

@@ -2,10 +2,9 @@
 
 from datetime import datetime
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.auth.models import UserRow
+from clearway.auth.approvers import list_approver_ids
 from clearway.feed_reports.enums import FeedAlert
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
@@ -39,7 +38,7 @@ async def send_new_alerts(session: AsyncSession, status: FeedStatus, now: dateti
     status.sent_alerts = alerts
     if not new_alerts:
         return
-    approver_ids = (await session.exec(select(UserRow.id).where(UserRow.is_approver))).all()
+    approver_ids = await list_approver_ids(session)
     notices = [
         Notice(
             user_ids=approver_ids,

@@ -8,6 +8,7 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.auth.approvers import list_approver_ids
 from clearway.broadcasts import publish_broadcasts, split_ids
 from clearway.schemas import ApiModel
 
@@ -30,8 +31,7 @@ class ChangedEvent(ApiModel):
 class ChangeBroadcast(BaseModel):
     type: Literal["change"] = "change"
     event: ChangedEvent
-    user_ids: list[UUID]
-    to_approvers: bool = False
+    user_ids: list[UUID] = []
     to_everyone: bool = False
 
 
@@ -46,11 +46,13 @@ async def publish_change(
 ) -> None:
     """Send a `ChangedEvent` to the recipients' sockets when `session` commits."""
     event = ChangedEvent(resource=resource, id=resource_id)
-    first_batch, *other_batches = split_ids(user_ids) or [[]]
-    broadcasts = [
-        ChangeBroadcast(
-            event=event, user_ids=first_batch, to_approvers=to_approvers, to_everyone=to_everyone
-        ),
-        *(ChangeBroadcast(event=event, user_ids=batch) for batch in other_batches),
-    ]
-    await publish_broadcasts(session, broadcasts)
+    if to_everyone:
+        await publish_broadcasts(session, [ChangeBroadcast(event=event, to_everyone=True)])
+        return
+    recipient_ids = set(user_ids)
+    if to_approvers:
+        recipient_ids |= await list_approver_ids(session)
+    await publish_broadcasts(
+        session,
+        (ChangeBroadcast(event=event, user_ids=batch) for batch in split_ids(recipient_ids)),
+    )

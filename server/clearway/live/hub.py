@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from uuid import UUID
 
 from clearway.live.schemas import CloseCode, ServerEvent
@@ -19,6 +19,8 @@ class Subscription:
         self._closed = asyncio.Event()
 
     def add_event(self, event: ServerEvent) -> None:
+        if self._closed.is_set():
+            return
         try:
             self.events.put_nowait(event)
         except asyncio.QueueFull:
@@ -33,38 +35,53 @@ class Subscription:
         return self._close_code
 
 
+SubscriptionIndex = dict[UUID, set[Subscription]]
+
+
 class LiveHub:
     def __init__(self) -> None:
         self.listening = asyncio.Event()
-        self._subscriptions: dict[UUID, set[Subscription]] = {}
+        self.admission_lock = asyncio.Lock()
+        self._subscriptions_by_session_id: SubscriptionIndex = {}
+        self._subscriptions_by_user_id: SubscriptionIndex = {}
 
-    @contextmanager
-    def open_subscription(self, session_id: UUID) -> Iterator[Subscription]:
-        subscription = Subscription()
-        session_subscriptions = self._subscriptions.setdefault(session_id, set())
-        session_subscriptions.add(subscription)
-        try:
-            yield subscription
-        finally:
-            session_subscriptions.remove(subscription)
-            if not session_subscriptions:
-                del self._subscriptions[session_id]
+    def open_subscription(self, session_id: UUID) -> AbstractContextManager[Subscription]:
+        return _register_subscription(self._subscriptions_by_session_id, session_id, Subscription())
 
-    def has_subscriptions(self) -> bool:
-        return bool(self._subscriptions)
+    def subscribe_to_user(
+        self, user_id: UUID, subscription: Subscription
+    ) -> AbstractContextManager[Subscription]:
+        return _register_subscription(self._subscriptions_by_user_id, user_id, subscription)
 
-    def send_to_session(self, session_id: UUID, event: ServerEvent) -> None:
-        for subscription in self._subscriptions.get(session_id, ()):
+    def has_user(self, user_id: UUID) -> bool:
+        return user_id in self._subscriptions_by_user_id
+
+    def send_to_user(self, user_id: UUID, event: ServerEvent) -> None:
+        for subscription in self._subscriptions_by_user_id.get(user_id, ()):
             subscription.add_event(event)
 
     def send_to_everyone(self, event: ServerEvent) -> None:
-        for session_id in self._subscriptions:
-            self.send_to_session(session_id, event)
+        for subscriptions in self._subscriptions_by_session_id.values():
+            for subscription in subscriptions:
+                subscription.add_event(event)
 
     def close_session_sockets(self, session_id: UUID, code: CloseCode) -> None:
-        for subscription in self._subscriptions.get(session_id, ()):
+        for subscription in self._subscriptions_by_session_id.get(session_id, ()):
             subscription.request_close(code)
 
     def close_all_sockets(self, code: CloseCode) -> None:
-        for session_id in self._subscriptions:
+        for session_id in self._subscriptions_by_session_id:
             self.close_session_sockets(session_id, code)
+
+
+@contextmanager
+def _register_subscription(
+    index: SubscriptionIndex, key: UUID, subscription: Subscription
+) -> Iterator[Subscription]:
+    index.setdefault(key, set()).add(subscription)
+    try:
+        yield subscription
+    finally:
+        index[key].remove(subscription)
+        if not index[key]:
+            del index[key]

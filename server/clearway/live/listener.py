@@ -47,11 +47,4 @@ async def _receive_broadcasts(context: AppContext) -> None:
             context.live_hub.listening.set()
             async with aclosing(connection.notifies(timeout=HEARTBEAT_INTERVAL_S)) as broadcasts:
                 async for broadcast in broadcasts:
-                    await _dispatch_payload(context, broadcast.payload)
-
-
-async def _dispatch_payload(context: AppContext, payload: str) -> None:
-    if context.live_hub.has_subscriptions():
-        now = context.gateways.clock.now()
-        async with context.database.create_reserved_session() as session:
-            await dispatch_broadcast(session, context.live_hub, payload, now)
+                    await dispatch_broadcast(context.database, context.live_hub, broadcast.payload)

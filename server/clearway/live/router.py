@@ -6,7 +6,8 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
-from clearway.auth.sessions import UnauthenticatedError, decode_session_id, get_session_expiry
+from clearway.auth.models import UserSessionRow
+from clearway.auth.sessions import UnauthenticatedError, decode_session_id, get_user_session
 from clearway.context import AppContext, ContextDependency
 from clearway.gateways.clock import Clock
 from clearway.live.hub import Subscription
@@ -20,6 +21,8 @@ from clearway.live.schemas import (
 
 AUTHENTICATION_TIMEOUT_S = 10
 LISTENER_TIMEOUT_S = 5
+# The app abandons a socket that is not ready by then.
+ADMISSION_TIMEOUT_S = 10
 CLOSE_TIMEOUT_S = 5
 PING_INTERVAL_S = 25
 MAX_SOCKET_MESSAGE_SIZE_BYTES = 4096
@@ -64,15 +67,29 @@ async def _serve_session(websocket: WebSocket, context: AppContext, session_id: 
     with context.live_hub.open_subscription(session_id) as subscription:
         async with asyncio.timeout(LISTENER_TIMEOUT_S):
             await context.live_hub.listening.wait()
-        async with context.database.create_session() as session:
-            expires_at = await get_session_expiry(session, session_id)
-        async with asyncio.TaskGroup() as tasks:
-            sender = tasks.create_task(_send_events(websocket, subscription, expires_at, clock))
-            receiver = tasks.create_task(_discard_messages(websocket, subscription))
-            close_code = await subscription.wait_for_close()
-            sender.cancel()
-            receiver.cancel()
+        user_session = await _admit_session(context, session_id)
+        expires_at = user_session.expires_at
+        with context.live_hub.subscribe_to_user(user_session.user_id, subscription):
+            async with asyncio.TaskGroup() as tasks:
+                sender = tasks.create_task(_send_events(websocket, subscription, expires_at, clock))
+                receiver = tasks.create_task(_discard_messages(websocket, subscription))
+                close_code = await subscription.wait_for_close()
+                sender.cancel()
+                receiver.cancel()
         return close_code
+
+
+async def _admit_session(context: AppContext, session_id: UUID) -> UserSessionRow:
+    """Look up one session at a time.
+
+    An app refetches its data once its socket is ready. After a restart, the lock keeps those
+    requests from filling the connection pool.
+    """
+    async with asyncio.timeout(ADMISSION_TIMEOUT_S) as timeout, context.live_hub.admission_lock:
+        # Cancelling a query would discard its connection.
+        timeout.reschedule(None)
+        async with context.database.create_reserved_session() as session:
+            return await get_user_session(session, session_id)
 
 
 async def _send_events(

@@ -34,4 +34,4 @@ class NotificationBroadcast(BaseModel):
     """Carries only ids, because a notification's text can exceed the payload limit."""
 
     type: Literal["notification"] = "notification"
-    notification_ids: list[UUID]
+    user_ids_by_notification_id: dict[UUID, UUID]

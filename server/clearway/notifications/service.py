@@ -37,21 +37,24 @@ async def notify_users(session: AsyncSession, notices: Sequence[Notice], *, now:
     if not user_ids:
         return
     push_session_ids = await _lock_recipients(session, user_ids)
-    notifications_by_id: dict[UUID, ColumnValues] = {}
+    user_ids_by_notification_id: dict[UUID, UUID] = {}
+    notifications: list[ColumnValues] = []
     deliveries: list[ColumnValues] = []
     for notice in notices:
         for user_id in push_session_ids.keys() & notice.user_ids:
             notification_id = uuid4()
-            notifications_by_id[notification_id] = _build_notification(
-                notice, notification_id, user_id, now
-            )
+            user_ids_by_notification_id[notification_id] = user_id
+            notifications.append(_build_notification(notice, notification_id, user_id, now))
             deliveries += _build_deliveries(notice, notification_id, push_session_ids[user_id], now)
 
-    await insert_rows(session, NotificationRow, list(notifications_by_id.values()))
+    await insert_rows(session, NotificationRow, notifications)
     await insert_rows(session, DeliveryRow, deliveries)
-    batches = split_ids(notifications_by_id)
+    batches = (
+        {notification_id: user_ids_by_notification_id[notification_id] for notification_id in ids}
+        for ids in split_ids(user_ids_by_notification_id)
+    )
     await publish_broadcasts(
-        session, (NotificationBroadcast(notification_ids=batch) for batch in batches)
+        session, (NotificationBroadcast(user_ids_by_notification_id=batch) for batch in batches)
     )
 
 

@@ -1,10 +1,9 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.auth.models import UserRow
+from clearway.auth.approvers import list_approver_ids
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
 from clearway.plans.access import get_owner_ids_by_plan_id
@@ -22,7 +21,7 @@ async def notify_approvers(
     """Notify each approver once, of the earliest flight in `plans` that they do not own."""
     if not plans:
         return
-    remaining_ids = set(await session.exec(select(UserRow.id).where(UserRow.is_approver)))
+    remaining_ids = await list_approver_ids(session)
     owner_ids_by_plan_id = await get_owner_ids_by_plan_id(session, plans)
     notices = []
     for plan in sorted(plans, key=lambda plan: plan.start):

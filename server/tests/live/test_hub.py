@@ -14,3 +14,13 @@ async def test_full_queue_closes_its_socket_without_blocking_others(monkeypatch)
 
     assert await stalled.wait_for_close() == CloseCode.TRY_AGAIN_LATER
     assert responsive.events.get_nowait() == PingEvent()
+
+
+def test_ended_session_receives_no_further_event():
+    hub, session_id, user_id = LiveHub(), uuid4(), uuid4()
+
+    with hub.open_subscription(session_id) as ended, hub.subscribe_to_user(user_id, ended):
+        hub.close_session_sockets(session_id, CloseCode.UNAUTHENTICATED)
+        hub.send_to_user(user_id, PingEvent())
+
+    assert ended.events.empty()

@@ -188,6 +188,22 @@ async def test_sockets_can_outnumber_pool_connections(user, connect_user):
     assert len(websockets) == 30
 
 
+async def test_socket_that_waits_too_long_for_admission_is_closed(
+    database, user, open_socket, monkeypatch
+):
+    monkeypatch.setattr("clearway.live.router.ADMISSION_TIMEOUT_S", 0.1)
+    blocked_websocket, waiting_websocket = await open_socket(), await open_socket()
+
+    async with database.create_session() as session:
+        await session.exec(text("LOCK TABLE user_session"))
+        await blocked_websocket.send(json.dumps({"token": user.token}))
+        # The pong shows that the worker has read the token.
+        await (await blocked_websocket.ping())
+        await waiting_websocket.send(json.dumps({"token": user.token}))
+
+        assert await receive_close_code(waiting_websocket) == 1013
+
+
 async def terminate_listener(database):
     async with database.create_session() as session:
         await session.exec(

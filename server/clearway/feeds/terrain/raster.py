@@ -48,7 +48,7 @@ class ElevationRaster:
 
 def _list_rings(area: shapely.Geometry) -> list[Coordinates]:
     if isinstance(area, shapely.Polygon):
-        return [shapely.get_coordinates(ring) for ring in shapely.get_rings(area)]
+        return [shapely.get_coordinates(ring) for ring in (area.exterior, *area.interiors)]
     if isinstance(area, shapely.Point | shapely.LineString):
         # A path that returns along itself is a ring without an interior.
         positions = shapely.get_coordinates(area)

@@ -33,10 +33,11 @@ async def erase_user_from_plans(
     for plan in plans:
         if plan.status == PlanStatus.ACTIVE:
             raise DomainError(ErrorCode.FLIGHT_ACTIVE, f"plan_id={plan.id} has status=active")
-    # Notes often hold contact data.
-    await session.exec(update(PlanRow).where(is_erased).values(pilot=None, notes=""))
     await delete_sent_messages(session, user.id)
     # Precedes the cancellation, whose notifications quote each plan's purpose.
     if owned_operator_id is not None:
         await erase_operator_texts(session, owned_operator_id)
+    # Notes often hold contact data.
+    is_remaining = is_erased & (col(PlanRow.operator_id) != owned_operator_id)
+    await session.exec(update(PlanRow).where(is_remaining).values(pilot=None, notes=""))
     await cancel_locked_plans(session, plans, PlanStatusReason.ACCOUNT_DELETED, now)

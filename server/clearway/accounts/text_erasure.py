@@ -53,15 +53,16 @@ async def erase_operator_texts(session: AsyncSession, operator_id: UUID) -> None
     """Reduce a closed operator's records to its flights. The caller has locked its plans."""
     await _delete_operator_notifications(session, operator_id)
     await session.exec(delete(MessageRow).filter_by(operator_id=operator_id))
+    # One statement per table: a second update of a row would recheck all of its foreign keys.
     await session.exec(
         update(PlanRow)
         .filter_by(operator_id=operator_id)
-        .values(purpose=PlanRow.reference, drone=_replace_drone_name(PlanRow))
+        .values(purpose=PlanRow.reference, notes="", pilot=None, drone=_replace_drone_name(PlanRow))
     )
     await session.exec(
         update(FlightLogRow)
         .filter_by(operator_id=operator_id)
-        .values(purpose="", notes="", drone=_replace_drone_name(FlightLogRow))
+        .values(purpose="", notes="", pilot=None, drone=_replace_drone_name(FlightLogRow))
     )
     await session.exec(
         update(DroneRow).filter_by(operator_id=operator_id).values(name=DroneRow.model)

@@ -12,5 +12,7 @@ async def erase_pilots_from_logs(
     """Erase names and certificates. The flights stay until their operator is purged."""
     pilot_ids = select(PilotRow.id).where(is_erased_pilot)
     await session.exec(
-        update(FlightLogRow).where(col(FlightLogRow.pilot_id).in_(pilot_ids)).values(pilot=None)
+        update(FlightLogRow)
+        .where(col(FlightLogRow.pilot_id).in_(pilot_ids), col(FlightLogRow.pilot).is_not(None))
+        .values(pilot=None)
     )

@@ -51,19 +51,33 @@ def create_backup(
     return Backup(directory, missing_file_refs=sorted(path.name for path in missing_paths))
 
 
+def restore_backup(database_url: str, upload_directory: Path, backup_directory: Path) -> None:
+    """Restore the output of `create_backup`. The database must be empty."""
+    # Files come first, so that a failed restore leaves the database empty and can be repeated.
+    upload_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    archive_path = backup_directory / ARCHIVE_FILE_NAME
+    # Debian 12's Python lacks the extraction filters that make tarfile safe.
+    subprocess.run(["tar", "-xf", archive_path, "-C", upload_directory], check=True)
+    dump_path = backup_directory / DUMP_FILE_NAME
+    _run_client("pg_restore", database_url, "--single-transaction", "--no-owner", str(dump_path))
+    # A dump has no planner statistics.
+    with open_blocking_connection(database_url) as connection, connection.begin():
+        connection.exec_driver_sql("ANALYZE")
+
+
 def _dump_database(database_url: str, snapshot_id: str, output_path: Path) -> None:
+    options = ["--format=custom", f"--snapshot={snapshot_id}", f"--file={output_path}"]
+    _run_client("pg_dump", database_url, *options)
+
+
+def _run_client(program: str, database_url: str, *arguments: str) -> None:
     parameters = conninfo_to_dict(database_url)
     environment = dict(os.environ)
     # Other users of the host can read a process's arguments, but not its environment.
     if password := parameters.pop("password", None):
         environment["PGPASSWORD"] = str(password)
-    arguments = [
-        "--format=custom",
-        f"--snapshot={snapshot_id}",
-        f"--file={output_path}",
-        f"--dbname={make_conninfo('', **parameters)}",
-    ]
-    subprocess.run(["pg_dump", *arguments], env=environment, check=True)
+    command = [program, f"--dbname={make_conninfo('', **parameters)}", *arguments]
+    subprocess.run(command, env=environment, check=True)
 
 
 def _archive_files(paths: set[Path], output_path: Path) -> None:

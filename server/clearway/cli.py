@@ -16,7 +16,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.app import create_openapi_document
 from clearway.auth.users import grant_approver, revoke_approver
-from clearway.backup import create_backup
+from clearway.backup import create_backup, restore_backup
 from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.errors import DomainError, StartupError
@@ -108,6 +108,20 @@ def create_backup_directory(
     typer.echo(backup.directory)
     if backup.missing_file_refs:
         sys.exit(f"CLEARWAY_UPLOAD_DIRECTORY lacks file_refs={backup.missing_file_refs}")
+
+
+@cli.command("restore-backup")
+def restore_backup_directory(
+    backup_directory: Annotated[
+        Path, typer.Argument(metavar="DIRECTORY", exists=True, file_okay=False, resolve_path=True)
+    ],
+) -> None:
+    """Restore a directory that create-backup wrote. The database must be empty."""
+    settings = load_settings(Settings)
+    try:
+        restore_backup(settings.database_url, settings.upload_directory, backup_directory)
+    except (OSError, CalledProcessError) as error:
+        sys.exit(f"The restore failed: {error}")
 
 
 @cli.command("ingest-feeds")

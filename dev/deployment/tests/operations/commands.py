@@ -6,18 +6,14 @@ from dev.deployment.server_process import SERVER_PYTHON_PATH
 from dev.server.database import create_database_if_missing, drop_database
 
 
-async def run_command(deployment, *arguments, expected_status=0):
+async def run_cli(deployment, *arguments, expected_status=0):
+    command = [SERVER_PYTHON_PATH, "-m", "clearway", *arguments]
     environment = {**os.environ, **deployment.environment}
     result = await asyncio.to_thread(
-        subprocess.run, arguments, env=environment, capture_output=True, text=True
+        subprocess.run, command, env=environment, capture_output=True, text=True
     )
     assert result.returncode == expected_status, result.stderr
     return result
-
-
-async def run_cli(deployment, *arguments, expected_status=0):
-    command = [SERVER_PYTHON_PATH, "-m", "clearway", *arguments]
-    return await run_command(deployment, *command, expected_status=expected_status)
 
 
 def recreate_database(deployment):

@@ -2,7 +2,6 @@
 
 import asyncio
 import shutil
-from pathlib import Path
 from types import SimpleNamespace
 
 import pytest
@@ -11,13 +10,12 @@ from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
 from dev.deployment.tests.faults.support.airspace import create_flight, ingest_sample_feeds
 from dev.deployment.tests.faults.support.database import list_values, lock_table, wait_for_condition
-from dev.deployment.tests.operations.commands import recreate_database, run_cli, run_command
+from dev.deployment.tests.operations.commands import recreate_database, run_cli
 from dev.deployment.users import create_user_token
 from dev.server.seed.users import UserKind
 from tests.support.accounts import PDF, PNG, create_id, read_body
 from tests.support.clearance_requests import save_temporary_zone
 
-RESTORE_SCRIPT_PATH = Path(__file__).parents[4] / "deploy" / "restore-backup"
 DOCUMENT_PATH = f"/documents/{create_id()}"
 IS_DUMP_BLOCKED_QUERY = (
     "SELECT count(*) = 1 FROM pg_stat_activity WHERE datname = current_database()"
@@ -86,7 +84,7 @@ async def previous_state(restored_deployment):
 async def server(restored_deployment, previous_state):
     recreate_database(restored_deployment)
     shutil.rmtree(restored_deployment.context.settings.upload_directory)
-    await run_command(restored_deployment, RESTORE_SCRIPT_PATH, previous_state.backup_directory)
+    await run_cli(restored_deployment, "restore-backup", previous_state.backup_directory)
     async with run_server(restored_deployment) as server:
         await publish_zone(server, previous_state.approver_token, "After restore")
         yield server

@@ -1,27 +1,17 @@
 import { MAX_HEIGHT_M } from '../../constants/limits';
 import type { Zone } from '../../types/api';
-import type { Bounds, Position } from '../../types/geometry';
+import type { Bounds } from '../../types/geometry';
 import { getVolumeBounds, getZoneBounds } from '../airspace/airspace';
 import { overlapsHeightBand } from '../airspace/heightBand';
-import { getBoundsCenter } from '../geometry/bounds';
 import { memoizeByIdentity } from '../geometry/memoize';
-import { getZoneLayer, type ZoneLayer } from './zoneLayer';
-import { getScreenExtentDeg, projectLatitude } from './zoom';
-
-/** Represents a zone, or one volume of it, in a cluster. */
-export interface ZonePoint {
-  zone: Zone;
-  layer: ZoneLayer;
-  bounds: Bounds;
-  position: Position;
-  projectedLatitude: number;
-}
+import { createSinglePointGroup, type PointGroup } from './pointGroup';
+import { getScreenExtentDeg } from './zoom';
 
 /** A zone with the values that the map derives from it, whatever the viewport and filter are. */
 export interface MapZone {
   zone: Zone;
   bounds: Bounds;
-  point: ZonePoint;
+  point: PointGroup;
   /** The screen extent of `bounds`. */
   totalExtentDeg: number;
   /** The screen extent of the largest volume. */
@@ -37,8 +27,8 @@ export const getMapZones = memoizeByIdentity((zones: Zone[]): MapZone[] =>
     .sort((a, b) => Number(b.isReachable) - Number(a.isReachable) || b.extentDeg - a.extentDeg),
 );
 
-export const getVolumePoints = memoizeByIdentity((zone: Zone): ZonePoint[] =>
-  zone.volumes.map((volume) => createZonePoint(zone, getVolumeBounds(volume))),
+export const getVolumePoints = memoizeByIdentity((zone: Zone): PointGroup[] =>
+  zone.volumes.map((volume) => createSinglePointGroup(zone, getVolumeBounds(volume))),
 );
 
 function createMapZone(zone: Zone): MapZone {
@@ -46,15 +36,9 @@ function createMapZone(zone: Zone): MapZone {
   return {
     zone,
     bounds,
-    point: createZonePoint(zone, bounds),
+    point: createSinglePointGroup(zone, bounds),
     totalExtentDeg: getScreenExtentDeg(bounds),
     extentDeg: Math.max(...zone.volumes.map(getVolumeBounds).map(getScreenExtentDeg)),
     isReachable: zone.volumes.some((volume) => overlapsHeightBand(volume, MAX_HEIGHT_M)),
   };
-}
-
-function createZonePoint(zone: Zone, bounds: Bounds): ZonePoint {
-  const position = getBoundsCenter(bounds);
-  const projectedLatitude = projectLatitude(position[1]);
-  return { zone, layer: getZoneLayer(zone), bounds, position, projectedLatitude };
 }

@@ -166,6 +166,16 @@ describe('clusters', () => {
     });
   });
 
+  test('a cluster counts a small temporary zone until it expires', () => {
+    const zones = [
+      buildZone(),
+      buildZone({ validTo: '2026-06-14T00:00:00Z' }),
+      buildZone({ validTo: '2026-06-16T00:00:00Z' }),
+    ];
+
+    expect(getShapes(zones, COUNTRY_VIEWPORT).clusters).toMatchObject([{ zoneCount: 2 }]);
+  });
+
   test.each([3, 300])('a cluster of %i zones does not count a hidden layer', (zoneCount) => {
     const zones = [...buildZones(zoneCount), buildZone({ restriction: 'info' })];
 

@@ -5,15 +5,13 @@ import { overlapsHeightBand } from '../airspace/heightBand';
 import { intersectsBounds } from '../geometry/bounds';
 import { type Camera, createCamera } from './camera';
 import { type Footprint, getFootprints } from './footprint';
-import { getMapZones, type MapZone } from './mapZone';
+import type { MapZone } from './mapZone';
 import { getOutline } from './outline';
 import { PolygonBudget } from './polygonBudget';
-import { clusterZones, type ZoneCluster } from './zoneClusters';
+import { clusterGroups, listZonePoints, type ZoneCluster } from './zoneClusters';
 import { getZoneLayer, STRICTNESS_BY_LAYER, type ZoneLayer } from './zoneLayer';
 import { isZoneVisible, type ZoneScene } from './zoneScene';
-import { getDegreesPerPixel } from './zoom';
-
-const MIN_POLYGON_SIZE_PX = 8;
+import { findCellGroups, getZoomLevel } from './zoomLevel';
 
 interface ZonePolygon {
   key: string;
@@ -38,25 +36,32 @@ export function getViewportShapes(
   selectedZoneId: string | null,
 ): ViewportShapes {
   const camera = createCamera(viewport);
-  const mapZones = getMapZones(scene.airspace.zones).filter(
+  const zoomLevel = getZoomLevel(scene.airspace.zones, camera.zoom);
+  const mapZones = zoomLevel.individualZones.filter(
     ({ zone, bounds }) =>
       intersectsBounds(bounds, camera.cullingBounds) && isZoneVisible(scene, zone),
   );
   const selectedZone =
     selectedZoneId === null ? undefined : scene.airspace.zonesById.get(selectedZoneId);
-  const { footprints, drawnZones } = selectFootprints(mapZones, selectedZone, camera);
+  const largeZones = mapZones.filter(({ extentDeg }) => extentDeg >= zoomLevel.minPolygonExtentDeg);
+  const { footprints, drawnZones } = selectFootprints(largeZones, selectedZone, camera);
   const undrawnZones = mapZones.filter(({ zone }) => !drawnZones.has(zone));
+  const drawnSelectedZone = selectedZone && drawnZones.has(selectedZone) ? selectedZone : undefined;
+  const groups = [
+    ...listZonePoints(undrawnZones, camera.zoom, camera.cullingBounds),
+    ...findCellGroups(zoomLevel, scene, camera.cullingBounds, drawnSelectedZone),
+  ];
   return {
     polygons: footprints
       .map((footprint) => createZonePolygon(scene, footprint, camera.zoom))
       .sort((a, b) => STRICTNESS_BY_LAYER[a.layer] - STRICTNESS_BY_LAYER[b.layer]),
-    clusters: clusterZones(undrawnZones, camera),
+    clusters: clusterGroups(groups, camera),
   };
 }
 
 /** Spends the budget on the selected zone, then on those on screen, then on those in the margin. */
 function selectFootprints(
-  mapZones: MapZone[],
+  largeZones: MapZone[],
   selectedZone: Zone | undefined,
   camera: Camera,
 ): { footprints: Footprint[]; drawnZones: Set<Zone> } {
@@ -71,8 +76,6 @@ function selectFootprints(
     if (fitFlags.every(Boolean)) drawnZones.add(selectedZone);
   }
 
-  const minExtentDeg = MIN_POLYGON_SIZE_PX * getDegreesPerPixel(camera.zoom);
-  const largeZones = mapZones.filter(({ extentDeg }) => extentDeg >= minExtentDeg);
   for (const priorityBounds of [camera.screenBounds, camera.cullingBounds]) {
     for (const { zone, bounds } of largeZones) {
       if (budget.isFull()) break;

@@ -1,15 +1,17 @@
 import Supercluster from 'supercluster';
 
-import type { Zone } from '../../types/api';
 import type { Bounds, Position } from '../../types/geometry';
 import { clipBounds, getBoundsCenter, intersectsBounds, mergeBounds } from '../geometry/bounds';
 import type { Camera } from './camera';
-import { getVolumePoints, type MapZone, type ZonePoint } from './mapZone';
-import { STRICTNESS_BY_LAYER, type ZoneLayer } from './zoneLayer';
+import { getVolumePoints, type MapZone } from './mapZone';
+import { findPointBounds, mergeGroups, partitionByGridCell, type PointGroup } from './pointGroup';
+import type { ZoneLayer } from './zoneLayer';
 import { getDegreesPerPixel, TILE_SIZE_PX } from './zoom';
 
 /** At least 45 px on screen between two zoom levels, which is more than a touch target. */
 const CLUSTER_RADIUS_PX = 64;
+/** With the default of 64, each search scans most of a viewport's cells. */
+const INDEX_NODE_SIZE = 8;
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
 export interface ZoneCluster {
@@ -22,104 +24,71 @@ export interface ZoneCluster {
   bounds: Bounds;
 }
 
-/** Never empty. */
-type PointGroup = ZonePoint[];
-
-export function clusterZones(mapZones: MapZone[], camera: Camera): ZoneCluster[] {
-  const { zoom, screenBounds, cullingBounds } = camera;
-  const radiusDeg = CLUSTER_RADIUS_PX * getDegreesPerPixel(zoom);
-  const groups = groupByGridCell(listPoints(mapZones, radiusDeg, cullingBounds), radiusDeg);
-  return mergeNearbyGroups(groups, zoom).map((points) => createZoneCluster(points, screenBounds));
+export function getClusterRadiusDeg(zoom: number): number {
+  return CLUSTER_RADIUS_PX * getDegreesPerPixel(zoom);
 }
 
 /** A zone has one point, or one for each volume when they span more than a cluster does. */
-function listPoints(mapZones: MapZone[], radiusDeg: number, cullingBounds: Bounds): ZonePoint[] {
-  const points: ZonePoint[] = [];
-  const isInView = ({ bounds }: ZonePoint) => intersectsBounds(bounds, cullingBounds);
+export function listZonePoints(
+  mapZones: MapZone[],
+  zoom: number,
+  volumeBounds = WORLD_BOUNDS,
+): PointGroup[] {
+  const radiusDeg = getClusterRadiusDeg(zoom);
+  const points: PointGroup[] = [];
+  const isInBounds = ({ bounds }: PointGroup) => intersectsBounds(bounds, volumeBounds);
   mapZones.forEach(({ zone, point, totalExtentDeg }) => {
     if (totalExtentDeg < radiusDeg) points.push(point);
-    else points.push(...getVolumePoints(zone).filter(isInView));
+    else points.push(...getVolumePoints(zone).filter(isInBounds));
   });
   return points;
 }
 
-/** Bounds the input of Supercluster, which without a JIT takes several frames for a country. */
-function groupByGridCell(points: ZonePoint[], cellSizeDeg: number): PointGroup[] {
-  const columnCount = Math.ceil(360 / cellSizeDeg) + 1;
-  const groupsByCellIndex = new Map<number, PointGroup>();
-  points.forEach((point) => {
-    const rowIndex = Math.floor(point.projectedLatitude / cellSizeDeg);
-    const cellIndex = rowIndex * columnCount + Math.floor(point.position[0] / cellSizeDeg);
-    const group = groupsByCellIndex.get(cellIndex);
-    if (group) group.push(point);
-    else groupsByCellIndex.set(cellIndex, [point]);
-  });
-  return [...groupsByCellIndex.values()];
+export function clusterGroups(groups: PointGroup[], { zoom, screenBounds }: Camera): ZoneCluster[] {
+  // The grid limits the input of Supercluster, which without a JIT takes frames for a country.
+  const cellGroups = partitionByGridCell(groups, getClusterRadiusDeg(zoom)).map(mergeGroups);
+  return mergeNearbyGroups(cellGroups, zoom).map((group) => createZoneCluster(group, screenBounds));
 }
 
 function mergeNearbyGroups(groups: PointGroup[], zoom: number): PointGroup[] {
-  const clusterIndex = new Supercluster<{ points: PointGroup }, object>({
+  const clusterIndex = new Supercluster<{ group: PointGroup }, object>({
     minZoom: zoom,
     maxZoom: zoom,
     radius: CLUSTER_RADIUS_PX,
     extent: TILE_SIZE_PX,
+    nodeSize: INDEX_NODE_SIZE,
   }).load(
-    groups.map((points) => ({
+    groups.map((group) => ({
       type: 'Feature',
-      geometry: { type: 'Point', coordinates: getCentroid(points) },
-      properties: { points },
+      geometry: { type: 'Point', coordinates: group.centroid },
+      properties: { group },
     })),
   );
   return clusterIndex.getClusters(WORLD_BOUNDS, zoom).map(({ properties }) => {
-    if (!('cluster_id' in properties)) return properties.points;
+    if (!('cluster_id' in properties)) return properties.group;
     const leaves = clusterIndex.getLeaves(properties.cluster_id, Infinity);
-    // `flatMap` copies one element at a time.
-    return new Array<ZonePoint>().concat(...leaves.map((leaf) => leaf.properties.points));
+    return mergeGroups(leaves.map((leaf) => leaf.properties.group));
   });
 }
 
-function createZoneCluster(points: PointGroup, screenBounds: Bounds): ZoneCluster {
-  const centroid = getCentroid(points);
-  const zones = new Set<Zone>();
-  const boundsList: Bounds[] = [];
-  let layer: ZoneLayer = 'notice';
-  for (let index = 0; index < points.length; index++) {
-    const point = points[index]!;
-    zones.add(point.zone);
-    boundsList.push(point.bounds);
-    if (point.layer !== layer && STRICTNESS_BY_LAYER[point.layer] > STRICTNESS_BY_LAYER[layer]) {
-      layer = point.layer;
-    }
-  }
+function createZoneCluster(group: PointGroup, screenBounds: Bounds): ZoneCluster {
+  const { bounds, centroid, layer } = group;
+  const zoneCount = new Set(group.zones).size;
   return {
-    key: `${centroid.join(',')}:${layer}:${zones.size}`,
-    position: getMarkerPosition(boundsList, centroid, screenBounds),
-    zoneCount: zones.size,
+    key: `${centroid.join(',')}:${layer}:${zoneCount}`,
+    position: getMarkerPosition(group, screenBounds),
+    zoneCount,
     layer,
-    bounds: mergeBounds(boundsList),
+    bounds,
   };
 }
 
-/** Returns `centroid`, unless it is off screen while some of the zones are on screen. */
-function getMarkerPosition(
-  boundsList: Bounds[],
-  centroid: Position,
-  screenBounds: Bounds,
-): Position {
+/** Returns the centroid, unless it is off screen while some of the zones are on screen. */
+function getMarkerPosition(group: PointGroup, screenBounds: Bounds): Position {
+  const { centroid } = group;
   if (intersectsBounds([...centroid, ...centroid], screenBounds)) return centroid;
 
-  const onScreenBounds = boundsList.filter((bounds) => intersectsBounds(bounds, screenBounds));
+  const onScreenBounds = findPointBounds(group, screenBounds);
   if (onScreenBounds.length === 0) return centroid;
   return getBoundsCenter(clipBounds(mergeBounds(onScreenBounds), screenBounds));
-}
-
-function getCentroid(points: PointGroup): Position {
-  let longitudeSum = 0;
-  let latitudeSum = 0;
-  for (let index = 0; index < points.length; index++) {
-    const { position } = points[index]!;
-    longitudeSum += position[0];
-    latitudeSum += position[1];
-  }
-  return [longitudeSum / points.length, latitudeSum / points.length];
 }

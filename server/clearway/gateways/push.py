@@ -1,6 +1,7 @@
 """Push notifications through a gorush relay (https://github.com/appleboy/gorush)."""
 
 import asyncio
+import json
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Protocol
@@ -39,6 +40,7 @@ class Push:
     body: str
     android_channel_id: str
     data: dict[str, str]
+    is_time_sensitive: bool = False
 
 
 class PushError(Exception):
@@ -103,11 +105,15 @@ class RelayPushSender:
             "message": push.body,
             "priority": "high",
             "sound": "default",
-            # expo-notifications reads `content.data` from the `body` key: an object on iOS, and
-            # on Android the JSON string into which gorush converts it.
-            "data": {"body": push.data},
         }
+        # expo-notifications reads `content.data` from the `body` key: an object on iOS, and a JSON
+        # string on Android.
         if push.platform == PushPlatform.IOS:
-            return notification | {"topic": self._ios_topic, "push_type": "alert"}
+            return notification | {
+                "data": {"body": push.data},
+                "topic": self._ios_topic,
+                "push_type": "alert",
+                "interruption_level": "time-sensitive" if push.is_time_sensitive else "active",
+            }
         android = {"priority": "high", "notification": {"channel_id": push.android_channel_id}}
-        return notification | {"android": android}
+        return notification | {"data": {"body": json.dumps(push.data)}, "android": android}

@@ -9,7 +9,7 @@ from clearway.context import AppContext
 from clearway.gateways.mail import Mail, MailError
 from clearway.gateways.push import InvalidPushTokenError, Push, PushError
 from clearway.logs import logger
-from clearway.notifications.enums import DeliveryChannel
+from clearway.notifications.enums import DeliveryChannel, NotificationKind
 from clearway.notifications.outbox import (
     Delivery,
     claim_deliveries,
@@ -27,6 +27,8 @@ DELIVERY_LIFETIMES = {
 }
 # A batch is sent concurrently. Each email occupies a thread and an SMTP connection.
 BATCH_SIZES = {DeliveryChannel.PUSH: 50, DeliveryChannel.EMAIL: 2}
+# iOS shows these at once, also during a Focus. A landing order is of the kind `clearance`.
+TIME_SENSITIVE_KINDS = {NotificationKind.CLEARANCE, NotificationKind.ZONE_CRITICAL}
 
 
 @asynccontextmanager
@@ -115,6 +117,7 @@ async def _send_push(context: AppContext, delivery: Delivery) -> None:
             "notificationId": str(notification.id),
             **notification.model_dump(mode="json", include={"kind", "target_type", "target_id"}),
         },
+        is_time_sensitive=notification.kind in TIME_SENSITIVE_KINDS,
     )
     try:
         await push_sender.send_push(push)

@@ -17,9 +17,19 @@ COMMON_FIELDS = {
     "message": "Body",
     "priority": "high",
     "sound": "default",
-    "data": {"body": {"targetId": "1"}},
 }
-ANDROID_CONFIG = {"priority": "high", "notification": {"channel_id": "planStatus"}}
+IOS_FIELDS = {
+    "platform": 1,
+    "data": {"body": {"targetId": "1"}},
+    "topic": "org.example.app",
+    "push_type": "alert",
+    "interruption_level": "active",
+}
+ANDROID_FIELDS = {
+    "platform": 2,
+    "data": {"body": '{"targetId": "1"}'},
+    "android": {"priority": "high", "notification": {"channel_id": "planStatus"}},
+}
 
 
 @pytest.fixture
@@ -30,8 +40,8 @@ def sender(push_relay):
 @pytest.mark.parametrize(
     ("platform", "expected_fields"),
     [
-        (PushPlatform.IOS, {"platform": 1, "topic": "org.example.app", "push_type": "alert"}),
-        (PushPlatform.ANDROID, {"platform": 2, "android": ANDROID_CONFIG}),
+        (PushPlatform.IOS, IOS_FIELDS),
+        (PushPlatform.ANDROID, ANDROID_FIELDS),
     ],
 )
 async def test_request_has_platform_fields(sender, push_relay, platform, expected_fields):

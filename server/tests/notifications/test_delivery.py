@@ -1,15 +1,22 @@
 import asyncio
 import json
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 
 from clearway.context import get_app_context
 from clearway.notifications.delivery import DELIVERY_LIFETIMES, deliver_batch, run_delivery_loops
-from clearway.notifications.enums import DeliveryChannel
+from clearway.notifications.enums import DeliveryChannel, NotificationKind
 from clearway.notifications.outbox import LEASE_DURATION, claim_deliveries
 from tests.support.clock import NOW
-from tests.support.notifications import TARGET_ID, notify_user
+from tests.support.notifications import (
+    TARGET_ID,
+    commit_notices,
+    create_notice,
+    get_user_id,
+    notify_user,
+)
 
 PUSH, EMAIL = DeliveryChannel.PUSH, DeliveryChannel.EMAIL
 
@@ -48,6 +55,24 @@ async def test_running_loop_pushes_notification_target(context, database, user, 
         "targetType": "messages",
         "targetId": TARGET_ID,
     }
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected_level"),
+    [
+        (NotificationKind.CLEARANCE, "time-sensitive"),
+        (NotificationKind.ZONE_CRITICAL, "time-sensitive"),
+        (NotificationKind.MESSAGE, "active"),
+    ],
+)
+async def test_kind_sets_interruption_level(
+    context, database, user, push_relay, kind, expected_level
+):
+    await commit_notices(database, [replace(create_notice([await get_user_id(user)]), kind=kind)])
+
+    await deliver_batch(context, PUSH)
+
+    assert push_relay.notifications[0]["interruption_level"] == expected_level
 
 
 async def test_sent_push_leaves_outbox(context, database, user, clock):

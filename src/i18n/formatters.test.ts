@@ -34,6 +34,16 @@ test.each([
   expect(formatters.formatTimeZone(Date.parse(time))).toBe(expectedText);
 });
 
+test('a time zone name keeps an offset that Hermes splits off', () => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValueOnce([
+    { type: 'timeZoneName', value: 'UTC' },
+    { type: 'literal', value: '+' },
+    { type: 'year', value: '1' },
+  ]);
+
+  expect(formatters.formatTimeZone(NOW_MS)).toBe('UTC+1');
+});
+
 test.each([
   [45, '45 min'],
   [90, '1 h 30 min'],

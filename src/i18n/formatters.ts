@@ -62,7 +62,13 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
     const parts = new Intl.DateTimeFormat(locale.code, { timeZoneName: 'short' }).formatToParts(
       timeMs,
     );
-    return parts.find((part) => part.type === 'timeZoneName')?.value ?? format(timeMs, 'O');
+    const nameIndex = parts.findIndex((part) => part.type === 'timeZoneName');
+    if (nameIndex === -1) return format(timeMs, 'O');
+    // The name ends the text. Hermes on iOS splits "GMT+1" into three parts.
+    return parts
+      .slice(nameIndex)
+      .map((part) => part.value)
+      .join('');
   }
 
   function formatWeekdayDate(timeMs: number): string {

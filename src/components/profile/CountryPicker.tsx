@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Modal, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { FlatList, View } from 'react-native';
 
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { ListGroupItem } from '../ui/ListGroupItem';
 import { OptionRow } from '../ui/OptionRow';
 import { ScreenBackground } from '../ui/ScreenBackground';
+import { ScreenModal } from '../ui/ScreenModal';
 import { SearchField } from '../ui/SearchField';
 import { useScreenInsets } from '../ui/useScreenInsets';
 import { searchCountries } from './countries';
@@ -25,18 +25,11 @@ export function CountryPicker({
 }: CountryPickerProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { topPx, bottomPx } = useScreenInsets();
-  const isMotionReduced = useReducedMotion();
   const [query, setQuery] = useState('');
   const countries = searchCountries(query, i18n.language);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <ScreenModal onClose={onClose}>
       <ScreenBackground>
         <View className="flex-row items-center gap-2 px-5 pb-3" style={{ paddingTop: topPx }}>
           <SearchField
@@ -72,6 +65,6 @@ export function CountryPicker({
           }
         />
       </ScreenBackground>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -81,6 +81,8 @@ export function SectionedList<Item extends { id: string }>({
       keyExtractor={({ item }) => item.id}
       getItemType={({ section }) => section.key}
       renderItem={renderSectionRow}
+      // A list also captures the taps in a dialog that one of its rows renders.
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       ListHeaderComponent={

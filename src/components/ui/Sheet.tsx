@@ -107,7 +107,7 @@ export function Sheet({
         onChange={handleSnap}
         onClose={onClose}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 px-5" style={{ paddingBottom: FOOTER_HEIGHT_PX + bottomPx + 12 }}>
             <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
           </View>

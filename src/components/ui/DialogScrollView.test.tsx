@@ -1,0 +1,20 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+
+import { DialogScrollView } from './DialogScrollView';
+
+beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  { fieldTopPx: 250, expectedCalls: [[{ y: 82 }]] },
+  { fieldTopPx: 100, expectedCalls: [] },
+])('scrolls only to reveal a field at $fieldTopPx px', ({ fieldTopPx, expectedCalls }) => {
+  const measureLayout = jest.fn((_parent, onMeasure) => onMeasure(0, fieldTopPx, 280, 100));
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout } as never);
+  render(<DialogScrollView />);
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { height: 300 } } });
+
+  DeviceEventEmitter.emit('keyboardDidShow', {});
+
+  expect(jest.mocked(ScrollView.prototype.scrollTo).mock.calls).toEqual(expectedCalls);
+});

@@ -1,23 +1,29 @@
 // Lets Expo CLI load the TypeScript modules that this file imports.
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
-
 import { COLORS } from './src/constants/theme';
+import { URL_SCHEME } from './src/domain/links/deepLink';
+import { BLOCKED_ANDROID_PERMISSIONS } from './src/platform/config/androidPermissions';
+import { IOS_PRIVACY_MANIFEST } from './src/platform/config/iosPrivacyManifest';
+import { validateReleaseApiUrl } from './src/platform/config/releaseApiUrl';
+import { withIosBackupExclusion } from './src/platform/config/withIosBackupExclusion';
 import type { Language } from './src/types/api';
 
 const APPLICATION_ID = 'aero.clearway.app';
 
 const LOCATION_PERMISSION_TEXTS = {
-  en: 'Clearway uses your location to centre the map and tell you whether you can fly where you are.',
-  fr: 'Clearway utilise votre position pour centrer la carte et vous dire si vous pouvez voler là où vous êtes.',
-  de: 'Clearway nutzt Ihren Standort, um die Karte zu zentrieren und Ihnen zu sagen, ob Sie dort fliegen dürfen.',
+  en: 'Clearway uses your location to centre the map and tell you whether you can fly where you are. It is sent to the aviation authority when you request a take-off clearance.',
+  fr: 'Clearway utilise votre position pour centrer la carte et vous dire si vous pouvez voler là où vous êtes. Elle est transmise à l’autorité de l’aviation lorsque vous demandez une autorisation de décollage.',
+  de: 'Clearway nutzt Ihren Standort, um die Karte zu zentrieren und Ihnen zu sagen, ob Sie dort fliegen dürfen. Er wird an die Luftfahrtbehörde gesendet, wenn Sie eine Startfreigabe anfordern.',
 } satisfies Record<Language, string>;
 
-export default {
+// Expo CLI sets NODE_ENV and loads this file before it compiles or bundles a release.
+if (process.env.NODE_ENV === 'production') validateReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
+export default withIosBackupExclusion({
   name: 'Clearway',
   slug: 'clearway',
-  scheme: 'clearway',
+  scheme: URL_SCHEME,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -34,6 +40,8 @@ export default {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    privacyManifests: IOS_PRIVACY_MANIFEST,
   },
   android: {
     package: APPLICATION_ID,
@@ -43,12 +51,10 @@ export default {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: COLORS.background,
     },
-    // Expo's project template and expo-file-system declare these, and the app uses none of them.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    allowBackup: false,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+    // The stack navigator, the sheets and the discard guards handle Back in JavaScript.
+    predictiveBackGestureEnabled: false,
   },
   plugins: [
     // The system's photo picker needs no permission.
@@ -56,7 +62,10 @@ export default {
       'expo-image-picker',
       { photosPermission: false, cameraPermission: false, microphonePermission: false },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(LOCATION_PERMISSION_TEXTS) }],
+    [
+      'expo-localization',
+      { supportedLocales: Object.keys(LOCATION_PERMISSION_TEXTS), supportsRTL: false },
+    ],
     [
       'expo-location',
       {
@@ -66,8 +75,7 @@ export default {
         motionUsagePermission: false,
       },
     ],
-    // Android draws only the icon's alpha channel.
-    ['expo-notifications', { icon: './assets/splash.png', color: COLORS.accent }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.accent }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -75,4 +83,4 @@ export default {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
-} satisfies ExpoConfig;
+});

@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -17,6 +18,7 @@ import { useMembershipCacheReset } from './hooks/accountQueries';
 import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
 import { useFleetQueries } from './hooks/planFormQueries';
 import { useSitesQuery } from './hooks/siteQueries';
+import { useDeepLinkTracking } from './hooks/useDeepLinkTracking';
 import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
 import { useAccountLanguageSync, useLanguageTracking } from './hooks/useLanguage';
 import { useLocationTracking } from './hooks/useLocation';
@@ -29,30 +31,42 @@ import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformAdapters } from './platform/adapters';
 import { AdaptersContext, useAdapters } from './platform/AdaptersContext';
+import { CrashScreen } from './screens/crash/CrashScreen';
 import { createServices } from './services/services';
 
-function RunningApp(): ReactElement {
+/** Everything that reads cached data, apart from the landing order. */
+function Screens(): ReactElement {
   const { system } = useAdapters();
-  useDeviceStatusTracking();
   useLocationTracking();
   useAccountLanguageSync();
   useMembershipCacheReset();
   useAirspaceSyncQuery({ isScheduler: true });
-  useOutboxDelivery();
   // Caches the drones and pilots, so that the plan form offers them offline.
   useFleetQueries();
   // Caches the saved sites, so that their list opens offline.
   useSitesQuery();
+
+  return (
+    <>
+      <RootNavigator onReady={() => system.hideSplashScreen()} />
+      <ToastHost extraConfig={{ notification: (params) => <NotificationToast {...params} /> }} />
+      <LogbookPrefetcher />
+    </>
+  );
+}
+
+/** Deliveries and the landing order keep working after a screen has thrown. */
+function RunningApp(): ReactElement {
+  useOutboxDelivery();
   usePushRegistration();
   usePendingSignOuts();
 
   return (
     <>
-      <StatusBar style="light" />
-      <RootNavigator onReady={() => system.hideSplashScreen()} />
-      <ToastHost extraConfig={{ notification: (params) => <NotificationToast {...params} /> }} />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <Screens />
+      </ErrorBoundary>
       <LandingOrderAlert />
-      <LogbookPrefetcher />
     </>
   );
 }
@@ -62,8 +76,15 @@ function StartupGate(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isStoredDataLoaded = useStoredData();
   useLanguageTracking();
+  useDeviceStatusTracking();
+  useDeepLinkTracking();
 
-  return isStoredDataLoaded && (areFontsLoaded || fontError) ? <RunningApp /> : null;
+  if (!isStoredDataLoaded || !(areFontsLoaded || fontError)) return null;
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen}>
+      <RunningApp />
+    </ErrorBoundary>
+  );
 }
 
 interface AppProps {
@@ -83,6 +104,7 @@ export function App({ adapters, apiBaseUrl }: AppProps): ReactElement {
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <KeyboardProvider>
+                  <StatusBar style="light" />
                   <StartupGate />
                 </KeyboardProvider>
               </SafeAreaProvider>

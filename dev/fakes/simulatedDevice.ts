@@ -14,6 +14,8 @@ export interface DeviceState {
   wakeLockCount: number;
   /** Applied to `Date` by the browser preview. Jest tests use fake timers instead. */
   clockOffsetMs: number;
+  /** The link that started the app. */
+  launchUrl: string | null;
 }
 
 export type DeviceEvent =
@@ -33,6 +35,9 @@ export interface SimulatedDevice {
   addBackButtonHandler(handler: () => void): Unsubscribe;
   /** Calls only the most recently added handler, as Android does. Returns false without one. */
   pressBackButton(): boolean;
+  addUrlHandler(handler: (url: string) => void): Unsubscribe;
+  /** A tap on a link while the app is running. */
+  openLink(url: string): void;
 }
 
 export const DEFAULT_POSITION: Position = [6.095, 49.645];
@@ -45,6 +50,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
   wakeLockCount: 0,
   clockOffsetMs: 0,
+  launchUrl: null,
 };
 
 export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): SimulatedDevice {
@@ -53,6 +59,7 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     events: [],
   }));
   const backButtonHandlers = new Set<() => void>();
+  const urlHandlers = new Set<(url: string) => void>();
 
   return {
     getState: () => store.getState().state,
@@ -70,5 +77,10 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
       handler?.();
       return handler !== undefined;
     },
+    addUrlHandler(handler) {
+      urlHandlers.add(handler);
+      return () => urlHandlers.delete(handler);
+    },
+    openLink: (url) => urlHandlers.forEach((handler) => handler(url)),
   };
 }

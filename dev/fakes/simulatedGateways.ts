@@ -91,6 +91,11 @@ function createNetworkGateway(
 function createSystemGateway(device: SimulatedDevice): SystemGateway {
   return {
     openUrl: async (url) => device.recordEvent({ type: 'openUrl', url }),
+    watchIncomingUrls(onUrl) {
+      const { launchUrl } = device.getState();
+      if (launchUrl) onUrl(launchUrl);
+      return device.addUrlHandler(onUrl);
+    },
     openAppSettings: async () => device.recordEvent({ type: 'openAppSettings' }),
     interceptBackButton: device.addBackButtonHandler,
     keepScreenAwake() {

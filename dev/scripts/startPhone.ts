@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 
-import appConfig from '../../app.config';
+import { URL_SCHEME } from '../../src/domain/links/deepLink';
 import { createMetroService } from './expo';
 import { createMailCatcherService } from './mailCatcher';
 import { PHONE_ROOT } from './paths';
@@ -34,7 +34,7 @@ runScript(async () => {
   const apiPort = getPort('CLEARWAY_API_PORT');
   const metroPort = getPort('CLEARWAY_PREVIEW_PORT');
   const apiUrl = `http://${host}:${apiPort}`;
-  const metroArgs = ['--lan', '--dev-client', '--scheme', appConfig.scheme];
+  const metroArgs = ['--lan', '--dev-client', '--scheme', URL_SCHEME];
   const message = `Open http://${host}:${metroPort} in the development build. Its API is at ${apiUrl}`;
   await runServices(
     [

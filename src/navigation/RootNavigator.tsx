@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { COLORS } from '../constants/theme';
 import { ClearanceReviewScreen } from '../screens/approver/ClearanceReviewScreen';
@@ -39,6 +40,7 @@ import { RulesScreen } from '../screens/rules/RulesScreen';
 import { SavedSiteListScreen } from '../screens/sites/SavedSiteListScreen';
 import { useSessionStore } from '../store/sessionStore';
 import type { RootStackParamList } from '../types/navigation';
+import { DeepLinkListener } from './DeepLinkListener';
 import { MainTabs } from './MainTabs';
 import { NotificationListener } from './NotificationListener';
 
@@ -61,7 +63,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
 
   // Sign-in opens on top of the current screen, which keeps its form.
   useEffect(() => {
-    if (signInRequestCount > 0) navigationRef.navigate('SignIn');
+    if (useSessionStore.getState().isExpired) navigationRef.navigate('SignIn');
   }, [navigationRef, signInRequestCount]);
 
   return (
@@ -74,7 +76,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         onReady();
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator
+        // Google Maps drops the camera command of a screen that returns to a detached map.
+        detachInactiveScreens={Platform.OS !== 'android'}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen
           name="Search"
@@ -117,6 +123,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         </Stack.Group>
       </Stack.Navigator>
       {isReady && <NotificationListener container={navigationRef} />}
+      {isReady && <DeepLinkListener />}
     </NavigationContainer>
   );
 }

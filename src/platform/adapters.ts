@@ -66,6 +66,8 @@ export interface HapticsGateway {
 export interface SystemGateway {
   /** Rejects when no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
+  /** Calls `onUrl` with the URL that started the app, if any, then with each one opened later. */
+  watchIncomingUrls(onUrl: (url: string) => void): Unsubscribe;
   openAppSettings(): Promise<void>;
   /** While subscribed, Android's back button calls `onPress` instead of its default action. */
   interceptBackButton(onPress: () => void): Unsubscribe;

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { Area, DocumentType, PlanTab } from './api';
+import type { DeepLink } from './links';
 
 /** What a quick check hands to the plan form. A null `startMs` means now. */
 export interface CheckedFlight {
@@ -23,8 +24,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   Search: undefined;
-  /** `skipsRegistration` is for an action that needs no operator. */
-  SignIn: { skipsRegistration: boolean } | undefined;
+  /** `skipsRegistration` is for an action that needs no operator. `nextLink` opens afterwards. */
+  SignIn: { skipsRegistration: boolean; nextLink?: DeepLink } | undefined;
   Settings: undefined;
   Rules: { droneId?: string };
   Registration: undefined;

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useId } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
@@ -80,7 +81,10 @@ export function LandingOrderContent({
           <Text variant="input" className="mb-4 text-center narrow:mb-1">
             {t(`clearance.alert.causes.${order.cause}`)}
           </Text>
-          <LandingOrderZones order={order} />
+          {/* Corrupt airspace data must not take the order off the screen. */}
+          <ErrorBoundary fallback={null}>
+            <LandingOrderZones order={order} />
+          </ErrorBoundary>
           {order.reason ? <AuthorityReason reason={order.reason} /> : null}
         </View>
       </ScrollView>
@@ -94,7 +98,9 @@ export function LandingOrderContent({
             {t('clearance.alert.acknowledge')}
           </Text>
         </Pressable>
-        <CallAuthorityButton />
+        <ErrorBoundary fallback={null}>
+          <CallAuthorityButton />
+        </ErrorBoundary>
       </View>
     </View>
   );

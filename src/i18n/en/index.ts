@@ -5,6 +5,7 @@ import calendar from './calendar.json';
 import check from './check.json';
 import clearance from './clearance.json';
 import common from './common.json';
+import crash from './crash.json';
 import documents from './documents.json';
 import drones from './drones.json';
 import errors from './errors.json';
@@ -37,6 +38,7 @@ export const en = {
   check,
   clearance,
   common,
+  crash,
   documents,
   drones,
   errors,

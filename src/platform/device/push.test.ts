@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createPushGateway } from './push';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -78,6 +78,18 @@ test('register creates one Android channel per notification kind', async () => {
     ['message', { name: 'Messages' }],
     ['reminder', { name: 'Expiry reminders' }],
   ]);
+});
+
+test.each([
+  ['clearance', { importance: 6, enableVibrate: true, vibrationPattern: expect.any(Array) }],
+  ['reminder', { importance: 5 }],
+])('the %s channel has the urgency of its kind', async (channelId, expectedOptions) => {
+  await createPushGateway().register();
+
+  expect(mocked.setNotificationChannelAsync).toHaveBeenCalledWith(
+    channelId,
+    expect.objectContaining(expectedOptions),
+  );
 });
 
 test('the system shows no banner in the foreground', async () => {

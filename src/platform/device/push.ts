@@ -6,14 +6,27 @@ import type { NotificationKind } from '../../types/api';
 import type { PushGateway } from '../adapters';
 import type { PushData, PushNotification } from '../push';
 
-/** The server addresses an Android channel by the notification's kind. */
-const CHANNEL_IDS: NotificationKind[] = [
-  'planStatus',
-  'clearance',
-  'zoneCritical',
-  'message',
-  'reminder',
-];
+type ChannelOptions = Pick<
+  Notifications.NotificationChannelInput,
+  'importance' | 'vibrationPattern'
+>;
+
+/** Three long pulses, which a pilot can tell from a message without looking. */
+const URGENT_VIBRATION_PATTERN_MS = [0, 600, 200, 600, 200, 600];
+const { DEFAULT, HIGH } = Notifications.AndroidImportance;
+
+/**
+ * The server addresses an Android channel by the notification's kind. Once a channel exists,
+ * Android applies changes to its name and description, but not to these options.
+ */
+const CHANNEL_OPTIONS: Record<NotificationKind, ChannelOptions> = {
+  planStatus: { importance: HIGH },
+  clearance: { importance: HIGH, vibrationPattern: URGENT_VIBRATION_PATTERN_MS },
+  zoneCritical: { importance: HIGH, vibrationPattern: URGENT_VIBRATION_PATTERN_MS },
+  message: { importance: HIGH },
+  reminder: { importance: DEFAULT },
+};
+const CHANNEL_IDS = Object.keys(CHANNEL_OPTIONS) as NotificationKind[];
 
 /** In the foreground the app shows its own toast. */
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
@@ -26,7 +39,9 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
 function createChannel(kind: NotificationKind): Promise<unknown> {
   return Notifications.setNotificationChannelAsync(kind, {
     name: i18n.t(`notifications.kinds.${kind}`),
-    importance: Notifications.AndroidImportance.HIGH,
+    description: i18n.t(`notifications.channelDescriptions.${kind}`),
+    enableVibrate: true,
+    ...CHANNEL_OPTIONS[kind],
   });
 }
 

@@ -52,6 +52,26 @@ test('rejects when no app handles the URL', async () => {
   await expect(createSystemGateway().openUrl('tel:+3520000')).rejects.toThrow('No handler');
 });
 
+test('reports the URL that started the app', async () => {
+  const onUrl = jest.fn();
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('clearway://notifications');
+
+  createSystemGateway().watchIncomingUrls(onUrl);
+
+  await waitFor(() => expect(onUrl.mock.calls).toEqual([['clearway://notifications']]));
+});
+
+test('reports a URL that is opened while the app runs', () => {
+  const onUrl = jest.fn();
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  createSystemGateway().watchIncomingUrls(onUrl);
+  const [, emitUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+
+  emitUrl({ url: 'clearway://notifications' });
+
+  expect(onUrl.mock.calls).toEqual([['clearway://notifications']]);
+});
+
 test('calls the handler instead of the default back action', () => {
   const onPress = jest.fn();
   createSystemGateway().interceptBackButton(onPress);

@@ -11,6 +11,13 @@ export function createSystemGateway(): SystemGateway {
 
   return {
     openUrl: (url) => Linking.openURL(url),
+    watchIncomingUrls(onUrl) {
+      void Linking.getInitialURL().then((launchUrl) => {
+        if (launchUrl) onUrl(launchUrl);
+      });
+      const subscription = Linking.addEventListener('url', ({ url }) => onUrl(url));
+      return () => subscription.remove();
+    },
     openAppSettings: () => Linking.openSettings(),
     interceptBackButton(onPress) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { EmailStep } from '../../components/auth/EmailStep';
 import { StackScreen } from '../../components/ui/StackScreen';
+import { setPendingLink } from '../../store/deepLinkStore';
 import { useSessionStore } from '../../store/sessionStore';
 import type { Account } from '../../types/api';
 import type { RootScreenProps } from '../../types/navigation';
@@ -17,7 +18,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const [email, setEmail] = useState(expiredSessionEmail ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [account, setAccount] = useState<Account | null>(null);
-  const skipsRegistration = route.params?.skipsRegistration;
+  const { skipsRegistration, nextLink } = route.params ?? {};
 
   // Going back from the code step returns to the email step.
   usePreventRemove(isCodeSent && account === null, () => setIsCodeSent(false));
@@ -28,7 +29,8 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
     const opensRegistration = isAboveTabs && !skipsRegistration && needsRegistration(account);
     if (opensRegistration) navigation.replace('Registration');
     else navigation.goBack();
-  }, [account, navigation, skipsRegistration]);
+    if (nextLink) setPendingLink(nextLink);
+  }, [account, navigation, nextLink, skipsRegistration]);
 
   function showCodeStep(recipientEmail: string): void {
     setEmail(recipientEmail);

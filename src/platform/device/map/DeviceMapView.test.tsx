@@ -151,6 +151,19 @@ describe('fitBounds', () => {
     );
   });
 
+  test('clamps bounds to the range of the native map', async () => {
+    renderMap();
+    await finishLoading();
+
+    act(() => mapRef.current?.fitBounds([-900, 84, 900, 91], SAFE_AREA_INSETS));
+    jest.runOnlyPendingTimers();
+
+    expect(nativeMap.fitToCoordinates.mock.lastCall[0]).toEqual([
+      { latitude: 84, longitude: -180 },
+      { latitude: 85, longitude: 180 },
+    ]);
+  });
+
   test('does not reach a native map that has no layout', async () => {
     renderMap();
     await fireMapEvent('mapReady');

@@ -3,12 +3,30 @@ import type { BoundingBox, LatLng, Region } from 'react-native-maps';
 import type { Bounds, Position, Viewport } from '../../../types/geometry';
 import { type EdgePadding, type MapMarker, MARKER_SIZE_PX } from '../../map';
 
+const MAX_MERCATOR_LATITUDE_DEG = 85;
+
 export function convertToLatLng([longitude, latitude]: Position): LatLng {
   return { latitude, longitude };
 }
 
 export function convertToPosition({ latitude, longitude }: LatLng): Position {
   return [longitude, latitude];
+}
+
+function clampMagnitude(value: number, maximum: number): number {
+  return Math.max(-maximum, Math.min(maximum, value));
+}
+
+/** The bounds of an area near a pole or the antimeridian exceed the range of the native maps. */
+export function convertToCorners([west, south, east, north]: Bounds): LatLng[] {
+  const corners: Position[] = [
+    [west, south],
+    [east, north],
+  ];
+  return corners.map(([longitude, latitude]) => ({
+    latitude: clampMagnitude(latitude, MAX_MERCATOR_LATITUDE_DEG),
+    longitude: clampMagnitude(longitude, 180),
+  }));
 }
 
 export function convertToRegion([west, south, east, north]: Bounds): Region {

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Bounds } from '../../../types/geometry';
 import type { EdgePadding } from '../../map';
-import { convertToLatLng } from './coordinates';
+import { convertToCorners } from './coordinates';
 
 interface CameraTarget {
   bounds: Bounds;
@@ -26,8 +26,7 @@ export function useCameraTarget(
 
   useEffect(() => {
     if (!isReady || target === null) return;
-    const [west, south, east, north] = target.bounds;
-    const corners = [convertToLatLng([west, south]), convertToLatLng([east, north])];
+    const corners = convertToCorners(target.bounds);
     // The native map adds `insetsPx` to `edgePadding`.
     const edgePadding = {
       ...target.paddingPx,

@@ -1,4 +1,4 @@
-from clearway.cli import main
+from clearway.cli.commands import main
 
 if __name__ == "__main__":
     main()

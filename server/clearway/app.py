@@ -12,8 +12,9 @@ from fastapi.openapi.constants import REF_TEMPLATE
 
 from clearway.accounts.router import router as accounts_router
 from clearway.accounts.sign_in_router import router as sign_in_router
-from clearway.body_limit import BodyLimitMiddleware
-from clearway.checks.refresh import run_airspace_refresh
+from clearway.background.airspace_refresh import run_airspace_refresh
+from clearway.background.jobs import run_scheduler
+from clearway.background.shutdown import limit_shutdown_time
 from clearway.checks.router import router as checks_router
 from clearway.clearance_api.router import router as clearances_router
 from clearway.context import create_context, get_app_context
@@ -21,18 +22,20 @@ from clearway.country.router import router as country_router
 from clearway.documents.router import router as documents_router
 from clearway.documents.router import upload_router
 from clearway.drones.router import router as drones_router
-from clearway.error_handlers import register_error_handlers
 from clearway.errors import ErrorResponse
 from clearway.feed_reports.router import router as feeds_router
 from clearway.flight_logs.router import router as flight_logs_router
 from clearway.gateways import Gateways, create_gateways
 from clearway.gateways.clock import SystemClock
-from clearway.jobs import run_scheduler
 from clearway.live.listener import run_listener
 from clearway.live.router import router as live_router
 from clearway.live.schemas import LiveEvent
 from clearway.logs import configure_logging, logger
 from clearway.message_api.router import router as messages_router
+from clearway.middleware.body_limit import BodyLimitMiddleware
+from clearway.middleware.compression import CompressionMiddleware
+from clearway.middleware.error_handlers import register_error_handlers
+from clearway.middleware.request_limits import RequestLimitMiddleware
 from clearway.monitoring.metrics import register_worker
 from clearway.monitoring.middleware import MonitoringMiddleware
 from clearway.monitoring.router import router as monitoring_router
@@ -40,11 +43,8 @@ from clearway.notifications.delivery import run_delivery_loops
 from clearway.notifications.router import router as notifications_router
 from clearway.pilots.router import router as pilots_router
 from clearway.plan_api.routers import plan_routers
-from clearway.request_limits import RequestLimitMiddleware
-from clearway.response_compression import CompressionMiddleware
 from clearway.reviews.router import router as reviews_router
 from clearway.settings import Settings, load_settings
-from clearway.shutdown import limit_shutdown_time
 from clearway.sites.router import router as sites_router
 from clearway.temporary_zones.router import router as temporary_zones_router
 from clearway.zones.router import router as zones_router

@@ -8,7 +8,7 @@ from sqlmodel import Field, Index, SQLModel, UniqueConstraint, text
 
 from clearway.checks.schemas import ZoneSummary
 from clearway.clearances.enums import OPEN_CLEARANCE_STATUSES, ClearanceStatus, LandingCause
-from clearway.json_column import PydanticJson
+from clearway.database.json_column import PydanticJson
 
 
 class ClearanceRow(SQLModel, table=True):

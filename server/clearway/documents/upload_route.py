@@ -10,13 +10,13 @@ from starlette.exceptions import HTTPException
 
 from clearway.auth.dependencies import bearer_scheme, get_session_id
 from clearway.auth.sessions import get_session_user
-from clearway.body_limit import extend_body_limit
 from clearway.context import get_app_context
 from clearway.documents.file_inspection import MAX_FILE_SIZE_BYTES, FileTooLargeError
 from clearway.documents.uploads import enforce_document_limit
 from clearway.errors import create_field_error
 from clearway.gateways.file_storage import StorageError
 from clearway.logs import logger
+from clearway.middleware.body_limit import extend_body_limit
 from clearway.pilots.membership import find_member, require_member
 
 

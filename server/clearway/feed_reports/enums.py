@@ -9,19 +9,3 @@ class FeedHealth(StrEnum):
     FAILING = "failing"
     NEEDS_ATTENTION = "needsAttention"
     OK = "ok"
-
-
-class FeedAlert(StrEnum):
-    STALE = "stale"
-    EXPIRED_ZONES = "expiredZones"
-    UNREADABLE_ZONES = "unreadableZones"
-    HELD_REMOVALS = "heldRemovals"
-
-
-class FeedFailureCode(StrEnum):
-    TIMEOUT = "timeout"
-    TOO_LARGE = "tooLarge"
-    UNREACHABLE = "unreachable"
-    HTTP_STATUS = "httpStatus"
-    UNUSABLE_DOCUMENT = "unusableDocument"
-    INTERNAL_ERROR = "internalError"

@@ -2,22 +2,10 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
-from clearway.feed_reports.enums import FeedAlert, FeedFailureCode, FeedHealth
+from clearway.feed_reports.enums import FeedHealth
 from clearway.schemas import ApiModel
 from clearway.zones.enums import Restriction
-
-
-class FeedFailure(ApiModel):
-    code: FeedFailureCode
-    detail: str = Field(description="Technical English. Clients translate `code` instead.")
-
-
-class RejectedFeedRecord(ApiModel):
-    record_index: int = Field(description="Zero-based index in the document.")
-    source_id: str | None
-    reason: str = Field(description="Technical English.")
-    is_previous_version_kept: bool = Field(description="An unexpired earlier version is in force.")
-    is_expired: bool
+from clearway.zones.feed_faults import FeedAlert, FeedFailure, RejectedFeedRecord
 
 
 class HeldZone(ApiModel):

@@ -4,10 +4,11 @@ from sqlalchemy import JSON
 from sqlmodel import cast, col, not_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.feed_reports.alerts import list_alerts
-from clearway.feed_reports.enums import FeedAlert, FeedHealth
+from clearway.feed_reports.enums import FeedHealth
 from clearway.feed_reports.schemas import FeedReport, HeldRemovals, HeldZone
 from clearway.feeds.config import FeedConfig
+from clearway.ingestion.alerts import list_alerts
+from clearway.zones.feed_faults import FeedAlert
 from clearway.zones.models import FeedStatus, ZoneRow
 
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlmodel import Field, Index, SQLModel, text
 
+from clearway.database.json_column import PydanticJson
 from clearway.flight_logs.enums import Deviation
-from clearway.json_column import PydanticJson
 from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
 
 

@@ -10,7 +10,7 @@ from typing import Protocol
 from clearway.errors import DomainError, ErrorCode
 from clearway.gateways.clock import Clock
 from clearway.logs import logger
-from clearway.monitoring.exceptions import describe_exception
+from clearway.logs.exceptions import describe_exception
 from clearway.settings import Settings
 
 # Below the app's 10 s request timeout, so that the app receives the error.

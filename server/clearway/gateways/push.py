@@ -9,7 +9,7 @@ from typing import Protocol
 import httpx
 from pydantic import BaseModel, ValidationError
 
-from clearway.monitoring.exceptions import describe_exception
+from clearway.logs.exceptions import describe_exception
 
 RELAY_TIMEOUT_S = 5
 # APNs reasons and FCM messages that concern only the token, in lowercase. gorush forwards no code.

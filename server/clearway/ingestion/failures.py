@@ -4,10 +4,9 @@ import re
 from urllib.parse import unquote
 
 from clearway.country.config import is_http_url
-from clearway.feed_reports.enums import FeedFailureCode
-from clearway.feed_reports.rejections import sanitize_text
-from clearway.feed_reports.schemas import FeedFailure
 from clearway.feeds.errors import FeedError
+from clearway.ingestion.rejections import sanitize_text
+from clearway.zones.feed_faults import FeedFailure, FeedFailureCode
 
 # A URL's user information, its query values, and path segments as long as a token.
 CREDENTIAL_PATTERN = re.compile(r"(?<=//)[^/]*(?=@)|(?<==)[^&]+|(?<=/)[\w-]{20,}")

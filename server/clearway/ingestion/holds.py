@@ -7,9 +7,9 @@ from uuid import UUID, uuid4
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.errors import DomainError, ErrorCode
-from clearway.feed_reports.alerts import send_new_alerts
 from clearway.feeds.config import FeedConfig
 from clearway.feeds.results import ParsedFeed
+from clearway.ingestion.alerts import send_new_alerts
 from clearway.ingestion.changes import ZoneChanges, find_absent_keys, find_unexpired_keys
 from clearway.ingestion.publication import publish_zones
 from clearway.ingestion.status import update_zone_totals

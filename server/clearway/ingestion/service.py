@@ -9,10 +9,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.country.config import CountryConfig
 from clearway.database import Database, get_advisory_lock_key
-from clearway.feed_reports.alerts import send_new_alerts
 from clearway.feeds.config import FeedConfig
 from clearway.feeds.errors import FeedError
 from clearway.gateways.clock import Clock
+from clearway.ingestion.alerts import send_new_alerts
 from clearway.ingestion.application import apply_feed
 from clearway.ingestion.changes import ZoneChanges, has_unreadable_zones
 from clearway.ingestion.failures import describe_failure

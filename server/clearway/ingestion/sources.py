@@ -13,8 +13,8 @@ from pathlib import Path
 import httpx
 
 from clearway.country.config import is_http_url
-from clearway.feed_reports.enums import FeedFailureCode
 from clearway.ingestion.failures import SourceError
+from clearway.zones.feed_faults import FeedFailureCode
 
 FETCH_TIMEOUT_S = 120
 MAX_DOCUMENT_SIZE_BYTES = 100 * 1024 * 1024

@@ -5,10 +5,10 @@ from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.feed_reports.rejections import report_rejected_records
 from clearway.feeds.config import FeedConfig
 from clearway.feeds.results import RejectedRecord
 from clearway.ingestion.changes import find_unexpired_keys
+from clearway.ingestion.rejections import report_rejected_records
 from clearway.ingestion.repository import list_zone_rows
 from clearway.logs import logger
 from clearway.zones.freshness import can_feed_expire, compute_feed_expiry

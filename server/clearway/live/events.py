@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.approvers import list_approver_ids
-from clearway.broadcasts import publish_broadcasts, split_ids
+from clearway.database.broadcasts import publish_broadcasts, split_ids
 from clearway.schemas import ApiModel
 
 

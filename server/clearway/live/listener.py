@@ -4,9 +4,9 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
-from clearway.broadcasts import BROADCAST_CHANNEL
 from clearway.context import AppContext
-from clearway.database_connection import open_connection
+from clearway.database.broadcasts import BROADCAST_CHANNEL
+from clearway.database.connection import open_connection
 from clearway.live.dispatch import dispatch_broadcast
 from clearway.live.schemas import CloseCode
 from clearway.logs import logger

@@ -3,7 +3,7 @@ from collections.abc import Awaitable, Callable
 from typing import Generic, TypeVar
 
 from clearway.logs import logger
-from clearway.monitoring.exceptions import describe_exception
+from clearway.logs.exceptions import describe_exception
 
 ResultT = TypeVar("ResultT")
 

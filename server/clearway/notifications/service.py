@@ -11,8 +11,8 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow, UserSessionRow
-from clearway.broadcasts import publish_broadcasts, split_ids
-from clearway.bulk_writes import ColumnValues, insert_rows
+from clearway.database.broadcasts import publish_broadcasts, split_ids
+from clearway.database.bulk_writes import ColumnValues, insert_rows
 from clearway.notifications.enums import DeliveryChannel, NotificationKind, NotificationTargetType
 from clearway.notifications.models import DeliveryRow, NotificationRow, PushTokenRow
 from clearway.notifications.schemas import NotificationBroadcast

@@ -4,9 +4,9 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.bulk_writes import flush_rows
 from clearway.clearances.enums import ClearanceStatus
 from clearway.clearances.repository import get_latest_clearances
+from clearway.database.bulk_writes import flush_rows
 from clearway.plans.models import PlanRow
 
 

@@ -9,11 +9,11 @@ from uuid import UUID, uuid4
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.bulk_writes import insert_rows
 from clearway.checks.schemas import ZoneSummary
 from clearway.clearances.enums import LandingCause
 from clearway.clearances.models import LandingOrderRow
 from clearway.clearances.repository import list_landing_orders
+from clearway.database.bulk_writes import insert_rows
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
 from clearway.pilots.models import PilotRow

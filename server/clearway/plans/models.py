@@ -6,7 +6,7 @@ from sqlmodel import Field, Index, SQLModel, column
 
 from clearway.checks.area import Area
 from clearway.checks.enums import Category, Verdict
-from clearway.json_column import PydanticJson
+from clearway.database.json_column import PydanticJson
 from clearway.plans.enums import STATUSES_BY_TAB, PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot, ZoneSnapshot
 

@@ -13,12 +13,12 @@ from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlmodel import col, func, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.bulk_writes import flush_rows
 from clearway.checks.airspace import Airspace, get_zone_sort_key
 from clearway.checks.enums import Verdict
 from clearway.clearances.enums import LandingCause
 from clearway.clearances.repository import get_latest_clearances
 from clearway.database import count_rows
+from clearway.database.bulk_writes import flush_rows
 from clearway.notifications.zone_alerts import ZoneAlert
 from clearway.plans.access import build_id_filter, get_owner_ids_by_plan_id
 from clearway.plans.airspace import (

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.bulk_writes import ColumnValues, flush_rows, insert_rows
+from clearway.database.bulk_writes import ColumnValues, flush_rows, insert_rows
 from clearway.errors import DomainError, ErrorCode
 from clearway.live.events import LiveResource, publish_change
 from clearway.notifications.enums import NotificationKind, NotificationTargetType

@@ -5,7 +5,7 @@ from pydantic import TypeAdapter
 from sqlmodel import Field, SQLModel
 
 from clearway.checks.area import Area
-from clearway.json_column import PydanticJson
+from clearway.database.json_column import PydanticJson
 from clearway.zones.enums import Restriction
 
 

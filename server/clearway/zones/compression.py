@@ -2,7 +2,6 @@ import zlib
 from operator import attrgetter
 
 from clearway.logs import logger
-from clearway.response_compression import GZIP_LEVEL
 from clearway.zones.freshness import Freshness
 from clearway.zones.schemas import ZoneDelta
 
@@ -20,9 +19,7 @@ class CompressedDelta:
         self.cursor = delta.cursor
         self._other_members = delta.model_copy(update={"zones": []})
         # Z_FILTERED skips short matches, which cost more than they save among coordinate digits.
-        self._compressor = zlib.compressobj(
-            GZIP_LEVEL, wbits=GZIP_WINDOW_BITS, strategy=zlib.Z_FILTERED
-        )
+        self._compressor = zlib.compressobj(wbits=GZIP_WINDOW_BITS, strategy=zlib.Z_FILTERED)
         self._prefix = self._compressor.compress(b'{"zones":[%b],' % _serialize_zones(delta))
         self._freshness: Freshness | None = None
         self._body = b""

@@ -4,9 +4,8 @@ from uuid import UUID, uuid4
 from pydantic import BaseModel, TypeAdapter
 from sqlmodel import CheckConstraint, Column, Field, SQLModel, UniqueConstraint
 
-from clearway.feed_reports.enums import FeedAlert
-from clearway.feed_reports.schemas import FeedFailure, RejectedFeedRecord
-from clearway.json_column import PydanticJson
+from clearway.database.json_column import PydanticJson
+from clearway.zones.feed_faults import FeedAlert, FeedFailure, RejectedFeedRecord
 
 
 class ZoneRevision(SQLModel, table=True):

@@ -15,7 +15,7 @@ from clearway.context import get_app_context
 @pytest.fixture(autouse=True)
 def disable_scheduled_ingestion(monkeypatch):
     """A worker's first ingestion would send events to approvers at an unpredictable time."""
-    monkeypatch.setattr("clearway.jobs.ingest_feeds", AsyncMock())
+    monkeypatch.setattr("clearway.background.jobs.ingest_feeds", AsyncMock())
 
 
 @asynccontextmanager

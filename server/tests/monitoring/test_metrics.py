@@ -5,7 +5,7 @@ from math import inf
 
 import pytest
 
-from clearway.jobs import run_scheduler
+from clearway.background.jobs import run_scheduler
 from tests.support.metrics import METRICS_TOKEN, fetch_metrics
 from tests.support.notifications import notify_user
 
@@ -65,7 +65,7 @@ async def test_failed_job_is_counted(app, client, monkeypatch):
         started.set()
         raise RuntimeError
 
-    monkeypatch.setattr("clearway.jobs.ingest_feeds", fail_job)
+    monkeypatch.setattr("clearway.background.jobs.ingest_feeds", fail_job)
 
     async with run_scheduler(app.state.context):
         await started.wait()

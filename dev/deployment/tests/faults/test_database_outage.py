@@ -8,32 +8,32 @@ from sqlalchemy import make_url
 from clearway.live.schemas import CloseCode
 from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.airspace import (
+from dev.deployment.tests.support.airspace import (
     append_prohibited_zone,
     ingest_sample_feeds,
     wait_for_changed_verdict,
 )
-from dev.deployment.tests.faults.support.cluster import run_cluster
-from dev.deployment.tests.faults.support.database import (
+from dev.deployment.tests.support.cluster import run_cluster
+from dev.deployment.tests.support.database import (
     SUBMISSION_QUERIES,
     list_plan_ids,
     lock_table,
     wait_for_blocked_notifications,
     wait_for_empty_outbox,
 )
-from dev.deployment.tests.faults.support.sockets import (
+from dev.deployment.tests.support.sockets import (
     open_socket,
     receive_close_code,
     receive_event,
 )
-from dev.deployment.tests.faults.support.submissions import (
+from dev.deployment.tests.support.submissions import (
     create_approver,
     get_error,
     list_pushed_target_ids,
     prepare_submissions,
     send_submissions,
 )
-from dev.deployment.tests.faults.support.tcp_proxy import run_tcp_proxy
+from dev.deployment.tests.support.tcp_proxy import run_tcp_proxy
 
 
 @asynccontextmanager

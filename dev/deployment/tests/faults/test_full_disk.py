@@ -7,7 +7,7 @@ import pytest
 
 from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.submissions import get_error
+from dev.deployment.tests.support.submissions import get_error
 from dev.deployment.users import create_user_token
 from dev.server.seed.users import UserKind
 from tests.support.accounts import PDF, create_id

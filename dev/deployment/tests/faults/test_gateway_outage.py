@@ -7,16 +7,16 @@ from dev.deployment.deployment import create_deployment
 from dev.deployment.polling import wait_until
 from dev.deployment.ports import LOOPBACK_HOST
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.airspace import append_prohibited_zone, ingest_sample_feeds
-from dev.deployment.tests.faults.support.database import wait_for_condition, wait_for_empty_outbox
-from dev.deployment.tests.faults.support.submissions import (
+from dev.deployment.tests.support.airspace import append_prohibited_zone, ingest_sample_feeds
+from dev.deployment.tests.support.database import wait_for_condition, wait_for_empty_outbox
+from dev.deployment.tests.support.submissions import (
     get_error,
     list_pushed_target_ids,
     prepare_submission,
     register_push_token,
     send_submissions,
 )
-from dev.deployment.tests.faults.support.tcp_proxy import run_tcp_proxy
+from dev.deployment.tests.support.tcp_proxy import run_tcp_proxy
 from tests.support.accounts import read_body
 from tests.support.smtp_server import PASSWORD, USERNAME, run_smtp_server
 

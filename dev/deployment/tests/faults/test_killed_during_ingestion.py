@@ -5,18 +5,18 @@ import pytest
 from clearway.zones.revisions import lock_current_revision
 from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.airspace import (
+from dev.deployment.tests.support.airspace import (
     NEW_ZONE,
     append_prohibited_zone,
     ingest_sample_feeds,
     wait_for_changed_verdict,
 )
-from dev.deployment.tests.faults.support.database import (
+from dev.deployment.tests.support.database import (
     list_values,
     lock_table,
     wait_for_blocked_notifications,
 )
-from dev.deployment.tests.faults.support.submissions import prepare_submissions, send_submissions
+from dev.deployment.tests.support.submissions import prepare_submissions, send_submissions
 from tests.support.accounts import read_body
 from tests.support.responses import list_source_ids
 

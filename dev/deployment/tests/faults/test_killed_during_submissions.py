@@ -6,15 +6,15 @@ import pytest
 
 from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.airspace import ingest_sample_feeds
-from dev.deployment.tests.faults.support.database import (
+from dev.deployment.tests.support.airspace import ingest_sample_feeds
+from dev.deployment.tests.support.database import (
     SUBMISSION_QUERIES,
     lock_table,
     wait_for_blocked_notifications,
     wait_for_condition,
     wait_for_empty_outbox,
 )
-from dev.deployment.tests.faults.support.submissions import (
+from dev.deployment.tests.support.submissions import (
     create_approver,
     list_pushed_target_ids,
     prepare_submissions,

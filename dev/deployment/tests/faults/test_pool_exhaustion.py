@@ -6,14 +6,14 @@ import pytest
 
 from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.airspace import check_flight, ingest_sample_feeds
-from dev.deployment.tests.faults.support.database import (
+from dev.deployment.tests.support.airspace import check_flight, ingest_sample_feeds
+from dev.deployment.tests.support.database import (
     SUBMISSION_QUERIES,
     lock_table,
     wait_for_condition,
 )
-from dev.deployment.tests.faults.support.sockets import open_socket, receive_event
-from dev.deployment.tests.faults.support.submissions import prepare_submission, send_submissions
+from dev.deployment.tests.support.sockets import open_socket, receive_event
+from dev.deployment.tests.support.submissions import prepare_submission, send_submissions
 from dev.deployment.users import create_user_token
 from dev.server.seed.users import UserKind
 from tests.support.accounts import create_id, read_body

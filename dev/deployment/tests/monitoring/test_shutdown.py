@@ -3,8 +3,8 @@ import asyncio
 import pytest
 
 from dev.deployment.deployment import create_deployment
-from dev.deployment.tests.faults.support.database import lock_table, wait_for_condition
-from dev.deployment.tests.faults.support.sockets import open_socket, receive_close_code
+from dev.deployment.tests.support.database import lock_table, wait_for_condition
+from dev.deployment.tests.support.sockets import open_socket, receive_close_code
 from dev.deployment.users import create_user_token
 from dev.server.seed.users import UserKind
 

@@ -10,7 +10,7 @@ import pytest
 from dev.deployment.deployment import create_deployment
 from dev.deployment.polling import wait_until
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.sockets import open_socket
+from dev.deployment.tests.support.sockets import open_socket
 from dev.deployment.users import create_user_token
 from dev.server.seed.users import UserKind
 from tests.support.metrics import METRICS_TOKEN, fetch_metrics

@@ -8,9 +8,9 @@ import pytest
 
 from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.faults.support.airspace import create_flight, ingest_sample_feeds
-from dev.deployment.tests.faults.support.database import list_values, lock_table, wait_for_condition
-from dev.deployment.tests.operations.commands import recreate_database, run_cli
+from dev.deployment.tests.support.airspace import create_flight, ingest_sample_feeds
+from dev.deployment.tests.support.commands import recreate_database, run_cli
+from dev.deployment.tests.support.database import list_values, lock_table, wait_for_condition
 from dev.deployment.users import create_user_token
 from dev.server.seed.users import UserKind
 from tests.support.accounts import PDF, PNG, create_id, read_body

@@ -6,7 +6,7 @@ import pytest
 
 from dev.deployment.deployment import create_deployment
 from dev.deployment.server_process import run_server
-from dev.deployment.tests.operations.commands import recreate_database, run_cli
+from dev.deployment.tests.support.commands import recreate_database, run_cli
 from tests.support.accounts import REGISTRATION, create_id, read_body
 from tests.support.smtp_server import PASSWORD, USERNAME, run_smtp_server
 

@@ -20,7 +20,7 @@ from clearway.errors import (
     InvalidFieldsError,
 )
 from clearway.logs import current_request_id, logger
-from clearway.monitoring.exceptions import describe_exception
+from clearway.logs.exceptions import describe_exception
 
 MAX_FIELD_ERROR_COUNT = 20
 

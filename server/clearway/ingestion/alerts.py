@@ -5,9 +5,9 @@ from datetime import datetime
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.approvers import list_approver_ids
-from clearway.feed_reports.enums import FeedAlert
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
+from clearway.zones.feed_faults import FeedAlert
 from clearway.zones.freshness import has_feed_expired, is_outdated
 from clearway.zones.models import FeedStatus
 

@@ -6,8 +6,8 @@ import pytest
 from apscheduler.events import EVENT_JOB_SUBMITTED
 
 from clearway.app import lifespan
+from clearway.background.jobs import Job, run_job_exclusively, run_scheduler
 from clearway.context import get_app_context
-from clearway.jobs import Job, run_job_exclusively, run_scheduler
 from tests.support.clock import NOW
 from tests.support.factories import create_record
 from tests.support.responses import list_source_ids
@@ -70,7 +70,7 @@ async def test_shutdown_waits_for_running_job(app, monkeypatch):
             await session.connection()
         job_finished.set()
 
-    monkeypatch.setattr("clearway.jobs.ingest_feeds", query_during_shutdown)
+    monkeypatch.setattr("clearway.background.jobs.ingest_feeds", query_during_shutdown)
 
     async with lifespan(app):
         await asyncio.wait_for(job_started.wait(), timeout=60)

@@ -1,7 +1,7 @@
 import pytest
 from psycopg.errors import QueryCanceled
 
-from clearway.database_connection import IDLE_TRANSACTION_TIMEOUT_S, open_connection
+from clearway.database.connection import IDLE_TRANSACTION_TIMEOUT_S, open_connection
 from clearway.ingestion.sources import FETCH_TIMEOUT_S
 
 LOCK_QUERY = "SELECT true FROM pg_advisory_xact_lock(1)"
@@ -22,7 +22,7 @@ async def test_lock_wait_ends_at_timeout(database_url, connection):
 
 
 async def test_idle_transaction_loses_its_locks(database_url, connection, monkeypatch):
-    monkeypatch.setattr("clearway.database_connection.IDLE_TRANSACTION_TIMEOUT_S", 2)
+    monkeypatch.setattr("clearway.database.connection.IDLE_TRANSACTION_TIMEOUT_S", 2)
     idle_connection = await open_connection(database_url, timeout_s=60)
     await idle_connection.execute(LOCK_QUERY)
 

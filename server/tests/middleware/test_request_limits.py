@@ -1,7 +1,7 @@
 import pytest
 from httpx import ASGITransport, AsyncClient
 
-from clearway.request_limits import TokenBuckets
+from clearway.middleware.request_limits import TokenBuckets
 
 
 @pytest.fixture
@@ -11,7 +11,7 @@ def settings(settings):
 
 @pytest.fixture(autouse=True)
 def freeze_time(monkeypatch):
-    monkeypatch.setattr("clearway.request_limits.monotonic", lambda: 0)
+    monkeypatch.setattr("clearway.middleware.request_limits.monotonic", lambda: 0)
 
 
 async def fetch_status(app, host):

@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 
-from clearway.feed_reports.schemas import RejectedFeedRecord
 from clearway.feeds.results import RejectedRecord
+from clearway.zones.feed_faults import RejectedFeedRecord
 
 MAX_REPORTED_RECORD_COUNT = 100
 MAX_TEXT_LENGTH = 500

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import IntegrityError
 
 from clearway.errors import DomainError, ErrorCode
-from clearway.monitoring.exceptions import describe_exception, serialize_exception
+from clearway.logs.exceptions import describe_exception, serialize_exception
 
 EMAIL = "pilot@example.org"
 INPUT_ERROR = {"type": "int_parsing", "loc": (EMAIL,), "input": EMAIL}

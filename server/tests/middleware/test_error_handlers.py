@@ -4,8 +4,8 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from clearway.app import MAX_BODY_SIZE_BYTES
-from clearway.error_handlers import MAX_FIELD_ERROR_COUNT
 from clearway.errors import HTTP_STATUS_BY_ERROR_CODE, ErrorCode
+from clearway.middleware.error_handlers import MAX_FIELD_ERROR_COUNT
 from tests.support.factories import create_check_body
 from tests.support.postgres import create_database_name, get_database_url
 from tests.support.responses import list_field_errors

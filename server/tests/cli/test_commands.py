@@ -9,7 +9,7 @@ import pytest
 from structlog.testing import capture_logs
 from typer.testing import CliRunner
 
-from clearway.cli import cli
+from clearway.cli.commands import cli
 from tests.support.factories import create_record, write_country_config
 from tests.support.postgres import create_database_name, get_database_url
 from tests.support.settings import ACCOUNT_ENVIRONMENT

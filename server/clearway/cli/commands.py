@@ -16,11 +16,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.app import create_openapi_document
 from clearway.auth.users import grant_approver, revoke_approver
-from clearway.backup import create_backup, restore_backup
+from clearway.background.shutdown import REQUEST_SHUTDOWN_TIMEOUT_S
+from clearway.cli.backup import create_backup, restore_backup
+from clearway.cli.feed_validation import format_report, parse_document, select_feed
 from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.errors import DomainError, StartupError
-from clearway.feed_reports.validation import format_report, parse_document, select_feed
 from clearway.feeds.errors import FeedError
 from clearway.fields import normalize_email
 from clearway.gateways.clock import SystemClock
@@ -31,7 +32,6 @@ from clearway.logs import configure_logging, logger
 from clearway.migrations.runner import require_current_schema, run_migrations
 from clearway.monitoring.metrics import enable_multiprocess_metrics
 from clearway.settings import DatabaseSettings, Settings, load_settings
-from clearway.shutdown import REQUEST_SHUTDOWN_TIMEOUT_S
 
 # Uvicorn's default of 5 s kills a worker that is still importing modules on a busy host.
 WORKER_HEALTH_CHECK_TIMEOUT_S = 30

@@ -8,11 +8,11 @@ from zoneinfo import ZoneInfo
 
 from clearway.country.config import CountryConfig
 from clearway.errors import StartupError
-from clearway.feed_reports.rejections import sanitize_text
 from clearway.feeds.config import FeedConfig, TerrainConfig
 from clearway.feeds.parser import READERS_BY_FORMAT, parse_feed
 from clearway.feeds.results import ParsedFeed
 from clearway.ingestion.parsing import parse_country_feed
+from clearway.ingestion.rejections import sanitize_text
 from clearway.zones.enums import Restriction
 from clearway.zones.freshness import MAX_EXPIRED_ZONE_PERCENT, can_feed_expire, compute_feed_expiry
 

@@ -12,7 +12,7 @@ from sqlmodel import SQLModel, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from clearway.database_connection import CONNECT_TIMEOUT_S, open_connection
+from clearway.database.connection import CONNECT_TIMEOUT_S, open_connection
 from clearway.errors import StartupError
 
 # A command can wait for the feed lock of a worker's ingestion.

@@ -1,8 +1,8 @@
 import pytest
 from typer.testing import CliRunner
 
-from clearway.cli import cli
-from clearway.feed_reports.validation import detect_format
+from clearway.cli.commands import cli
+from clearway.cli.feed_validation import detect_format
 from tests.support.factories import (
     TWO_FEED_TABLES,
     create_invalid_record,

@@ -3,8 +3,8 @@
 import asyncio
 from dataclasses import dataclass
 
-from dev.deployment.tests.faults.support.airspace import create_flight
-from dev.deployment.tests.faults.support.database import clear_outbox
+from dev.deployment.tests.support.airspace import create_flight
+from dev.deployment.tests.support.database import clear_outbox
 from dev.deployment.users import create_user_token
 from dev.server.seed.users import UserKind
 from tests.support.accounts import create_id, read_body

@@ -9,7 +9,7 @@ import orjson
 import structlog
 from structlog.typing import EventDict, FilteringBoundLogger, Processor, WrappedLogger
 
-from clearway.monitoring.exceptions import serialize_exception
+from clearway.logs.exceptions import serialize_exception
 
 logger: FilteringBoundLogger = structlog.get_logger()
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="")

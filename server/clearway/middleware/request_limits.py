@@ -11,8 +11,8 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 
 from clearway.auth.client_address import normalize_client_address
 from clearway.auth.sessions import UnauthenticatedError, decode_session_id
-from clearway.error_handlers import create_error_response
 from clearway.errors import DomainError, ErrorCode
+from clearway.middleware.error_handlers import create_error_response
 from clearway.settings import Settings
 
 WINDOW_S = 60

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from clearway.auth.models import UserRow
-from clearway.bulk_writes import flush_rows, insert_rows
+from clearway.database.bulk_writes import flush_rows, insert_rows
 from clearway.mail.catalogue import Language
 from tests.support.clock import NOW
 

@@ -9,6 +9,8 @@ async function launchWithMalformedAccount(page: Page): Promise<void> {
   await page.route('**/account', (route) => route.fulfill({ json: {} }));
   await page.reload();
   await expect(page.getByRole('button', { name: 'Restart Clearway' })).toBeVisible();
+  // The unmounted stack navigator leaves the page's height fixed, so that it ignores a resize.
+  await page.evaluate(() => document.documentElement.style.removeProperty('--vh'));
 }
 
 captureScreens({

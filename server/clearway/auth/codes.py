@@ -51,7 +51,12 @@ async def send_code(
     code = _derive_code(nonce, signing_secret)
     code_hash = await asyncio.to_thread(CODE_HASHER.hash, code)
     code_row = SignInCodeRow(
-        email=email, client_address=client_address, nonce=nonce, code_hash=code_hash, created_at=now
+        email=email,
+        client_address=client_address,
+        nonce=nonce,
+        code_hash=code_hash,
+        failure_count=current_row.failure_count if current_row else 0,
+        created_at=now,
     )
     session.add(code_row)
     await session.commit()
@@ -72,11 +77,11 @@ async def redeem_code(session: AsyncSession, *, email: str, code: str, now: date
     await _lock_email(session, email, now)
     code_row = await _find_redeemable_code(session, email, now)
     if code_row is not None:
+        code_update = update(SignInCodeRow).filter_by(email=email, nonce=code_row.nonce)
         if await asyncio.to_thread(_matches_hash, code, code_row.code_hash):
-            copies = update(SignInCodeRow).filter_by(email=email, nonce=code_row.nonce)
-            await session.exec(copies.values(is_used=True))
+            await session.exec(code_update.values(is_used=True))
             return
-        code_row.failure_count += 1
+        await session.exec(code_update.values(failure_count=code_row.failure_count + 1))
         session.add(SignInFailureRow(email=email, created_at=now))
         await session.commit()
     raise DomainError(ErrorCode.INVALID_CODE, "code is wrong, used, expired or out of attempts")
@@ -115,10 +120,10 @@ async def _find_redeemable_code(
     session: AsyncSession, email: str, now: datetime
 ) -> SignInCodeRow | None:
     statement = select(SignInCodeRow).where(SignInCodeRow.email == email)
-    latest = (await session.exec(statement.order_by(col(SignInCodeRow.id).desc()))).first()
-    if latest is None or latest.is_used or latest.failure_count >= MAX_ATTEMPTS_PER_CODE:
+    code_row = (await session.exec(statement.order_by(col(SignInCodeRow.id).desc()))).first()
+    if code_row is None or code_row.is_used or code_row.failure_count >= MAX_ATTEMPTS_PER_CODE:
         return None
-    return latest if now < latest.created_at + timedelta(minutes=CODE_LIFETIME_MIN) else None
+    return code_row if now < code_row.created_at + timedelta(minutes=CODE_LIFETIME_MIN) else None
 
 
 def _derive_code(nonce: UUID, signing_secret: str) -> str:

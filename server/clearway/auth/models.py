@@ -27,7 +27,10 @@ class UserSessionRow(SQLModel, table=True):
 
 
 class SignInCodeRow(SQLModel, table=True):
-    """One sent code. Only an email's row with the highest `id` can be redeemed."""
+    """One delivery of a code. Only an email's row with the highest `id` can be redeemed.
+
+    The rows of one code have the same `nonce`, `failure_count` and `is_used`.
+    """
 
     __tablename__ = "sign_in_code"
 

@@ -114,11 +114,26 @@ async def test_attempt_limit_holds_under_concurrency(
     assert (await verify_code(client, mail_sender.get_latest_code())).status_code == expected_status
 
 
-async def test_daily_failure_limit_holds_under_concurrency(send_wrong_codes):
+async def test_repeated_request_does_not_reset_attempt_count(client, mail_sender, send_wrong_codes):
     await send_wrong_codes(4)
-    await send_wrong_codes(4)
+    await send_wrong_codes(1)
+
+    assert (await verify_code(client, mail_sender.get_latest_code())).status_code == 401
+
+
+async def test_daily_failure_limit_holds_under_concurrency(clock, send_wrong_codes):
+    await send_wrong_codes(5)
+    await send_wrong_codes(3)
+    clock.advance_time(timedelta(minutes=10))
 
     assert await send_wrong_codes(8) == {401: 2, 429: 6}
+
+
+async def test_code_is_stored_as_argon2_hash(client, database):
+    await request_code(client)
+
+    async with database.create_session() as session:
+        assert (await session.scalar(select(SignInCodeRow.code_hash))).startswith("$argon2id$")
 
 
 async def test_send_limit_holds_under_concurrency(client):

@@ -56,7 +56,7 @@ async def seed_operator(seeder: Seeder, sample: SampleOperator) -> Member:
     for pilot in sample.pilots:
         await seed_pilot(seeder, owner, pilot)
     for email in sample.invited_emails:
-        await seed_invitation(seeder, owner, email)
+        seed_invitation(seeder, owner, email)
 
     submit_operator(owner.operator, seeder.now)
     if sample.status == OperatorStatus.ACTIVE:

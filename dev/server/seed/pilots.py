@@ -3,8 +3,7 @@ from uuid import uuid4
 
 from clearway.accounts.invitations import accept_invitation
 from clearway.drones.service import assign_drones, select_visible_drones
-from clearway.gateways.mail import Mail
-from clearway.pilots.invitations import invite_pilot
+from clearway.pilots.invitations import create_invited_pilot
 from clearway.pilots.membership import Member, find_member
 from clearway.pilots.models import PilotRow
 from clearway.pilots.schemas import InvitationRequest, PilotRequest
@@ -13,18 +12,13 @@ from dev.server.seed.models import SamplePilot
 from dev.server.seed.seeder import Seeder
 
 
-class _NullMailSender:
-    async def send_mail(self, mail: Mail) -> None:
-        """Discard `mail`, which keeps sample invitations out of the mail catcher."""
-
-
-async def seed_invitation(seeder: Seeder, admin: Member, sample_email: str) -> PilotRow:
+def seed_invitation(seeder: Seeder, admin: Member, sample_email: str) -> PilotRow:
     request = InvitationRequest(id=uuid4(), invite_email=seeder.resolve_email(sample_email))
-    return await invite_pilot(seeder.session, _NullMailSender(), admin, request, seeder.now)
+    return create_invited_pilot(seeder.session, admin, request, seeder.now)
 
 
 async def seed_pilot(seeder: Seeder, admin: Member, sample: SamplePilot) -> None:
-    pilot = await seed_invitation(seeder, admin, sample.email)
+    pilot = seed_invitation(seeder, admin, sample.email)
     await seed_pilot_details(seeder, admin, pilot, sample)
     user = await seeder.get_or_create_user(sample.email)
     # When a deleted organization is seeded again, its former pilot can have another operator.

@@ -35,11 +35,5 @@ async def _get_org_admin(member: MemberDependency) -> Member:
     return member
 
 
-async def _get_unlocked_org_admin(session: SessionDependency, user: UserDependency) -> Member:
-    return await _get_org_admin(require_member(await find_member(session, user)))
-
-
 OwnerDependency = Annotated[Member, Depends(_get_owner)]
 OrgAdminDependency = Annotated[Member, Depends(_get_org_admin)]
-# For a write that locks the operator itself, after slow work.
-UnlockedOrgAdminDependency = Annotated[Member, Depends(_get_unlocked_org_admin)]

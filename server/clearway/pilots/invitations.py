@@ -1,11 +1,13 @@
+"""The inviting side of an invitation. The caller holds the operator's lock."""
+
 from datetime import datetime, timedelta
 
-from sqlmodel import col
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.users import find_user
 from clearway.errors import NotFoundError, create_field_error
-from clearway.gateways.mail import MailSender
+from clearway.gateways.mail import Mail, MailError, MailSender
 from clearway.mail.catalogue import MailTemplate, render_mail
 from clearway.operators.service import lock_operators
 from clearway.pilots.enums import PilotStatus
@@ -27,10 +29,9 @@ async def invite_pilot(
     request: InvitationRequest,
     now: datetime,
 ) -> PilotRow:
-    """The caller holds the lock on the admin's user row, which serializes invitations.
+    """Store and mail an invitation. A `MailError` reverts it.
 
-    The mail precedes every write, so a `MailError` leaves no invitation and a slow mail server
-    holds no operator lock.
+    Commits first, so that no lock or connection is held during delivery.
     """
     if existing_pilot := await _find_retried_invitation(session, admin, request):
         return existing_pilot
@@ -38,11 +39,23 @@ async def invite_pilot(
         session, INVITATION_LIMIT, col(PilotRow.operator_id) == admin.operator.id, now
     )
     superseded_pilot = await _find_superseded_pilot(session, admin, request.invite_email)
-    await _send_invitation_mail(session, mail_sender, admin, request.invite_email)
-
-    await lock_operators(session, admin.operator.id)
     if superseded_pilot is not None:
         superseded_pilot.is_listed = False
+    pilot = create_invited_pilot(session, admin, request, now)
+    mail = await _render_invitation_mail(session, admin, request.invite_email)
+    await session.commit()
+
+    try:
+        await mail_sender.send_mail(mail)
+    except MailError:
+        await _revert_invitation(session, pilot, superseded_pilot)
+        raise
+    return pilot
+
+
+def create_invited_pilot(
+    session: AsyncSession, admin: Member, request: InvitationRequest, now: datetime
+) -> PilotRow:
     pilot = PilotRow(
         id=request.id,
         operator_id=admin.operator.id,
@@ -52,18 +65,26 @@ async def invite_pilot(
         created_at=now,
     )
     session.add(pilot)
-    await session.flush()
     return pilot
 
 
-async def _send_invitation_mail(
-    session: AsyncSession, mail_sender: MailSender, admin: Member, email: str
-) -> None:
+async def _render_invitation_mail(session: AsyncSession, admin: Member, email: str) -> Mail:
     language = (await find_user(session, email) or admin.user).language
     operator_name = admin.operator.legal_name
-    await mail_sender.send_mail(
-        render_mail(MailTemplate.INVITATION, email, language, operator_name=operator_name)
-    )
+    return render_mail(MailTemplate.INVITATION, email, language, operator_name=operator_name)
+
+
+async def _revert_invitation(
+    session: AsyncSession, pilot: PilotRow, superseded_pilot: PilotRow | None
+) -> None:
+    """An invitation that was accepted or removed during the delivery is kept."""
+    await lock_operators(session, pilot.operator_id)
+    result = await session.exec(delete(PilotRow).filter_by(id=pilot.id, status=PilotStatus.INVITED))
+    if result.rowcount > 0 and superseded_pilot is not None:
+        await session.refresh(superseded_pilot)
+        # An anonymized record has no email and stays unlisted.
+        superseded_pilot.is_listed = bool(superseded_pilot.invite_email)
+    await session.commit()
 
 
 async def _find_retried_invitation(

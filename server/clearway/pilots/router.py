@@ -10,7 +10,7 @@ from clearway.pilots import invitations, service
 from clearway.pilots.dependencies import (
     MemberDependency,
     OptionalMemberDependency,
-    UnlockedOrgAdminDependency,
+    OrgAdminDependency,
 )
 from clearway.pilots.models import PilotRow
 from clearway.pilots.schemas import InvitationRequest, Pilot, PilotPage, PilotRequest
@@ -43,7 +43,7 @@ async def list_pilots(
 @router.post("/pilots")
 async def invite_pilot(
     request: InvitationRequest,
-    admin: UnlockedOrgAdminDependency,
+    admin: OrgAdminDependency,
     context: ContextDependency,
     session: SessionDependency,
     now: NowDependency,
@@ -52,7 +52,6 @@ async def invite_pilot(
     pilot = await invitations.invite_pilot(
         session, context.gateways.mail_sender, admin, request, now
     )
-    await session.commit()
     return await serialize_pilot(session, pilot, admin, today)
 
 

@@ -1,11 +1,18 @@
-import pytest
-from sqlmodel import select
+from dataclasses import replace
 
-from clearway.operators.models import OperatorRow
+import pytest
+from sqlalchemy import text
+
+from clearway.gateways.mail import MailError
+from clearway.pilots import invitations
 from tests.support.accounts import PILOT, create_id
 from tests.support.responses import list_field_errors
 
 EMAIL = "pilot@example.org"
+OPEN_TRANSACTION_COUNT_QUERY = text(
+    "SELECT count(*) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND state = 'idle in transaction'"
+)
 
 
 @pytest.fixture
@@ -32,14 +39,32 @@ async def test_retried_invitation_sends_one_mail(admin, mail_sender):
     assert (response.json()["status"], len(mail_sender.mails)) == ("invited", 1)
 
 
-async def test_invitation_mail_holds_no_operator_lock(admin, database, mail_sender):
-    async def lock_operators_without_waiting(_mail):
+async def test_invitation_mail_is_sent_outside_transaction(admin, database, mail_sender):
+    transaction_counts = []
+
+    async def count_open_transactions(_mail):
         async with database.create_session() as session:
-            await session.exec(select(OperatorRow).with_for_update(nowait=True))
+            transaction_counts.append(await session.scalar(OPEN_TRANSACTION_COUNT_QUERY))
 
-    mail_sender.send_mail = lock_operators_without_waiting
+    mail_sender.send_mail = count_open_transactions
+    await admin.invite_pilot(EMAIL)
 
-    assert (await admin.invite_pilot(EMAIL)).status_code == 200
+    assert transaction_counts == [0]
+
+
+async def test_invitation_mail_names_operator_to_invitee(admin, mail_sender):
+    await admin.invite_pilot(EMAIL)
+
+    [mail] = mail_sender.mails
+    assert (mail.recipient, "Sample Operator" in mail.body) == (EMAIL, True)
+
+
+async def test_invitation_past_daily_limit_is_refused(admin, monkeypatch):
+    limit = replace(invitations.INVITATION_LIMIT, max_count=2)
+    monkeypatch.setattr(invitations, "INVITATION_LIMIT", limit)
+    await admin.invite_pilot("first@example.org")
+
+    assert (await admin.invite_pilot(EMAIL)).json()["code"] == "rateLimited"
 
 
 async def test_duplicate_invitation_is_rejected(admin):
@@ -57,6 +82,28 @@ async def test_mail_failure_leaves_no_invitation(admin, mail_sender):
     assert await admin.list_values("/pilots", "inviteEmail") == [admin.email]
 
 
+async def test_mail_failure_keeps_removed_pilot_listed(admin, pilot, mail_sender):
+    await admin.delete(f"/pilots/{pilot.pilot_id}")
+    mail_sender.is_available = False
+
+    await admin.invite_pilot(pilot.email)
+
+    assert pilot.pilot_id in await admin.list_values("/pilots")
+
+
+async def test_mail_failure_keeps_invitation_accepted_during_delivery(users, admin, mail_sender):
+    invitee, pilot_id = await users.create_user(), create_id()
+
+    async def accept_and_fail(_mail):
+        await invitee.post(f"/pilots/{pilot_id}/accept")
+        raise MailError
+
+    mail_sender.send_mail = accept_and_fail
+    await admin.invite_pilot(invitee.email, id=pilot_id)
+
+    assert (await invitee.get_account())["user"]["role"] == "orgPilot"
+
+
 async def test_removed_pilot_loses_access_immediately(admin, pilot):
     await admin.create_drone()
     document_id = await admin.create_document()
@@ -65,7 +112,12 @@ async def test_removed_pilot_loses_access_immediately(admin, pilot):
 
     assert await pilot.list_values("/drones") == []
     assert (await pilot.get(f"/documents/{document_id}/file")).status_code == 404
-    assert (await pilot.post(f"/pilots/{pilot.pilot_id}/accept")).status_code == 409
+
+
+async def test_removed_pilot_cannot_accept_again(admin, pilot):
+    await admin.delete(f"/pilots/{pilot.pilot_id}")
+
+    assert (await pilot.post(f"/pilots/{pilot.pilot_id}/accept")).json()["code"] == "invalidStatus"
 
 
 async def test_new_invitation_supersedes_removed_pilot(admin, pilot):

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -21,6 +22,8 @@ TEMPLATE_BY_DOCUMENT_TYPE = {
     DocumentType.AUTHORISATION: "authorisation_expiring",
     DocumentType.OTHER: "document_expiring",
 }
+# An operator can have several unrelated documents of these types, which the file name identifies.
+MULTIPLE_INSTANCE_TYPES = (DocumentType.AUTHORISATION, DocumentType.OTHER)
 
 
 @dataclass(frozen=True)
@@ -37,12 +40,6 @@ class Expiry:
 async def list_document_expiries(
     session: AsyncSession, first_date: date, last_date: date
 ) -> list[Expiry]:
-    other = aliased(DocumentRow)
-    later_insurances = select(other.id).where(
-        other.operator_id == DocumentRow.operator_id,
-        other.type == DocumentType.INSURANCE,
-        or_(col(other.expires_at).is_(None), col(other.expires_at) > col(DocumentRow.expires_at)),
-    )
     # A pilot can renew only this type, so other documents are joined to no pilot.
     is_personal = col(DocumentRow.type) == DocumentType.PILOT_COMPETENCY
     rows = await session.exec(
@@ -51,7 +48,7 @@ async def list_document_expiries(
         .outerjoin(PilotRow, is_personal & (col(DocumentRow.pilot_id) == PilotRow.id))
         .where(
             col(DocumentRow.expires_at).between(first_date, last_date),
-            or_(DocumentRow.type != DocumentType.INSURANCE, ~later_insurances.exists()),
+            ~_build_renewed_filter(),
             or_(~is_personal, PilotRow.status == PilotStatus.ACTIVE),
             # The certificate's own reminder covers a pilot's document with the same date.
             col(PilotRow.cert_expires).is_distinct_from(DocumentRow.expires_at),
@@ -94,6 +91,24 @@ async def list_certificate_expiries(
         for pilot, operator in rows
         if pilot.cert_expires is not None
     ]
+
+
+def _build_renewed_filter() -> ColumnElement[bool]:
+    """Match the documents that have a successor with a later expiry date, or with none."""
+    renewal = aliased(DocumentRow)
+    renewals = select(renewal.id).where(
+        renewal.operator_id == DocumentRow.operator_id,
+        renewal.type == DocumentRow.type,
+        or_(
+            renewal.type != DocumentType.PILOT_COMPETENCY, renewal.pilot_id == DocumentRow.pilot_id
+        ),
+        or_(
+            col(renewal.type).not_in(MULTIPLE_INSTANCE_TYPES),
+            renewal.file_name == DocumentRow.file_name,
+        ),
+        col(renewal.expires_at).is_(None) | (col(renewal.expires_at) > col(DocumentRow.expires_at)),
+    )
+    return renewals.exists()
 
 
 def _get_recipient_ids(operator: OperatorRow, pilot: PilotRow | None) -> set[UUID]:

@@ -6,6 +6,7 @@ from datetime import timedelta
 import pytest
 
 from clearway.context import get_app_context
+from clearway.documents.enums import DocumentType
 from clearway.notifications.delivery import deliver_batch
 from clearway.notifications.enums import DeliveryChannel
 from clearway.reminders.service import send_expiry_reminders
@@ -13,6 +14,7 @@ from tests.support.accounts import PILOT, read_body
 from tests.support.plan_requests import list_notification_titles
 
 IN_30_DAYS = "2026-07-15"
+NEXT_YEAR = "2027-07-15"
 CERTIFICATE_TITLE = "A pilot certificate expires soon"
 
 
@@ -80,13 +82,47 @@ async def test_new_expiry_date_gets_new_reminder(context, owner):
     assert await count_reminders(owner) == 2
 
 
-async def test_superseded_insurance_gets_no_reminder(context, owner):
-    await owner.create_document(expiresAt="2027-07-15")
-    await owner.create_document(expiresAt=IN_30_DAYS)
+@pytest.mark.parametrize("document_type", DocumentType)
+async def test_renewed_document_gets_no_reminder(context, owner, document_type):
+    await owner.create_document(type=document_type, expiresAt=IN_30_DAYS)
+    await owner.create_document(type=document_type, expiresAt=NEXT_YEAR)
 
     await send_expiry_reminders(context)
 
     assert await count_reminders(owner) == 0
+
+
+@pytest.mark.parametrize(
+    ("document_type", "expected_count"), [("insurance", 0), ("authorisation", 1), ("other", 1)]
+)
+async def test_other_file_name_renews_only_single_instance_type(
+    context, owner, document_type, expected_count
+):
+    await owner.create_document(type=document_type, expiresAt=IN_30_DAYS)
+    await owner.create_document(type=document_type, expiresAt=NEXT_YEAR, fileName="second.pdf")
+
+    await send_expiry_reminders(context)
+
+    assert await count_reminders(owner) == expected_count
+
+
+async def test_other_pilots_competency_is_no_renewal(context, users, owner):
+    other_pilot = await users.create_org_pilot(owner)
+    await owner.create_document(type="pilotCompetency", expiresAt=IN_30_DAYS)
+    await other_pilot.create_document(type="pilotCompetency", expiresAt=NEXT_YEAR)
+
+    await send_expiry_reminders(context)
+
+    assert await count_reminders(owner) == 1
+
+
+async def test_other_operators_insurance_is_no_renewal(context, users, owner):
+    await owner.create_document(expiresAt=IN_30_DAYS)
+    await (await users.create_owner()).create_document(expiresAt=NEXT_YEAR)
+
+    await send_expiry_reminders(context)
+
+    assert await count_reminders(owner) == 1
 
 
 @pytest.mark.parametrize(

@@ -10,7 +10,7 @@ async function launchWithMalformedAccount(page: Page): Promise<void> {
   await page.reload();
   await expect(page.getByRole('button', { name: 'Restart Clearway' })).toBeVisible();
   // The unmounted stack navigator leaves the page's height fixed, so that it ignores a resize.
-  await page.evaluate(() => document.documentElement.style.removeProperty('--vh'));
+  await page.evaluate(() => document.documentElement.style.setProperty('--vh', '1vh'));
 }
 
 captureScreens({

@@ -105,7 +105,11 @@ def find_leading_items(text: str) -> dict[str, str]:
     labels = LABEL.findall(text.upper())
     if len(text) > MAX_MESSAGE_LENGTH or len(labels) != len(set(labels)):
         return {}
-    items, _ = _split_leading_items(_normalize_message(text))
+    try:
+        items, _ = _split_leading_items(_normalize_message(text))
+    except RecordError:
+        # Item B or C repeats a French validity, which has no label.
+        return {}
     return items
 
 

@@ -47,3 +47,14 @@ def test_distant_notam_does_not_hide_a_second_one_in_its_message():
     distant_notam = create_notam(DAMAGED_HEADER, q_circle=DISTANT_CIRCLE)
 
     assert is_marked_stale(f"{distant_notam}\n{create_notam('A0003/26 NOTAN')}")
+
+
+def test_notam_with_two_validity_notations_rejects_only_itself():
+    notam = (
+        "A0002/26 NOTAMN\nDU: 01 06 2026 08:00 AU: 30 06 2026 16:00\n"
+        "A) ELLX B) 2606010800 C) 2606301600\nE) AREA ACTIVE."
+    )
+
+    result = parse_notams(notam, create_notam())
+
+    assert [record.source_id for record in result.rejected_records] == ["ELLX A0002/26"]

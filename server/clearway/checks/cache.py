@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.airspace import Airspace
 from clearway.checks.serialization import CheckSerializer
+from clearway.errors import DomainError, ErrorCode
 from clearway.geojson import MultiPolygon
 from clearway.zones.cache import ZoneCache
 from clearway.zones.freshness import Freshness
@@ -36,6 +37,7 @@ class AirspaceCache:
         self._coverage = coverage
         self._snapshot_lock = asyncio.Lock()
         self._snapshot: AirspaceSnapshot | None = None
+        self._failed_refresh_count = 0
         self._airspace_lock = asyncio.Lock()
         self._airspace_key: tuple[str, bool] | None = None
         self._airspace = Airspace([], coverage, has_zone_data=False)
@@ -49,22 +51,32 @@ class AirspaceCache:
         max_age = MAX_FALLBACK_SNAPSHOT_AGE if self._snapshot_lock.locked() else MAX_SNAPSHOT_AGE
         if self._snapshot and self._snapshot.is_newer_than(max_age, now):
             return self._snapshot
-        return await self.refresh_snapshot(now, MAX_SNAPSHOT_AGE)
+        return await self.refresh_snapshot(now, max_age)
 
     async def refresh_snapshot(
         self, now: datetime, max_age: timedelta = timedelta(0)
     ) -> AirspaceSnapshot:
         """Wait for a running refresh, then replace the snapshot if it has reached `max_age`."""
+        previous_failure_count = self._failed_refresh_count
         async with self._snapshot_lock:
+            # If each waiter retried in turn, the nth would wait for n database timeouts.
+            if self._failed_refresh_count != previous_failure_count:
+                raise DomainError(ErrorCode.DATABASE_UNAVAILABLE, "the zone refresh failed")
             if self._snapshot is None or not self._snapshot.is_newer_than(max_age, now):
-                delta = await self._zone_cache.get_reset_delta(now)
-                self._snapshot = await self._create_snapshot(delta, now)
+                self._snapshot = await self._create_snapshot(await self._read_zones(now), now)
             return self._snapshot
 
     async def get_current_snapshot(self, session: AsyncSession, now: datetime) -> AirspaceSnapshot:
         """Return the snapshot of the revision that `session` has locked."""
         delta = await self._zone_cache.read_reset_delta(session, now)
         return await self._create_snapshot(delta, now)
+
+    async def _read_zones(self, now: datetime) -> ZoneDelta:
+        try:
+            return await self._zone_cache.get_reset_delta(now)
+        except Exception:
+            self._failed_refresh_count += 1
+            raise
 
     async def _create_snapshot(self, delta: ZoneDelta, now: datetime) -> AirspaceSnapshot:
         has_zone_data = delta.data_as_of is not None

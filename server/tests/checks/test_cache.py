@@ -1,14 +1,17 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 
 from clearway.checks.geometry import PolygonShape
 from clearway.context import get_app_context
+from clearway.zones.cache import ZoneCache
 from tests.support.clock import NOW
 from tests.support.factories import create_record, format_feed_table
 
 ONE_SECOND_LATER = NOW + timedelta(seconds=1)
+WORLD = PolygonShape([[(-180, -90), (180, -90), (0, 90), (-180, -90)]])
 
 
 @pytest.fixture
@@ -51,14 +54,23 @@ async def test_added_feed_without_data_invalidates_airspace(cache, ingest_record
 
 
 async def test_new_revision_reuses_indexed_polygon_of_unchanged_zone(cache, ingest_records):
-    world = PolygonShape([[(-180, -90), (180, -90), (0, 90), (-180, -90)]])
     await ingest_records(create_record("A"))
-    [initial_volume] = (await cache.get_snapshot(NOW)).airspace.find_candidate_volumes(world)
+    [initial_volume] = (await cache.get_snapshot(NOW)).airspace.find_candidate_volumes(WORLD)
     await ingest_records(create_record("A"), create_record("B"))
 
-    volumes = (await cache.get_snapshot(ONE_SECOND_LATER)).airspace.find_candidate_volumes(world)
+    volumes = (await cache.get_snapshot(ONE_SECOND_LATER)).airspace.find_candidate_volumes(WORLD)
 
     assert initial_volume.polygon in [volume.polygon for volume in volumes]
+
+
+async def test_new_revision_indexes_changed_zone_again(cache, ingest_records):
+    await ingest_records(create_record("A", lower_m=100))
+    await cache.get_snapshot(NOW)
+    await ingest_records(create_record("A", lower_m=0))
+
+    [volume] = (await cache.get_snapshot(ONE_SECOND_LATER)).airspace.find_candidate_volumes(WORLD)
+
+    assert volume.lower_m == 0
 
 
 @pytest.mark.parametrize(("elapsed_s", "expected_wait"), [(4.9, False), (5, True)])
@@ -83,3 +95,24 @@ async def test_new_revision_discards_serialized_summaries(cache, ingest_records)
     snapshot = await cache.refresh_snapshot(NOW)
 
     assert snapshot.serializer is not initial_snapshot.serializer
+
+
+async def test_waiting_requests_share_one_slow_refresh(cache):
+    first, second = await asyncio.gather(
+        cache.get_snapshot(NOW), cache.get_snapshot(NOW + timedelta(seconds=4))
+    )
+
+    assert second is first
+
+
+async def test_waiting_requests_share_one_failed_refresh(cache, monkeypatch):
+    async def fail_after_suspension(_now):
+        await asyncio.sleep(0)
+        raise TimeoutError
+
+    read_zones = AsyncMock(side_effect=fail_after_suspension)
+    monkeypatch.setattr(ZoneCache, "get_reset_delta", read_zones)
+
+    await asyncio.gather(cache.get_snapshot(NOW), cache.get_snapshot(NOW), return_exceptions=True)
+
+    assert read_zones.await_count == 1

@@ -7,6 +7,7 @@ from math import ceil
 from time import monotonic
 
 from fastapi.security.utils import get_authorization_scheme_param
+from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from clearway.auth.client_address import normalize_client_address
@@ -68,8 +69,8 @@ class RequestLimitMiddleware:
         await app(scope, receive, send)
 
     def _select_bucket(self, scope: Scope) -> tuple[TokenBuckets, Hashable]:
-        if authorization := dict(scope["headers"]).get(b"authorization"):
-            _, token = get_authorization_scheme_param(authorization.decode("latin-1"))
+        if authorization := Headers(scope=scope).get("Authorization"):
+            _, token = get_authorization_scheme_param(authorization)
             try:
                 return self._session_buckets, _decode_session_id(token, self._signing_secret)
             except UnauthenticatedError:

@@ -90,6 +90,17 @@ async def test_invalid_token_counts_against_the_address(client, authorization):
     assert response.status_code == 429
 
 
+async def test_second_authorization_header_does_not_bypass_the_session_limit(client, users):
+    user = await users.create_user()
+    authorization = (await user.get("/account")).request.headers["Authorization"]
+
+    response = await client.get(
+        "/account", headers=[("Authorization", authorization), ("Authorization", "Bearer other")]
+    )
+
+    assert response.status_code == 429
+
+
 async def test_health_route_is_not_limited(client):
     await client.get("/health/live")
 

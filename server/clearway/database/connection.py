@@ -15,7 +15,7 @@ from clearway.logs import logger
 CONNECT_TIMEOUT_S = 5
 # Lets a responsive server report its own statement timeout first.
 RESPONSE_MARGIN_S = 5
-# Releases the locks of a frozen worker. It exceeds the feed fetch, which runs in a transaction.
+# Releases the locks of a frozen worker. A feed's fetch and parse run in a transaction.
 IDLE_TRANSACTION_TIMEOUT_S = 300
 # Each side detects an unreachable host after 25 s. The system default is over 2 hours.
 KEEPALIVE_PARAMETERS = {"keepalives_idle": 10, "keepalives_interval": 5, "keepalives_count": 3}

@@ -11,6 +11,7 @@ from pathlib import Path
 import clearway
 from clearway.country.config import CountryConfig
 from clearway.feeds.config import FeedConfig, TerrainConfig
+from clearway.feeds.errors import FeedError
 from clearway.feeds.results import ParsedFeed
 from clearway.feeds.terrain.grid import Terrain
 from clearway.ingestion.child_process import run_in_child_process
@@ -22,6 +23,7 @@ from clearway.zones.models import AppliedDocument, FeedStatus
 REPARSE_PERIOD = timedelta(days=1)
 # Up to this size, a parse takes less time than the start of a process.
 MAX_THREAD_PARSE_SIZE_BYTES = 256 * 1024
+PARSE_TIMEOUT_S = 150
 # The source files identify a release even if its version number was not raised.
 SERVER_CODE_HASH = hashlib.sha256(
     b"".join(path.read_bytes() for path in sorted(Path(clearway.__file__).parent.rglob("*.py")))
@@ -55,10 +57,20 @@ async def load_feed(
         current.reparse_at = previous.reparse_at
         return LoadedFeed(current, parsed_feed=None)
 
-    parse_document = partial(parse_country_feed, document.content, feed, country_config, now)
-    if len(document.content) <= MAX_THREAD_PARSE_SIZE_BYTES:
-        return LoadedFeed(current, await asyncio.to_thread(parse_document))
-    return LoadedFeed(current, await run_in_child_process(parse_document))
+    return LoadedFeed(current, await _parse_content(document.content, feed, country_config, now))
+
+
+async def _parse_content(
+    content: bytes, feed: FeedConfig, country_config: CountryConfig, now: datetime
+) -> ParsedFeed:
+    parse_document = partial(parse_country_feed, content, feed, country_config, now)
+    try:
+        async with asyncio.timeout(PARSE_TIMEOUT_S):
+            if len(content) <= MAX_THREAD_PARSE_SIZE_BYTES:
+                return await asyncio.to_thread(parse_document)
+            return await run_in_child_process(parse_document)
+    except TimeoutError as error:
+        raise FeedError(f"parse exceeded timeout_s={PARSE_TIMEOUT_S}") from error
 
 
 def _find_reusable_document(

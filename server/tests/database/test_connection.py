@@ -2,6 +2,7 @@ import pytest
 from psycopg.errors import QueryCanceled
 
 from clearway.database.connection import IDLE_TRANSACTION_TIMEOUT_S, open_connection
+from clearway.ingestion.loading import PARSE_TIMEOUT_S
 from clearway.ingestion.sources import FETCH_TIMEOUT_S
 
 LOCK_QUERY = "SELECT true FROM pg_advisory_xact_lock(1)"
@@ -32,5 +33,5 @@ async def test_idle_transaction_loses_its_locks(database_url, connection, monkey
     assert await cursor.fetchone() == (True,)
 
 
-def test_idle_transaction_timeout_outlasts_feed_fetch():
-    assert IDLE_TRANSACTION_TIMEOUT_S > FETCH_TIMEOUT_S
+def test_idle_transaction_timeout_outlasts_feed_fetch_and_parse():
+    assert IDLE_TRANSACTION_TIMEOUT_S > FETCH_TIMEOUT_S + PARSE_TIMEOUT_S

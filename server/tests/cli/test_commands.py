@@ -14,7 +14,7 @@ from tests.support.factories import create_record, write_country_config
 from tests.support.postgres import create_database_name, get_database_url
 from tests.support.settings import ACCOUNT_ENVIRONMENT
 
-OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 
 
 @pytest.fixture

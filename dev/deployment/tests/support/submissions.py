@@ -1,6 +1,7 @@
 """Submissions that can be sent again with the same plan id, as the app's retries are."""
 
 import asyncio
+import json
 from dataclasses import dataclass
 
 from dev.deployment.tests.support.airspace import create_flight
@@ -59,7 +60,8 @@ async def register_push_token(server, token):
 
 def list_pushed_target_ids(push_relay):
     """Omit duplicates, because delivery is at least once."""
-    return sorted({push["data"]["body"]["targetId"] for push in push_relay.notifications})
+    bodies = (json.loads(push["data"]["body"]) for push in push_relay.notifications)
+    return sorted({body["targetId"] for body in bodies})
 
 
 def get_error(response):

@@ -7,21 +7,19 @@ server's check, and prints a `ServerReport` as JSON.
 import sys
 from pathlib import Path
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from pydantic import AwareDatetime, Field, ValidationError
 
 from clearway.checks.airspace import Airspace, check_airspace
 from clearway.checks.enums import Verdict
 from clearway.checks.schemas import CheckRequest
-from clearway.feeds.config import FeedConfig, TerrainConfig
+from clearway.feeds.config import FeedConfig
 from clearway.feeds.errors import FeedError
-from clearway.feeds.parser import READERS_BY_FORMAT, parse_feed
+from clearway.feeds.parser import READERS_BY_FORMAT
 from clearway.feeds.results import ParsedFeed
+from clearway.ingestion.parsing import parse_standalone_feed
 from clearway.schemas import ApiModel
 from clearway.zones.schemas import Zone
-
-FLAT_TERRAIN = TerrainConfig(min_elevation_m=0, max_elevation_m=0)
 
 
 class FeedCase(CheckRequest):
@@ -73,13 +71,8 @@ def parse_case_feed(case_file: CaseFile, directory: Path) -> ParsedFeed:
     if case_file.format not in READERS_BY_FORMAT:
         raise FeedError(f"the server does not read format={case_file.format!r}")
     feed_path = directory / case_file.feed_file
-    return parse_feed(
-        feed_path.read_bytes(),
-        feed=FeedConfig(id=feed_path.name, format=case_file.format, source=str(feed_path)),
-        terrain=FLAT_TERRAIN,
-        time_zone=ZoneInfo("UTC"),
-        now=case_file.now,
-    )
+    feed = FeedConfig(id=feed_path.name, format=case_file.format, source=str(feed_path))
+    return parse_standalone_feed(feed_path.read_bytes(), feed, case_file.now)
 
 
 def run_case(airspace: Airspace, case: FeedCase) -> CaseResult:

@@ -7,7 +7,6 @@ from pydantic import Field, field_validator
 from pydantic_core import PydanticCustomError
 
 from clearway.checks.geometry import CircleShape, PolygonShape, get_metres_per_degree
-from clearway.checks.indexed_polygon import create_polygon
 from clearway.checks.limits import (
     MAX_POLYGON_EXTENT_M,
     MAX_POLYGON_VERTEX_COUNT,
@@ -16,7 +15,7 @@ from clearway.checks.limits import (
     MIN_POLYGON_VERTEX_COUNT,
     MIN_RADIUS_M,
 )
-from clearway.geojson import Position, Ring
+from clearway.geojson import Position, Ring, create_polygon
 from clearway.schemas import ApiModel
 
 

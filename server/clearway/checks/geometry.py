@@ -6,8 +6,8 @@ An edge is a straight line in longitude and latitude (RFC 7946, section 3.1.1).
 import math
 from collections.abc import Sequence
 
-from clearway.checks.indexed_polygon import Bounds, IndexedPolygon, create_polygon
-from clearway.geojson import Position, Ring
+from clearway.checks.indexed_polygon import Bounds, IndexedPolygon
+from clearway.geojson import Position, Ring, create_polygon
 
 WGS84_EQUATORIAL_RADIUS_M = 6_378_137
 WGS84_FLATTENING = 1 / 298.257223563

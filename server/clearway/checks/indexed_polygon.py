@@ -12,19 +12,13 @@ from math import hypot
 
 import shapely
 
-from clearway.geojson import Position, Ring
+from clearway.geojson import Position, Ring, create_polygon
 
 LEAF_EDGE_COUNT = 8
 CHILD_COUNT = 4
 
 Bounds = tuple[float, float, float, float]
 """West, south, east and north."""
-
-
-def create_polygon(rings: Sequence[Ring]) -> shapely.Polygon:
-    # shapely.Polygon would convert a list's positions one at a time.
-    exterior, *holes = (shapely.linearrings(ring) for ring in rings)
-    return shapely.Polygon(exterior, holes)
 
 
 @dataclass(slots=True)

@@ -4,19 +4,17 @@ import json
 import re
 from datetime import datetime
 from pathlib import Path
-from zoneinfo import ZoneInfo
 
 from clearway.country.config import CountryConfig
 from clearway.errors import StartupError
-from clearway.feeds.config import FeedConfig, TerrainConfig
-from clearway.feeds.parser import READERS_BY_FORMAT, parse_feed
+from clearway.feeds.config import FeedConfig
+from clearway.feeds.parser import READERS_BY_FORMAT
 from clearway.feeds.results import ParsedFeed
-from clearway.ingestion.parsing import parse_country_feed
+from clearway.ingestion.parsing import parse_country_feed, parse_standalone_feed
 from clearway.ingestion.rejections import sanitize_text
 from clearway.zones.enums import Restriction
 from clearway.zones.freshness import MAX_EXPIRED_ZONE_PERCENT, can_feed_expire, compute_feed_expiry
 
-SEA_LEVEL_TERRAIN = TerrainConfig(min_elevation_m=0, max_elevation_m=0)
 ED318_MEMBER_PATTERN = re.compile(r'"(layer|limitedApplicability)"\s*:\s*[{\[]', re.IGNORECASE)
 
 
@@ -63,9 +61,7 @@ def parse_document(
 ) -> ParsedFeed:
     if country_config:
         return parse_country_feed(content, feed, country_config, now)
-    return parse_feed(
-        content, feed=feed, terrain=SEA_LEVEL_TERRAIN, time_zone=ZoneInfo("UTC"), now=now
-    )
+    return parse_standalone_feed(content, feed, now)
 
 
 def format_report(feed: FeedConfig, parsed_feed: ParsedFeed, now: datetime) -> str:

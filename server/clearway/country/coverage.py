@@ -3,9 +3,7 @@
 import shapely
 from shapely.geometry import mapping, shape
 
-from clearway.geojson import MultiPolygon, Position
-
-WGS84_BOUNDS = shapely.box(-180, -90, 180, 90)
+from clearway.geojson import WGS84_BOUNDS, MultiPolygon, Position
 
 
 def parse_coverage(geojson: str) -> MultiPolygon:

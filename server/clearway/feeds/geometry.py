@@ -7,7 +7,7 @@ from pyproj import Geod
 
 from clearway.feeds.errors import RecordError
 from clearway.feeds.records import Circle
-from clearway.geojson import Polygon, Position, Ring
+from clearway.geojson import WGS84_BOUNDS, Polygon, Position, Ring, create_polygon
 
 COORDINATE_DECIMALS = 6
 GRID_SIZE_DEG = 10**-COORDINATE_DECIMALS
@@ -22,7 +22,6 @@ CIRCLE_MIN_VERTEX_COUNT = 48
 CIRCLE_MAX_RADIUS_M = 1_000_000
 
 WGS84 = Geod(ellps="WGS84")
-WGS84_BOUNDS = shapely.box(-180, -90, 180, 90)
 
 
 def build_polygons(projection: Circle | list[list[Ring]]) -> list[Polygon]:
@@ -72,9 +71,8 @@ def _build_circle_ring(circle: Circle) -> Ring:
 
 def _build_valid_polygons(rings: list[Ring]) -> list[shapely.Polygon]:
     # Rounding can make a valid ring touch itself, so it comes before the validity test.
-    exterior, *holes = (shapely.linearrings(ring) for ring in rings)
     polygon = shapely.transform(
-        shapely.Polygon(exterior, holes), lambda positions: positions.round(COORDINATE_DECIMALS)
+        create_polygon(rings), lambda positions: positions.round(COORDINATE_DECIMALS)
     )
     if polygon.is_valid:
         return [shapely.remove_repeated_points(polygon)]

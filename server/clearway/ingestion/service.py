@@ -4,11 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.country.config import CountryConfig
-from clearway.database import Database, get_advisory_lock_key
+from clearway.database import Database, acquire_advisory_lock
 from clearway.feeds.config import FeedConfig
 from clearway.feeds.errors import FeedError
 from clearway.gateways.clock import Clock
@@ -70,8 +70,7 @@ async def _ingest_feed(
     """Run and record one attempt, and return the exception that failed it."""
     # This lock precedes the fetch, so a concurrent ingestion cannot apply an older document last.
     # The status row is locked only afterwards, so a slow source does not block a confirmation.
-    lock_key = get_advisory_lock_key(f"feed:{feed.id}")
-    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"feed:{feed.id}")
     status = await session.get_one(FeedStatus, feed.id)
     started_at = clock.now()
     failure = None

@@ -1,14 +1,12 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlmodel import col, select
 
 from clearway.auth.dependencies import ApproverDependency
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency
-from clearway.pagination import PageParameters, fetch_page
+from clearway.pagination import PageParameters
 from clearway.temporary_zones import service
-from clearway.temporary_zones.models import TemporaryZoneRow
 from clearway.temporary_zones.schemas import (
     TemporaryZone,
     TemporaryZoneImpact,
@@ -27,13 +25,7 @@ async def list_temporary_zones(
     now: NowDependency,
 ) -> TemporaryZonePage:
     """List the zones that have not ended, earliest start first."""
-    zones, next_cursor = await fetch_page(
-        session,
-        select(TemporaryZoneRow).filter_by(ended_at=None).where(TemporaryZoneRow.end > now),
-        query,
-        time_column=col(TemporaryZoneRow.start),
-        id_column=col(TemporaryZoneRow.id),
-    )
+    zones, next_cursor = await service.list_unended_zones(session, query, now)
     items = [TemporaryZone(**dict(zone)) for zone in zones]
     return TemporaryZonePage(items=items, next_cursor=next_cursor)
 

@@ -1,8 +1,9 @@
 """Zones that an approver publishes. They take the same path as a feed's zones."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
@@ -16,6 +17,7 @@ from clearway.ingestion.changes import ZoneChanges
 from clearway.ingestion.publication import publish_zones
 from clearway.ingestion.repository import list_zone_rows
 from clearway.live.events import LiveResource, publish_change
+from clearway.pagination import PageQuery, fetch_page
 from clearway.plans.recheck import RecheckResult
 from clearway.temporary_zones.models import TemporaryZoneRow
 from clearway.temporary_zones.normalization import normalize_temporary_zone
@@ -26,6 +28,18 @@ from clearway.temporary_zones.schemas import TemporaryZoneRequest
 FEED_ID = ""
 FEED_LOCK_NAME = "temporary_zones"
 MAX_ZONE_DURATION = timedelta(days=90)
+
+
+async def list_unended_zones(
+    session: AsyncSession, query: PageQuery, now: datetime
+) -> tuple[list[TemporaryZoneRow], str | None]:
+    return await fetch_page(
+        session,
+        select(TemporaryZoneRow).filter_by(ended_at=None).where(TemporaryZoneRow.end > now),
+        query,
+        time_column=col(TemporaryZoneRow.start),
+        id_column=col(TemporaryZoneRow.id),
+    )
 
 
 async def compute_impact(
@@ -104,8 +118,9 @@ def _build_row(
     if request.upper_m <= request.lower_m:
         detail = f"upper_m={request.upper_m} is not above lower_m={request.lower_m}"
         raise create_field_error("upperM", "greaterThan", detail)
-    values = dict(request, start=request.start.astimezone(UTC), end=request.end.astimezone(UTC))
-    return TemporaryZoneRow(**values, id=zone_id, publisher_id=publisher.id, published_at=now)
+    return TemporaryZoneRow(
+        **dict(request), id=zone_id, publisher_id=publisher.id, published_at=now
+    )
 
 
 async def _publish_row(

@@ -8,8 +8,8 @@ import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
-from clearway.checks.indexed_polygon import create_polygon
 from clearway.feeds.errors import FeedError
+from clearway.geojson import create_polygon
 from tests.feeds.builders import (
     SQUARE,
     create_daily_period,

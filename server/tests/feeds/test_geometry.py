@@ -4,10 +4,10 @@ from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 from pyproj import Geod
 
-from clearway.checks.indexed_polygon import create_polygon
 from clearway.feeds.errors import RecordError
 from clearway.feeds.geometry import build_polygons
 from clearway.feeds.records import Circle
+from clearway.geojson import create_polygon
 
 OUTER_RING = [(0, 0), (4, 0), (4, 4), (0, 4), (0, 0)]
 INNER_RING = [(1, 1), (3, 1), (3, 3), (1, 3), (1, 1)]

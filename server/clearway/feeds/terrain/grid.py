@@ -6,10 +6,9 @@ from typing import NamedTuple
 import numpy as np
 from shapely.geometry import shape
 
-from clearway.checks.indexed_polygon import create_polygon
 from clearway.feeds.config import TerrainConfig
 from clearway.feeds.terrain.raster import ElevationRaster, Elevations
-from clearway.geojson import MultiPolygon, Polygon
+from clearway.geojson import MultiPolygon, Polygon, create_polygon
 
 # A grid that is clipped to a generalized outline of the country lacks cells along the border.
 BORDER_WIDTH_CELLS = 2

@@ -4,9 +4,10 @@ from pathlib import Path
 import pytest
 
 from clearway.checks.geometry import CircleShape
-from clearway.checks.indexed_polygon import IndexedPolygon, create_polygon
+from clearway.checks.indexed_polygon import IndexedPolygon
 from clearway.country.config import load_country_config
 from clearway.feeds.parser import parse_feed
+from clearway.geojson import create_polygon
 from clearway.zones.enums import Restriction, ZoneKind
 from dev.server.sample_country.writer import write_sample_country
 

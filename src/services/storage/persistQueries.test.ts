@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { createMemoryFileStore } from '../../../dev/fakes/memoryFileStore';
-import { useSessionStore } from '../../store/sessionStore';
+import { clearSession, useSessionStore } from '../../store/sessionStore';
 import { persistQueries } from './persistQueries';
 
 function prefetchPlans(queryClient: QueryClient, tab: string, planCount: number) {
@@ -23,11 +23,10 @@ async function createLargeCache() {
   });
   await prefetchPlans(queryClient, 'upcoming', 100);
   await persistQueries(queryClient, fileStore, jest.fn());
-  return { queryClient, writeSpy: jest.spyOn(fileStore, 'writeText') };
+  return { fileStore, queryClient, writeSpy: jest.spyOn(fileStore, 'writeText') };
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('prefetches into a large cache share one write', async () => {
   const { queryClient, writeSpy } = await createLargeCache();
@@ -55,4 +54,17 @@ test('removing every query takes one write', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(writeSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a sign-out on a full disk deletes the file', async () => {
+  const { fileStore, queryClient, writeSpy } = await createLargeCache();
+  queryClient.setQueryData(['upcoming', 0], { status: 'rejected' });
+  await jest.advanceTimersByTimeAsync(0);
+  writeSpy.mockRejectedValue(new Error('ENOSPC'));
+
+  clearSession();
+  queryClient.removeQueries();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await fileStore.listFileNames()).toEqual([]);
 });

@@ -22,7 +22,7 @@ function getUserId(): string | null {
 
 /** Includes a query whose last refetch failed: offline is when its data is needed. */
 function isPersistedQuery({ meta, state }: Query): boolean {
-  return getUserId() !== null && meta?.isPersisted === true && state.data !== undefined;
+  return meta?.isPersisted === true && state.data !== undefined;
 }
 
 /**
@@ -58,6 +58,14 @@ export async function persistQueries(
   const unsavedQueries = new Set<object>();
   let batchTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
+  function updateFile(): Promise<void> {
+    const userId = getUserId();
+    // Unlike a write, a deletion succeeds on a full disk.
+    if (userId === null) return file.deleteValue();
+    const state = dehydrate(queryClient, { shouldDehydrateQuery: isPersistedQuery });
+    return file.writeValue({ userId, state });
+  }
+
   function saveQueries(): void {
     clearTimeout(batchTimeoutId);
     batchTimeoutId = undefined;
@@ -65,8 +73,7 @@ export async function persistQueries(
     const changedQueries = [...unsavedQueries];
     unsavedQueries.clear();
 
-    const state = dehydrate(queryClient, { shouldDehydrateQuery: isPersistedQuery });
-    file.writeValue({ userId: getUserId(), state }).catch(() => {
+    updateFile().catch(() => {
       for (const query of changedQueries) savedDataByQuery.delete(query);
       onWriteError();
     });

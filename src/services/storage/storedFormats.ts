@@ -114,7 +114,7 @@ export const STORED_FORMATS = {
   },
   queries: {
     name: 'queries-v1',
-    schema: z.object({ userId: z.string().nullable(), state: queryCacheSchema }),
+    schema: z.object({ userId: z.string(), state: queryCacheSchema }),
   },
   recordedFlights: { name: 'recorded-flights-v1', schema: z.array(recordedFlightSchema) },
   serverClock: { name: 'server-clock-v1', schema: z.object({ offsetMs: z.number() }) },

@@ -10,6 +10,7 @@ import type { FileStore } from './platform/adapters';
 import { getOutboxItems } from './store/outboxStore';
 
 const HEIGHT_LABEL = 'Maximum height reached (m)';
+const INCOMPLETE_LOAD_TITLE = 'Couldn’t read what was saved on this phone';
 
 let api: StubApi;
 let fileStore: FileStore;
@@ -109,5 +110,28 @@ describe('on a full disk', () => {
     await pressButton('Save flight');
 
     expect(api.records.flightLogs).toMatchObject([{ maxHeightM: 85 }]);
+  });
+});
+
+describe.each([
+  ['outbox-v1', '[{"kind":'],
+  ['outbox-v1', '[{}]'],
+  ['recorded-flights-v1', ''],
+])('a file of %s with the text %j', (formatName, text) => {
+  beforeEach(async () => {
+    await fileStore.writeText(`${formatName}-${api.records.account.user.id}.3.json`, text);
+    await launchSignedIn(api, { fileStore });
+  });
+
+  test('is reported', () => {
+    expect(screen.getByText(INCOMPLETE_LOAD_TITLE)).toBeOnTheScreen();
+  });
+
+  test('is not reported again once its toast has ended', async () => {
+    await advanceClock(16_000);
+
+    await launchSignedIn(api, { fileStore });
+
+    expect(screen.queryByText(INCOMPLETE_LOAD_TITLE)).toBeNull();
   });
 });

@@ -20,6 +20,7 @@ import { useFleetQueries } from './hooks/planFormQueries';
 import { useSitesQuery } from './hooks/siteQueries';
 import { useDeepLinkTracking } from './hooks/useDeepLinkTracking';
 import { useDeviceStatusTracking } from './hooks/useDeviceStatus';
+import { useIncompleteLoadWarning } from './hooks/useIncompleteLoadWarning';
 import { useAccountLanguageSync, useLanguageTracking } from './hooks/useLanguage';
 import { useLocationTracking } from './hooks/useLocation';
 import { useOutboxDelivery } from './hooks/useOutbox';
@@ -40,6 +41,7 @@ function Screens(): ReactElement {
   useLocationTracking();
   useAccountLanguageSync();
   useMembershipCacheReset();
+  useIncompleteLoadWarning();
   useAirspaceSyncQuery({ isScheduler: true });
   // Caches the drones and pilots, so that the plan form offers them offline.
   useFleetQueries();

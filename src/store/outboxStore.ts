@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { ApiError } from '../services/api/ApiError';
+import type { UserListState } from '../services/storage/userList';
 import type { FlightLogRequest, PlanRequest } from '../types/api';
 
 type AnyRecord =
@@ -20,7 +21,10 @@ export type OutboxItem<Kind extends OutboxKind = OutboxKind> = OutboxRecord<Kind
 };
 
 /** The signed-in user's outbox as it is on disk, oldest item first. */
-export const useOutboxStore = create<{ items: OutboxItem[] }>(() => ({ items: [] }));
+export const useOutboxStore = create<UserListState<OutboxItem>>(() => ({
+  items: [],
+  isIncomplete: false,
+}));
 
 export function getOutboxItems(): OutboxItem[] {
   return useOutboxStore.getState().items;

@@ -1,6 +1,10 @@
 import { create } from 'zustand';
 
 import type { RecordedFlight } from '../domain/flight-log/recordedFlight';
+import type { UserListState } from '../services/storage/userList';
 
 /** The signed-in user's take-off and landing times that have no log yet, as they are on disk. */
-export const useRecordedFlightStore = create<{ items: RecordedFlight[] }>(() => ({ items: [] }));
+export const useRecordedFlightStore = create<UserListState<RecordedFlight>>(() => ({
+  items: [],
+  isIncomplete: false,
+}));

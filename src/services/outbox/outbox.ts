@@ -14,7 +14,7 @@ import { createUserList, type UserList } from '../storage/userList';
 /** 4xx codes that say nothing about the record. */
 const TRANSIENT_ERROR_CODES: ApiErrorCode[] = ['unauthenticated', 'rateLimited'];
 
-export interface Outbox extends Pick<UserList<OutboxItem>, 'selectUser' | 'clearItems'> {
+export interface Outbox extends Omit<UserList<OutboxItem>, 'updateItems'> {
   /** Replaces the items with the same ids in one write. Resolves once the records are on disk. */
   saveRecords(records: OutboxRecord[]): Promise<void>;
   removeItem(id: string): Promise<void>;
@@ -36,7 +36,7 @@ export function createOutbox(
   fileStore: FileStore,
   sendRecord: (record: OutboxRecord) => Promise<void>,
 ): Outbox {
-  const { selectUser, updateItems, clearItems } = createUserList(
+  const { updateItems, ...list } = createUserList(
     fileStore,
     STORED_FORMATS.outbox,
     useOutboxStore,
@@ -73,8 +73,7 @@ export function createOutbox(
   }
 
   return {
-    selectUser,
-    clearItems,
+    ...list,
     saveRecords: (records) =>
       updateItems((items) => [
         ...items.filter((item) => !records.some(({ id }) => id === item.id)),

@@ -3,12 +3,15 @@ import { parseJson } from './parseJson';
 import type { StoredFormat } from './storedFormats';
 import { createTaskQueue } from './taskQueue';
 
+/** `corrupt`: no generation is JSON. `unreadable`: a read failed or returned an unknown shape. */
+type ReadResult<Value> =
+  { status: 'valid'; value: Value } | { status: 'missing' | 'corrupt' | 'unreadable'; value: null };
+
 /** A JSON value that survives the app being killed at any point of a write. */
 export interface DurableFile<Value> {
   /** Returns the newest valid generation, or null when there is none. */
   readValue(): Promise<Value | null>;
-  /** Rejects instead of returning null if a generation is unreadable or has an unknown shape. */
-  readValueOrThrow(): Promise<Value | null>;
+  readResult(): Promise<ReadResult<Value>>;
   writeValue(value: Value): Promise<void>;
   deleteValue(): Promise<void>;
 }
@@ -56,27 +59,26 @@ export function createDurableFile<Value extends object>(
   }
 
   /** An older generation exists only if the write of the newer one was never acknowledged. */
-  async function readValueOrThrow(): Promise<Value | null> {
-    const errors: unknown[] = [];
-    for (const generation of await listGenerationsNewestFirst()) {
+  async function readResult(): Promise<ReadResult<Value>> {
+    const generations = await listGenerationsNewestFirst().catch(() => null);
+    if (generations === null) return { status: 'unreadable', value: null };
+    if (generations.length === 0) return { status: 'missing', value: null };
+    let status: 'corrupt' | 'unreadable' = 'corrupt';
+    for (const generation of generations) {
       try {
         const json = parseJson(await fileStore.readText(getFileName(generation)));
-        if (json !== undefined) return schema.parse(json);
-      } catch (error) {
-        errors.push(error);
+        if (json !== undefined) return { status: 'valid', value: schema.parse(json) };
+      } catch {
+        status = 'unreadable';
       }
     }
-    if (errors.length === 0) return null;
-    throw new Error(`No generation of name=${name} is readable`, { cause: errors[0] });
+    return { status, value: null };
   }
 
   return {
-    readValue: () => readValueOrThrow().catch(() => null),
-
-    readValueOrThrow,
-
+    readValue: async () => (await readResult()).value,
+    readResult,
     writeValue: (value) => enqueueTask(() => writeGeneration(value)),
-
     deleteValue: () => enqueueTask(() => listGenerationsNewestFirst().then(deleteGenerations)),
   };
 }

@@ -1,9 +1,11 @@
 import type { FileStore } from '../../platform/adapters';
-import { createDurableFile, type DurableFile } from './durableFile';
+import { createDurableFile } from './durableFile';
 import type { StoredFormat } from './storedFormats';
 
 export interface ListFile<Item> {
   initialItems: Item[];
+  /** `initialItems` may lack saved items, and the list has not been written since. */
+  isIncomplete: boolean;
   writeItems(items: Item[]): Promise<void>;
   deleteItems(): Promise<void>;
 }
@@ -18,22 +20,22 @@ export async function openListFile<Item>(
   { name, schema }: StoredFormat<Item[]>,
   getItemId: (item: Item) => string,
 ): Promise<ListFile<Item> | null> {
-  const readableFiles: DurableFile<Item[]>[] = [];
-  const itemsById = new Map<string, Item>();
-
-  for (const fileName of [name, `${name}-fallback`]) {
-    const file = createDurableFile(fileStore, { name: fileName, schema });
-    const [result] = await Promise.allSettled([file.readValueOrThrow()]);
-    if (result.status === 'rejected') continue;
-    readableFiles.push(file);
-    for (const item of result.value ?? []) itemsById.set(getItemId(item), item);
-  }
-
-  const [targetFile, mergedFile] = readableFiles;
+  const sources = await Promise.all(
+    [name, `${name}-fallback`].map(async (fileName) => {
+      const file = createDurableFile(fileStore, { name: fileName, schema });
+      return { file, ...(await file.readResult()) };
+    }),
+  );
+  const [targetFile, mergedFile] = sources
+    .filter(({ status }) => status !== 'unreadable')
+    .map(({ file }) => file);
   if (targetFile === undefined) return null;
+  const savedItems = sources.flatMap(({ value }) => value ?? []);
+  const statuses = new Set(sources.map(({ status }) => status));
 
   return {
-    initialItems: [...itemsById.values()],
+    initialItems: [...new Map(savedItems.map((item) => [getItemId(item), item])).values()],
+    isIncomplete: statuses.has('corrupt') || (statuses.has('unreadable') && !statuses.has('valid')),
     async writeItems(items) {
       await targetFile.writeValue(items);
       await mergedFile?.deleteValue();

@@ -6,36 +6,57 @@ import { buildNotification } from '../dev/fakes/planFactory';
 import { createStubApi } from '../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../dev/testing/launchApp';
 import { fillField, pressButton } from '../dev/testing/screenSteps';
-import type { PlanDetail } from './types/api';
+import type { Notification, PlanDetail } from './types/api';
 
 const OUTDATED_TITLE = 'This plan has changed';
 const HEIGHT_LABEL = 'Maximum height reached (m)';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
+function convertToPush({ sentAt, read, ...push }: Notification) {
+  return push;
+}
+
 async function openPlan(plan: PlanDetail) {
-  const api = createStubApi({ plans: [plan], drones: [buildDrone()], pilots: [buildPilot()] });
-  const launchPush = buildNotification({ targetId: plan.id });
+  const approval = buildNotification({ targetId: plan.id });
+  const launchPush = convertToPush(approval);
+  const api = createStubApi({
+    plans: [plan],
+    drones: [buildDrone()],
+    pilots: [buildPilot()],
+    notifications: [approval],
+  });
   const fetchDetail = jest.fn(api.fetch);
-  const { adapters, sockets } = await launchSignedIn(api, {
+  const { adapters, push, sockets } = await launchSignedIn(api, {
     launchPush,
     fetch: (request) => (request.url.endsWith(plan.id) ? fetchDetail : api.fetch)(request),
   });
   await advanceClock();
 
+  function failDetailRequests() {
+    fetchDetail.mockRejectedValue(new TypeError('Network request failed'));
+  }
+
   return {
+    push,
+    sockets,
+    failDetailRequests,
     /** The lists report `changes`, and every later request for the detail fails. */
     async changePlan(changes: Partial<PlanDetail>) {
       api.records.plans = [{ ...plan, ...changes }];
-      fetchDetail.mockRejectedValue(new TypeError('Network request failed'));
+      failDetailRequests();
       act(() => sockets.getLatest().acceptConnection());
       await advanceClock();
       await advanceClock();
     },
     restoreDetailRequests: () => fetchDetail.mockImplementation(api.fetch),
-    async relaunchOffline() {
+    async relaunchOffline(tappedPush = launchPush) {
       const { fileStore } = adapters;
-      await launchSignedIn(api, { launchPush, fileStore, deviceState: { isOnline: false } });
+      await launchSignedIn(api, {
+        launchPush: tappedPush,
+        fileStore,
+        deviceState: { isOnline: false },
+      });
       await advanceClock();
     },
   };
@@ -106,4 +127,51 @@ test('an open log form keeps its input when the refetch of its plan fails', asyn
   await changePlan({ logCount: 1 });
 
   expect(screen.getByLabelText(HEIGHT_LABEL)).toHaveDisplayValue('85');
+});
+
+describe('a notification whose plan cannot be refetched', () => {
+  const plan = buildActiveFlight();
+  const notification = buildNotification({
+    kind: 'clearance',
+    targetId: plan.id,
+    sentAt: '2027-01-09T13:32:05Z',
+  });
+
+  test('outdates the plan as a received push', async () => {
+    const { failDetailRequests, push } = await openPlan(plan);
+    failDetailRequests();
+
+    act(() => push.emitReceive(convertToPush(notification)));
+    await advanceClock();
+
+    expect(screen.getByText(OUTDATED_TITLE)).toBeOnTheScreen();
+  });
+
+  test('outdates the plan as a socket event', async () => {
+    const { failDetailRequests, sockets } = await openPlan(plan);
+    failDetailRequests();
+
+    act(() => sockets.getLatest().emitEvent({ type: 'notification', notification }));
+    await advanceClock();
+
+    expect(screen.getByText(OUTDATED_TITLE)).toBeOnTheScreen();
+  });
+
+  test('outdates the plan as the push that launches the app', async () => {
+    const { relaunchOffline } = await openPlan(plan);
+
+    await relaunchOffline(convertToPush(notification));
+
+    expect(screen.getByText(OUTDATED_TITLE)).toBeOnTheScreen();
+  });
+});
+
+test('a push leaves its plan current once the refetch succeeds', async () => {
+  const plan = buildActiveFlight();
+  const { push } = await openPlan(plan);
+
+  act(() => push.emitReceive(convertToPush(buildNotification({ targetId: plan.id }))));
+  await advanceClock();
+
+  expect(screen.queryByText(OUTDATED_TITLE)).toBeNull();
 });

@@ -5,9 +5,8 @@ import { findPositionBlocker, type PositionBlocker } from '../domain/clearance/p
 import { useAdapters } from '../platform/AdaptersContext';
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
-import { PLANS_KEY } from '../services/queryKeys';
+import { getPlanDetailKey, PLANS_KEY } from '../services/queryKeys';
 import type { Plan } from '../types/api';
-import { PLAN_DETAILS_KEY } from './planQueries';
 import { getFreshFix } from './useLocation';
 import { useServices } from './useServices';
 
@@ -34,8 +33,8 @@ export function useRequestClearanceMutation(
       api.POST('/plans/{id}/clearance', { params: { path: { id: plan.id } }, body, signal }),
     );
     // A running poll may predate the request.
-    await queryClient.cancelQueries({ queryKey: [...PLAN_DETAILS_KEY, plan.id] });
-    queryClient.setQueryData([...PLAN_DETAILS_KEY, plan.id], updatedPlan);
+    await queryClient.cancelQueries({ queryKey: getPlanDetailKey(plan.id) });
+    queryClient.setQueryData(getPlanDetailKey(plan.id), updatedPlan);
     return null;
   }
 

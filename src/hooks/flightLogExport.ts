@@ -1,17 +1,18 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { convertToTimeFilter } from '../domain/timeFilter';
 import { getCurrentLanguage, i18n } from '../i18n';
 import { useAdapters } from '../platform/AdaptersContext';
 import type { ExportFile, SharingGateway } from '../platform/sharing';
 import { type ApiClient, sendRequest, TRANSFER_TIMEOUT_MS } from '../services/api/client';
 import type { DateRange } from '../types/dates';
-import { convertToTimeFilter } from './planQueries';
+import type { LogFilters } from './flightLogQueries';
 import { useServices } from './useServices';
 
 export interface ExportRequest {
   format: ExportFile['format'];
-  filters: { droneId?: string; pilotId?: string; incident?: boolean };
+  filters: LogFilters;
   /** Null exports every date. */
   dateRange: DateRange | null;
 }

@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 
 import { type ApiClient, sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
-import { PLANS_KEY } from '../services/queryKeys';
+import { getPlanDetailKey, PLANS_KEY } from '../services/queryKeys';
 import { setAcknowledgedOrderIds, useLandingOrderStore } from '../store/landingOrderStore';
 import { useIsSignedIn } from '../store/sessionStore';
 import type { LandingOrder, Plan, PlanDetail } from '../types/api';
-import { FLIGHT_POLL_INTERVAL_MS, PLAN_DETAILS_KEY, usePlansQuery } from './planQueries';
+import { FLIGHT_POLL_INTERVAL_MS, usePlansQuery } from './planQueries';
 import { useServerMinuteMs } from './useServerClock';
 import { useServices } from './useServices';
 
@@ -45,7 +45,7 @@ function useSendAcknowledgement(): (order: LandingOrder) => void {
     onSuccess: (_response, order) => {
       // The cached plan must contain the order before the list drops it.
       queryClient.setQueryData<PlanDetail>(
-        [...PLAN_DETAILS_KEY, order.planId],
+        getPlanDetailKey(order.planId),
         (plan) => plan && { ...plan, landingOrder: plan.landingOrder ?? order },
       );
       void refreshQueries(queryClient, PLANS_KEY);

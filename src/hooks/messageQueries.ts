@@ -10,9 +10,8 @@ import {
 import { ApiError } from '../services/api/ApiError';
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
-import { PLANS_KEY } from '../services/queryKeys';
+import { NOTIFICATIONS_KEY, PLANS_KEY } from '../services/queryKeys';
 import type { Message, MessageRequest, PageMessage } from '../types/api';
-import { NOTIFICATIONS_KEY } from './notificationQueries';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { useServices } from './useServices';
 

@@ -8,12 +8,11 @@ import {
 
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { NOTIFICATIONS_KEY } from '../services/queryKeys';
 import { useIsSignedIn } from '../store/sessionStore';
 import type { Notification, NotificationPage } from '../types/api';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { useServices } from './useServices';
-
-export const NOTIFICATIONS_KEY = ['notifications'];
 
 function useNotificationPages<Data>(
   select: (pages: InfiniteData<NotificationPage>) => Data,

@@ -10,7 +10,7 @@ import { useDebounce } from 'use-debounce';
 
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
-import { PLANS_KEY } from '../services/queryKeys';
+import { getPlanDetailKey, PLANS_KEY } from '../services/queryKeys';
 import { showStorageErrorToast } from '../services/toasts';
 import type {
   Drone,
@@ -23,7 +23,6 @@ import type {
 import { ACCOUNT_KEY, useAccountQuery } from './accountQueries';
 import { useDronesQuery } from './droneQueries';
 import { usePilotsQuery } from './pilotQueries';
-import { PLAN_DETAILS_KEY } from './planQueries';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useServices } from './useServices';
 
@@ -75,7 +74,7 @@ export function useSubmitPlanMutation(
         api.POST('/plans/{id}/submit', { params: { path: { id: planId } }, body, signal }),
       ) as Promise<PlanDetail>,
     onSuccess: async (plan) => {
-      queryClient.setQueryData([...PLAN_DETAILS_KEY, planId], plan);
+      queryClient.setQueryData(getPlanDetailKey(planId), plan);
       await outbox.removeItem(planId).catch(showStorageErrorToast);
     },
     onError: () => void queryClient.invalidateQueries({ queryKey: PREFLIGHT_KEY }),

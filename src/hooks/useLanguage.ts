@@ -4,11 +4,11 @@ import { useEffect } from 'react';
 import { i18n } from '../i18n';
 import { resolveLanguage } from '../i18n/languages';
 import { usePreferencesStore } from '../store/preferencesStore';
-import { useSessionStore } from '../store/sessionStore';
 import type { Language } from '../types/api';
 import { useUpdateLanguageMutation } from './accountMutations';
 import { useAccountQuery } from './accountQueries';
 import { useIsConnected } from './useDeviceStatus';
+import { useSessionToken } from './useSessionToken';
 
 export function useDeviceLanguage(): Language {
   return resolveLanguage(useLocales().map((locale) => locale.languageCode));
@@ -34,7 +34,7 @@ export function useLanguageTracking(): void {
 export function useAccountLanguageSync(): void {
   const deviceLanguage = useDeviceLanguage();
   const language = usePreferencesStore((state) => state.language) ?? deviceLanguage;
-  const hasValidSession = useSessionStore((state) => state.session !== null && !state.isExpired);
+  const hasValidSession = useSessionToken() !== null;
   const canSync = useIsConnected() && hasValidSession;
   const { data: account, dataUpdatedAt } = useAccountQuery();
   const { mutate: updateLanguage } = useUpdateLanguageMutation();

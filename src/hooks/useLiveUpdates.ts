@@ -5,14 +5,14 @@ import { useAdapters } from '../platform/AdaptersContext';
 import type { PushNotification } from '../platform/push';
 import { openLiveConnection } from '../services/live/liveConnection';
 import { refreshQueries } from '../services/live/refreshQueries';
-import { PLANS_KEY } from '../services/queryKeys';
+import { applyPlanNotification } from '../services/planDetailCache';
+import { NOTIFICATIONS_KEY, PLANS_KEY } from '../services/queryKeys';
 import { expireSession } from '../store/sessionStore';
 import type { LiveEvent, LiveResource } from '../types/api';
 import { END_SESSION_KEY } from './accountMutations';
 import { ACCOUNT_KEY } from './accountQueries';
 import { AIRSPACE_SYNC_KEY } from './airspaceQueries';
 import { MESSAGES_KEY } from './messageQueries';
-import { NOTIFICATIONS_KEY } from './notificationQueries';
 import { QUEUE_KEY } from './planReviewQueries';
 import { useIsConnected, useIsInForeground } from './useDeviceStatus';
 import { useServices } from './useServices';
@@ -53,12 +53,14 @@ export function useLiveUpdates(onNotification: (notification: PushNotification) 
       void refreshQueries(queryClient, QUERY_KEYS[event.resource]);
     }
     if (event.type === 'notification') {
+      applyPlanNotification(queryClient, event.notification);
       void refreshQueries(queryClient, NOTIFICATIONS_KEY);
       onNotification(event.notification);
     }
   });
 
   const handlePush = useEffectEvent((notification: PushNotification) => {
+    applyPlanNotification(queryClient, notification);
     // The socket may be down, and a push does not list the resources that changed.
     refreshAllResources(queryClient);
     onNotification(notification);

@@ -1,16 +1,21 @@
 import type { PushNotification } from '../platform/push';
+import { applyPlanNotification } from '../services/planDetailCache';
 import { useSessionStore } from '../store/sessionStore';
 import { useMarkNotificationReadMutation } from './notificationQueries';
 import { useOpenZone } from './useOpenZone';
 import { useRootNavigation } from './useRootNavigation';
+import { useServices } from './useServices';
 
 /** Returns a function that shows a notification's target and marks the notification read. */
 export function useOpenNotification(): (notification: PushNotification) => void {
   const navigation = useRootNavigation();
+  const { queryClient } = useServices();
   const openZone = useOpenZone();
   const { mutate: markRead } = useMarkNotificationReadMutation();
 
-  return ({ id, kind, targetType, targetId }) => {
+  return (notification) => {
+    const { id, kind, targetType, targetId } = notification;
+    applyPlanNotification(queryClient, notification);
     // A push can stay in the system's tray after sign-out.
     const isSignedIn = useSessionStore.getState().session !== null;
     if (isSignedIn) markRead(id);

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { showStorageErrorToast } from '../services/toasts';
 import { type OutboxRecord, useOutboxStore } from '../store/outboxStore';
-import { useSessionStore } from '../store/sessionStore';
 import { useIsConnected, useIsInForeground } from './useDeviceStatus';
 import { useServices } from './useServices';
+import { useSessionToken } from './useSessionToken';
 
 const DELIVERY_INTERVAL_MS = 30_000;
 
@@ -13,7 +13,7 @@ const DELIVERY_INTERVAL_MS = 30_000;
 export function useOutboxDelivery(): void {
   const { outbox } = useServices();
   const items = useOutboxStore((state) => state.items);
-  const hasValidSession = useSessionStore((state) => state.session !== null && !state.isExpired);
+  const hasValidSession = useSessionToken() !== null;
   const isConnected = useIsConnected();
   const isInForeground = useIsInForeground();
   const canDeliver = hasValidSession && isConnected && isInForeground;

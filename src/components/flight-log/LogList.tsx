@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMonthKey } from '../../domain/flight-log/months';
+import { convertToTimeFilter } from '../../domain/timeFilter';
 import {
   isUnfiltered,
   type LogFilters,
@@ -9,7 +10,6 @@ import {
   useFlightSummaryQuery,
   useRefreshFlightLogs,
 } from '../../hooks/flightLogQueries';
-import { convertToTimeFilter } from '../../hooks/planQueries';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useOutboxItems } from '../../store/outboxStore';

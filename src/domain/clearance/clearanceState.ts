@@ -44,6 +44,11 @@ export interface ClearanceInput {
   nowMs: number;
 }
 
+/** True if the plan needs no clearance or has been granted one. */
+export function isCleared(plan: Pick<Plan, 'needsClearance' | 'clearance'>): boolean {
+  return !plan.needsClearance || plan.clearance?.status === 'granted';
+}
+
 /** A request expires at `expiresAt`, even if the server has not reported that yet. */
 export function getClearanceStatus(
   { status, expiresAt }: Clearance,

@@ -1,4 +1,5 @@
 import type { Plan } from '../../types/api';
+import { isCleared } from './clearanceState';
 
 /** How the plan links to its clearance screen, or null if it does not. */
 export function getClearanceAction(plan: Plan): 'request' | 'show' | null {
@@ -11,12 +12,8 @@ export function getClearanceAction(plan: Plan): 'request' | 'show' | null {
 }
 
 /** The server activates such a plan, but a device without a connection does not learn of it. */
-function isActivationDue(
-  { clearance, needsClearance, start, status }: Plan,
-  nowMs: number,
-): boolean {
-  const isCleared = !needsClearance || clearance?.status === 'granted';
-  return status === 'approved' && isCleared && Date.parse(start) <= nowMs;
+function isActivationDue(plan: Plan, nowMs: number): boolean {
+  return plan.status === 'approved' && isCleared(plan) && Date.parse(plan.start) <= nowMs;
 }
 
 export function getLogAction(plan: Plan, nowMs: number): 'land' | 'log' | null {

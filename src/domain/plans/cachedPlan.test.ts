@@ -1,5 +1,5 @@
 import { buildActiveFlight, buildClearance } from '../../../dev/fakes/clearanceFactory';
-import { reconcilePlanDetail } from './cachedPlan';
+import { applyChangeNotice, reconcilePlanDetail } from './cachedPlan';
 
 const DETAIL = buildActiveFlight({ version: 3 });
 
@@ -23,4 +23,23 @@ test.each([
 
 test('an equal listed plan changes nothing', () => {
   expect(reconcilePlanDetail(DETAIL, { ...DETAIL })).toBe(DETAIL);
+});
+
+describe('a plan fetched at 13:32:00', () => {
+  test.each(['2027-01-09T13:32:01Z', undefined])(
+    'is outdated by a notice with sentAt=%s',
+    (sentAt) => {
+      expect(applyChangeNotice(DETAIL, sentAt).isOutdated).toBe(true);
+    },
+  );
+
+  test('is unchanged by an earlier notice', () => {
+    expect(applyChangeNotice(DETAIL, '2027-01-09T13:31:59Z')).toBe(DETAIL);
+  });
+});
+
+test('a notice leaves a plan that awaits its clearance unchanged', () => {
+  const detail = { ...DETAIL, clearance: buildClearance({ status: 'pending' }) };
+
+  expect(applyChangeNotice(detail, undefined)).toBe(detail);
 });

@@ -1,4 +1,5 @@
 import type { Plan, PlanDetail } from '../../types/api';
+import { isCleared } from '../clearance/clearanceState';
 import { hasFlightPass } from './passStatus';
 
 export interface CachedPlan extends PlanDetail {
@@ -24,4 +25,16 @@ export function reconcilePlanDetail(detail: CachedPlan, listedPlan: Plan | undef
   // Either copy can be the current one: a server that is restored from a backup lowers `version`.
   const hasChanged = !listedPlan || getRevisionKey(listedPlan) !== getRevisionKey(detail);
   return hasChanged ? { ...detail, isOutdated: true } : detail;
+}
+
+/**
+ * Applies a notification that the plan changed at `sentAt`, which is undefined if unknown. Returns
+ * `detail` itself if it was fetched since then, or if it permits no flight anyway.
+ */
+export function applyChangeNotice(detail: CachedPlan, sentAt: string | undefined): CachedPlan {
+  if (!hasFlightPass(detail) || !isCleared(detail)) return detail;
+  // A merge with a listed plan advances only `updatedAt`.
+  const currentAtMs = Math.max(Date.parse(detail.serverTime), Date.parse(detail.updatedAt));
+  if (sentAt !== undefined && Date.parse(sentAt) <= currentAtMs) return detail;
+  return { ...detail, isOutdated: true };
 }

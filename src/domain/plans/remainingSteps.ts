@@ -1,4 +1,5 @@
 import type { Plan, PlanStatus } from '../../types/api';
+import { isCleared } from '../clearance/clearanceState';
 
 export type PlanStep = 'submission' | 'decision' | 'clearance' | 'flight' | 'landing';
 
@@ -13,11 +14,8 @@ const REMAINING_STEPS: Record<PlanStatus, PlanStep[]> = {
 };
 
 /** The steps still to come, next step first. */
-export function listRemainingSteps({
-  status,
-  needsClearance,
-  clearance,
-}: Pick<Plan, 'status' | 'needsClearance' | 'clearance'>): PlanStep[] {
-  const awaitsClearance = needsClearance && clearance?.status !== 'granted';
-  return REMAINING_STEPS[status].filter((step) => step !== 'clearance' || awaitsClearance);
+export function listRemainingSteps(
+  plan: Pick<Plan, 'status' | 'needsClearance' | 'clearance'>,
+): PlanStep[] {
+  return REMAINING_STEPS[plan.status].filter((step) => step !== 'clearance' || !isCleared(plan));
 }

@@ -25,12 +25,12 @@ test('an operator adds, edits, archives and restores a drone', async ({ page, re
 
   await fillNewDrone(page, 'Roof camera', '895');
   await pressButton(page, 'Save');
-  await expect(droneCard).toContainText(/895 g.*Open A1/);
+  await expect(droneCard).toContainText(/895\sg.*Open A1/);
 
   await droneCard.click();
   await fillField(page, 'Take-off mass', '0,9 kg');
   await pressButton(page, 'Save');
-  await expect(droneCard).toContainText(/Too heavy for class C1.*900 g.*Open A3/);
+  await expect(droneCard).toContainText(/Too heavy for class C1.*900\sg.*Open A3/);
 
   await droneCard.click();
   await pressButton(page, 'Archive drone');

@@ -33,7 +33,7 @@ test('the hour strip selects a restricted hour and a chip the next Allowed start
   await openMap(page);
   await checkPosition(page, POSITIONS.microlightField);
 
-  await page.getByRole('radio', { name: 'Approval required' }).last().click();
+  await selectTakeOffHour(page, 12);
   await expect(page.getByRole('heading', { name: 'Approval required' })).toBeVisible();
   await page.getByRole('button', { name: 'Allowed from' }).click();
 
@@ -44,10 +44,7 @@ test('a night flight shows the sun times and the darkness note', async ({ page }
   await openMap(page);
   await checkPosition(page, POSITIONS.microlightField);
 
-  await page
-    .getByRole('radio', { name: /23:\d\d,/ })
-    .first()
-    .click();
+  await selectTakeOffHour(page, 23);
 
   await expect(page.getByRole('img', { name: /Sunset \d\d:\d\d/ })).toBeVisible();
   await expect(page.getByText('This flight runs into darkness')).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createUser, launchAs } from '../support/accounts';
-import { checkPosition, openMap, POSITIONS } from '../support/map';
+import { checkPosition, openMap, POSITIONS, selectTakeOffHour } from '../support/map';
 import { captureScreens } from './captureScreens';
 
 async function openRules(page: Page): Promise<void> {
@@ -17,7 +17,7 @@ captureScreens({
   'check-alternative-start': async (page) => {
     await openMap(page);
     await checkPosition(page, POSITIONS.microlightField);
-    await page.getByRole('radio', { name: /18:\d\d,/ }).click();
+    await selectTakeOffHour(page, 12);
   },
   'rules-guest': async (page) => {
     await openMap(page);

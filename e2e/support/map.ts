@@ -6,6 +6,7 @@ import type { Bounds, Position } from '../../src/types/geometry';
 import { launchApp } from './device';
 
 const SLIDER_THUMB_SIZE_PX = 20;
+const HOUR_CELL_COUNT = 24;
 
 /** Positions in the sample country. */
 export const POSITIONS = {
@@ -70,6 +71,17 @@ export async function typeSearchQuery(page: Page, query: string): Promise<void> 
 export async function checkPosition(page: Page, [longitude, latitude]: Position): Promise<void> {
   await typeSearchQuery(page, `${latitude}, ${longitude}`);
   await page.getByRole('button', { name: 'Check a flight here' }).click();
+}
+
+/** Taps the cell of the hour strip that starts in `hour` of the page's time zone. */
+export async function selectTakeOffHour(page: Page, hour: number): Promise<void> {
+  const strip = page.getByRole('slider', { name: 'Take-off hour' });
+  const { widthPx, currentHour } = await strip.evaluate((element) => ({
+    widthPx: element.clientWidth,
+    currentHour: new Date().getHours(),
+  }));
+  const cellIndex = (hour - currentHour + HOUR_CELL_COUNT) % HOUR_CELL_COUNT;
+  await strip.click({ position: { x: ((cellIndex + 0.5) / HOUR_CELL_COUNT) * widthPx, y: 12 } });
 }
 
 export async function setMaxHeight(page: Page, heightM: number): Promise<void> {

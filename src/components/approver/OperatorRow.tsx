@@ -7,10 +7,11 @@ import { ListRow } from '../ui/ListRow';
 
 interface OperatorRowProps {
   operator: Operator;
-  trailing: ReactNode;
+  badge?: ReactNode;
+  trailing?: ReactNode;
 }
 
-export function OperatorRow({ operator, trailing }: OperatorRowProps): ReactElement {
+export function OperatorRow({ operator, badge, trailing }: OperatorRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 
@@ -19,6 +20,7 @@ export function OperatorRow({ operator, trailing }: OperatorRowProps): ReactElem
       icon={operator.type === 'organization' ? 'business' : 'person'}
       title={operator.legalName}
       subtitle={`${t(`profile.types.${operator.type}.label`)} · ${operator.country}`}
+      badge={badge}
       trailing={trailing}
       onPress={() => navigation.navigate('OperatorReview', { operatorId: operator.id })}
     />

@@ -64,7 +64,7 @@ export function PlanReviewDetails({ review }: { review: PlanReview }): ReactElem
         <ListGroup>
           <OperatorRow
             operator={operator}
-            trailing={<OperatorStatusBadge status={operator.status} />}
+            badge={<OperatorStatusBadge status={operator.status} />}
           />
           {plan.availableActions.includes('message') && <MessagesRow plan={plan} />}
         </ListGroup>

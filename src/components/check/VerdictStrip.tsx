@@ -7,7 +7,7 @@ import { useTimeWindow } from '../../hooks/useTimeWindow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { setStartTime } from '../../store/flightStore';
 import type { Verdict } from '../../types/api';
-import { SelectableHourStrip } from '../ui/HourStrip';
+import { HourSlider } from '../ui/HourSlider';
 import { VERDICT_STYLES } from './verdictStyles';
 
 interface VerdictStripProps extends Pick<Outlook, 'hourlyVerdicts'> {
@@ -23,19 +23,22 @@ export function VerdictStrip({ hourlyVerdicts, flightVerdict }: VerdictStripProp
   const cells = hourlyVerdicts.map(({ startMs, verdict }) => ({
     startMs,
     tone: VERDICT_STYLES[verdict].tone,
-    accessibilityLabel: `${formatInstant(startMs, nowMs)}, ${t(`check.verdicts.${verdict}`)}`,
   }));
   const hourIndex = cells.findLastIndex(({ startMs }) => startMs <= timeWindow.startMs);
-  // A start later in the hour can have another verdict than the cell of that hour.
-  const selectedIndex = hourlyVerdicts[hourIndex]?.verdict === flightVerdict ? hourIndex : -1;
+  const startText = formatInstant(timeWindow.startMs, nowMs);
 
   return (
-    <SelectableHourStrip
+    <HourSlider
       accessibilityLabel={t('check.hourStrip')}
       cells={cells}
       startsNow={cells[0]?.startMs === nowMs}
-      selectedIndex={selectedIndex}
-      onSelect={(startMs) => setStartTime(startMs === nowMs ? null : startMs)}
+      valueText={
+        flightVerdict ? `${startText}, ${t(`check.verdicts.${flightVerdict}`)}` : startText
+      }
+      valueIndex={hourIndex}
+      // A start later in the hour can have another verdict than the cell of that hour.
+      isValueHighlighted={hourlyVerdicts[hourIndex]?.verdict === flightVerdict}
+      onChange={(startMs) => setStartTime(startMs === nowMs ? null : startMs)}
     />
   );
 }

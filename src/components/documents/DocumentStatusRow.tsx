@@ -26,7 +26,7 @@ export function DocumentStatusRow({
       iconTone={status === 'valid' ? 'accent' : EXPIRY_TONES[status]}
       title={title}
       subtitle={formatExpiry(document)}
-      trailing={<ExpiryBadge status={status} daysUntilExpiry={daysUntilExpiry} />}
+      badge={<ExpiryBadge status={status} daysUntilExpiry={daysUntilExpiry} />}
       onPress={onPress}
     />
   );

@@ -29,7 +29,7 @@ export function PilotCard({ pilot, isCurrentUser, onPress }: PilotCardProps): Re
           iconTone={pilot.status === 'removed' ? 'textSecondary' : 'accent'}
           title={getPilotName(pilot)}
           subtitle={isCurrentUser ? t('pilots.you') : emailSubtitle}
-          trailing={<PilotStatusBadge status={pilot.status} />}
+          badge={<PilotStatusBadge status={pilot.status} />}
         />
         {pilot.status === 'active' && (
           <View className="flex-row border-t border-border bg-background/60 px-3.5 py-2.5">

@@ -27,7 +27,7 @@ export function OperationsSection({ account }: { account: Account }): ReactEleme
           <ListRow
             icon="people"
             title={t('profile.operations.pilots')}
-            trailing={
+            badge={
               counts.invitedPilots > 0 && (
                 <Badge label={t('profile.operations.invited', { count: counts.invitedPilots })} />
               )
@@ -41,7 +41,7 @@ export function OperationsSection({ account }: { account: Account }): ReactEleme
           <ListRow
             icon="ribbon"
             title={t('profile.operations.ownPilot')}
-            trailing={
+            badge={
               pilot.certStatus && (
                 <ExpiryBadge
                   status={pilot.certStatus}

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
 import { ListGroupItem } from '../ui/ListGroupItem';
+import { useHeaderScrollProps } from '../ui/ScreenFrame';
 import { type RefreshHandler, useRefreshControl } from '../ui/useRefreshControl';
 import { useScreenInsets } from '../ui/useScreenInsets';
 import { QueryContent } from './QueryContent';
@@ -42,6 +43,7 @@ export function PagedList<Item extends { id: string }>({
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { aboveTabBarPx } = useScreenInsets();
+  const scrollProps = useHeaderScrollProps();
   const refreshControl = useRefreshControl(onRefresh);
   const items = query.data ?? [];
 
@@ -69,6 +71,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...scrollProps}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}

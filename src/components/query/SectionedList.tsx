@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListGroupItem } from '../ui/ListGroupItem';
+import { useHeaderScrollProps } from '../ui/ScreenFrame';
 import { Section } from '../ui/Section';
 import { useRefreshControl } from '../ui/useRefreshControl';
 import { useScreenInsets } from '../ui/useScreenInsets';
@@ -69,6 +70,7 @@ export function SectionedList<Item extends { id: string }>({
   footer,
 }: SectionedListProps<Item>): ReactElement {
   const { bottomPx } = useScreenInsets();
+  const scrollProps = useHeaderScrollProps();
   const refreshControl = useRefreshControl(query.refetch);
   const hasData = query.data !== undefined && !hasLostAccess(query.error);
   const rows = sections.flatMap((section) =>
@@ -77,6 +79,7 @@ export function SectionedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...scrollProps}
       data={hasData ? rows : []}
       keyExtractor={({ item }) => item.id}
       getItemType={({ section }) => section.key}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
+import { RowContent } from './RowContent';
 import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 
 interface DateRowProps extends PropsWithChildren {
@@ -39,22 +40,19 @@ export function DateRow({
           {formatWeekday(timeMs)}
         </Text>
       </View>
-      <View className="flex-1 flex-row items-center gap-x-2 gap-y-1.5 narrow:flex-col narrow:items-stretch">
-        <View className="shrink grow gap-0.5">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="data" color="textSecondary">
-            {details}
-          </Text>
-        </View>
-        {children ? (
-          <View className="max-w-[45%] items-end gap-1 narrow:max-w-full narrow:flex-row narrow:flex-wrap">
-            {children}
-          </View>
-        ) : null}
-      </View>
-      {value ? <Text variant="dataValue">{value}</Text> : null}
+      <RowContent badges={children}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="data" color="textSecondary" className="mt-0.5">
+          {details}
+        </Text>
+      </RowContent>
+      {value ? (
+        <Text variant="dataValue" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {value}
+        </Text>
+      ) : null}
     </Pressable>
   );
 }

@@ -6,7 +6,7 @@ import { IsOnSurfaceContext } from './Card';
 import { DialogScrollView } from './DialogScrollView';
 import { IconButton } from './IconButton';
 import { ScreenModal } from './ScreenModal';
-import { Text } from './Text';
+import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 import { useScreenInsets } from './useScreenInsets';
 
 interface DialogProps extends PropsWithChildren {
@@ -30,7 +30,12 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
         />
         <View className="shrink rounded-t-sheet border border-b-0 border-border bg-surface">
           <View className="flex-row items-center gap-3 px-5 pb-3 pt-4">
-            <Text role="heading" variant="cardTitle" className="flex-1">
+            <Text
+              role="heading"
+              variant="cardTitle"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              className="flex-1"
+            >
               {title}
             </Text>
             <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { RowContent } from './RowContent';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -11,9 +12,11 @@ interface ListRowProps extends PropsWithChildren {
   iconTone?: Tone;
   title: string;
   subtitle?: string;
-  /** A badge or a value at the end of the row. */
+  /** Moves below the texts when it does not fit beside them. */
+  badge?: ReactNode;
+  /** An icon, a control or a short value that stays at the end of the row. */
   trailing?: ReactNode;
-  /** By default, a row that can be pressed has a chevron unless it has `trailing`. */
+  /** By default, a row that can be pressed has a chevron unless it has `badge` or `trailing`. */
   hasChevron?: boolean;
   onPress?: () => void;
 }
@@ -24,15 +27,16 @@ export function ListRow({
   iconTone,
   title,
   subtitle,
+  badge,
   trailing,
   onPress,
-  hasChevron = onPress !== undefined && !trailing,
+  hasChevron = onPress !== undefined && !badge && !trailing,
   children,
 }: ListRowProps): ReactElement {
   const content = (
     <View className="min-h-[58px] flex-row items-center gap-3 px-3.5 py-2.5">
       {icon && <IconTile icon={icon} tone={iconTone} />}
-      <View className="flex-1">
+      <RowContent badges={badge}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="textSecondary">
@@ -40,7 +44,7 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
-      </View>
+      </RowContent>
       {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-forward" color="textTertiary" sizePx={18} />}
     </View>

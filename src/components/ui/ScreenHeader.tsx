@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 import { useScreenInsets } from './useScreenInsets';
 
 export interface ScreenHeaderProps {
@@ -33,7 +33,13 @@ export function ScreenHeader({
       />
       <View className="flex-1">
         {title ? (
-          <Text role="heading" variant="navigationTitle" numberOfLines={2} className="text-center">
+          <Text
+            role="heading"
+            variant="navigationTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="text-center"
+          >
             {title}
           </Text>
         ) : null}

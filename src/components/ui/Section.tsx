@@ -13,7 +13,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   return (
     // The action's 44-high touch target replaces the space around the title.
     <View className={action ? '-mt-3.5' : 'gap-2'}>
-      <View className="flex-row items-center">
+      <View className="flex-row items-center gap-2">
         <Text role="heading" variant="label" color="textTertiary" className="flex-1">
           {title}
         </Text>

@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                'grow justify-center rounded-[9px] px-3.5',
+                'grow justify-center rounded-[9px] px-3.5 narrow:px-2',
                 isSelected && 'bg-accent',
               )}
             >

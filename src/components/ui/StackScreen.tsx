@@ -2,13 +2,48 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useState } f
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { ScreenBackground } from './ScreenBackground';
 import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame, useHeaderScrollProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { type RefreshHandler, useRefreshControl } from './useRefreshControl';
 import { useScreenInsets } from './useScreenInsets';
 
 const CONTENT_GAP_PX = 16;
+
+interface ScrollingContentProps extends PropsWithChildren {
+  /** Null without a footer. */
+  footerHeightPx: number | null;
+  onRefresh?: RefreshHandler;
+}
+
+function ScrollingContent({
+  footerHeightPx,
+  onRefresh,
+  children,
+}: ScrollingContentProps): ReactElement {
+  const { bottomPx } = useScreenInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const scrollProps = useHeaderScrollProps();
+
+  return (
+    <KeyboardAwareScrollView
+      {...scrollProps}
+      bottomOffset={(footerHeightPx ?? 0) + CONTENT_GAP_PX}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
+      <View
+        className="px-5"
+        style={{
+          gap: CONTENT_GAP_PX,
+          paddingBottom: footerHeightPx === null ? bottomPx : CONTENT_GAP_PX,
+        }}
+      >
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
 
 interface StackScreenProps extends ScreenHeaderProps, PropsWithChildren {
   footer?: ReactNode;
@@ -25,26 +60,14 @@ export function StackScreen({
   children,
   ...headerProps
 }: StackScreenProps): ReactElement {
-  const { bottomPx } = useScreenInsets();
-  const refreshControl = useRefreshControl(onRefresh);
   const [footerHeightPx, setFooterHeightPx] = useState(0);
 
   return (
-    <ScreenBackground>
-      <ScreenHeader {...headerProps} />
+    <ScreenFrame header={<ScreenHeader {...headerProps} />}>
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeightPx + CONTENT_GAP_PX}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-        >
-          <View
-            className="px-5"
-            style={{ gap: CONTENT_GAP_PX, paddingBottom: footer ? CONTENT_GAP_PX : bottomPx }}
-          >
-            {children}
-          </View>
-        </KeyboardAwareScrollView>
+        <ScrollingContent footerHeightPx={footer ? footerHeightPx : null} onRefresh={onRefresh}>
+          {children}
+        </ScrollingContent>
       ) : (
         <View className="flex-1">{children}</View>
       )}
@@ -53,6 +76,6 @@ export function StackScreen({
           {footer}
         </ScreenFooter>
       ) : null}
-    </ScreenBackground>
+    </ScreenFrame>
   );
 }

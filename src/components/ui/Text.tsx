@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import { applyOpacity, type ColorName, COLORS } from '../../constants/theme';
+import { applyLineBreakRules } from './lineBreaks';
 
 const VARIANT_CLASSES = {
   alertTitle: 'font-title text-[46px] leading-[56px] narrow:text-[36px] narrow:leading-[44px]',
@@ -45,6 +46,12 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
   hasGlow?: boolean;
 }
 
+/** Text that is large, bold or uppercase to begin with grows less, which keeps the hierarchy. */
+function getMaxFontScale(variant: TextVariant): number {
+  if (variant.endsWith('Title')) return 1.4;
+  return ['button', 'label', 'badge'].includes(variant) ? 1.5 : 2;
+}
+
 function getGlowStyle(color: ColorName): TextStyle {
   return {
     textShadowColor: applyOpacity(color, 0.6),
@@ -58,14 +65,19 @@ export function Text({
   color = 'text',
   hasGlow = false,
   className,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   return (
     <NativeText
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={{ color: COLORS[color], ...(hasGlow && getGlowStyle(color)) }}
-      maxFontSizeMultiplier={variant.endsWith('Title') ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' && !textProps.selectable
+        ? applyLineBreakRules(children)
+        : children}
+    </NativeText>
   );
 }

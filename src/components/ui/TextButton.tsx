@@ -19,7 +19,7 @@ export function TextButton({
       role="button"
       aria-label={accessibilityLabel}
       onPress={onPress}
-      className="min-h-11 min-w-11 items-center justify-center active:opacity-70"
+      className="min-h-11 min-w-11 max-w-full items-center justify-center active:opacity-70"
     >
       <Text variant="control" color="accent" className="text-center">
         {label}

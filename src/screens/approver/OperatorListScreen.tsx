@@ -43,7 +43,7 @@ export function OperatorListScreen(): ReactElement {
         renderRow={(operator) => (
           <OperatorRow
             operator={operator}
-            trailing={<OperatorStatusBadge status={operator.status} />}
+            badge={<OperatorStatusBadge status={operator.status} />}
           />
         )}
         emptyState={

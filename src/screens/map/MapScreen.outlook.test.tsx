@@ -19,6 +19,10 @@ async function openCheck(position: Position = [6.13, 49.61], zone = ZONE) {
   act(() => map.getProps().onLongPress(position));
 }
 
+function getHourStrip() {
+  return screen.getByLabelText('Take-off hour');
+}
+
 test('the height chip applies a height between two slider steps', async () => {
   await openCheck();
 
@@ -37,22 +41,24 @@ test('the start chip keeps the duration', async () => {
   expect(screen.getByText('Today 21:00–22:00')).toBeOnTheScreen();
 });
 
-test('a cell of the hour strip selects its start', async () => {
+test.each([
+  ['increment', '21:00, Allowed'],
+  ['decrement', '19:00, Prohibited'],
+])('the %s action moves the hour strip from 20:00 to "%s"', async (actionName, text) => {
   await openCheck();
+  act(() => setStartTime(Date.parse('2027-01-09T19:00:00Z')));
 
-  fireEvent.press(screen.getByRole('radio', { name: '22:00, Allowed' }));
+  fireEvent(getHourStrip(), 'accessibilityAction', { nativeEvent: { actionName } });
 
-  expect(screen.getByRole('radio', { name: '22:00, Allowed' })).toBeChecked();
-  expect(screen.getByText('Today 22:00–23:00')).toBeOnTheScreen();
+  expect(getHourStrip()).toHaveAccessibilityValue({ text });
 });
 
-test('an Allowed cell is not selected for a Prohibited start later in its hour', async () => {
+test('the hour strip gives the verdict of a Prohibited start late in an Allowed hour', async () => {
   await openCheck([6.13, 49.61], { ...ZONE, validFrom: '2027-01-09T17:00:00Z' });
 
   act(() => setStartTime(Date.parse('2027-01-09T16:30:00Z')));
 
-  expect(screen.getByRole('heading', { name: 'Prohibited' })).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: '17:00, Allowed' })).not.toBeChecked();
+  expect(getHourStrip()).toHaveAccessibilityValue({ text: '17:30, Prohibited' });
 });
 
 test('the unrestricted period counts from the selected start', async () => {
@@ -79,7 +85,7 @@ test('a flight in daylight shows the sun times without the darkness note', async
 test('a flight across sunset shows the darkness note', async () => {
   await openCheck();
 
-  fireEvent.press(screen.getByRole('radio', { name: '16:00, Prohibited' }));
+  act(() => setStartTime(Date.parse('2027-01-09T15:00:00Z')));
 
   expect(screen.getByText(/runs into darkness/)).toBeOnTheScreen();
 });

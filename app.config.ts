@@ -1,12 +1,13 @@
 // Lets Expo CLI load the TypeScript modules that this file imports.
 import 'tsx/cjs';
 
+import type { ExpoConfig } from 'expo/config';
+
 import { COLORS } from './src/constants/theme';
 import { URL_SCHEME } from './src/domain/links/deepLink';
 import { BLOCKED_ANDROID_PERMISSIONS } from './src/platform/config/androidPermissions';
 import { IOS_PRIVACY_MANIFEST } from './src/platform/config/iosPrivacyManifest';
 import { validateReleaseApiUrl } from './src/platform/config/releaseApiUrl';
-import { withIosBackupExclusion } from './src/platform/config/withIosBackupExclusion';
 import type { Language } from './src/types/api';
 
 const APPLICATION_ID = 'aero.clearway.app';
@@ -20,7 +21,7 @@ const LOCATION_PERMISSION_TEXTS = {
 // Expo CLI sets NODE_ENV and loads this file before it compiles or bundles a release.
 if (process.env.NODE_ENV === 'production') validateReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
-export default withIosBackupExclusion({
+export default {
   name: 'Clearway',
   slug: 'clearway',
   scheme: URL_SCHEME,
@@ -83,4 +84,4 @@ export default withIosBackupExclusion({
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
-});
+} satisfies ExpoConfig;

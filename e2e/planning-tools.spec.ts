@@ -6,7 +6,7 @@ import { importKml, SURVEY_OUTLINES } from './support/areaImport';
 import { createActiveFlight } from './support/clearance';
 import { setDeviceState } from './support/device';
 import { downloadPassHtml, openFlightPass } from './support/flightPass';
-import { checkPosition, openMap, POSITIONS, setMaxHeight } from './support/map';
+import { checkPosition, openMap, POSITIONS, selectTakeOffHour, setMaxHeight } from './support/map';
 import { launchConflictingCopy } from './support/planCopy';
 import { createPlan, reserveOpenPosition } from './support/plans';
 import { openTab, pressButton } from './support/signIn';

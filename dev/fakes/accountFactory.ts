@@ -34,7 +34,9 @@ export function buildUser(overrides: Partial<User> = {}): User {
     id: USER_ID,
     email: 'admin@example.org',
     role: 'orgAdmin',
+    operatorId: OPERATOR_ID,
     language: 'en',
+    createdAt: '2027-01-07T09:00:00Z',
     ...overrides,
   };
 }
@@ -49,6 +51,7 @@ export function buildOperator(overrides: Partial<Operator> = {}): Operator {
     country: 'LU',
     status: 'active',
     statusReason: null,
+    ownerUserId: USER_ID,
     version: 1,
     submittedAt: '2027-01-07T09:00:00Z',
     ...overrides,
@@ -86,6 +89,7 @@ export function buildPilot(overrides: Partial<Pilot> = {}): Pilot {
   return {
     id: createRecordId(),
     operatorId: OPERATOR_ID,
+    userId: createRecordId(),
     inviteEmail: 'pilot@example.org',
     name: 'Sample Pilot',
     phone: '+352 000 000 102',
@@ -104,6 +108,7 @@ export function buildPilot(overrides: Partial<Pilot> = {}): Pilot {
 
 export function buildInvitedPilot(overrides: Partial<Pilot> = {}): Pilot {
   return buildPilot({
+    userId: null,
     inviteEmail: 'invitee@example.org',
     name: null,
     phone: null,
@@ -140,6 +145,7 @@ export function buildDocument(overrides: Partial<Document> = {}): Document {
     id: createRecordId(),
     operatorId: OPERATOR_ID,
     pilotId: null,
+    pilotName: null,
     type: 'insurance',
     fileName: 'insurance.pdf',
     contentType: 'application/pdf',
@@ -148,7 +154,7 @@ export function buildDocument(overrides: Partial<Document> = {}): Document {
     status: 'valid',
     daysUntilExpiry: 419,
     uploadedAt: '2027-01-07T09:00:00Z',
-    availableActions: ['replace', 'delete'],
+    availableActions: ['edit', 'replace', 'delete'],
     ...overrides,
   };
 }
@@ -162,6 +168,7 @@ export function buildAccount(overrides: AccountOverrides = {}): Account {
     operator: buildOperator(),
     pilot: buildPilot({
       id: OWN_PILOT_ID,
+      userId: USER_ID,
       inviteEmail: user.email,
       name: 'Sample Admin',
       isOwner: true,
@@ -194,14 +201,14 @@ export function buildUnregisteredAccount(overrides: AccountOverrides = {}): Acco
     availableActions: ['register'],
     uploadableDocumentTypes: [],
     ...overrides,
-    user: { email: 'new@example.org', role: 'operator', ...overrides.user },
+    user: { email: 'new@example.org', role: 'operator', operatorId: null, ...overrides.user },
   });
 }
 
 /** A pilot of an active organization. */
 export function buildOrgPilotAccount(overrides: AccountOverrides = {}): Account {
   return buildAccount({
-    pilot: buildPilot({ id: OWN_PILOT_ID, availableActions: ['edit'] }),
+    pilot: buildPilot({ id: OWN_PILOT_ID, userId: USER_ID, availableActions: ['edit'] }),
     availableActions: ['uploadDocument'],
     uploadableDocumentTypes: ['pilotCompetency'],
     ...overrides,

@@ -11,6 +11,7 @@ export function buildFlightLog(overrides: Partial<FlightLog> = {}): FlightLog {
 
   return {
     id: createRecordId(),
+    operatorId: drone.operatorId,
     planId: null,
     planReference: null,
     purpose: 'Facade survey',

@@ -69,6 +69,7 @@ export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
   const { id: pilotId, certNo, certExpires } = buildPilot();
   return {
     id: createRecordId(),
+    operatorId: buildOperator().id,
     reference: '7K4-Q2M',
     version: events.length + 1,
     status,
@@ -152,6 +153,7 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
 export function buildNotification(overrides: Partial<Notification> = {}): Notification {
   return {
     id: createRecordId(),
+    userId: buildUser().id,
     kind: 'planStatus',
     targetType: 'plan',
     targetId: createRecordId(),

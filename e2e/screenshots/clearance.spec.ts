@@ -55,15 +55,34 @@ async function openRevokedClearance(page: Page): Promise<void> {
   await pressButton(page, 'I am landing');
 }
 
-async function openLandingOrder(page: Page): Promise<void> {
-  const plan = await openGrantedClearance(page);
+async function orderLanding(page: Page, plan: Plan, reason: string): Promise<void> {
   const approver = await createUser(page.request, 'approver');
-  // The refetched plan would show the revocation that accompanies the order.
-  await page.route(`**/plans/${plan.id}`, () => undefined);
-  await sendRequestAs(page.request, approver, 'POST', `/plans/${plan.id}/landing-order`, {
-    data: { id: crypto.randomUUID(), reason: 'A rescue helicopter is on its way.' },
+  await sendRequestAs(page.request, approver, 'POST', `/plans/${plan.id}/landing-orders`, {
+    data: { id: crypto.randomUUID(), reason },
   });
   await pressButton(page, 'I am landing');
+}
+
+async function openLandingOrder(page: Page): Promise<void> {
+  const plan = await openGrantedClearance(page);
+  // The refetched plan would show the revocation that accompanies the order.
+  await page.route(`**/plans/${plan.id}`, () => undefined);
+  await orderLanding(page, plan, 'A rescue helicopter is on its way.');
+}
+
+/** The notification of a revocation arrives, and every request for the plan fails. */
+async function openOutdatedClearance(page: Page): Promise<void> {
+  const plan = await openPendingClearance(page, 10);
+  await decideClearance(page.request, plan, 'grant');
+  await waitForHeading(page, 'Wait until');
+  await page.route(/\/plans[/?]/, (route) => route.abort());
+  await decideClearance(page.request, plan, 'revoke');
+  await waitForHeading(page, 'This plan has changed');
+}
+
+async function openOutdatedPlan(page: Page): Promise<void> {
+  await openOutdatedClearance(page);
+  await pressButton(page, /^Facade survey/);
 }
 
 captureScreens({
@@ -75,7 +94,8 @@ captureScreens({
     await openNewClearance(page, 10);
   },
   'clearance-too-early': async (page) => {
-    await openNewClearance(page, 60);
+    await shiftPlan(page.request, await openNewClearance(page, 10), 50 * 60);
+    await waitForHeading(page, 'Too early');
   },
   'clearance-too-far': async (page) => {
     const position = getDestination(POSITIONS.heliportOuterRing, 2400, 270);
@@ -132,6 +152,19 @@ captureScreens({
   'clearance-timeline': async (page) => {
     await openRevokedClearance(page);
     await pressButton(page, /^Facade survey/);
+  },
+  'clearance-timeline-orders': async (page) => {
+    const plan = await openGrantedClearance(page);
+    await orderLanding(page, plan, 'A rescue helicopter is on its way.');
+    await orderLanding(page, plan, 'A second helicopter follows. Stay on the ground.');
+    await pressButton(page, /^Facade survey/);
+    await page.getByText('Land by').scrollIntoViewIfNeeded();
+  },
+  'clearance-outdated': openOutdatedClearance,
+  'plan-outdated': openOutdatedPlan,
+  'flight-pass-outdated': async (page) => {
+    await openOutdatedPlan(page);
+    await pressButton(page, /^Flight pass/);
   },
   'land-now-reason': async (page) => {
     await decideClearance(page.request, await openGrantedClearance(page), 'revoke');

@@ -37,20 +37,6 @@ export const FIELD_LIMITS = {
       "minimum": 0
     }
   },
-  "CodeRequest": {
-    "email": {
-      "maxLength": 254
-    }
-  },
-  "DecisionRequest": {
-    "expectedVersion": {
-      "maximum": 2147483647,
-      "minimum": 1
-    },
-    "reason": {
-      "maxLength": 1000
-    }
-  },
   "DocumentRequest": {
     "file": {
       "maxLength": 10485760
@@ -108,6 +94,15 @@ export const FIELD_LIMITS = {
   "MessageRequest": {
     "body": {
       "maxLength": 2000
+    }
+  },
+  "OperatorDecisionRequest": {
+    "expectedVersion": {
+      "maximum": 2147483647,
+      "minimum": 1
+    },
+    "reason": {
+      "maxLength": 1000
     }
   },
   "OperatorRequest": {
@@ -175,6 +170,19 @@ export const FIELD_LIMITS = {
       "maxLength": 1000
     }
   },
+  "SignInCodeRequest": {
+    "email": {
+      "maxLength": 254
+    }
+  },
+  "SignInRequest": {
+    "email": {
+      "maxLength": 254
+    },
+    "code": {
+      "maxLength": 6
+    }
+  },
   "SiteRequest": {
     "name": {
       "maxLength": 60
@@ -214,14 +222,6 @@ export const FIELD_LIMITS = {
     },
     "reason": {
       "maxLength": 1000
-    }
-  },
-  "VerifyRequest": {
-    "email": {
-      "maxLength": 254
-    },
-    "code": {
-      "maxLength": 6
     }
   }
 } as const;

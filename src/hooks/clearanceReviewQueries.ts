@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { sendRequest } from '../services/api/client';
-import type { PlanWithPhone } from '../types/api';
+import type { LiveFlight } from '../types/api';
 import { fetchFlights, LIVE_REFETCH_INTERVAL_MS, refreshFlightQueries } from './liveFlightQueries';
 import { QUEUE_KEY } from './planReviewQueries';
 import { useServices } from './useServices';
@@ -16,7 +16,7 @@ export type ClearanceDecision = { clearanceId: string } & (
 );
 
 /** The plans with a pending clearance, oldest request first. */
-export function useClearanceQueueQuery(isEnabled: boolean): UseQueryResult<PlanWithPhone[]> {
+export function useClearanceQueueQuery(isEnabled: boolean): UseQueryResult<LiveFlight[]> {
   const { api } = useServices();
 
   return useQuery({

@@ -9,7 +9,7 @@ import {
 import { type ApiClient, sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
 import { PLANS_KEY } from '../services/queryKeys';
-import type { FlightPage, PlanWithPhone } from '../types/api';
+import type { LiveFlight, LiveFlightPage } from '../types/api';
 import { fetchAllPages } from './pagination';
 import { QUEUE_KEY } from './planReviewQueries';
 import { useRecordId } from './useRecordId';
@@ -19,14 +19,14 @@ import { useServices } from './useServices';
 /** Limits the age of time-critical lists while the socket is down. */
 export const LIVE_REFETCH_INTERVAL_MS = 20_000;
 
-export type FlightAction = { flight: PlanWithPhone } & (
+export type FlightAction = { flight: LiveFlight } & (
   { type: 'orderLanding' } | { type: 'revoke'; clearanceId: string }
 );
 
 export function fetchFlights(
   api: ApiClient,
   path: '/live/flights' | '/queue/clearances',
-): Promise<PlanWithPhone[]> {
+): Promise<LiveFlight[]> {
   return fetchAllPages(async (cursor) => {
     const requestStartMs = Date.now();
     const page = await sendRequest((signal) =>
@@ -34,7 +34,7 @@ export function fetchFlights(
     );
     recordServerTime(page.serverTime, requestStartMs);
     // openapi-fetch widens the tuple type of a position to number[].
-    return page as FlightPage;
+    return page as LiveFlightPage;
   });
 }
 
@@ -44,7 +44,7 @@ export function refreshFlightQueries(queryClient: QueryClient): void {
 }
 
 /** Loads every page, because the map shows all flights. */
-export function useLiveFlightsQuery(isEnabled: boolean): UseQueryResult<PlanWithPhone[]> {
+export function useLiveFlightsQuery(isEnabled: boolean): UseQueryResult<LiveFlight[]> {
   const { api } = useServices();
 
   return useQuery({
@@ -73,7 +73,7 @@ export function useFlightActionMutation(
             }),
           )
         : sendRequest((signal) =>
-            api.POST('/plans/{id}/landing-order', {
+            api.POST('/plans/{id}/landing-orders', {
               params: { path: { id: action.flight.id } },
               body: { id: landingOrderId, reason },
               signal,

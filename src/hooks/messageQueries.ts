@@ -11,13 +11,13 @@ import { ApiError } from '../services/api/ApiError';
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
 import { NOTIFICATIONS_KEY, PLANS_KEY } from '../services/queryKeys';
-import type { Message, MessageRequest, PageMessage } from '../types/api';
+import type { Message, MessagePage, MessageRequest } from '../types/api';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { useServices } from './useServices';
 
 export const MESSAGES_KEY = ['messages'];
 
-type Thread = InfiniteData<PageMessage>;
+type Thread = InfiniteData<MessagePage>;
 
 function prependMessage(thread: Thread, message: Message): Thread {
   if (flattenPages(thread).some(({ id }) => id === message.id)) return thread;

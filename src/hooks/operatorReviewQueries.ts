@@ -11,8 +11,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { hasErrorCode } from '../services/api/ApiError';
 import { sendRequest } from '../services/api/client';
 import type {
-  DecisionRequest,
   Operator,
+  OperatorDecisionRequest,
   OperatorDetail,
   OperatorStatus,
   ReviewAction,
@@ -28,7 +28,7 @@ interface OperatorFilter {
   search?: string;
 }
 
-export interface OperatorDecision extends DecisionRequest {
+export interface OperatorDecision extends OperatorDecisionRequest {
   action: ReviewAction;
 }
 

@@ -6,4 +6,4 @@ export interface PushData extends Pick<Notification, 'kind' | 'targetType' | 'ta
 }
 
 /** The part of a notification that a push carries. */
-export type PushNotification = Omit<Notification, 'sentAt' | 'read'>;
+export type PushNotification = Omit<Notification, 'userId' | 'sentAt' | 'read'>;

@@ -11,7 +11,7 @@ from clearway.operators.schemas import OperatorRequest
 from clearway.operators.service import submit_operator
 from clearway.pilots.membership import Member
 from clearway.reviews.decisions import decide_operator
-from clearway.reviews.schemas import DecisionRequest
+from clearway.reviews.schemas import OperatorDecisionRequest
 from dev.server.seed.documents import seed_document
 from dev.server.seed.models import SampleOperator
 from dev.server.seed.pilots import seed_invitation, seed_pilot, seed_pilot_details
@@ -64,7 +64,7 @@ async def seed_operator(seeder: Seeder, sample: SampleOperator) -> Member:
             seeder.session,
             operator_id=owner.operator.id,
             action=ReviewAction.ACTIVATE,
-            request=DecisionRequest(expected_version=owner.operator.version),
+            request=OperatorDecisionRequest(expected_version=owner.operator.version),
             reviewer=await seed_approver(seeder),
             now=seeder.now,
         )

@@ -1,4 +1,4 @@
-import type { Clearance, FlightPage, PlanDetail } from '../../../src/types/api';
+import type { Clearance, LiveFlightPage, PlanDetail } from '../../../src/types/api';
 import { buildLandingOrder } from '../../fakes/clearanceFactory';
 import { getPage } from '../pagination';
 import { getPlan, savePlan } from '../planRecords';
@@ -6,14 +6,14 @@ import { NotFoundError, type StubRecords } from '../records';
 import type { Handlers } from '../routeTypes';
 
 export type LiveFlightHandlers = Handlers<
-  '/queue/clearances' | '/clearances' | '/live/flights' | '/plans/{id}/landing-order'
+  '/queue/clearances' | '/clearances' | '/live/flights' | '/plans/{id}/landing-orders'
 >;
 
 function getFlightPage(
   records: StubRecords,
   query: { cursor?: string },
   isListed: (plan: PlanDetail) => boolean,
-): FlightPage {
+): LiveFlightPage {
   const flights = records.planReviews
     .map(({ plan, pilot }) => ({ ...plan, pilotPhone: pilot.phone }))
     .filter(isListed);
@@ -56,7 +56,7 @@ export const liveFlightHandlers: LiveFlightHandlers = {
       revokedAt: new Date().toISOString(),
       ...body,
     }),
-  'POST /plans/{id}/landing-order': ({ records, params, body }) => {
+  'POST /plans/{id}/landing-orders': ({ records, params, body }) => {
     const plan = getPlan(records, params.id);
     const issuedAt = new Date().toISOString();
     const landingOrder = buildLandingOrder({ ...body, planId: plan.id, issuedAt });

@@ -3,8 +3,7 @@ from datetime import timedelta
 from clearway.auth.codes import delete_expired_codes
 from clearway.auth.sessions import delete_expired_sessions
 from clearway.context import AppContext
-from clearway.documents.orphaned_files import queue_orphaned_files
-from clearway.documents.service import delete_obsolete_files
+from clearway.documents.file_cleanup import delete_obsolete_files, queue_orphaned_files
 from clearway.notifications.inbox import delete_expired_notifications
 from clearway.operators.service import purge_operators
 

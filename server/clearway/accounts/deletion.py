@@ -4,16 +4,16 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.accounts.invitations import lock_related_operators
 from clearway.accounts.plan_erasure import erase_user_from_plans
 from clearway.accounts.text_erasure import delete_reminders
 from clearway.auth.models import UserRow
 from clearway.documents.models import DocumentRow
-from clearway.documents.service import discard_document, invalidate_open_review
+from clearway.documents.service import discard_document
 from clearway.flight_logs.erasure import erase_pilots_from_logs
+from clearway.live.events import LiveResource, publish_change
 from clearway.operators.models import OperatorRow
-from clearway.operators.service import anonymize_operator
-from clearway.pilots.membership import find_member
+from clearway.operators.service import anonymize_operator, invalidate_open_review
+from clearway.pilots.membership import find_member, lock_related_operators
 from clearway.pilots.models import PilotRow
 from clearway.pilots.service import anonymize_pilot
 
@@ -39,6 +39,8 @@ async def delete_account(session: AsyncSession, user: UserRow, now: datetime) ->
         await discard_document(session, document)
         invalidate_open_review(await session.get_one(OperatorRow, document.operator_id))
     await erase_pilots_from_logs(session, is_erased_pilot)
+    pilot_user_ids = {pilot.user_id for pilot in pilots if pilot.user_id is not None}
+    await publish_change(session, LiveResource.ACCOUNT, user_ids=pilot_user_ids - {user.id})
     for pilot in pilots:
         await anonymize_pilot(session, pilot)
     await session.delete(user)

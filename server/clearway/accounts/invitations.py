@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from clearway.accounts.registration import count_other_pilots
 from clearway.accounts.schemas import Invitation
 from clearway.auth.models import UserRow
 from clearway.database import count_rows
@@ -14,11 +13,10 @@ from clearway.drones.service import select_visible_drones
 from clearway.errors import DomainError, ErrorCode, NotFoundError
 from clearway.operators.enums import OperatorStatus
 from clearway.operators.models import OperatorRow
-from clearway.operators.service import lock_operators
 from clearway.pilots.enums import PilotStatus
-from clearway.pilots.membership import Member, find_member
+from clearway.pilots.membership import Member, find_member, lock_related_operators
 from clearway.pilots.models import PilotRow
-from clearway.pilots.service import deactivate_pilot, require_current_pilot
+from clearway.pilots.service import count_other_pilots, deactivate_pilot, require_current_pilot
 from clearway.plans.access import build_ownership_filter
 from clearway.plans.models import PlanRow
 
@@ -66,12 +64,6 @@ async def decline_invitation(session: AsyncSession, user: UserRow, pilot_id: UUI
     if pilot.status == PilotStatus.ACTIVE:
         raise DomainError(ErrorCode.INVALID_STATUS, f"pilot_id={pilot_id} has status=active")
     await deactivate_pilot(session, pilot)
-
-
-async def lock_related_operators(session: AsyncSession, user: UserRow) -> None:
-    """Lock every operator that has a pilot record for `user`, in any status."""
-    statement = select(PilotRow.operator_id).where(PilotRow.invite_email == user.email)
-    await lock_operators(session, *await session.exec(statement))
 
 
 async def _get_invitation_for_update(

@@ -6,7 +6,6 @@ from uuid import uuid4
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
-from clearway.database import count_rows
 from clearway.errors import NotFoundError, create_field_error
 from clearway.operators.enums import OperatorStatus, OperatorType
 from clearway.operators.models import OperatorRow
@@ -15,7 +14,7 @@ from clearway.operators.service import require_operator_status
 from clearway.pilots.enums import PilotStatus
 from clearway.pilots.membership import Member, find_member, require_owner
 from clearway.pilots.models import PilotRow
-from clearway.pilots.service import select_visible_pilots
+from clearway.pilots.service import count_other_pilots
 
 
 async def save_registration(
@@ -24,20 +23,13 @@ async def save_registration(
     member = await find_member(session, user, for_update=True)
     if member is not None:
         require_owner(member)
-    named_operator = await session.get(OperatorRow, request.id)
-    if named_operator is not None and named_operator.owner_user_id != user.id:
+    stored_operator = await session.get(OperatorRow, request.id)
+    if stored_operator is not None and stored_operator.owner_user_id != user.id:
         raise NotFoundError("operator", request.id)
     if member is None:
         return await _create_registration(session, user, request, now)
     await _update_registration(session, member, request)
     return member
-
-
-async def count_other_pilots(session: AsyncSession, owner: Member) -> int:
-    statement = select_visible_pilots(owner).where(
-        PilotRow.id != owner.pilot.id, PilotRow.status != PilotStatus.REMOVED
-    )
-    return await count_rows(session, statement)
 
 
 async def _create_registration(

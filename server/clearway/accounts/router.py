@@ -8,7 +8,7 @@ from clearway.accounts.schemas import Account, AccountRequest
 from clearway.auth.dependencies import UserDependency
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency, TodayDependency
-from clearway.documents.service import delete_obsolete_files
+from clearway.documents.file_cleanup import delete_obsolete_files
 from clearway.live.events import LiveResource, publish_change
 from clearway.operators.schemas import Operator, OperatorRequest
 from clearway.operators.service import serialize_operator, submit_operator

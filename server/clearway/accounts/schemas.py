@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -7,10 +8,10 @@ from clearway.accounts.enums import AccountAction, ChecklistStep, Role
 from clearway.auth.codes import CODE_LENGTH
 from clearway.documents.enums import DocumentType
 from clearway.fields import SINGLE_LINE, Email
-from clearway.mail.catalogue import Language
 from clearway.operators.schemas import Operator
 from clearway.pilots.schemas import Pilot
 from clearway.schemas import ApiModel
+from clearway.translations import Language
 
 
 def _remove_spaces(value: object) -> object:
@@ -25,12 +26,12 @@ SignInCode = Annotated[
 ]
 
 
-class CodeRequest(ApiModel):
+class SignInCodeRequest(ApiModel):
     email: Email
     language: Language = Language.EN
 
 
-class VerifyRequest(ApiModel):
+class SignInRequest(ApiModel):
     email: Email
     code: SignInCode
     language: Language | None = Field(default=None, description="Replaces the user's language.")
@@ -44,7 +45,9 @@ class User(ApiModel):
     id: UUID
     email: str
     role: Role
+    operator_id: UUID | None
     language: Language
+    created_at: datetime
 
 
 class Invitation(ApiModel):

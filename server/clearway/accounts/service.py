@@ -34,7 +34,9 @@ async def get_account(
         actions.append(AccountAction.ACCEPT_INVITATION)
     return Account(
         user=User(
-            id=user.id, email=user.email, role=_get_role(user, member), language=user.language
+            **user.model_dump(),
+            role=_get_role(user, member),
+            operator_id=member.operator.id if member else None,
         ),
         operator=serialize_operator(member.operator) if member else None,
         pilot=await serialize_pilot(session, member.pilot, member, today) if member else None,
@@ -93,18 +95,20 @@ async def _build_checklist(
 
     operator = member.operator
     certificate_status = get_certificate_status(member.pilot, today)
-    progress = {
+    is_done_by_step = {
         ChecklistStep.CERTIFICATE: certificate_status not in (None, ExpiryStatus.EXPIRED),
         ChecklistStep.DRONE: counts.active_drones > 0,
         ChecklistStep.ACTIVATION: operator.status == OperatorStatus.ACTIVE,
     }
     if member.is_owner:
-        progress[ChecklistStep.REGISTRATION] = True
-        progress[ChecklistStep.SUBMISSION] = operator.status != OperatorStatus.DRAFT
+        is_done_by_step[ChecklistStep.REGISTRATION] = True
+        is_done_by_step[ChecklistStep.SUBMISSION] = operator.status != OperatorStatus.DRAFT
     if operator.has_uploaded_insurance:
-        progress[ChecklistStep.INSURANCE] = await has_valid_insurance(session, operator.id, today)
+        is_done_by_step[ChecklistStep.INSURANCE] = await has_valid_insurance(
+            session, operator.id, today
+        )
     return [
-        ChecklistItem(step=step, is_done=progress[step])
+        ChecklistItem(step=step, is_done=is_done_by_step[step])
         for step in ChecklistStep
-        if step in progress
+        if step in is_done_by_step
     ]

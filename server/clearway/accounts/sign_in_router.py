@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, Request
 
-from clearway.accounts.schemas import CodeRequest, SignIn, VerifyRequest
+from clearway.accounts.schemas import SignIn, SignInCodeRequest, SignInRequest
 from clearway.accounts.service import get_account
 from clearway.auth.client_address import normalize_client_address
 from clearway.auth.codes import redeem_code, send_code
@@ -17,7 +17,7 @@ router = APIRouter(tags=["auth"])
 
 @router.post("/auth/code", status_code=HTTPStatus.NO_CONTENT)
 async def request_code(
-    request: CodeRequest,
+    request: SignInCodeRequest,
     http_request: Request,
     context: ContextDependency,
     session: SessionDependency,
@@ -39,7 +39,7 @@ async def request_code(
 
 @router.post("/auth/verify")
 async def verify_code(
-    request: VerifyRequest,
+    request: SignInRequest,
     context: ContextDependency,
     session: SessionDependency,
     now: NowDependency,

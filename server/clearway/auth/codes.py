@@ -15,8 +15,9 @@ from clearway.auth.models import SignInCodeRow, SignInFailureRow
 from clearway.database import acquire_advisory_lock
 from clearway.errors import DomainError, ErrorCode
 from clearway.gateways.mail import MailError, MailSender
-from clearway.mail.catalogue import Language, MailTemplate, render_mail
+from clearway.mail.catalogue import MailTemplate, render_mail
 from clearway.rate_limits import RateLimit, enforce_rate_limit
+from clearway.translations import Language
 
 CODE_LENGTH = 6
 CODE_LIFETIME_MIN = 10

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlmodel import BigInteger, Field, SQLModel
 
-from clearway.mail.catalogue import Language
+from clearway.translations import Language
 
 
 class UserRow(SQLModel, table=True):

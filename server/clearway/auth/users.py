@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
 from clearway.errors import DomainError, ErrorCode
-from clearway.mail.catalogue import Language
+from clearway.translations import Language
 
 
 async def find_user(session: AsyncSession, email: str) -> UserRow | None:

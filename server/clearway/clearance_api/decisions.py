@@ -10,7 +10,7 @@ from clearway.clearances.enums import ClearanceStatus, LandingCause
 from clearway.clearances.models import ClearanceRow
 from clearway.context import AppContext
 from clearway.errors import DomainError, ErrorCode, NotFoundError
-from clearway.plans.clearance_notices import announce_clearance_status
+from clearway.plans.clearance_notices import publish_clearance_status
 from clearway.plans.clearance_revocation import revoke_open_clearances
 from clearway.plans.decisions import lock_reviewed_operator, require_eligibility
 from clearway.plans.enums import PlanStatus
@@ -38,7 +38,7 @@ async def grant_clearance(
     clearance.valid_until = plan.end
     plan.zone_revision = revision
     await transition_plans(session, list_due_transitions(plan, now), now)
-    await announce_clearance_status(session, [plan], clearance.status, now)
+    await publish_clearance_status(session, [plan], clearance.status, now)
     return plan
 
 
@@ -54,7 +54,7 @@ async def refuse_clearance(
 
     _record_decision(clearance, ClearanceStatus.REFUSED, reviewer, now)
     clearance.reason = reason
-    await announce_clearance_status(session, [plan], clearance.status, now, reason)
+    await publish_clearance_status(session, [plan], clearance.status, now, reason)
     return plan
 
 
@@ -76,7 +76,7 @@ async def revoke_clearance(
         )
     else:
         await revoke_open_clearances(session, [plan], now, revoker_id=reviewer.id, reason=reason)
-        await announce_clearance_status(session, [plan], ClearanceStatus.REVOKED, now, reason)
+        await publish_clearance_status(session, [plan], ClearanceStatus.REVOKED, now, reason)
     return plan
 
 

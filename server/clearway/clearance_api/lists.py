@@ -7,7 +7,7 @@ from sqlmodel import col, select, union
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
-from clearway.clearance_api.schemas import FlightPage, LandingOrderPage, PlanWithPhone
+from clearway.clearance_api.schemas import LandingOrderPage, LiveFlight, LiveFlightPage
 from clearway.clearances.models import ClearanceRow, LandingOrderRow
 from clearway.clearances.repository import IS_PENDING, build_overdue_filter
 from clearway.clearances.serialization import serialize_landing_order
@@ -24,7 +24,7 @@ UNACKNOWLEDGED_FLIGHT_RETENTION = timedelta(hours=1)
 
 async def get_clearance_queue_page(
     session: AsyncSession, serializer: PlanSerializer, query: PageQuery
-) -> FlightPage:
+) -> LiveFlightPage:
     clearances, next_cursor = await fetch_page(
         session,
         select(ClearanceRow).where(IS_PENDING, ~build_overdue_filter(serializer.now)),
@@ -40,7 +40,7 @@ async def get_clearance_queue_page(
 
 async def get_live_flight_page(
     session: AsyncSession, serializer: PlanSerializer, query: PageQuery
-) -> FlightPage:
+) -> LiveFlightPage:
     now = serializer.now
     live_plan_ids = union(
         select(PlanRow.id).where(PlanRow.status == PlanStatus.ACTIVE, PlanRow.end > now),
@@ -80,7 +80,7 @@ async def _build_flight_page(
     serializer: PlanSerializer,
     plans: Sequence[PlanRow],
     next_cursor: str | None,
-) -> FlightPage:
+) -> LiveFlightPage:
     rows = await session.exec(
         select(PlanRow.id, PilotRow.phone)
         .join(PilotRow, col(PilotRow.id) == PlanRow.pilot_id)
@@ -88,7 +88,7 @@ async def _build_flight_page(
     )
     phones_by_plan_id = dict(rows.all())
     items = [
-        PlanWithPhone(**dict(plan), pilot_phone=phones_by_plan_id[plan.id])
+        LiveFlight(**dict(plan), pilot_phone=phones_by_plan_id[plan.id])
         for plan in await serializer.serialize_plans(plans)
     ]
-    return FlightPage(items=items, next_cursor=next_cursor, server_time=serializer.now)
+    return LiveFlightPage(items=items, next_cursor=next_cursor, server_time=serializer.now)

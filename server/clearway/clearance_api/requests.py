@@ -18,11 +18,10 @@ from clearway.clearances.repository import get_latest_clearances
 from clearway.errors import DomainError, ErrorCode, NotFoundError
 from clearway.notifications.enums import NotificationKind
 from clearway.pilots.membership import Member
-from clearway.plans.drafts import lock_owned_plan
 from clearway.plans.enums import PlanStatus
 from clearway.plans.models import PlanRow
 from clearway.plans.review_requests import notify_approvers
-from clearway.plans.schedule import get_clearance_opening_time
+from clearway.plans.schedule import get_clearance_opening_time, lock_owned_plan
 from clearway.plans.transitions import publish_plan_change, require_plan_status
 
 

@@ -6,9 +6,9 @@ from clearway.auth.dependencies import ApproverDependency, UserDependency
 from clearway.clearance_api import decisions, landing, lists, requests
 from clearway.clearance_api.schemas import (
     ClearanceRequest,
-    FlightPage,
     LandingOrderPage,
     LandingOrderRequest,
+    LiveFlightPage,
     ReasonRequest,
 )
 from clearway.clearances.schemas import LandingOrder
@@ -43,7 +43,7 @@ async def list_queued_clearances(
     _reviewer: ApproverDependency,
     session: SessionDependency,
     serializer: SerializerDependency,
-) -> FlightPage:
+) -> LiveFlightPage:
     """List the plans with a pending request, oldest request first."""
     return await lists.get_clearance_queue_page(session, serializer, query)
 
@@ -97,12 +97,12 @@ async def list_live_flights(
     _reviewer: ApproverDependency,
     session: SessionDependency,
     serializer: SerializerDependency,
-) -> FlightPage:
+) -> LiveFlightPage:
     """List by start the active plans, and recent ones with an unacknowledged landing order."""
     return await lists.get_live_flight_page(session, serializer, query)
 
 
-@router.post("/plans/{id}/landing-order")
+@router.post("/plans/{id}/landing-orders")
 async def order_landing(
     id: UUID,
     request: LandingOrderRequest,

@@ -31,9 +31,9 @@ class LandingOrderPage(Page[LandingOrder]):
     pass
 
 
-class PlanWithPhone(Plan):
+class LiveFlight(Plan):
     pilot_phone: str | None
 
 
-class FlightPage(Page[PlanWithPhone]):
+class LiveFlightPage(Page[LiveFlight]):
     server_time: datetime

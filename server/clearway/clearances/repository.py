@@ -3,12 +3,13 @@ from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.clearances.enums import ClearanceStatus
 from clearway.clearances.models import ClearanceRow, LandingOrderRow
+from clearway.database.filters import build_in_filter
 
 RowT = TypeVar("RowT", ClearanceRow, LandingOrderRow)
 
@@ -47,7 +48,7 @@ async def _list_rows(
         return []
     rows = await session.exec(
         select(table)
-        .where(col(table.plan_id) == any_(literal(plan_ids, ARRAY(Uuid))))
+        .where(build_in_filter(col(table.plan_id), plan_ids))
         .order_by(col(table.sequence_number))
         # A row may have been loaded before its plan was locked.
         .execution_options(populate_existing=True)

@@ -12,8 +12,8 @@ from psycopg.conninfo import conninfo_to_dict, make_conninfo
 from sqlmodel import func, select
 
 from clearway.database import get_advisory_lock_key, open_blocking_connection
+from clearway.documents.file_cleanup import FILE_DELETION_LOCK_NAME
 from clearway.documents.models import DocumentRow
-from clearway.documents.service import FILE_DELETION_LOCK_NAME
 
 DUMP_FILE_NAME = "database.dump"
 ARCHIVE_FILE_NAME = "uploads.tar"

@@ -16,5 +16,6 @@ class DocumentContentType(StrEnum):
 
 
 class DocumentAction(StrEnum):
+    EDIT = "edit"
     REPLACE = "replace"
     DELETE = "delete"

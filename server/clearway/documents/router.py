@@ -12,8 +12,10 @@ from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency, TodayDependency
 from clearway.documents import service, uploads
 from clearway.documents.enums import DocumentContentType
+from clearway.documents.file_cleanup import delete_obsolete_files
 from clearway.documents.models import DocumentRow
-from clearway.documents.schemas import Document, DocumentPage, DocumentRequest
+from clearway.documents.schemas import Document, DocumentDetails, DocumentPage, DocumentRequest
+from clearway.documents.serialization import serialize_document, serialize_documents
 from clearway.documents.upload_route import UploadRoute
 from clearway.pagination import PageParameters, fetch_page
 from clearway.pilots.dependencies import MemberDependency, OptionalMemberDependency
@@ -38,7 +40,7 @@ async def list_documents(
         time_column=col(DocumentRow.created_at),
         id_column=col(DocumentRow.id),
     )
-    items = [service.serialize_document(document, member, today) for document in documents]
+    items = await serialize_documents(session, documents, member, today)
     return DocumentPage(items=items, next_cursor=next_cursor)
 
 
@@ -56,8 +58,22 @@ async def save_document(
     file_storage = context.gateways.file_storage
     document = await uploads.save_document(session, file_storage, member, id, request, now)
     await session.commit()
-    await service.delete_obsolete_files(session, file_storage)
-    return service.serialize_document(document, member, today)
+    await delete_obsolete_files(session, file_storage)
+    return await serialize_document(session, document, member, today)
+
+
+@router.put("/documents/{id}/details")
+async def update_document_details(
+    id: UUID,
+    details: DocumentDetails,
+    member: MemberDependency,
+    session: SessionDependency,
+    today: TodayDependency,
+) -> Document:
+    """Change the type, expiry date and pilot, and keep the file."""
+    document = await service.update_details(session, member, id, details)
+    await session.commit()
+    return await serialize_document(session, document, member, today)
 
 
 @router.get("/documents/{id}")
@@ -69,7 +85,7 @@ async def get_document(
     today: TodayDependency,
 ) -> Document:
     document = await service.get_readable_document(session, user, member, id)
-    return service.serialize_document(document, member, today)
+    return await serialize_document(session, document, member, today)
 
 
 @router.get(
@@ -105,4 +121,4 @@ async def delete_document(
     """Also succeeds for a document that is already deleted."""
     await service.delete_document(session, member, id)
     await session.commit()
-    await service.delete_obsolete_files(session, context.gateways.file_storage)
+    await delete_obsolete_files(session, context.gateways.file_storage)

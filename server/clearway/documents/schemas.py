@@ -13,14 +13,17 @@ from clearway.pagination import Page
 from clearway.schemas import ApiModel
 
 
-class DocumentRequest(ApiModel):
-    file: UploadFile = Field(json_schema_extra={"maxLength": MAX_FILE_SIZE_BYTES})
+class DocumentDetails(ApiModel):
     type: DocumentType
     expires_at: Annotated[date | None, BLANK_AS_NONE] = None
     pilot_id: Annotated[UUID | None, BLANK_AS_NONE] = Field(
         default=None,
         description="For `pilotCompetency`, defaults to the document's pilot, then to the caller.",
     )
+
+
+class DocumentRequest(DocumentDetails):
+    file: UploadFile = Field(json_schema_extra={"maxLength": MAX_FILE_SIZE_BYTES})
     file_name: str | None = Field(
         default=None, max_length=MAX_FILE_NAME_LENGTH, description="Overrides the name of `file`."
     )
@@ -30,6 +33,7 @@ class Document(ApiModel):
     id: UUID
     operator_id: UUID
     pilot_id: UUID | None
+    pilot_name: str | None = Field(description="The email address of a pilot without a name.")
     type: DocumentType
     file_name: str
     content_type: DocumentContentType

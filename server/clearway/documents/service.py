@@ -1,26 +1,20 @@
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import col, func, or_, select
+from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from clearway.auth.models import UserRow
-from clearway.database import count_rows, get_advisory_lock_key
-from clearway.documents.enums import DocumentAction, DocumentType
+from clearway.database import count_rows
+from clearway.documents.enums import DocumentType
 from clearway.documents.models import DocumentRow, ObsoleteFileRow
-from clearway.documents.schemas import Document
+from clearway.documents.schemas import DocumentDetails
 from clearway.errors import DomainError, ErrorCode, NotFoundError
-from clearway.expiry import count_days_until_expiry, get_expiry_status
-from clearway.gateways.file_storage import FileStorage
-from clearway.logs import logger
-from clearway.operators.enums import OperatorStatus
 from clearway.operators.models import OperatorRow
-from clearway.operators.service import IS_VISIBLE_TO_APPROVERS
+from clearway.operators.service import IS_VISIBLE_TO_APPROVERS, invalidate_open_review
 from clearway.pilots.membership import Member
-
-# A backup holds this lock exclusively.
-FILE_DELETION_LOCK_NAME = "file_deletion"
+from clearway.pilots.service import get_pilot
 
 
 def select_visible_documents(member: Member) -> SelectOfScalar[DocumentRow]:
@@ -76,10 +70,39 @@ async def has_valid_insurance(session: AsyncSession, operator_id: UUID, on_date:
     return await count_rows(session, statement) > 0
 
 
-def invalidate_open_review(operator: OperatorRow) -> None:
-    """Activation and reinstatement hold only for the documents that the approver saw."""
-    if operator.status != OperatorStatus.ACTIVE:
-        operator.version += 1
+async def resolve_pilot_id(
+    session: AsyncSession, member: Member, document: DocumentRow | None, details: DocumentDetails
+) -> UUID | None:
+    current_pilot_id = None if document is None else document.pilot_id
+    if details.pilot_id is None:
+        if document is not None and document.type == details.type:
+            return current_pilot_id
+        is_personal = details.type == DocumentType.PILOT_COMPETENCY
+        return (current_pilot_id or member.pilot.id) if is_personal else None
+    if details.pilot_id == current_pilot_id:
+        return current_pilot_id
+    return (await get_pilot(session, member, details.pilot_id)).id
+
+
+def record_document_change(operator: OperatorRow, document_type: DocumentType) -> None:
+    if document_type == DocumentType.INSURANCE:
+        operator.has_uploaded_insurance = True
+    invalidate_open_review(operator)
+
+
+async def update_details(
+    session: AsyncSession, member: Member, document_id: UUID, details: DocumentDetails
+) -> DocumentRow:
+    document = await find_writable_document(session, member, document_id)
+    if document is None:
+        raise NotFoundError("document", document_id)
+    require_writable_type(member, details.type)
+    pilot_id = await resolve_pilot_id(session, member, document, details)
+    values = {"type": details.type, "expires_at": details.expires_at, "pilot_id": pilot_id}
+    if document.model_dump(include=set(values)) != values:
+        document.sqlmodel_update(values)
+        record_document_change(member.operator, details.type)
+    return document
 
 
 async def delete_document(session: AsyncSession, member: Member, document_id: UUID) -> None:
@@ -91,35 +114,3 @@ async def delete_document(session: AsyncSession, member: Member, document_id: UU
 async def discard_document(session: AsyncSession, document: DocumentRow) -> None:
     session.add(ObsoleteFileRow(file_ref=document.file_ref))
     await session.delete(document)
-
-
-async def delete_obsolete_files(session: AsyncSession, file_storage: FileStorage) -> None:
-    """Drain the queue and commit. Files stay queued during a backup, or if their deletion fails."""
-    lock_key = get_advisory_lock_key(FILE_DELETION_LOCK_NAME)
-    if not await session.scalar(select(func.pg_try_advisory_xact_lock_shared(lock_key))):
-        await session.commit()
-        return
-    obsolete_files = await session.exec(select(ObsoleteFileRow).with_for_update(skip_locked=True))
-    for obsolete_file in obsolete_files.all():
-        try:
-            await file_storage.delete_file(obsolete_file.file_ref)
-        except OSError as error:
-            logger.error("file_deletion_failed", reason=repr(error))
-        else:
-            await session.delete(obsolete_file)
-    await session.commit()
-
-
-def serialize_document(document: DocumentRow, viewer: Member | None, today: date) -> Document:
-    is_writable = (
-        viewer is not None
-        and viewer.operator.id == document.operator_id
-        and (viewer.is_owner or viewer.pilot.id == document.pilot_id)
-        and document.type in list_writable_types(viewer)
-    )
-    return Document(
-        **document.model_dump(),
-        status=get_expiry_status(document.expires_at, today),
-        days_until_expiry=count_days_until_expiry(document.expires_at, today),
-        available_actions=list(DocumentAction) if is_writable else [],
-    )

@@ -7,19 +7,18 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.database import count_rows
-from clearway.documents.enums import DocumentType
 from clearway.documents.file_inspection import inspect_file
 from clearway.documents.models import DocumentRow, ObsoleteFileRow
 from clearway.documents.schemas import DocumentRequest
 from clearway.documents.service import (
     find_writable_document,
-    invalidate_open_review,
+    record_document_change,
     require_writable_type,
+    resolve_pilot_id,
 )
 from clearway.errors import create_field_error
 from clearway.gateways.file_storage import FileStorage
 from clearway.pilots.membership import Member
-from clearway.pilots.service import get_pilot
 
 MAX_DOCUMENTS_PER_OPERATOR = 200
 
@@ -46,7 +45,7 @@ async def save_document(
     document = await find_writable_document(session, member, document_id)
     require_writable_type(member, request.type)
     await enforce_document_limit(session, member, document_id)
-    pilot_id = await _resolve_pilot_id(session, member, document, request)
+    pilot_id = await resolve_pilot_id(session, member, document, request)
     file_name = request.file_name or request.file.filename or ""
     metadata = await asyncio.to_thread(inspect_file, request.file.file, file_name)
     values = asdict(metadata)
@@ -63,21 +62,5 @@ async def save_document(
     else:
         session.add(ObsoleteFileRow(file_ref=document.file_ref))
         document.sqlmodel_update(values)
-    if request.type == DocumentType.INSURANCE:
-        member.operator.has_uploaded_insurance = True
-    invalidate_open_review(member.operator)
+    record_document_change(member.operator, request.type)
     return document
-
-
-async def _resolve_pilot_id(
-    session: AsyncSession, member: Member, document: DocumentRow | None, request: DocumentRequest
-) -> UUID | None:
-    current_pilot_id = None if document is None else document.pilot_id
-    if request.pilot_id is None:
-        if document is not None and document.type == request.type:
-            return current_pilot_id
-        is_personal = request.type == DocumentType.PILOT_COMPETENCY
-        return (current_pilot_id or member.pilot.id) if is_personal else None
-    if request.pilot_id == current_pilot_id:
-        return current_pilot_id
-    return (await get_pilot(session, member, request.pilot_id)).id

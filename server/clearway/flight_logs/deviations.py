@@ -25,12 +25,12 @@ async def list_deviations(
     session: AsyncSession, operator_id: UUID, flight: FlightLogRequest, plan: PlanRow | None
 ) -> list[Deviation]:
     start, end = flight.actual_start, flight.actual_end
-    results = {
+    flags_by_deviation = {
         Deviation.ABOVE_HEIGHT_LIMIT: flight.max_height_m > MAX_HEIGHT_M,
         Deviation.OPERATOR_SUSPENDED: await _was_suspended(session, operator_id, start),
     }
     if plan is not None:
-        results |= {
+        flags_by_deviation |= {
             Deviation.NOT_APPROVED: not await _was_approved(session, plan, start),
             Deviation.NOT_CLEARED: await _was_clearance_required(session, plan)
             and not await _was_cleared(session, plan, start),
@@ -39,7 +39,7 @@ async def list_deviations(
             Deviation.DIFFERENT_DRONE: plan.drone_id not in (None, flight.drone_id),
             Deviation.DIFFERENT_PILOT: plan.pilot_id not in (None, flight.pilot_id),
         }
-    return [deviation for deviation in Deviation if results.get(deviation)]
+    return [deviation for deviation in Deviation if flags_by_deviation.get(deviation)]
 
 
 async def _was_suspended(session: AsyncSession, operator_id: UUID, time: datetime) -> bool:

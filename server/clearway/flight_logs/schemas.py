@@ -8,10 +8,10 @@ from pydantic_core import PydanticCustomError
 
 from clearway.fields import MULTI_LINE, SINGLE_LINE, UtcTime
 from clearway.flight_logs.enums import Deviation, ExportFormat, FlightLogAction
-from clearway.mail.catalogue import Language
 from clearway.pagination import Page, PageQuery
 from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
 from clearway.schemas import ApiModel
+from clearway.translations import Language
 
 MAX_LOGGED_HEIGHT_M = 10_000
 TIME_ZONE_NAMES = available_timezones()
@@ -45,6 +45,7 @@ class FlightLogRequest(ApiModel):
 
 class FlightLog(ApiModel):
     id: UUID
+    operator_id: UUID
     plan_id: UUID | None
     plan_reference: str | None
     purpose: str = Field(description="Can be empty.")

@@ -15,7 +15,7 @@ from clearway.flight_logs.plan_links import get_loggable_plan, update_linked_pla
 from clearway.flight_logs.schemas import FlightLog, FlightLogRequest
 from clearway.pilots.membership import Member
 from clearway.pilots.models import PilotRow
-from clearway.plans.drafts import get_drone_snapshot
+from clearway.plans.fleet_snapshots import create_pilot_snapshot, get_drone_snapshot
 from clearway.plans.models import PlanRow
 from clearway.plans.snapshots import PilotSnapshot
 
@@ -100,7 +100,4 @@ async def _get_pilot_snapshot(
     is_permitted = member.is_owner or pilot_id == member.pilot.id
     if pilot is None or pilot.operator_id != member.operator.id or not is_permitted:
         raise NotFoundError("pilot", pilot_id)
-    name = pilot.name or pilot.invite_email
-    if not name:
-        return None
-    return PilotSnapshot(name=name, cert_no=pilot.cert_no, cert_expires=pilot.cert_expires)
+    return create_pilot_snapshot(pilot)

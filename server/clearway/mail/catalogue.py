@@ -1,16 +1,10 @@
 """The text of every email. Each language has one TOML file with a table per template."""
 
-import tomllib
 from enum import StrEnum, auto
 from importlib.resources import files
 
 from clearway.gateways.mail import Mail
-
-
-class Language(StrEnum):
-    EN = "en"
-    FR = "fr"
-    DE = "de"
+from clearway.translations import Language, load_catalogue
 
 
 class MailTemplate(StrEnum):
@@ -18,10 +12,7 @@ class MailTemplate(StrEnum):
     INVITATION = auto()
 
 
-CATALOGUE = {
-    language: tomllib.loads((files("clearway.mail") / f"{language}.toml").read_text("utf-8"))
-    for language in Language
-}
+CATALOGUE = load_catalogue(files("clearway.mail"))
 
 
 def render_mail(

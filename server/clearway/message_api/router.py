@@ -6,9 +6,9 @@ from fastapi import APIRouter
 from clearway.auth.dependencies import UserDependency
 from clearway.dependencies import NowDependency, SessionDependency
 from clearway.message_api import service
-from clearway.messages.schemas import Message, MessageRequest
+from clearway.messages.schemas import Message, MessagePage, MessageRequest
 from clearway.messages.serialization import serialize_messages
-from clearway.pagination import Page, PageParameters
+from clearway.pagination import PageParameters
 from clearway.plans.access import get_accessible_plan
 
 router = APIRouter(tags=["messages"])
@@ -17,7 +17,7 @@ router = APIRouter(tags=["messages"])
 @router.get("/plans/{id}/messages")
 async def list_messages(
     id: UUID, query: PageParameters, user: UserDependency, session: SessionDependency
-) -> Page[Message]:
+) -> MessagePage:
     """List the plan's thread, newest first."""
     plan = await get_accessible_plan(session, id, user)
     return await service.list_messages(session, plan, user, query)

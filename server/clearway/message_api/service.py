@@ -9,14 +9,14 @@ from clearway.errors import DomainError, ErrorCode, NotFoundError
 from clearway.live.events import LiveResource, publish_change
 from clearway.messages.models import MessageRow
 from clearway.messages.participants import get_participant
-from clearway.messages.schemas import Message, MessageRequest
+from clearway.messages.schemas import MessagePage, MessageRequest
 from clearway.messages.serialization import serialize_messages
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.inbox import mark_notifications_read
 from clearway.notifications.models import NotificationRow
 from clearway.notifications.rendering import create_excerpt
 from clearway.notifications.service import Notice, notify_users
-from clearway.pagination import Page, PageQuery, fetch_page
+from clearway.pagination import PageQuery, fetch_page
 from clearway.pilots.enums import PilotStatus
 from clearway.pilots.models import PilotRow
 from clearway.plans.access import list_owner_user_ids
@@ -25,7 +25,7 @@ from clearway.plans.models import PlanEventRow, PlanRow
 
 async def list_messages(
     session: AsyncSession, plan: PlanRow, user: UserRow, query: PageQuery
-) -> Page[Message]:
+) -> MessagePage:
     messages, next_cursor = await fetch_page(
         session,
         select(MessageRow).where(MessageRow.plan_id == plan.id),
@@ -34,7 +34,9 @@ async def list_messages(
         id_column=col(MessageRow.id),
         is_descending=True,
     )
-    return Page(items=await serialize_messages(session, messages, user), next_cursor=next_cursor)
+    return MessagePage(
+        items=await serialize_messages(session, messages, user), next_cursor=next_cursor
+    )
 
 
 async def send_message(

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from clearway.fields import MULTI_LINE
+from clearway.pagination import Page
 from clearway.schemas import ApiModel
 
 
@@ -23,3 +24,7 @@ class Message(ApiModel):
     body: str
     sent_at: datetime
     read_at: datetime | None = Field(description="When the other side first read the message.")
+
+
+class MessagePage(Page[Message]):
+    pass

@@ -1,30 +1,30 @@
 """The text of every notification. Each language has one TOML file with a table per template."""
 
-import tomllib
 from datetime import date
 from importlib.resources import files
 
-from clearway.mail.catalogue import Language
 from clearway.notifications.models import NotificationRow
 from clearway.notifications.schemas import Notification
+from clearway.translations import Language, load_catalogue
 
 MAX_EXCERPT_LENGTH = 240
-TEXT_DIRECTORY = files("clearway.notifications") / "texts"
-
-CATALOGUE = {
-    language: tomllib.loads((TEXT_DIRECTORY / f"{language}.toml").read_text("utf-8"))
-    for language in Language
-}
+CATALOGUE = load_catalogue(files("clearway.notifications") / "texts")
 
 
 def render_notification(notification: NotificationRow, language: Language) -> Notification:
     """Insert the parameters into the body only, because the title is also an email header."""
     texts = CATALOGUE[language][notification.template]
+    parameters = _localize_parameters(notification.parameters, language)
     return Notification(
         **notification.model_dump(),
         title=texts["title"],
-        body=texts["body"].format_map(_parse_parameters(notification.parameters)),
+        body=texts["body"].format_map(_parse_parameters(parameters)),
     )
+
+
+def _localize_parameters(parameters: dict[str, str], language: Language) -> dict[str, str]:
+    """In French, for example, a parameter `fr:zone_name` replaces `zone_name`."""
+    return {name: parameters.get(f"{language}:{name}", value) for name, value in parameters.items()}
 
 
 def _parse_parameters(parameters: dict[str, str]) -> dict[str, str | date]:

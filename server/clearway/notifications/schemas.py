@@ -12,6 +12,7 @@ from clearway.schemas import ApiModel
 
 class Notification(ApiModel):
     id: UUID
+    user_id: UUID
     kind: NotificationKind
     target_type: NotificationTargetType
     target_id: str

@@ -6,13 +6,13 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, any_, literal
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow, UserSessionRow
 from clearway.database.broadcasts import publish_broadcasts, split_ids
 from clearway.database.bulk_writes import ColumnValues, insert_rows
+from clearway.database.filters import build_in_filter
 from clearway.notifications.enums import DeliveryChannel, NotificationKind, NotificationTargetType
 from clearway.notifications.models import DeliveryRow, NotificationRow, PushTokenRow
 from clearway.notifications.schemas import NotificationBroadcast
@@ -68,7 +68,7 @@ async def _lock_recipients(session: AsyncSession, user_ids: set[UUID]) -> dict[U
         .select_from(UserRow)
         .outerjoin(UserSessionRow)
         .outerjoin(PushTokenRow)
-        .where(col(UserRow.id) == any_(literal(list(user_ids), ARRAY(Uuid))))
+        .where(build_in_filter(col(UserRow.id), user_ids))
         .with_for_update(of=UserRow, read=True, key_share=True)
     )
     push_session_ids: dict[UUID, list[UUID]] = defaultdict(list)

@@ -41,5 +41,6 @@ class Operator(ApiModel):
     country: str
     status: OperatorStatus
     status_reason: str | None = Field(description="Why it was returned to draft or suspended.")
+    owner_user_id: UUID | None = Field(description="Null once the owner's account is deleted.")
     version: int
     submitted_at: datetime | None

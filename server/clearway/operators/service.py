@@ -44,6 +44,12 @@ def submit_operator(operator: OperatorRow, now: datetime) -> None:
     operator.version += 1
 
 
+def invalidate_open_review(operator: OperatorRow) -> None:
+    """Activation and reinstatement hold only for the documents that the approver saw."""
+    if operator.status != OperatorStatus.ACTIVE:
+        operator.version += 1
+
+
 async def anonymize_operator(session: AsyncSession, operator: OperatorRow, now: datetime) -> None:
     operator.legal_name = ""
     operator.registration_no = ""

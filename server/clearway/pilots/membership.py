@@ -47,6 +47,19 @@ async def is_own_operator(session: AsyncSession, user: UserRow, operator: Operat
     return member is not None and member.operator.id == operator.id
 
 
+async def require_non_member(
+    session: AsyncSession, reviewer: UserRow, operator: OperatorRow
+) -> None:
+    if await is_own_operator(session, reviewer, operator):
+        raise DomainError(ErrorCode.OWN_OPERATOR, f"reviewer belongs to operator_id={operator.id}")
+
+
+async def lock_related_operators(session: AsyncSession, user: UserRow) -> None:
+    """Lock every operator that has a pilot record for `user`, in any status."""
+    statement = select(PilotRow.operator_id).where(PilotRow.invite_email == user.email)
+    await lock_operators(session, *await session.exec(statement))
+
+
 def require_member(member: Member | None) -> Member:
     if member is None:
         raise DomainError(ErrorCode.REGISTRATION_REQUIRED, "user belongs to no operator")

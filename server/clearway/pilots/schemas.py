@@ -55,9 +55,16 @@ class Certificate(ApiModel):
     cert_days_until_expiry: int | None = Field(description="0 on the last valid day.")
 
 
+class PilotContact(Certificate):
+    email: str
+    name: str | None
+    phone: str | None
+
+
 class Pilot(Certificate):
     id: UUID
     operator_id: UUID
+    user_id: UUID | None = Field(description="Null until the invitation is accepted.")
     invite_email: str
     name: str | None
     phone: str | None

@@ -9,7 +9,7 @@ from clearway.expiry import count_days_until_expiry
 from clearway.pilots.enums import PilotAction, PilotStatus
 from clearway.pilots.membership import Member
 from clearway.pilots.models import DroneAssignmentRow, PilotRow
-from clearway.pilots.schemas import Certificate, Pilot
+from clearway.pilots.schemas import Certificate, Pilot, PilotContact
 from clearway.pilots.service import get_certificate_status
 
 
@@ -26,7 +26,7 @@ async def serialize_pilots(
         drone_ids_by_pilot_id[assignment.pilot_id].append(assignment.drone_id)
     return [
         Pilot(
-            **pilot.model_dump() | dict(serialize_certificate(pilot, today)),
+            **pilot.model_dump() | dict(_serialize_certificate(pilot, today)),
             is_owner=pilot.user_id == viewer.operator.owner_user_id,
             drone_ids=drone_ids_by_pilot_id[pilot.id],
             available_actions=_list_actions(pilot, viewer),
@@ -41,7 +41,16 @@ async def serialize_pilot(
     return (await serialize_pilots(session, [pilot], viewer, today))[0]
 
 
-def serialize_certificate(pilot: PilotRow, today: date) -> Certificate:
+def serialize_contact(pilot: PilotRow, today: date) -> PilotContact:
+    return PilotContact(
+        email=pilot.invite_email,
+        name=pilot.name,
+        phone=pilot.phone,
+        **dict(_serialize_certificate(pilot, today)),
+    )
+
+
+def _serialize_certificate(pilot: PilotRow, today: date) -> Certificate:
     return Certificate(
         cert_no=pilot.cert_no,
         cert_expires=pilot.cert_expires,

@@ -5,6 +5,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
+from clearway.database import count_rows
 from clearway.errors import DomainError, ErrorCode, NotFoundError
 from clearway.expiry import ExpiryStatus, get_expiry_status
 from clearway.pilots.enums import PilotStatus
@@ -26,6 +27,13 @@ async def get_pilot(session: AsyncSession, member: Member, pilot_id: UUID) -> Pi
     if pilot is None:
         raise NotFoundError("pilot", pilot_id)
     return pilot
+
+
+async def count_other_pilots(session: AsyncSession, owner: Member) -> int:
+    statement = select_visible_pilots(owner).where(
+        PilotRow.id != owner.pilot.id, PilotRow.status != PilotStatus.REMOVED
+    )
+    return await count_rows(session, statement)
 
 
 def get_certificate_status(pilot: PilotRow, today: date) -> ExpiryStatus | None:

@@ -6,16 +6,16 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.documents.models import DocumentRow
-from clearway.documents.service import serialize_document
+from clearway.documents.serialization import serialize_documents
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import serialize_operator
 from clearway.pilots.membership import is_own_operator
 from clearway.pilots.models import PilotRow
+from clearway.pilots.serialization import serialize_contact
 from clearway.plan_api.schemas import PlanReview
 from clearway.plan_api.serialization import PlanSerializer
 from clearway.plans.models import PlanRow
 from clearway.plans.overlaps import get_overlaps_by_plan_id
-from clearway.reviews.service import serialize_contact
 
 
 async def build_review(
@@ -36,7 +36,7 @@ async def build_review(
         plan=await serializer.serialize_detail(plan),
         operator=serialize_operator(operator),
         pilot=serialize_contact(pilot, today),
-        documents=[serialize_document(document, None, today) for document in documents],
+        documents=await serialize_documents(session, documents.all(), None, today),
         overlapping_plans=await serializer.serialize_plans(overlaps_by_plan_id[plan.id]),
         is_own_operator=await is_own_operator(session, serializer.viewer, operator),
     )

@@ -13,6 +13,7 @@ from clearway.fields import BLANK_AS_NONE, OptionalName, UtcTime
 from clearway.messages.schemas import Message
 from clearway.operators.schemas import Operator
 from clearway.pagination import Page, PageQuery
+from clearway.pilots.schemas import PilotContact
 from clearway.plans.enums import (
     PlanAction,
     PlanActor,
@@ -22,12 +23,14 @@ from clearway.plans.enums import (
     SubmissionBlocker,
 )
 from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
-from clearway.reviews.schemas import MAX_VERSION, OwnerContact, Reason
+from clearway.reviews.schemas import Reason
 from clearway.schemas import ApiModel
+from clearway.versions import ExpectedVersion
 
 
 class Plan(ApiModel):
     id: UUID
+    operator_id: UUID
     reference: str = Field(description="A short identifier to read out, such as `7K4-Q2M`.")
     version: int
     status: PlanStatus
@@ -126,17 +129,17 @@ class PlanReview(ApiModel):
 
     plan: PlanDetail
     operator: Operator
-    pilot: OwnerContact
+    pilot: PilotContact
     documents: list[Document] = Field(description="The operator's and the pilot's.")
     overlapping_plans: list[Plan]
     is_own_operator: bool = Field(description="The approver belongs to it and cannot decide.")
 
 
 class ApprovalRequest(ApiModel):
-    expected_version: int = Field(ge=1, le=MAX_VERSION)
+    expected_version: ExpectedVersion
     conditions: Annotated[Reason | None, BLANK_AS_NONE] = None
 
 
 class RejectionRequest(ApiModel):
-    expected_version: int = Field(ge=1, le=MAX_VERSION)
+    expected_version: ExpectedVersion
     reason: Reason

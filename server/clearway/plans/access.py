@@ -4,11 +4,12 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
+from sqlalchemy import ColumnElement
 from sqlmodel import col, false, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
+from clearway.database.filters import build_in_filter
 from clearway.errors import NotFoundError
 from clearway.operators.models import OperatorRow
 from clearway.pilots.enums import PilotStatus
@@ -21,8 +22,7 @@ WAS_SUBMITTED = col(PlanRow.submitted_at).is_not(None)
 
 
 def build_id_filter(plan_ids: list[UUID]) -> ColumnElement[bool]:
-    # One array parameter, because a statement takes at most 65,535 parameters.
-    return col(PlanRow.id) == any_(literal(plan_ids, ARRAY(Uuid)))
+    return build_in_filter(col(PlanRow.id), plan_ids)
 
 
 def build_ownership_filter(member: Member | None) -> ColumnElement[bool]:

@@ -7,11 +7,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.clearances.enums import LandingCause
 from clearway.pilots.membership import Member
-from clearway.plans.drafts import lock_owned_plan
 from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.landing_orders import LandingTarget, issue_landing_orders
 from clearway.plans.models import PlanRow
-from clearway.plans.schedule import lock_plans
+from clearway.plans.schedule import lock_owned_plan, lock_plans
 from clearway.plans.transitions import (
     CANCELLABLE_STATUSES,
     IS_UNFINISHED,

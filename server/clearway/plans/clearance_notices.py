@@ -11,7 +11,7 @@ from clearway.plans.models import PlanRow
 from clearway.plans.transitions import publish_plan_changes
 
 
-async def announce_clearance_status(
+async def publish_clearance_status(
     session: AsyncSession,
     plans: Sequence[PlanRow],
     status: ClearanceStatus,

@@ -10,10 +10,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
 from clearway.context import AppContext
-from clearway.errors import DomainError, ErrorCode
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import lock_operators
-from clearway.pilots.membership import is_own_operator
+from clearway.pilots.membership import require_non_member
 from clearway.plans.access import WAS_SUBMITTED, get_plan
 from clearway.plans.airspace import check_flight
 from clearway.plans.blockers import list_approval_blockers, require_no_blockers
@@ -21,6 +20,7 @@ from clearway.plans.enums import PlanActor, PlanStatus
 from clearway.plans.models import PlanEventRow, PlanRow
 from clearway.plans.schedule import lock_plan
 from clearway.plans.transitions import Transition, require_plan_status, transition_plans
+from clearway.versions import require_version
 from clearway.zones.revisions import lock_current_revision
 
 
@@ -40,11 +40,7 @@ async def decide_plan(
     plan = await lock_plan(session, plan_id, now)
     if await _is_recorded(session, plan, decision):
         return plan
-    if plan.version != decision.expected_version:
-        raise DomainError(
-            ErrorCode.VERSION_CONFLICT,
-            f"plan has version={plan.version}, expected {decision.expected_version}",
-        )
+    require_version("plan", plan.version, decision.expected_version)
     require_plan_status(plan, PlanStatus.SUBMITTED)
 
     if decision.status == PlanStatus.APPROVED:
@@ -69,8 +65,7 @@ async def lock_reviewed_operator(
     operator_id = (await get_plan(session, plan_id, WAS_SUBMITTED)).operator_id
     await lock_operators(session, operator_id)
     operator = await session.get_one(OperatorRow, operator_id)
-    if await is_own_operator(session, reviewer, operator):
-        raise DomainError(ErrorCode.OWN_OPERATOR, f"reviewer belongs to operator_id={operator_id}")
+    await require_non_member(session, reviewer, operator)
     return operator
 
 

@@ -1,28 +1,25 @@
 import secrets
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.flight_window import validate_flight_window
 from clearway.database import count_rows
-from clearway.drones.models import DroneRow
-from clearway.errors import NotFoundError
 from clearway.live.events import LiveResource, publish_change
 from clearway.pilots.membership import Member
 from clearway.pilots.service import get_pilot
-from clearway.plans.access import build_ownership_filter, list_owner_user_ids
+from clearway.plans.access import list_owner_user_ids
 from clearway.plans.enums import PlanStatus
+from clearway.plans.fleet_snapshots import create_pilot_snapshot, get_drone_snapshot
 from clearway.plans.models import PlanRow
-from clearway.plans.schedule import lock_plans
+from clearway.plans.schedule import lock_owned_plan
 from clearway.plans.schemas import PlanRequest
-from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
 
 # Omits 0, 1, I, L and O, which are easily confused.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-MIN_DRAFT_START = datetime(2000, 1, 1, tzinfo=UTC)
 
 
 async def save_draft(
@@ -37,46 +34,24 @@ async def save_draft(
     return plan
 
 
-async def lock_owned_plan(
-    session: AsyncSession, member: Member, plan_id: UUID, now: datetime
-) -> PlanRow:
-    condition = (col(PlanRow.id) == plan_id) & build_ownership_filter(member)
-    plans = await lock_plans(session, condition, now)
-    if not plans:
-        raise NotFoundError("plan", plan_id)
-    return plans[0]
-
-
 async def validate_draft(
     session: AsyncSession, member: Member, request: PlanRequest, now: datetime
 ) -> dict[str, Any]:
     """Return the column values for `request`, whose times may be in the past."""
-    reference_time = max(MIN_DRAFT_START, min(now, request.start))
-    validate_flight_window(request.start, request.end, now=reference_time)
+    validate_flight_window(request.start, request.end, now=min(now, request.start))
     west, south, east, north = request.area.create_shape().bounds
     drone = (
         await get_drone_snapshot(session, member, request.drone_id) if request.drone_id else None
     )
+    pilot = await get_pilot(session, member, request.pilot_id) if request.pilot_id else None
     return dict(request) | {
-        "start": request.start.astimezone(UTC),
-        "end": request.end.astimezone(UTC),
         "west": west,
         "south": south,
         "east": east,
         "north": north,
         "drone": drone,
-        "pilot": await _get_pilot_snapshot(session, member, request.pilot_id),
+        "pilot": create_pilot_snapshot(pilot) if pilot else None,
     }
-
-
-async def get_drone_snapshot(
-    session: AsyncSession, member: Member, drone_id: UUID
-) -> DroneSnapshot:
-    """Accepts an archived or reassigned drone, which blocks only a submission."""
-    drone = await session.get(DroneRow, drone_id)
-    if drone is None or drone.operator_id != member.operator.id:
-        raise NotFoundError("drone", drone_id)
-    return DroneSnapshot(**drone.model_dump())
 
 
 async def _create_draft(
@@ -108,19 +83,6 @@ async def _update_draft(
         plan.updated_at = now
         owner_ids = previous_owner_ids | await list_owner_user_ids(session, plan)
         await publish_change(session, LiveResource.PLANS, plan.id, user_ids=owner_ids)
-
-
-async def _get_pilot_snapshot(
-    session: AsyncSession, member: Member, pilot_id: UUID | None
-) -> PilotSnapshot | None:
-    if pilot_id is None:
-        return None
-    pilot = await get_pilot(session, member, pilot_id)
-    return PilotSnapshot(
-        name=pilot.name or pilot.invite_email,
-        cert_no=pilot.cert_no,
-        cert_expires=pilot.cert_expires,
-    )
 
 
 async def _generate_reference(session: AsyncSession) -> str:

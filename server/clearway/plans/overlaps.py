@@ -23,24 +23,24 @@ async def get_overlaps_by_plan_id(
     session: AsyncSession, plans: Sequence[PlanRow]
 ) -> defaultdict[UUID, list[PlanRow]]:
     areas_by_plan_id = {plan.id: plan.area for plan in plans}
-    other = aliased(PlanRow)
+    other_plan = aliased(PlanRow)
     candidates = await session.exec(
-        select(PlanRow.id, other)
+        select(PlanRow.id, other_plan)
         .select_from(PlanRow)
-        .join(other, col(other.id) != PlanRow.id)
+        .join(other_plan, col(other_plan.id) != PlanRow.id)
         .where(
             build_id_filter(list(areas_by_plan_id)),
-            col(other.status).in_(OPEN_STATUSES),
+            col(other_plan.status).in_(OPEN_STATUSES),
             # Implied by the next two conditions, but it bounds the index scan.
-            col(other.start) > col(PlanRow.start) - MAX_FLIGHT_DURATION,
-            other.start < PlanRow.end,
-            other.end > PlanRow.start,
-            other.west <= PlanRow.east,
-            other.east >= PlanRow.west,
-            other.south <= PlanRow.north,
-            other.north >= PlanRow.south,
+            col(other_plan.start) > col(PlanRow.start) - MAX_FLIGHT_DURATION,
+            other_plan.start < PlanRow.end,
+            other_plan.end > PlanRow.start,
+            other_plan.west <= PlanRow.east,
+            other_plan.east >= PlanRow.west,
+            other_plan.south <= PlanRow.north,
+            other_plan.north >= PlanRow.south,
         )
-        .order_by(col(other.start), col(other.id))
+        .order_by(col(other_plan.start), col(other_plan.id))
     )
     overlaps_by_plan_id: defaultdict[UUID, list[PlanRow]] = defaultdict(list)
     for plan_id, candidate in candidates:

@@ -9,7 +9,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, select, union
+from sqlmodel import and_, col, select, union
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.clearances.enums import ClearanceStatus
@@ -19,7 +19,9 @@ from clearway.clearances.repository import build_overdue_filter, get_latest_clea
 from clearway.database import Database, add_row_lock
 from clearway.errors import NotFoundError
 from clearway.gateways.clock import Clock
-from clearway.plans.clearance_notices import announce_clearance_status
+from clearway.pilots.membership import Member
+from clearway.plans.access import build_ownership_filter
+from clearway.plans.clearance_notices import publish_clearance_status
 from clearway.plans.enums import PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanRow
 from clearway.plans.transitions import OPEN_STATUSES, Transition, transition_plans
@@ -39,11 +41,19 @@ async def advance_plans(database: Database, clock: Clock) -> None:
         await session.commit()
 
 
-async def lock_plan(session: AsyncSession, plan_id: UUID, now: datetime) -> PlanRow:
-    plans = await lock_plans(session, col(PlanRow.id) == plan_id, now)
+async def lock_plan(
+    session: AsyncSession, plan_id: UUID, now: datetime, *conditions: ColumnElement[bool]
+) -> PlanRow:
+    plans = await lock_plans(session, and_(col(PlanRow.id) == plan_id, *conditions), now)
     if not plans:
         raise NotFoundError("plan", plan_id)
     return plans[0]
+
+
+async def lock_owned_plan(
+    session: AsyncSession, member: Member, plan_id: UUID, now: datetime
+) -> PlanRow:
+    return await lock_plan(session, plan_id, now, build_ownership_filter(member))
 
 
 async def lock_plans(
@@ -94,4 +104,4 @@ async def _expire_clearances(
         if clearance.is_overdue(now):
             clearance.status = ClearanceStatus.EXPIRED
             affected_plans.append(plans_by_id[plan_id])
-    await announce_clearance_status(session, affected_plans, ClearanceStatus.EXPIRED, now)
+    await publish_clearance_status(session, affected_plans, ClearanceStatus.EXPIRED, now)

@@ -16,10 +16,11 @@ from clearway.plans.airspace import (
     set_plan_zones,
 )
 from clearway.plans.blockers import list_submission_blockers, require_no_blockers
-from clearway.plans.drafts import lock_owned_plan, save_draft
+from clearway.plans.drafts import save_draft
 from clearway.plans.enums import PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanRow
 from clearway.plans.review_requests import notify_approvers
+from clearway.plans.schedule import lock_owned_plan
 from clearway.plans.schemas import PlanRequest
 from clearway.plans.transitions import Transition, require_plan_status, transition_plans
 from clearway.zones.models import ZoneRow

@@ -8,7 +8,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
-from clearway.errors import DomainError, ErrorCode, NotFoundError, create_field_error
+from clearway.errors import NotFoundError, create_field_error
 from clearway.live.events import LiveResource, publish_change
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
@@ -21,12 +21,13 @@ from clearway.operators.service import (
     require_operator_status,
 )
 from clearway.pilots.enums import PilotStatus
-from clearway.pilots.membership import is_own_operator
+from clearway.pilots.membership import require_non_member
 from clearway.pilots.models import PilotRow
 from clearway.plans.cancellation import cancel_matching_plans
 from clearway.plans.enums import PlanStatusReason
 from clearway.plans.models import PlanRow
-from clearway.reviews.schemas import DecisionRequest
+from clearway.reviews.schemas import OperatorDecisionRequest
+from clearway.versions import require_version
 
 
 @dataclass(frozen=True)
@@ -69,7 +70,7 @@ async def decide_operator(
     *,
     operator_id: UUID,
     action: ReviewAction,
-    request: DecisionRequest,
+    request: OperatorDecisionRequest,
     reviewer: UserRow,
     now: datetime,
 ) -> OperatorRow:
@@ -90,13 +91,8 @@ async def decide_operator(
         return await session.get_one(OperatorRow, operator_id)
 
     operator = await get_reviewable_operator(session, operator_id)
-    if await is_own_operator(session, reviewer, operator):
-        raise DomainError(ErrorCode.OWN_OPERATOR, f"reviewer belongs to operator_id={operator_id}")
-    if operator.version != request.expected_version:
-        raise DomainError(
-            ErrorCode.VERSION_CONFLICT,
-            f"operator has version={operator.version}, expected {request.expected_version}",
-        )
+    await require_non_member(session, reviewer, operator)
+    require_version("operator", operator.version, request.expected_version)
     require_operator_status(operator, transition.source)
     if transition.target == OperatorStatus.ACTIVE:
         await require_available_number(session, operator)
@@ -109,7 +105,7 @@ async def decide_operator(
         await cancel_matching_plans(
             session, is_in_operator, PlanStatusReason.OPERATOR_SUSPENDED, now
         )
-    await _announce_decision(session, operator, transition.template, now)
+    await _publish_decision(session, operator, transition.template, now)
     return operator
 
 
@@ -123,7 +119,7 @@ async def _is_latest_decision(session: AsyncSession, decision: OperatorDecisionR
     return (await session.exec(statement)).first() is not None
 
 
-async def _announce_decision(
+async def _publish_decision(
     session: AsyncSession, operator: OperatorRow, template: str, now: datetime
 ) -> None:
     member_statement = (

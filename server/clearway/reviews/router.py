@@ -9,7 +9,12 @@ from clearway.dependencies import NowDependency, SessionDependency, TodayDepende
 from clearway.operators.enums import ReviewAction
 from clearway.reviews import service
 from clearway.reviews.decisions import decide_operator, get_reviewable_operator
-from clearway.reviews.schemas import DecisionRequest, OperatorDetail, OperatorPage, OperatorQuery
+from clearway.reviews.schemas import (
+    OperatorDecisionRequest,
+    OperatorDetail,
+    OperatorPage,
+    OperatorQuery,
+)
 
 router = APIRouter(tags=["reviews"])
 
@@ -19,7 +24,7 @@ class DecisionHandler:
     """The parameters and the steps that the four decision routes share."""
 
     id: UUID
-    request: DecisionRequest
+    request: OperatorDecisionRequest
     reviewer: ApproverDependency
     session: SessionDependency
     now: NowDependency

@@ -7,10 +7,9 @@ from clearway.fields import BLANK_AS_NONE, MULTI_LINE, OptionalName
 from clearway.operators.enums import OperatorStatus, ReviewAction
 from clearway.operators.schemas import Operator
 from clearway.pagination import Page, PageQuery
-from clearway.pilots.schemas import Certificate
+from clearway.pilots.schemas import PilotContact
 from clearway.schemas import ApiModel
-
-MAX_VERSION = 2**31 - 1
+from clearway.versions import ExpectedVersion
 
 Reason = Annotated[str, Field(min_length=1, max_length=1000), MULTI_LINE]
 
@@ -22,21 +21,15 @@ class OperatorQuery(PageQuery):
     )
 
 
-class DecisionRequest(ApiModel):
-    expected_version: int = Field(ge=1, le=MAX_VERSION)
+class OperatorDecisionRequest(ApiModel):
+    expected_version: ExpectedVersion
     reason: Annotated[Reason | None, BLANK_AS_NONE] = Field(
         default=None, description="Required to return or suspend; the owner reads it."
     )
 
 
-class OwnerContact(Certificate):
-    email: str
-    name: str | None
-    phone: str | None
-
-
 class OperatorDetail(Operator):
-    owner: OwnerContact
+    owner: PilotContact
     documents: list[Document]
     duplicates: list[Operator] = Field(
         description="Other operators with the same registration number, without drafts."

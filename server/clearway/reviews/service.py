@@ -7,16 +7,16 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
 from clearway.documents.models import DocumentRow
-from clearway.documents.service import serialize_document
+from clearway.documents.serialization import serialize_documents
 from clearway.operators.duplicates import list_duplicates
 from clearway.operators.models import OperatorRow
 from clearway.operators.service import IS_VISIBLE_TO_APPROVERS, serialize_operator
 from clearway.pagination import fetch_page
 from clearway.pilots.membership import is_own_operator
 from clearway.pilots.models import PilotRow
-from clearway.pilots.serialization import serialize_certificate
+from clearway.pilots.serialization import serialize_contact
 from clearway.reviews.decisions import TRANSITIONS
-from clearway.reviews.schemas import OperatorDetail, OperatorPage, OperatorQuery, OwnerContact
+from clearway.reviews.schemas import OperatorDetail, OperatorPage, OperatorQuery
 
 
 async def list_operators(session: AsyncSession, query: OperatorQuery) -> OperatorPage:
@@ -54,17 +54,8 @@ async def get_operator_detail(
     return OperatorDetail(
         **operator.model_dump(),
         owner=serialize_contact(owner, today),
-        documents=[serialize_document(document, None, today) for document in documents],
+        documents=await serialize_documents(session, documents.all(), None, today),
         duplicates=list(map(serialize_operator, await list_duplicates(session, operator))),
         is_own_operator=is_own,
         available_actions=[] if is_own else actions,
-    )
-
-
-def serialize_contact(pilot: PilotRow, today: date) -> OwnerContact:
-    return OwnerContact(
-        email=pilot.invite_email,
-        name=pilot.name,
-        phone=pilot.phone,
-        **dict(serialize_certificate(pilot, today)),
     )

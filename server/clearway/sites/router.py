@@ -1,13 +1,12 @@
 from http import HTTPStatus
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 from sqlmodel import col
 
 from clearway.auth.dependencies import UserDependency
 from clearway.dependencies import NowDependency, SessionDependency
-from clearway.pagination import PageQuery, fetch_page
+from clearway.pagination import PageParameters, fetch_page
 from clearway.sites import service
 from clearway.sites.models import SiteRow
 from clearway.sites.schemas import Site, SitePage, SiteRequest
@@ -17,7 +16,7 @@ router = APIRouter(tags=["sites"])
 
 @router.get("/sites")
 async def list_sites(
-    query: Annotated[PageQuery, Query()], user: UserDependency, session: SessionDependency
+    query: PageParameters, user: UserDependency, session: SessionDependency
 ) -> SitePage:
     statement = service.select_sites(user.id)
     sites, next_cursor = await fetch_page(

@@ -1,11 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import delete, func, select
+from sqlmodel import delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from clearway.database import count_rows, get_advisory_lock_key
+from clearway.database import count_rows
 from clearway.errors import DomainError, ErrorCode
 from clearway.sites.models import SiteRow
 from clearway.sites.schemas import Site, SiteRequest
@@ -20,9 +20,7 @@ def select_sites(user_id: UUID) -> SelectOfScalar[SiteRow]:
 async def save_site(
     session: AsyncSession, user_id: UUID, site_id: UUID, request: SiteRequest, now: datetime
 ) -> SiteRow:
-    # Serializes a user's saves, so that concurrent requests cannot exceed MAX_SITE_COUNT.
-    lock_key = get_advisory_lock_key(f"sites:{user_id}")
-    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    """The caller holds the user's row lock, so concurrent saves cannot exceed MAX_SITE_COUNT."""
     west, south, east, north = request.area.create_shape().bounds
     values = dict(request, west=west, south=south, east=east, north=north)
     if site := await session.get(SiteRow, (user_id, site_id)):

@@ -9,12 +9,12 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.airspace import Airspace, check_airspace
 from clearway.database import count_rows
+from clearway.database.filters import build_in_filter
 from clearway.notifications.enums import NotificationTargetType
 from clearway.notifications.zone_alerts import AlertSubject, ZoneAlert
 from clearway.sites.models import SiteRow
@@ -68,7 +68,7 @@ async def _list_candidate_sites(session: AsyncSession, airspace: Airspace) -> Se
     site_ids = [
         site_id for site_id, site_bounds in rows if airspace.has_candidate_volume(site_bounds)
     ]
-    is_candidate = col(SiteRow.id) == any_(literal(site_ids, ARRAY(Uuid)))
+    is_candidate = build_in_filter(col(SiteRow.id), site_ids)
     return (await session.exec(select(SiteRow).where(is_candidate).order_by(SiteRow.name))).all()
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from clearway.auth.models import UserRow
 from clearway.database.bulk_writes import flush_rows, insert_rows
-from clearway.mail.catalogue import Language
+from clearway.translations import Language
 from tests.support.clock import NOW
 
 

@@ -116,7 +116,12 @@ async def test_download_headers_escape_file_name(owner):
     headers = (await owner.get(f"/documents/{document_id}/file")).headers
 
     assert headers["Content-Disposition"] == "attachment; filename*=UTF-8''%C3%A9%22.html.pdf"
-    assert headers["X-Content-Type-Options"] == "nosniff"
+
+
+async def test_download_disables_content_sniffing(owner):
+    response = await owner.get(f"/documents/{await owner.create_document()}/file")
+
+    assert response.headers["X-Content-Type-Options"] == "nosniff"
 
 
 @pytest.mark.parametrize(

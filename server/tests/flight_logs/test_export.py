@@ -10,7 +10,7 @@ from clearway.flight_logs.export import report, rows
 from clearway.flight_logs.export.catalogue import CATALOGUE
 from clearway.flight_logs.export.csv_file import escape_cell
 from clearway.gateways.file_storage import StorageError
-from clearway.mail.catalogue import Language
+from clearway.translations import Language
 from tests.support.flight_log_requests import create_log, export_logs
 from tests.support.responses import list_field_errors
 

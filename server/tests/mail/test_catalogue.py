@@ -2,7 +2,8 @@ import re
 
 import pytest
 
-from clearway.mail.catalogue import CATALOGUE, Language, MailTemplate
+from clearway.mail.catalogue import CATALOGUE, MailTemplate
+from clearway.translations import Language
 
 
 def list_placeholders(language, template):

@@ -78,7 +78,7 @@ async def _create_flight_records(admin, approver):
         "PUT /plans/{id}": create_id(),
         "POST /plans/{id}/submit": create_id(),
         "POST /plans/{id}/clearance": (await create_current_plan(category="specific"))["id"],
-        "POST /plans/{id}/landing-order": (await create_current_plan())["id"],
+        "POST /plans/{id}/landing-orders": (await create_current_plan())["id"],
         "clearances": (await create_clearance())["clearance"]["id"],
         "POST /clearances/{id}/revoke": cleared_plan["clearance"]["id"],
         "landing-orders": ordered_plan["landingOrder"]["id"],

@@ -1,7 +1,7 @@
 import pytest
 
-from clearway.mail.catalogue import Language
 from clearway.notifications.rendering import CATALOGUE
+from clearway.translations import Language
 
 
 @pytest.mark.parametrize("language", Language)

@@ -1,9 +1,9 @@
 import pytest
 
-from clearway.mail.catalogue import Language
 from clearway.notifications.rendering import CATALOGUE
 from clearway.plans.enums import PlanStatusReason
 from clearway.plans.transitions import SOURCE_STATUSES_BY_TARGET
+from clearway.translations import Language
 from tests.support.factories import create_circle
 from tests.support.plan_requests import list_notification_titles, submit_plan
 

@@ -31,7 +31,7 @@ async def decide_clearance(approver, plan, action="grant"):
 
 async def order_landing(approver, plan, order_id=None, **overrides):
     body = {"id": order_id or create_id(), **REASON} | overrides
-    return await approver.post(f"/plans/{plan['id']}/landing-order", json=body)
+    return await approver.post(f"/plans/{plan['id']}/landing-orders", json=body)
 
 
 async def acknowledge_order(user, order_id):

@@ -86,6 +86,7 @@ ROUTE_CASES = {
     "GET /documents/{id}": RouteCase(MEMBER_OR_APPROVER),
     "GET /documents/{id}/file": RouteCase(MEMBER_OR_APPROVER),
     "PUT /documents/{id}": RouteCase(OWNER, {"data": {"type": "other"}, "files": {"file": PDF}}),
+    "PUT /documents/{id}/details": RouteCase(OWNER, {"json": {"type": "other"}}),
     "DELETE /documents/{id}": RouteCase(OWNER._replace(org_admin=204)),
     "GET /drones": RouteCase(SIGNED_IN),
     "GET /drones/{id}": RouteCase(MEMBER),
@@ -160,7 +161,7 @@ FLIGHT_ROUTE_CASES = {
     "POST /clearances/{id}/refuse": RouteCase(APPROVER, {"json": REASON}),
     # The approver is authorized for these two, but the clearance is not granted.
     "POST /clearances/{id}/revoke": RouteCase(APPROVER._replace(approver=409), {"json": REASON}),
-    "POST /plans/{id}/landing-order": RouteCase(
+    "POST /plans/{id}/landing-orders": RouteCase(
         APPROVER._replace(approver=409), {"json": {"id": create_id(), **REASON}}
     ),
     "GET /live/flights": RouteCase(APPROVER),

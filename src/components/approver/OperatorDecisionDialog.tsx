@@ -40,7 +40,7 @@ export function OperatorDecisionDialog({
         suggestions={Object.values(
           t(`approver.decisions.${action}.suggestions`, { returnObjects: true }),
         )}
-        maxLength={FIELD_LIMITS.DecisionRequest.reason.maxLength}
+        maxLength={FIELD_LIMITS.OperatorDecisionRequest.reason.maxLength}
         mutation={mutation}
         onConfirm={(reason) => onConfirm({ action, expectedVersion, reason })}
       />

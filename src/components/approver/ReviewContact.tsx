@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { OwnerContact } from '../../types/api';
+import type { PilotContact } from '../../types/api';
 import { CertificateSummary } from '../pilots/CertificateSummary';
 import { ContactCard } from '../settings/ContactCard';
 import { Card } from '../ui/Card';
@@ -12,7 +12,7 @@ export function ReviewContact({
   contact,
 }: {
   title: string;
-  contact: OwnerContact;
+  contact: PilotContact;
 }): ReactElement {
   return (
     <Section title={title}>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import type { FlightAction } from '../../hooks/liveFlightQueries';
 import { useIsConnected } from '../../hooks/useDeviceStatus';
-import type { PlanWithPhone } from '../../types/api';
+import type { LiveFlight } from '../../types/api';
 import { ReviewPlanRow } from '../approver/ReviewPlanRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -14,7 +14,7 @@ import { LandingOrderStatus } from './LandingOrderStatus';
 import { getCurrentLandingOrder } from './liveItems';
 import { PilotPhone } from './PilotPhone';
 
-function listActions(flight: PlanWithPhone): FlightAction[] {
+function listActions(flight: LiveFlight): FlightAction[] {
   const { clearance, landingOrder, status } = flight;
   const actions: FlightAction[] = [];
   if (clearance?.status === 'granted') {
@@ -27,7 +27,7 @@ function listActions(flight: PlanWithPhone): FlightAction[] {
 }
 
 interface LiveFlightCardProps {
-  flight: PlanWithPhone;
+  flight: LiveFlight;
   mapButton: ReactNode;
   onAction: (action: FlightAction) => void;
 }

@@ -1,4 +1,4 @@
-import type { Area, LandingOrder, PlanWithPhone, TemporaryZone } from '../../types/api';
+import type { Area, LandingOrder, LiveFlight, TemporaryZone } from '../../types/api';
 import { getRestrictionTone } from '../temporary-zones/restrictionTone';
 import type { Tone } from '../ui/tones';
 
@@ -25,23 +25,23 @@ export type LiveItem = {
   area: Area;
   group: (typeof GROUPS)[number];
   tone: Tone;
-} & ({ type: 'flight'; flight: PlanWithPhone } | { type: 'zone'; zone: TemporaryZone });
+} & ({ type: 'flight'; flight: LiveFlight } | { type: 'zone'; zone: TemporaryZone });
 
 /** An order revokes the clearance, so a granted one is newer and supersedes an acknowledged order. */
 export function getCurrentLandingOrder({
   clearance,
   landingOrder,
-}: PlanWithPhone): LandingOrder | null {
+}: LiveFlight): LandingOrder | null {
   return clearance?.status === 'granted' && landingOrder?.acknowledgedAt ? null : landingOrder;
 }
 
-function getFlightGroup(flight: PlanWithPhone): keyof typeof FLIGHT_TONES {
+function getFlightGroup(flight: LiveFlight): keyof typeof FLIGHT_TONES {
   const landingOrder = getCurrentLandingOrder(flight);
   if (landingOrder) return landingOrder.acknowledgedAt ? 'acknowledged' : 'unacknowledged';
   return flight.status === 'active' ? 'active' : 'cleared';
 }
 
-function createFlightItem(flight: PlanWithPhone): LiveItem {
+function createFlightItem(flight: LiveFlight): LiveItem {
   const { id, area, reference } = flight;
   const group = getFlightGroup(flight);
   return { type: 'flight', id, name: reference, area, group, tone: FLIGHT_TONES[group], flight };
@@ -55,7 +55,7 @@ function createZoneItem(zone: TemporaryZone, nowMs: number): LiveItem {
 
 /** Sorts by urgency, and keeps the server's order within a group. */
 export function listLiveItems(
-  flights: PlanWithPhone[],
+  flights: LiveFlight[],
   zones: TemporaryZone[],
   nowMs: number,
 ): LiveItem[] {

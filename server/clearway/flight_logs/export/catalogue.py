@@ -1,12 +1,11 @@
 """The labels and formats of the exports. Each language has one TOML file."""
 
-import tomllib
 from importlib.resources import files
 
 from pydantic import BaseModel
 
 from clearway.flight_logs.enums import Deviation
-from clearway.mail.catalogue import Language
+from clearway.translations import load_catalogue
 
 
 class ExportTexts(BaseModel):
@@ -18,9 +17,7 @@ class ExportTexts(BaseModel):
     deviations: dict[Deviation, str]
 
 
-def _load_texts(language: Language) -> ExportTexts:
-    path = files("clearway.flight_logs.export") / "texts" / f"{language}.toml"
-    return ExportTexts.model_validate(tomllib.loads(path.read_text("utf-8")))
-
-
-CATALOGUE = {language: _load_texts(language) for language in Language}
+CATALOGUE = {
+    language: ExportTexts.model_validate(texts)
+    for language, texts in load_catalogue(files("clearway.flight_logs.export") / "texts").items()
+}

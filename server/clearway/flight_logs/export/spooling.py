@@ -2,11 +2,9 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack
 
 import aiofiles.tempfile
-import structlog
 
 from clearway.gateways.file_storage import StorageError, read_chunks
-
-logger = structlog.get_logger()
+from clearway.logs import logger
 
 
 async def spool_chunks(chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:

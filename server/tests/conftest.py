@@ -71,6 +71,11 @@ def users(app):
 
 
 @pytest.fixture
+async def approver(users):
+    return await users.create_user(is_approver=True)
+
+
+@pytest.fixture
 async def app(settings, clock, mail_sender):
     """The application without its lifespan, so no job runs."""
     app = create_app(settings, replace(create_gateways(settings, clock), mail_sender=mail_sender))

@@ -8,7 +8,7 @@ from tests.support.accounts import PILOT
 from tests.support.database_dump import dump_database
 
 
-async def test_individual_deletion_erases_personal_data_and_files(users, database, settings):
+async def test_individual_deletion_erases_personal_data(users, database):
     owner = await users.create_submitted_owner()
     [pilot_id] = await owner.list_values("/pilots")
     await owner.put(f"/pilots/{pilot_id}", json=PILOT)
@@ -19,6 +19,14 @@ async def test_individual_deletion_erases_personal_data_and_files(users, databas
     dump = await dump_database(database)
     personal_values = [owner.email, "Sample Operator", "OP-1", *PILOT.values()]
     assert [value for value in personal_values if value in dump] == []
+
+
+async def test_deletion_deletes_files(users, settings):
+    owner = await users.create_submitted_owner()
+    await owner.create_document()
+
+    await owner.delete("/account")
+
     assert list(settings.upload_directory.iterdir()) == []
 
 

@@ -11,6 +11,28 @@ async def list_open_steps(user):
     return [item["step"] for item in (await user.get_account())["checklist"] if not item["isDone"]]
 
 
+async def test_new_registration_is_draft(users):
+    user = await users.create_user()
+
+    assert (await user.save_registration(status="active")).json()["status"] == "draft"
+
+
+async def test_registration_links_user_operator_and_pilot(users):
+    account = await (await users.create_owner()).get_account()
+
+    user, operator = account["user"], account["operator"]
+    assert user["operatorId"] == operator["id"]
+    assert operator["ownerUserId"] == account["pilot"]["userId"] == user["id"]
+
+
+async def test_request_cannot_set_role(users):
+    user = await users.create_user()
+
+    response = await user.patch("/account", json={"language": "en", "role": "approver"})
+
+    assert response.json()["user"]["role"] == "operator"
+
+
 async def test_concurrent_retries_create_one_pilot(users):
     user = await users.create_user()
 

@@ -1,1 +1,1 @@
-from tests.plans.conftest import approved_plan, approver, owner, pilot, submitted_plan  # noqa: F401
+from tests.plans.conftest import approved_plan, owner, pilot, submitted_plan  # noqa: F401

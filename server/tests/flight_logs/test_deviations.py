@@ -2,9 +2,10 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.accounts import create_id, read_body
+from tests.support.accounts import read_body
+from tests.support.clearance_requests import decide_clearance, request_clearance
 from tests.support.flight_log_requests import create_log
-from tests.support.plan_requests import OPEN_CENTER, cancel_plan, decide_plan, submit_plan
+from tests.support.plan_requests import cancel_plan, decide_plan, submit_plan
 
 
 async def list_deviations(user, plan, **overrides):
@@ -14,15 +15,12 @@ async def list_deviations(user, plan, **overrides):
 
 
 @pytest.fixture
-async def granted_clearance(clock, owner, approver):
+async def cleared_plan(clock, owner, approver):
     """Granted at 12:00."""
     plan = read_body(await submit_plan(owner, category="specific"))
     clock.advance_time(timedelta(hours=2))
-    lng, lat = OPEN_CENTER
-    body = {"id": create_id(), "lat": lat, "lng": lng, "accuracyM": 5, "positionAgeS": 1}
-    read_body(await owner.post(f"/plans/{plan['id']}/clearance", json=body))
-    read_body(await approver.post(f"/clearances/{body['id']}/grant"))
-    return {"id": body["id"], "plan": plan}
+    plan = read_body(await request_clearance(owner, plan))
+    return read_body(await decide_clearance(approver, plan))
 
 
 @pytest.mark.parametrize(
@@ -72,22 +70,21 @@ async def test_flight_without_required_clearance_is_marked(clock, owner):
     assert await list_deviations(owner, plan) == ["notCleared"]
 
 
-async def test_cleared_flight_has_no_deviation(clock, owner, granted_clearance):
+async def test_cleared_flight_has_no_deviation(clock, owner, cleared_plan):
     clock.advance_time(timedelta(hours=2))
 
-    assert await list_deviations(owner, granted_clearance["plan"]) == []
+    assert await list_deviations(owner, cleared_plan) == []
 
 
 @pytest.mark.parametrize(("revocation_minute", "expected"), [(5, ["notCleared"]), (20, [])])
 async def test_revocation_counts_only_before_take_off(
-    clock, owner, approver, granted_clearance, revocation_minute, expected
+    clock, owner, approver, cleared_plan, revocation_minute, expected
 ):
     clock.advance_time(timedelta(minutes=revocation_minute))
-    path = f"/clearances/{granted_clearance['id']}/revoke"
-    read_body(await approver.post(path, json={"reason": "Sample reason"}))
+    read_body(await decide_clearance(approver, cleared_plan, "revoke"))
     clock.advance_time(timedelta(hours=2))
 
-    assert await list_deviations(owner, granted_clearance["plan"]) == expected
+    assert await list_deviations(owner, cleared_plan) == expected
 
 
 @pytest.mark.parametrize(

@@ -82,6 +82,15 @@ async def test_plan_decision_reaches_owner(users, ingest_records, connect_user):
     assert await receive_event(websocket) == expected_event
 
 
+async def test_owner_deletion_changes_account_of_pilot(users, connect_user):
+    admin = await users.create_org_admin()
+    websocket = await connect_user(await users.create_org_pilot(admin))
+
+    await admin.delete("/account")
+
+    assert (await receive_event(websocket))["resource"] == "account"
+
+
 async def test_notification_reaches_no_other_user(database, users, websocket):
     await notify_user(database, await users.create_user())
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.accounts import create_id, read_body
-from tests.support.plan_requests import decide_plan, fetch_plan, save_draft
+from tests.support.plan_requests import decide_plan, fetch_plan, save_draft, submit_plan
 from tests.support.threads import create_thread
 
 
@@ -34,7 +34,22 @@ async def test_thread_lists_newest_message_first(thread, clock):
     await thread.send_message(thread.approver, body="Answer")
 
     assert await thread.owner.list_values(thread.path, "body") == ["Answer", "Question"]
+
+
+async def test_plan_has_newest_message(thread, clock):
+    await thread.send_message(thread.owner, body="Question")
+    clock.advance_time(timedelta(seconds=1))
+    await thread.send_message(thread.approver, body="Answer")
+
     assert (await fetch_plan(thread.owner, thread.plan))["lastMessage"]["body"] == "Answer"
+
+
+async def test_thread_omits_other_plans_messages(thread):
+    other_plan = read_body(await submit_plan(thread.owner))
+
+    await thread.send_message(thread.owner)
+
+    assert await thread.owner.list_values(f"/plans/{other_plan['id']}/messages") == []
 
 
 async def test_concurrent_repeat_stores_and_notifies_once(thread):

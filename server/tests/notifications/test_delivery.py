@@ -17,6 +17,8 @@ from tests.support.notifications import (
     get_user_id,
     notify_user,
 )
+from tests.support.plan_requests import decide_plan
+from tests.support.threads import create_thread
 
 PUSH, EMAIL = DeliveryChannel.PUSH, DeliveryChannel.EMAIL
 
@@ -73,6 +75,17 @@ async def test_kind_sets_interruption_level(
     await deliver_batch(context, PUSH)
 
     assert push_relay.notifications[0]["interruption_level"] == expected_level
+
+
+async def test_approval_pushes_conditions_to_owner(context, users, ingest_records, push_relay):
+    thread = await create_thread(users, ingest_records)
+    await register_token(thread.owner, "phone")
+
+    await decide_plan(thread.approver, thread.plan, conditions="Stay below 40 m")
+    await deliver_batch(context, PUSH)
+
+    [push] = push_relay.notifications
+    assert "Stay below 40 m" in push["message"]
 
 
 async def test_sent_push_leaves_outbox(context, database, user, clock):

@@ -8,11 +8,6 @@ EU_NUMBER = "FIN87astrdge12k8"
 
 
 @pytest.fixture
-async def approver(users):
-    return await users.create_user(is_approver=True)
-
-
-@pytest.fixture
 async def holder(users, approver):
     holder = await users.create_submitted_owner(registrationNo="OP-1")
     read_body(await approver.decide_operator(holder, "activate"))

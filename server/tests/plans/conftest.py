@@ -15,11 +15,6 @@ from tests.support.plan_requests import (
 
 
 @pytest.fixture
-async def approver(users):
-    return await users.create_user(is_approver=True)
-
-
-@pytest.fixture
 async def owner(users, approver, ingest_records):
     await ingest_records(APPROVAL_RECORD)
     return await create_active_owner(users, approver)

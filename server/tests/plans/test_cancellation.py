@@ -29,12 +29,19 @@ async def test_archiving_cancels_only_plans_of_that_drone(owner, approved_plan):
     assert await fetch_status(owner, other_plan) == ("approved", None)
 
 
-async def test_pilot_removal_cancels_plan_and_notifies_pilot(owner, pilot):
+async def test_pilot_removal_cancels_plan(owner, pilot):
     plan = read_body(await submit_plan(pilot))
 
     await owner.delete(f"/pilots/{pilot.pilot_id}")
 
     assert await fetch_status(owner, plan) == ("cancelled", "pilotRemoved")
+
+
+async def test_removed_pilot_is_notified_of_cancellation(owner, pilot):
+    read_body(await submit_plan(pilot))
+
+    await owner.delete(f"/pilots/{pilot.pilot_id}")
+
     assert "Plan cancelled" in await list_notification_titles(pilot)
 
 

@@ -71,12 +71,24 @@ async def test_position_must_be_within_100_m_of_area(owner, area, position, expe
     assert (await request_clearance(owner, plan, **position)).json().get("code") == expected_code
 
 
-async def test_owner_cannot_request_for_another_pilot(owner, pilot):
+async def test_only_pilot_is_offered_request(owner, pilot):
     plan = read_body(await submit_plan(pilot, category="specific", **create_window()))
 
     assert "requestClearance" in plan["availableActions"]
     assert "requestClearance" not in (await fetch_plan(owner, plan))["availableActions"]
+
+
+async def test_owner_cannot_request_for_another_pilot(owner, pilot):
+    plan = read_body(await submit_plan(pilot, category="specific", **create_window()))
+
     assert (await request_clearance(owner, plan)).json()["code"] == "notPlanPilot"
+
+
+async def test_submitted_plan_refuses_request(clock, owner):
+    plan = read_body(await submit_plan(owner, area=create_circle(), category="specific"))
+    clock.advance_time(timedelta(minutes=110))
+
+    assert (await request_clearance(owner, plan)).json()["code"] == "invalidStatus"
 
 
 async def test_plan_that_needs_no_clearance_refuses_request(owner, approved_plan):
@@ -112,11 +124,25 @@ async def test_request_is_repeatable_after_expiry(clock, owner, requested_plan):
     assert await fetch_statuses(owner, requested_plan) == ("approved", "pending")
 
 
-async def test_request_expires_before_job_runs(clock, approver, requested_plan):
+@pytest.mark.parametrize(("age_s", "expected_status"), [(599, "pending"), (600, "expired")])
+async def test_request_expires_after_10_min_before_job_runs(
+    clock, owner, requested_plan, age_s, expected_status
+):
+    clock.advance_time(timedelta(seconds=age_s))
+
+    assert await fetch_statuses(owner, requested_plan) == ("approved", expected_status)
+
+
+@pytest.mark.usefixtures("requested_plan")
+async def test_queue_omits_expired_request(clock, approver):
     clock.advance_time(timedelta(minutes=10))
 
-    assert await fetch_statuses(approver, requested_plan) == ("approved", "expired")
     assert await approver.list_values("/queue/clearances") == []
+
+
+async def test_expired_request_cannot_be_granted(clock, approver, requested_plan):
+    clock.advance_time(timedelta(minutes=10))
+
     assert (await decide_clearance(approver, requested_plan)).json()["code"] == "clearanceExpired"
 
 

@@ -15,6 +15,13 @@ async def test_conditions_reach_owner(owner, approver, submitted_plan):
     assert await list_notification_titles(owner) == ["Plan approved with conditions"]
 
 
+async def test_rejection_reason_reaches_owner(owner, approver, submitted_plan):
+    await decide_plan(approver, submitted_plan, "reject", reason="Air show")
+
+    plan = await fetch_plan(owner, submitted_plan)
+    assert (plan["status"], plan["rejectReason"]) == ("rejected", "Air show")
+
+
 async def test_rejection_requires_reason(approver, submitted_plan):
     response = await decide_plan(approver, submitted_plan, "reject", reason=" ")
 

@@ -34,6 +34,10 @@ async def test_late_draft_does_not_overwrite_submitted_plan(owner, approved_plan
     assert read_body(await save_draft(owner, approved_plan["id"], maxHeightM=120)) == approved_plan
 
 
+async def test_duration_of_exactly_12_h_is_accepted(owner):
+    assert (await save_draft(owner, **create_window(duration=timedelta(hours=12)))).is_success
+
+
 async def test_draft_with_past_times_is_saved(owner):
     draft = read_body(await save_draft(owner, **create_window(timedelta(days=-2))))
 
@@ -44,11 +48,11 @@ async def test_draft_with_past_times_is_saved(owner):
     ("overrides", "expected_error"),
     [
         (create_window(duration=timedelta(0)), ("end", "endNotAfterStart")),
-        (create_window(duration=timedelta(hours=13)), ("end", "durationTooLong")),
+        (create_window(duration=timedelta(hours=12, seconds=1)), ("end", "durationTooLong")),
         (create_window(timedelta(days=91)), ("start", "startTooFarAhead")),
         (
             {"start": "1999-12-31T23:00Z", "end": "2000-01-01T01:00Z"},
-            ("start", "startInPast"),
+            ("start", "timeOutOfRange"),
         ),
         ({"notes": "\x00"}, ("notes", "invalidCharacters")),
     ],

@@ -84,6 +84,11 @@ async def test_order_revokes_clearance_and_keeps_plan_active(approver, active_pl
     assert await fetch_statuses(approver, active_plan) == ("active", "revoked")
 
 
+@pytest.mark.usefixtures("order_id")
+async def test_list_omits_other_pilots_orders(owner):
+    assert await owner.list_values("/landing-orders") == []
+
+
 async def test_order_requires_active_plan(approver, approved_plan):
     assert (await order_landing(approver, approved_plan)).json()["code"] == "invalidStatus"
 

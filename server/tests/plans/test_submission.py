@@ -27,12 +27,20 @@ async def test_allowed_plan_is_approved_at_once(approved_plan):
     assert list_event_statuses(approved_plan) == ["submitted", "approved"]
 
 
-async def test_restricted_plan_waits_for_approver(submitted_plan, approver):
-    assert (submitted_plan["status"], submitted_plan["verdict"]) == (
-        "submitted",
-        "approvalRequired",
-    )
+async def test_restricted_plan_waits_for_approver(submitted_plan):
+    assert submitted_plan["verdict"] == "approvalRequired"
+    assert submitted_plan["status"] == "submitted"
+
+
+@pytest.mark.usefixtures("submitted_plan")
+async def test_restricted_plan_notifies_approver(approver):
     assert await list_notification_titles(approver) == ["New plan to review"]
+
+
+async def test_request_cannot_set_verdict_or_status(owner):
+    response = await submit_plan(owner, area=create_circle(), verdict="allowed", status="approved")
+
+    assert read_body(response)["status"] == "submitted"
 
 
 async def test_stale_data_sends_allowed_plan_to_approver(owner, clock):
@@ -100,10 +108,43 @@ async def test_registration_error_precedes_field_errors(users, factory_name):
     assert response.json()["code"] == "registrationRequired"
 
 
+async def test_unreviewed_registration_blocks_submission(users):
+    owner = await users.create_submitted_owner()
+
+    response = await owner.post(f"/plans/{create_id()}/submit", json=create_check_body())
+
+    assert response.json()["code"] == "operatorPending"
+
+
 async def test_suspension_blocks_submission(owner, approver):
     await approver.decide_operator(owner, "suspend")
 
     assert (await submit_plan(owner)).json()["code"] == "operatorSuspended"
+
+
+@pytest.mark.parametrize(
+    ("expiry_date", "expected_code"), [("2026-06-17", None), ("2026-06-16", "insuranceExpired")]
+)
+async def test_insurance_must_be_valid_on_flight_date(owner, expiry_date, expected_code):
+    await owner.create_document(expiresAt=expiry_date)
+
+    response = await submit_plan(owner, start="2026-06-17T10:00Z", end="2026-06-17T11:00Z")
+
+    assert response.json().get("code") == expected_code
+
+
+async def test_other_operators_insurance_does_not_count(users, owner):
+    await owner.create_document(expiresAt="2026-06-14")
+    await (await users.create_owner()).create_document(expiresAt="2027-06-14")
+
+    assert (await submit_plan(owner)).json()["code"] == "insuranceExpired"
+
+
+async def test_document_of_other_type_is_no_insurance(owner):
+    await owner.create_document(expiresAt="2026-06-14")
+    await owner.create_document(type="other", expiresAt="2027-06-14")
+
+    assert (await submit_plan(owner)).json()["code"] == "insuranceExpired"
 
 
 async def test_deleting_expired_insurance_keeps_block(owner):

@@ -7,7 +7,7 @@ from tests.support.clearance_requests import save_temporary_zone
 from tests.support.database_dump import dump_database
 from tests.support.factories import create_circle
 from tests.support.flight_log_requests import create_log, fetch_log
-from tests.support.plan_requests import fetch_plan, submit_plan
+from tests.support.plan_requests import create_active_owner, fetch_plan, submit_plan
 
 NAME = "Sample Neighbour"
 
@@ -15,6 +15,10 @@ NAME = "Sample Neighbour"
 async def send_message(sender, plan, body):
     path = f"/plans/{plan['id']}/messages"
     read_body(await sender.post(path, json={"id": create_id(), "body": body}))
+
+
+async def fetch_bodies(user, paths):
+    return [read_body(await user.get(path)) for path in paths]
 
 
 async def test_owner_deletion_erases_all_free_text(database, owner, pilot, approver):
@@ -44,6 +48,27 @@ async def test_owner_deletion_keeps_flight_record(owner, approver, approved_plan
     await owner.delete("/account")
 
     assert (await fetch_plan(approver, approved_plan))[field] == approved_plan[field]
+
+
+async def test_owner_deletion_keeps_records_of_other_operator(users, owner, approver):
+    plan = read_body(await submit_plan(owner, notes="With an observer"))
+    await send_message(owner, plan, "Ready")
+    log = await create_log(owner, purpose="Training", notes="Gusts")
+    paths = [f"/plans/{plan['id']}", f"/flight-logs/{log['id']}", "/drones", "/notifications"]
+    expected_bodies = await fetch_bodies(owner, paths)
+
+    await (await create_active_owner(users, approver)).delete("/account")
+
+    assert await fetch_bodies(owner, paths) == expected_bodies
+
+
+async def test_pilot_deletion_anonymizes_their_plans(owner, pilot):
+    plan = read_body(await submit_plan(pilot, notes=NAME))
+
+    await pilot.delete("/account")
+
+    plan = await fetch_plan(owner, plan)
+    assert (plan["pilot"], plan["notes"]) == (None, "")
 
 
 async def test_pilot_deletion_deletes_only_their_messages(database, owner, pilot):

@@ -9,11 +9,6 @@ from tests.support.responses import list_field_errors
 
 
 @pytest.fixture
-async def approver(users):
-    return await users.create_user(is_approver=True)
-
-
-@pytest.fixture
 async def owner(users):
     return await users.create_submitted_owner()
 
@@ -25,6 +20,15 @@ async def test_draft_is_hidden_from_approver(users, approver):
     assert await approver.list_values("/operators") == []
     assert (await approver.get(f"/operators/{owner.operator_id}")).status_code == 404
     assert (await approver.get(f"/documents/{document_id}/file")).status_code == 404
+
+
+async def test_detail_omits_other_operators_documents(users, approver, owner):
+    document_id = await owner.create_document()
+    await (await users.create_owner()).create_document()
+
+    detail = (await approver.get(f"/operators/{owner.operator_id}")).json()
+
+    assert [document["id"] for document in detail["documents"]] == [document_id]
 
 
 async def test_return_reason_is_visible_to_owner(approver, owner):

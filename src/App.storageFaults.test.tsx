@@ -137,3 +137,32 @@ test('on a full disk, a download still answers and the failed save is shown', as
   expect(screen.getByText('Prohibited here')).toBeOnTheScreen();
   expect(screen.getByText('Couldn’t save to this phone')).toBeOnTheScreen();
 });
+
+describe('a polygon that is corrupt inside a valid snapshot', () => {
+  async function createCorruptSnapshot() {
+    const api = createApiWithProhibitedZone();
+    const { fileStore } = (await launchApp({ fetch: api.fetch })).adapters;
+    const fileName = 'airspace-snapshot-v1.1.json';
+    const text = await fileStore.readText(fileName);
+    await fileStore.writeText(fileName, text.replace('"[[[6.12,', '"[[[6.1?,'));
+    return { api, fileStore };
+  }
+
+  test('gives no verdict offline', async () => {
+    const { fileStore } = await createCorruptSnapshot();
+
+    await launchApp({ fileStore, deviceState: OFFLINE_INSIDE_ZONE });
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.queryByText(/Allowed|Prohibited here/)).toBeNull();
+  });
+
+  test('is replaced by a full download', async () => {
+    const { api, fileStore } = await createCorruptSnapshot();
+
+    await launchApp({ fetch: api.fetch, fileStore, deviceState: INSIDE_ZONE });
+    await launchApp({ fileStore, deviceState: OFFLINE_INSIDE_ZONE });
+
+    expect(screen.getByText('Prohibited here')).toBeOnTheScreen();
+  });
+});

@@ -1,5 +1,6 @@
+import { createBoundsRing } from '../../src/domain/geometry/bounds';
 import type { Country, NotamDetail, PublishedLimit, Volume, Zone } from '../../src/types/api';
-import type { Bounds, Ring } from '../../src/types/geometry';
+import type { Bounds } from '../../src/types/geometry';
 
 /** About 1.4 km by 2.2 km, centered on the default country's capital. */
 const DEFAULT_VOLUME_BOUNDS: Bounds = [6.12, 49.6, 6.14, 49.62];
@@ -7,19 +8,9 @@ const DEFAULT_COVERAGE_BOUNDS: Bounds = [5.7, 49.4, 6.6, 50.2];
 
 let zoneCount = 0;
 
-function buildRectangleRing([west, south, east, north]: Bounds): Ring {
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-}
-
 /** A rectangle with optional rectangular holes. */
 export function buildRectangle(bounds: Bounds, ...holes: Bounds[]): Volume['geometry'] {
-  return { type: 'Polygon', coordinates: [bounds, ...holes].map(buildRectangleRing) };
+  return { type: 'Polygon', coordinates: [bounds, ...holes].map(createBoundsRing) };
 }
 
 function buildGroundLimit(heightM: number): PublishedLimit {
@@ -89,7 +80,7 @@ export function buildCountry(overrides: Partial<Country> = {}): Country {
     timeZone: 'Europe/Luxembourg',
     coverage: {
       type: 'MultiPolygon',
-      coordinates: [[buildRectangleRing(DEFAULT_COVERAGE_BOUNDS)]],
+      coordinates: [[createBoundsRing(DEFAULT_COVERAGE_BOUNDS)]],
     },
     authority: { name: 'Sample Authority', phone: '+352 000 000', email: 'authority@example.org' },
     generalRules: [{ en: 'Keep the drone in sight.' }],

@@ -10,8 +10,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { hasErrorCode } from '../services/api/ApiError';
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { AIRSPACE_SYNC_KEY } from '../services/queryKeys';
 import type { ConfirmRemovalsRequest, FeedReport } from '../types/api';
-import { AIRSPACE_SYNC_KEY } from './airspaceQueries';
 import { QUEUE_KEY } from './planReviewQueries';
 import { useServices } from './useServices';
 

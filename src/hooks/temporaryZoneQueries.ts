@@ -8,13 +8,13 @@ import {
 
 import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { AIRSPACE_SYNC_KEY } from '../services/queryKeys';
 import type {
   TemporaryZone,
   TemporaryZoneImpact,
   TemporaryZonePage,
   TemporaryZoneRequest,
 } from '../types/api';
-import { AIRSPACE_SYNC_KEY } from './airspaceQueries';
 import { LIVE_REFETCH_INTERVAL_MS, refreshFlightQueries } from './liveFlightQueries';
 import { fetchAllPages } from './pagination';
 import { QUEUE_KEY } from './planReviewQueries';

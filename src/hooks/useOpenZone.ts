@@ -3,10 +3,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { getErrorMessage } from '../services/api/errorMessage';
 import { refreshQueries } from '../services/live/refreshQueries';
+import { AIRSPACE_SYNC_KEY } from '../services/queryKeys';
 import { showErrorToast } from '../services/toasts';
 import { useAirspaceStore } from '../store/airspaceStore';
 import { openSheet } from '../store/mapSheetStore';
-import { AIRSPACE_SYNC_KEY } from './airspaceQueries';
 import { useRootNavigation } from './useRootNavigation';
 import { useServices } from './useServices';
 

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
+import { restoreAirspace } from '../services/airspace/airspaceSync';
 import { restoreSession } from '../services/session';
 import { persistQueries } from '../services/storage/persistQueries';
 import { persistStore } from '../services/storage/persistStore';
 import { STORED_FORMATS } from '../services/storage/storedFormats';
 import { showStorageErrorToast } from '../services/toasts';
-import { setAirspaceData } from '../store/airspaceStore';
 import { useLandingOrderStore } from '../store/landingOrderStore';
 import { useMapSettingsStore } from '../store/mapSettingsStore';
 import { usePlanDefaultsStore } from '../store/planDefaultsStore';
@@ -19,9 +19,9 @@ export function useStoredData(): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    const { airspaceCache, fileStore, queryClient } = services;
+    const { fileStore, queryClient } = services;
     const { landingOrders, mapSettings, planDefaults, preferences, serverClock } = STORED_FORMATS;
-    const airspaceLoad = airspaceCache.loadData().then((data) => data && setAirspaceData(data));
+    const airspaceLoad = restoreAirspace(services);
     const subscriptions = [
       persistStore(useLandingOrderStore, fileStore, landingOrders, showStorageErrorToast),
       persistStore(useMapSettingsStore, fileStore, mapSettings, showStorageErrorToast),

@@ -33,7 +33,6 @@ export function setAirspaceData(data: AirspaceData): void {
   });
 }
 
-/** The next sync is then a full download, which also replaces the stored snapshot. */
 export function clearAirspaceData(): void {
   useAirspaceStore.setState(useAirspaceStore.getInitialState());
 }

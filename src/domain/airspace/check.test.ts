@@ -2,6 +2,7 @@ import { buildRectangle, buildVolume, buildZone } from '../../../dev/fakes/zoneF
 import sharedCases from '../../../server/tests/checks/airspace_cases.json';
 import type { Volume, Zone } from '../../types/api';
 import type { Ring } from '../../types/geometry';
+import { deserializePolygon } from '../geometry/lazyPolygon';
 import { createAirspace } from './airspace';
 import { checkAirspace, type Flight } from './check';
 
@@ -71,4 +72,18 @@ test('a match has only the volumes that count', () => {
   const { matches } = checkAirspace(airspace, buildFlight({ maxHeightM: 50 }));
 
   expect(matches).toEqual([{ zone, volumes: [lowVolume] }]);
+});
+
+test('a corrupt polygon under the area gives no verdict', () => {
+  const geometry = deserializePolygon(
+    { bounds: [6, 49, 7, 50], coordinatesJson: '[]', checksum: 1 },
+    jest.fn(),
+  );
+  const zones = [buildZone({ volumes: [buildVolume({ geometry })] })];
+  const airspace = createAirspace({ zones, coverage: null, hasZoneData: true });
+
+  expect(checkAirspace(airspace, buildFlight())).toMatchObject({
+    verdict: null,
+    unavailableReason: 'noZoneData',
+  });
 });

@@ -1,7 +1,8 @@
 // The server repeats this check in server/clearway/checks/airspace.py. Both implementations run
 // the cases in server/tests/checks/airspace_cases.json.
 import type { Area, Category, Restriction, UnavailableReason, Verdict } from '../../types/api';
-import type { Ring } from '../../types/geometry';
+import { createBoundsRing } from '../geometry/bounds';
+import { isPolygonCorrupt } from '../geometry/lazyPolygon';
 import { createShape, isShapeInsidePolygon } from '../geometry/shape';
 import { isZoneActive, type TimeWindow } from './activity';
 import type { Airspace } from './airspace';
@@ -34,13 +35,7 @@ const VERDICT_BY_RESTRICTION: Record<Restriction, Verdict> = {
 };
 
 /** Planar geometry does not wrap, so an area across the antimeridian or a pole is never covered. */
-const WORLD_RING: Ring = [
-  [-180, -90],
-  [180, -90],
-  [180, 90],
-  [-180, 90],
-  [-180, -90],
-];
+const WORLD_RING = createBoundsRing([-180, -90, 180, 90]);
 
 export function checkAirspace(airspace: Airspace, flight: Flight): CheckResult {
   const { area, maxHeightM, category } = flight;
@@ -49,7 +44,7 @@ export function checkAirspace(airspace: Airspace, flight: Flight): CheckResult {
     area,
     (zone, volume) => overlapsHeightBand(volume, maxHeightM) && isZoneActive(zone, flight),
   );
-  const unavailableReason = findUnavailableReason(airspace, area);
+  const unavailableReason = findUnavailableReason(airspace, area, matches);
   return {
     verdict: unavailableReason === null ? getVerdict(matches) : null,
     unavailableReason,
@@ -66,8 +61,16 @@ export function getVerdict([strictestMatch]: ZoneMatch[]): Verdict {
   return strictestMatch ? VERDICT_BY_RESTRICTION[strictestMatch.zone.restriction] : 'allowed';
 }
 
-function findUnavailableReason(airspace: Airspace, area: Area): UnavailableReason | null {
-  if (!airspace.hasZoneData) return 'noZoneData';
+function hasCorruptVolume({ volumes }: ZoneMatch): boolean {
+  return volumes.some(({ geometry }) => isPolygonCorrupt(geometry));
+}
+
+function findUnavailableReason(
+  airspace: Airspace,
+  area: Area,
+  matches: ZoneMatch[],
+): UnavailableReason | null {
+  if (!airspace.hasZoneData || matches.some(hasCorruptVolume)) return 'noZoneData';
   const shape = createShape(area);
   const coveragePolygons = airspace.coverage?.coordinates ?? [[WORLD_RING]];
   const isCovered = coveragePolygons.some((rings) => isShapeInsidePolygon(shape, rings));

@@ -1,6 +1,6 @@
 import type CheapRuler from 'cheap-ruler';
 
-import type { Bounds, Position } from '../../types/geometry';
+import type { Bounds, Position, Ring } from '../../types/geometry';
 
 export function getPositionsBounds(positions: readonly Position[]): Bounds {
   let west = Infinity;
@@ -22,6 +22,16 @@ export function getPositionsBounds(positions: readonly Position[]): Bounds {
 
 export function getBoundsCenter(bounds: Bounds): Position {
   return [(bounds[0] + bounds[2]) / 2, (bounds[1] + bounds[3]) / 2];
+}
+
+export function createBoundsRing([west, south, east, north]: Bounds): Ring {
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
 }
 
 export function mergeBounds(boundsList: readonly Bounds[]): Bounds {

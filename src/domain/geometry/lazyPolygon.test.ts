@@ -7,7 +7,7 @@ const RECTANGLE = buildRectangle([6, 49, 7, 50], [6.1, 49.1, 6.123456789, 49.2])
 const LARGE_RING = Array.from({ length: 361 }, (_, index) => getDestination([6, 49], 1000, index));
 
 function restorePolygon(polygon: Volume['geometry']) {
-  return deserializePolygon(JSON.parse(JSON.stringify(serializePolygon(polygon))));
+  return deserializePolygon(JSON.parse(JSON.stringify(serializePolygon(polygon))), jest.fn());
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -40,4 +40,19 @@ test('the coordinates keep their identity, by which derived values are cached', 
   const rings = polygon.coordinates;
 
   expect(polygon.coordinates).toBe(rings);
+});
+
+test.each([
+  ['invalid JSON', '[[[', '[[?'],
+  ['a changed digit', '6.123456789', '6.123457789'],
+  ['a split number', '6.123456789', '6,123456789'],
+  ['a missing field', 'coordinatesJson', 'other'],
+])('coordinates with %s are reported as corrupt on first use', (_, text, replacement) => {
+  const json = JSON.stringify(serializePolygon(RECTANGLE)).replace(text, replacement);
+  const onCorrupt = jest.fn();
+
+  const { coordinates } = deserializePolygon(JSON.parse(json), onCorrupt);
+
+  expect(coordinates).toEqual(buildRectangle([6, 49, 7, 50]).coordinates);
+  expect(onCorrupt).toHaveBeenCalledTimes(1);
 });

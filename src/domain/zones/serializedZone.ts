@@ -22,10 +22,10 @@ export function serializeZone(zone: Zone): SerializedZone {
   return { ...zone, volumes };
 }
 
-export function deserializeZone(zone: SerializedZone): Zone {
+export function deserializeZone(zone: SerializedZone, onCorrupt: () => void): Zone {
   const volumes = zone.volumes.map((volume) => ({
     ...volume,
-    geometry: deserializePolygon(volume.geometry),
+    geometry: deserializePolygon(volume.geometry, onCorrupt),
   }));
   return { ...zone, volumes };
 }

@@ -56,7 +56,7 @@ test.each([
   expect(onRejected).toHaveBeenCalled();
 });
 
-test('gives up on a body that stalls', async () => {
+test('a body that stalls times out', async () => {
   const onRejected = jest.fn();
   requestDelta(jest.fn().mockResolvedValue(new Response(new ReadableStream())), 'abc').catch(
     onRejected,

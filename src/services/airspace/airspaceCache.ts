@@ -5,8 +5,10 @@ import { createDurableFile } from '../storage/durableFile';
 import { STORED_FORMATS } from '../storage/storedFormats';
 
 export interface AirspaceCache {
-  loadData(): Promise<AirspaceData | null>;
+  /** `onCorrupt` is called at most once, after the first use of a corrupt polygon. */
+  loadData(onCorrupt?: () => void): Promise<AirspaceData | null>;
   saveData(data: AirspaceData): Promise<void>;
+  deleteData(): Promise<void>;
 }
 
 /**
@@ -19,13 +21,22 @@ export function createAirspaceCache(fileStore: FileStore): AirspaceCache {
   let savedSnapshot: AirspaceData | null = null;
 
   return {
-    async loadData() {
+    async loadData(onCorrupt) {
       const [snapshot, metadata] = await Promise.all([
         snapshotFile.readValue(),
         metadataFile.readValue(),
       ]);
       if (snapshot === null) return null;
-      const data = { ...snapshot, zones: snapshot.zones.map(deserializeZone) };
+      let isCorrupt = false;
+
+      function reportCorruption(): void {
+        // Deferred, because a store must not change during the render that uses the polygon.
+        if (!isCorrupt) void Promise.resolve().then(onCorrupt);
+        isCorrupt = true;
+      }
+
+      const zones = snapshot.zones.map((zone) => deserializeZone(zone, reportCorruption));
+      const data = { ...snapshot, zones };
       savedSnapshot = data;
       return metadata?.cursor === data.cursor ? { ...data, ...metadata } : data;
     },
@@ -39,5 +50,7 @@ export function createAirspaceCache(fileStore: FileStore): AirspaceCache {
       const { zones, ...metadata } = data;
       await metadataFile.writeValue(metadata);
     },
+
+    deleteData: () => snapshotFile.deleteValue(),
   };
 }

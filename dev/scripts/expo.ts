@@ -9,7 +9,7 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-export interface ExpoProject {
+interface ExpoProject {
   root: string;
   apiUrl: string;
 }

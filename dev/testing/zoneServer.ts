@@ -3,7 +3,7 @@ import { buildCountry } from '../fakes/zoneFactory';
 import { buildZoneDelta } from '../stub-api/records';
 
 /** Serves GET /country and GET /zones from fields that a test may change between requests. */
-export interface ZoneServer {
+interface ZoneServer {
   country: Country;
   delta: ZoneDelta;
   status: number;

@@ -7,7 +7,7 @@ import { reserveOpenPosition } from './plans';
 import { fillField, pressButton } from './signIn';
 
 /** Continues from an open quick check. */
-export async function planCheckedFlight(page: Page): Promise<void> {
+async function planCheckedFlight(page: Page): Promise<void> {
   await pressButton(page, 'Plan this flight');
   await expect(page.getByRole('heading', { name: 'New flight plan' })).toBeVisible();
 }

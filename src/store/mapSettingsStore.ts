@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { ZoneLayer } from '../domain/map/zoneLayer';
 import type { MapStyle } from '../platform/map';
 
-export interface MapSettings {
+interface MapSettings {
   mapStyle: MapStyle;
   visibleLayers: Record<ZoneLayer, boolean>;
   isPlanLayerVisible: boolean;

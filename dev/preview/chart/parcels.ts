@@ -33,7 +33,7 @@ export interface Parcel {
   variation: number;
 }
 
-export interface Subdivision {
+interface Subdivision {
   lanes: Point[][];
   streets: Point[][];
   parcels: Parcel[];

@@ -15,7 +15,7 @@ import {
 const NEIGHBOR_COUNT = 10;
 const STEP_COUNT = 36;
 
-export interface Road {
+interface Road {
   line: Point[];
   /** The geometric mean of the populations at its ends. */
   population: number;

@@ -1,6 +1,6 @@
 import { applyOpacity, COLORS } from '../../constants/theme';
 import { createCircleRing } from '../../domain/geometry/circle';
-import { memoizeByIdentity } from '../../domain/geometry/memoize';
+import { memoizeByIdentity } from '../../domain/memoize';
 import type { MapPolygon } from '../../platform/map';
 import type { Area } from '../../types/api';
 import type { Ring } from '../../types/geometry';

@@ -1,5 +1,5 @@
 import type { Zone } from '../../types/api';
-import { memoizeByIdentity } from '../geometry/memoize';
+import { memoizeByIdentity } from '../memoize';
 
 /** The half-open interval [startMs, endMs). */
 export interface TimeWindow {

@@ -4,7 +4,7 @@ import type { Country, Volume, Zone } from '../../types/api';
 import type { Bounds } from '../../types/geometry';
 import { mergeBounds } from '../geometry/bounds';
 import { getGeometryBounds } from '../geometry/lazyPolygon';
-import { memoizeByIdentity } from '../geometry/memoize';
+import { memoizeByIdentity } from '../memoize';
 
 interface AirspaceInput {
   zones: Zone[];

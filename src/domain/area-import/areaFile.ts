@@ -1,6 +1,6 @@
 import type { Position } from '../../types/geometry';
 import { AreaImportError } from './AreaImportError';
-import { listPolygons, parseJson, validateCrs } from './geoJson';
+import { listPolygons, parseGeoJson, validateCrs } from './geoJson';
 import { createImportedShape, type ImportedShape } from './importedShape';
 import { MAX_AREA_FILE_SIZE_BYTES, MAX_SHAPE_COUNT } from './importLimits';
 import { convertKmlToGeoJson } from './kml';
@@ -48,7 +48,7 @@ export function parseAreaFile(text: string): ImportedShape[] {
 
 function convertToGeoJson(text: string): unknown {
   if (text.startsWith('<')) return convertKmlToGeoJson(text);
-  if (text.startsWith('{')) return parseJson(text);
+  if (text.startsWith('{')) return parseGeoJson(text);
   if (text.startsWith(ZIP_SIGNATURE)) {
     throw new AreaImportError('compressedFile', 'text starts with the ZIP signature');
   }

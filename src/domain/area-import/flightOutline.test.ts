@@ -62,10 +62,10 @@ test('enlarges an ellipse by less than 1%', () => {
 test.each<[string, string, Position[][]]>([
   ['two vertices', 'tooFewVertices', [TRIANGLE.slice(1)]],
   ['an extent above 20 km', 'tooLarge', [[...TRIANGLE, [6.1, 49.9]]]],
-  ['a self-intersection', 'selfCrossing', [[...TRIANGLE, [6.15, 49.55]]]],
+  ['a self-intersection', 'selfIntersecting', [[...TRIANGLE, [6.15, 49.55]]]],
   [
     'a self-intersection among 301 vertices',
-    'selfCrossing',
+    'selfIntersecting',
     [[...buildCurvedOutline(300), [6.08, 49.648]]],
   ],
   ['a hole outside the outline', 'holeOutsideOutline', [TRIANGLE, [...HOLE, [6.1, 49.7]]]],

@@ -52,9 +52,9 @@ export function createFlightOutline(shape: ImportedShape): FlightOutline {
 function findTopologyError({
   outline,
   holes,
-}: ImportedShape): 'selfCrossing' | 'holeOutsideOutline' | null {
+}: ImportedShape): 'selfIntersecting' | 'holeOutsideOutline' | null {
   const rings = [[...outline, ...outline.slice(0, 1)]];
-  if (hasIntersectingEdges(rings)) return 'selfCrossing';
+  if (hasIntersectingEdges(rings)) return 'selfIntersecting';
 
   return holes.flat().every((vertex) => coversPosition(rings, vertex))
     ? null

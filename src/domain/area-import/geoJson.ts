@@ -17,7 +17,7 @@ export interface FilePolygon {
   rings: Position[][];
 }
 
-export function parseJson(text: string): unknown {
+export function parseGeoJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -26,7 +26,7 @@ export interface AreaDraft {
 
 export type AreaDraftUpdater = (applyEdit: (draft: AreaDraft) => AreaDraft) => void;
 
-export type AreaValidation = { area: Area; error: null } | { area: null; error: PolygonError };
+type AreaValidation = { area: Area; error: null } | { area: null; error: PolygonError };
 
 export function createAreaDraft(shape: AreaShape, center: Position, radiusM: number): AreaDraft {
   return { shape, center, radiusM, vertices: [], undoStack: [], isDragging: false };

@@ -1,7 +1,7 @@
 import type { Bounds, Position, Ring } from '../../types/geometry';
+import { memoizeByIdentity } from '../memoize';
 import { getPositionsBounds, intersectsBounds, mergeBounds } from './bounds';
 import { type Edge, getOrientation } from './edge';
-import { memoizeByIdentity } from './memoize';
 
 const LEAF_EDGE_COUNT = 32;
 const BRANCH_CHILD_COUNT = 8;

@@ -10,7 +10,7 @@ import { createRuler } from './distance';
 import { type Edge, intersectsEdge } from './edge';
 import { findEdgesInBounds } from './polygon';
 
-export type PolygonError = 'tooFewVertices' | 'tooManyVertices' | 'selfCrossing' | 'tooLarge';
+export type PolygonError = 'tooFewVertices' | 'tooManyVertices' | 'selfIntersecting' | 'tooLarge';
 
 /** `vertices` is an open ring. The server accepts every polygon for which this returns null. */
 export function findPolygonError(vertices: readonly Position[]): PolygonError | null {
@@ -28,7 +28,7 @@ export function findPolygonError(vertices: readonly Position[]): PolygonError | 
 
   // A ring without area runs back along its own edges.
   const isDegenerate = ruler.area([ring]) < MIN_POLYGON_AREA_M2;
-  return isDegenerate || hasSelfIntersection(edges) ? 'selfCrossing' : null;
+  return isDegenerate || hasSelfIntersection(edges) ? 'selfIntersecting' : null;
 }
 
 function hasLength({ start, end }: Edge): boolean {

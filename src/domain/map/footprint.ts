@@ -1,7 +1,7 @@
 import type { Volume, Zone } from '../../types/api';
 import type { Bounds, Ring } from '../../types/geometry';
 import { getVolumeBounds } from '../airspace/airspace';
-import { memoizeByIdentity } from '../geometry/memoize';
+import { memoizeByIdentity } from '../memoize';
 
 /** A horizontal shape of a zone, shared by one or more of its volumes. */
 export interface Footprint {

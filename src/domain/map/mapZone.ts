@@ -3,7 +3,7 @@ import type { Zone } from '../../types/api';
 import type { Bounds } from '../../types/geometry';
 import { getVolumeBounds, getZoneBounds } from '../airspace/airspace';
 import { overlapsHeightBand } from '../airspace/heightBand';
-import { memoizeByIdentity } from '../geometry/memoize';
+import { memoizeByIdentity } from '../memoize';
 import { createSinglePointGroup, type PointGroup } from './pointGroup';
 import { getScreenExtentDeg } from './zoom';
 

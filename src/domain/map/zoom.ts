@@ -1,6 +1,6 @@
 // Web Mercator zoom levels: the world is TILE_SIZE_PX * 2 ** zoom pixels wide.
 import type { Bounds, Viewport } from '../../types/geometry';
-import { getOrCompute, memoizeByIdentity } from '../geometry/memoize';
+import { getOrCompute, memoizeByIdentity } from '../memoize';
 
 export const TILE_SIZE_PX = 256;
 export const MAX_ZOOM = 20;

@@ -2,8 +2,8 @@ import type { Plan } from '../../types/api';
 import type { Position } from '../../types/geometry';
 import { getAreaBounds } from '../geometry/area';
 import { getBoundsCenter } from '../geometry/bounds';
-import { getOrCompute } from '../geometry/memoize';
 import { getDegreesPerPixel, projectLatitude } from '../map/zoom';
+import { getOrCompute } from '../memoize';
 
 const MIN_PIN_SPACING_PX = 32;
 

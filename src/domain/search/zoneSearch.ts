@@ -1,6 +1,6 @@
 import type { Zone } from '../../types/api';
 import { isZoneExpired } from '../airspace/activity';
-import { memoizeByIdentity } from '../geometry/memoize';
+import { memoizeByIdentity } from '../memoize';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** ASCII, Latin-1 and general punctuation, and the modifier letters used as apostrophes. */

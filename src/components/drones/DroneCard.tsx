@@ -9,10 +9,13 @@ import type { Drone } from '../../types/api';
 import { Badge } from '../ui/Badge';
 import { DataStrip } from '../ui/DataStrip';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { COMPACT_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import { DroneDrawing } from './DroneDrawing';
 import { useMassFormatter } from './useMassFormatter';
+
+/** A longer name would take more than two lines in the title font. */
+const MAX_TITLE_LENGTH = 28;
 
 interface DroneCardProps {
   drone: Drone;
@@ -30,11 +33,13 @@ export function DroneCard({ drone, onPress }: DroneCardProps): ReactElement {
       <View className="flex-row items-center gap-3.5 p-3.5">
         <DroneDrawing />
         <View className="flex-1 gap-0.5">
-          <Text variant="cardTitle">{drone.name}</Text>
+          <Text variant={drone.name.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'cardTitle'}>
+            {drone.name}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {drone.manufacturer} {drone.model}
           </Text>
-          <Text variant="data" color="textTertiary">
+          <Text variant="data" color="textTertiary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {t('drones.card.serial', { serial: drone.serial })}
           </Text>
           {findExceededMassLimitG(drone) !== null && (

@@ -4,14 +4,13 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { applyOpacity, COLORS, OPACITIES } from '../../constants/theme';
 
-const SIZE_PX = 68;
 const ARM_ANGLES_DEG = [0, 90, 180, 270];
 
 /** A quadcopter seen from above. Decorative. */
 export function DroneDrawing(): ReactElement {
   return (
-    <View aria-hidden>
-      <Svg width={SIZE_PX} height={SIZE_PX} viewBox="-36 -36 72 72">
+    <View aria-hidden className="h-[68px] w-[68px] narrow:h-12 narrow:w-12">
+      <Svg width="100%" height="100%" viewBox="-36 -36 72 72">
         {ARM_ANGLES_DEG.map((angleDeg) => (
           <G key={angleDeg} transform={`rotate(${angleDeg})`}>
             <Circle

@@ -16,7 +16,7 @@ export function DroneListSkeleton(): ReactElement {
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index}>
           <View className="flex-row items-center gap-3.5 p-3.5">
-            <Skeleton className="h-[68px] w-[68px] rounded-card" />
+            <Skeleton className="h-[68px] w-[68px] rounded-card narrow:h-12 narrow:w-12" />
             <View className="flex-1 gap-2.5">
               <Skeleton className="h-5 w-3/5 rounded-full" />
               <Skeleton className="h-2.5 w-4/5 rounded-full" />

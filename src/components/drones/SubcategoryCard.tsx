@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getDistanceRule } from '../../domain/drones/distanceRule';
 import {
   type DroneSpecification,
   findExceededMassLimitG,
@@ -16,6 +17,7 @@ export function SubcategoryCard({ classMark, massG }: DroneSpecification): React
   const { t } = useTranslation();
   const formatMass = useMassFormatter();
   const subcategory = getSubcategory({ classMark, massG });
+  const distanceRule = getDistanceRule({ classMark, massG });
   const exceededLimitG = findExceededMassLimitG({ classMark, massG });
   const tone = subcategory === 'specific' ? 'approvalRequired' : 'accent';
 
@@ -27,6 +29,7 @@ export function SubcategoryCard({ classMark, massG }: DroneSpecification): React
           icon="warning"
           title={t('drones.massConflict.title', { classMark })}
           message={t('drones.massConflict.message', {
+            context: classMark === 'C1' ? classMark : undefined,
             classMark,
             limit: formatMass(exceededLimitG),
           })}
@@ -37,7 +40,7 @@ export function SubcategoryCard({ classMark, massG }: DroneSpecification): React
           {classMark === 'none' ? t('drones.classMarks.none') : classMark} · {formatMass(massG)}
         </Text>
         <Text variant="cardTitle">{t(`drones.subcategories.${subcategory}.title`)}</Text>
-        <Text variant="caption">{t(`drones.subcategories.${subcategory}.message`)}</Text>
+        <Text variant="caption">{t(`drones.distanceRules.${distanceRule}`)}</Text>
       </TintedCard>
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRequiredCertificate } from '../../domain/drones/certificate';
+import { getDistanceRule } from '../../domain/drones/distanceRule';
 import {
   type DroneSpecification,
   findExceededMassLimitG,
@@ -44,7 +45,7 @@ export function ClassRules({ specification, massText }: ClassRulesProps): ReactE
         <ListRow
           icon="people"
           title={t('rules.distance')}
-          subtitle={t(`drones.subcategories.${subcategory}.message`)}
+          subtitle={t(`drones.distanceRules.${getDistanceRule(specification)}`)}
         />
         <ListRow
           icon="ribbon"

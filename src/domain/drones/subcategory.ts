@@ -10,6 +10,8 @@ const OPEN_CATEGORY_MASS_LIMIT_G = 25_000;
 
 /**
  * Mass limits are exclusive: Regulation (EU) 2019/945, Annex, Parts 1 to 5, 16 and 17.
+ * Part 2 also admits a heavier C1 drone whose impact energy is under 80 J. No field records that
+ * energy, so such a drone gets the stricter result.
  * Subcategories: Regulation (EU) 2019/947, UAS.OPEN.020 to 040, which name neither C5 nor C6.
  */
 export const CLASS_RULES = {
@@ -51,7 +53,8 @@ export function findExceededMassLimitG({ classMark, massG }: DroneSpecification)
 /** Returns the least restrictive subcategory that both `classMark` and `massG` allow. */
 export function getSubcategory({ classMark, massG }: DroneSpecification): Subcategory {
   if (massG >= OPEN_CATEGORY_MASS_LIMIT_G) return 'specific';
-  // A drone too heavy for its mark counts as unmarked (Regulation (EU) 2019/947, Article 20).
+  // Unmarked drones: Regulation (EU) 2019/947, Article 20. Applying it to a drone that is too heavy
+  // for its mark is this app's choice.
   if (classMark === 'none' || findExceededMassLimitG({ classMark, massG }) !== null) {
     return massG < UNMARKED_A1_MASS_LIMIT_G ? 'A1' : 'A3';
   }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { PilotContact } from '../../types/api';
+import { ContactCard } from '../contact/ContactCard';
 import { CertificateSummary } from '../pilots/CertificateSummary';
-import { ContactCard } from '../settings/ContactCard';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 
@@ -16,7 +16,7 @@ export function ReviewContact({
 }): ReactElement {
   return (
     <Section title={title}>
-      <ContactCard {...contact} />
+      <ContactCard contact={contact} />
       <Card className="flex-row px-3.5 py-3">
         <CertificateSummary pilot={contact} />
       </Card>

@@ -5,10 +5,10 @@ import packageManifest from '../../../package.json';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAirspaceStore } from '../../store/airspaceStore';
+import { ContactCard } from '../contact/ContactCard';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { ContactCard } from './ContactCard';
 import { CreditsDialog } from './CreditsDialog';
 
 export function AboutSection(): ReactElement {
@@ -43,7 +43,7 @@ export function AboutSection(): ReactElement {
           onPress={() => setAreCreditsOpen(true)}
         />
       </ListGroup>
-      {airspaceData && <ContactCard {...airspaceData.country.authority} />}
+      {airspaceData && <ContactCard contact={airspaceData.country.authority} />}
       {areCreditsOpen && <CreditsDialog onClose={() => setAreCreditsOpen(false)} />}
     </Section>
   );

@@ -32,6 +32,12 @@ captureScreens({
     await openDocumentList(page, 'operator');
     await pressButton(page, 'Add document');
   },
+  'document-details': async (page) => {
+    await openDocumentList(page, 'orgAdmin');
+    await pressButton(page, /^Pilot competency/);
+    await pressButton(page, 'Edit details');
+    await page.getByRole('button', { name: /^Pilot:/ }).waitFor();
+  },
   'document-too-large': (page) =>
     openReplacementForm(page, createPdfFile(Buffer.alloc(11_000_000))),
   'document-uploading': async (page) => {

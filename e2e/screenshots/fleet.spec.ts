@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { E2E_API_URL } from '../../dev/scripts/e2eEnvironment';
 import { createUser } from '../support/accounts';
 import { setDeviceState } from '../support/device';
 import { fillNewDrone, openDrones, openPilots } from '../support/fleet';
@@ -17,6 +18,28 @@ async function openAdminPilots(page: Page): Promise<void> {
 async function openInspector(page: Page): Promise<void> {
   await openAdminPilots(page);
   await pressButton(page, /^Sample Inspector/);
+}
+
+/** Adds enough drones for the picker to show its search field and "Show more". */
+async function openLongDronePicker(page: Page): Promise<void> {
+  const admin = await createUser(page.request, 'orgAdmin');
+  for (let droneNumber = 1; droneNumber <= 20; droneNumber++) {
+    await page.request.put(`${E2E_API_URL}/drones/${crypto.randomUUID()}`, {
+      data: {
+        name: `Trainer ${droneNumber}`,
+        manufacturer: 'DJI',
+        model: 'Mini 4 Pro',
+        serial: `SAMPLE${droneNumber}`,
+        classMark: 'C0',
+        massG: 249,
+      },
+      headers: { Authorization: `Bearer ${admin.token}` },
+      failOnStatusCode: true,
+    });
+  }
+  await openPilots(page, admin);
+  await pressButton(page, /^Sample Inspector/);
+  await pressButton(page, 'Assign drones');
 }
 
 captureScreens({
@@ -80,6 +103,11 @@ captureScreens({
   'pilot-assign': async (page) => {
     await openInspector(page);
     await pressButton(page, 'Assign drones');
+  },
+  'pilot-assign-long-list': openLongDronePicker,
+  'pilot-assign-show-more': async (page) => {
+    await openLongDronePicker(page);
+    await page.getByRole('button', { name: 'Show more' }).scrollIntoViewIfNeeded();
   },
   'pilot-remove': async (page) => {
     await openInspector(page);

@@ -14,7 +14,7 @@ import {
   downloadDocumentBase64,
   uploadDocument,
 } from '../services/documents/documentTransfer';
-import type { Document } from '../types/api';
+import type { Document, DocumentDetails } from '../types/api';
 import { ACCOUNT_KEY } from './accountQueries';
 import { fetchAllPages } from './pagination';
 import { useServices } from './useServices';
@@ -87,6 +87,21 @@ export function useUploadDocumentMutation(
     },
     onSuccess: (document) => queryClient.setQueryData(getDocumentKey(document.id), document),
     // The server may have stored an upload whose response was lost.
+    onSettled: () => invalidateDocuments(queryClient),
+  });
+}
+
+export function useUpdateDocumentDetailsMutation(
+  id: string,
+): UseMutationResult<Document, Error, DocumentDetails> {
+  const { api, queryClient } = useServices();
+
+  return useMutation({
+    mutationFn: (body: DocumentDetails) =>
+      sendRequest((signal) =>
+        api.PUT('/documents/{id}/details', { params: { path: { id } }, body, signal }),
+      ),
+    onSuccess: (document) => queryClient.setQueryData(getDocumentKey(id), document),
     onSettled: () => invalidateDocuments(queryClient),
   });
 }

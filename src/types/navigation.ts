@@ -31,7 +31,7 @@ export type RootStackParamList = {
   Registration: undefined;
   AccountDeletion: undefined;
   Document: { documentId: string };
-  DocumentForm: { documentId?: string; type?: DocumentType };
+  DocumentForm: { documentId?: string; keepsFile?: boolean; type?: DocumentType };
   DroneList: undefined;
   DroneForm: { droneId?: string };
   SavedSiteList: undefined;

@@ -1,8 +1,18 @@
-import type { DocumentContentType } from '../../../src/types/api';
+import type { Document, DocumentContentType, DocumentDetails, Pilot } from '../../../src/types/api';
 import { buildDocument } from '../../fakes/accountFactory';
 import { getPage } from '../pagination';
 import { getRecord, NotFoundError, upsertRecord } from '../records';
 import type { Handlers } from '../routeTypes';
+
+function resolveDetails(details: DocumentDetails, pilots: Pilot[]): Partial<Document> {
+  const { type, pilotId, expiresAt } = details;
+  return {
+    type,
+    pilotId: pilotId || null,
+    pilotName: pilots.find(({ id }) => id === pilotId)?.name ?? null,
+    ...(expiresAt ? { expiresAt } : { expiresAt: null, daysUntilExpiry: null }),
+  };
+}
 
 export const documentHandlers: Handlers<'/documents'> = {
   'GET /documents': ({ records, query }) => getPage(records.documents, query),
@@ -18,18 +28,22 @@ export const documentHandlers: Handlers<'/documents'> = {
   'PUT /documents/{id}': ({ records, params: { id }, body }) => {
     const document = buildDocument({
       id,
-      type: body.type,
-      pilotId: body.pilotId || null,
+      ...resolveDetails(body, records.pilots),
       fileName: body.fileName ?? body.file.name,
       contentType: body.file.type as DocumentContentType,
       sizeBytes: body.file.size,
       uploadedAt: new Date().toISOString(),
-      ...(body.expiresAt
-        ? { expiresAt: body.expiresAt }
-        : { expiresAt: null, daysUntilExpiry: null }),
     });
     records.documents = upsertRecord(records.documents, document);
     records.fileByDocumentId = { ...records.fileByDocumentId, [id]: body.file };
+    return document;
+  },
+  'PUT /documents/{id}/details': ({ records, params, body }) => {
+    const document = {
+      ...getRecord(records.documents, params.id),
+      ...resolveDetails(body, records.pilots),
+    };
+    records.documents = upsertRecord(records.documents, document);
     return document;
   },
   'DELETE /documents/{id}': ({ records, params }) => {

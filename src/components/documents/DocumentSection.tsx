@@ -3,21 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useDocumentsQuery } from '../../hooks/documentQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { Document } from '../../types/api';
 import { QueryContent } from '../query/QueryContent';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { ListGroup } from '../ui/ListGroup';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { Section } from '../ui/Section';
-import { DocumentRow } from './DocumentRow';
-
-function sortByExpiry(documents: Document[]): Document[] {
-  const getSortKey = (document: Document): number =>
-    document.daysUntilExpiry ?? Number.MAX_SAFE_INTEGER;
-  return [...documents].sort((first, second) => getSortKey(first) - getSortKey(second));
-}
+import { DocumentList } from './DocumentList';
 
 export function DocumentSection({ canAdd }: { canAdd: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -57,11 +49,7 @@ export function DocumentSection({ canAdd }: { canAdd: boolean }): ReactElement {
               </EmptyState>
             </Card>
           ) : (
-            <ListGroup>
-              {sortByExpiry(documents).map((document) => (
-                <DocumentRow key={document.id} document={document} />
-              ))}
-            </ListGroup>
+            <DocumentList documents={documents} />
           )
         }
       </QueryContent>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Document } from '../../types/api';
 import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 import { DOCUMENT_ICONS } from './documentIcons';
 import { EXPIRY_TONES, ExpiryBadge } from './ExpiryBadge';
 import { useDocumentTexts } from './useDocumentTexts';
@@ -18,16 +19,20 @@ export function DocumentStatusRow({
   onPress,
 }: DocumentStatusRowProps): ReactElement {
   const { formatExpiry } = useDocumentTexts();
-  const { type, status, daysUntilExpiry } = document;
+  const { type, status, daysUntilExpiry, pilotName } = document;
 
   return (
     <ListRow
       icon={DOCUMENT_ICONS[type]}
       iconTone={status === 'valid' ? 'accent' : EXPIRY_TONES[status]}
       title={title}
-      subtitle={formatExpiry(document)}
+      subtitle={pilotName ?? undefined}
       badge={<ExpiryBadge status={status} daysUntilExpiry={daysUntilExpiry} />}
       onPress={onPress}
-    />
+    >
+      <Text variant="caption" color="textSecondary">
+        {formatExpiry(document)}
+      </Text>
+    </ListRow>
   );
 }

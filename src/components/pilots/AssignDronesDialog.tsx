@@ -43,7 +43,13 @@ export function AssignDronesDialog({
   }
 
   return (
-    <Dialog title={t('pilots.drones.assignTitle')} onClose={onClose}>
+    <Dialog
+      title={t('pilots.drones.assignTitle')}
+      footer={
+        <SubmitBar label={t('common.save')} mutation={assignMutation} onSubmit={saveAssignment} />
+      }
+      onClose={onClose}
+    >
       <Text color="textSecondary">{t('pilots.drones.explanation')}</Text>
       <OptionList
         options={drones}
@@ -59,7 +65,6 @@ export function AssignDronesDialog({
           />
         )}
       />
-      <SubmitBar label={t('common.save')} mutation={assignMutation} onSubmit={saveAssignment} />
     </Dialog>
   );
 }

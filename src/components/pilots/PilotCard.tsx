@@ -29,7 +29,8 @@ export function PilotCard({ pilot, isCurrentUser, onPress }: PilotCardProps): Re
           iconTone={pilot.status === 'removed' ? 'textSecondary' : 'accent'}
           title={getPilotName(pilot)}
           subtitle={isCurrentUser ? t('pilots.you') : emailSubtitle}
-          badge={<PilotStatusBadge status={pilot.status} />}
+          badge={pilot.status !== 'active' && <PilotStatusBadge status={pilot.status} />}
+          hasChevron={pilot.status === 'active'}
         />
         {pilot.status === 'active' && (
           <View className="flex-row border-t border-border bg-background/60 px-3.5 py-2.5">

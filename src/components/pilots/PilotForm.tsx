@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FIELD_LIMITS } from '../../constants/fieldLimits.generated';
@@ -43,6 +43,12 @@ export function PilotForm({ pilot, isCurrentUser }: PilotFormProps): ReactElemen
   const { discardDialog, leaveForm } = useDiscardGuard(
     Object.keys(form.formState.dirtyFields).length > 0,
   );
+  const [certNo, certExpires] = useWatch({
+    control: form.control,
+    name: ['certNo', 'certExpires'],
+  });
+  // A certificate counts only with both its number and its expiry date.
+  const isCertificateBlank = certNo.trim() === '' && certExpires === null;
 
   function savePilot(values: PilotFormValues): void {
     saveMutation.mutate(values, {
@@ -92,7 +98,7 @@ export function PilotForm({ pilot, isCurrentUser }: PilotFormProps): ReactElemen
         name="certNo"
         label={t('pilots.fields.certNo')}
         hint={t('pilots.fields.certNoHint')}
-        isOptional
+        isOptional={isCertificateBlank}
         isData
         autoCapitalize="none"
         autoComplete="off"
@@ -104,7 +110,7 @@ export function PilotForm({ pilot, isCurrentUser }: PilotFormProps): ReactElemen
         name="certExpires"
         label={t('pilots.fields.certExpires')}
         hint={t('pilots.fields.certExpiresHint')}
-        isOptional
+        isOptional={isCertificateBlank}
       />
       {discardDialog}
     </StackScreen>

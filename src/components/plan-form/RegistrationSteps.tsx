@@ -1,29 +1,27 @@
 import type { ReactElement } from 'react';
 
 import { useAccountQuery } from '../../hooks/accountQueries';
+import type { Account } from '../../types/api';
 import { ChecklistSection } from '../profile/ChecklistSection';
-import { InvitationCard } from '../profile/InvitationCard';
+import { InvitationCards } from '../profile/InvitationCards';
 import { OperatorCard } from '../profile/OperatorCard';
 import { OperatorStatusNotice } from '../profile/OperatorStatusNotice';
+
+export function hasRegistrationSteps(account: Account | undefined): boolean {
+  return account !== undefined && (account.operator !== null || account.invitations.length > 0);
+}
 
 /** The registration parts of the Profile tab, which cannot be reached without closing the form. */
 export function RegistrationSteps(): ReactElement | null {
   const account = useAccountQuery().data;
 
   if (account === undefined) return null;
-  const { availableActions, invitations, operator } = account;
+  const { operator, pilot } = account;
   return (
     <>
       {operator && <OperatorCard operator={operator} />}
-      {operator && <OperatorStatusNotice operator={operator} />}
-      {invitations.map((invitation) => (
-        <InvitationCard
-          key={invitation.pilotId}
-          invitation={invitation}
-          canAccept={availableActions.includes('acceptInvitation')}
-          hasOperator={operator !== null}
-        />
-      ))}
+      {operator && <OperatorStatusNotice operator={operator} isOwner={pilot?.isOwner ?? false} />}
+      <InvitationCards account={account} />
       {operator?.status === 'draft' && <ChecklistSection account={account} />}
     </>
   );

@@ -8,7 +8,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { AccountDataStrip } from './AccountDataStrip';
 import { ApproverCard } from './ApproverCard';
 import { ChecklistSection } from './ChecklistSection';
-import { InvitationCard } from './InvitationCard';
+import { InvitationCards } from './InvitationCards';
 import { OperationsSection } from './OperationsSection';
 import { OperatorCard } from './OperatorCard';
 import { OperatorStatusNotice } from './OperatorStatusNotice';
@@ -16,7 +16,7 @@ import { ReviewSection } from './ReviewSection';
 import { WelcomeCard } from './WelcomeCard';
 
 function PilotSections({ account }: { account: Account }): ReactElement {
-  const { availableActions, invitations, operator, user } = account;
+  const { availableActions, invitations, operator, pilot, user } = account;
   // No checklist step lifts a suspension, and an invitee need not register.
   const hasChecklist = operator ? operator.status !== 'suspended' : invitations.length === 0;
 
@@ -28,17 +28,10 @@ function PilotSections({ account }: { account: Account }): ReactElement {
           <OperatorCard operator={operator}>
             <AccountDataStrip account={account} />
           </OperatorCard>
-          <OperatorStatusNotice operator={operator} />
+          <OperatorStatusNotice operator={operator} isOwner={pilot?.isOwner ?? false} />
         </>
       )}
-      {invitations.map((invitation) => (
-        <InvitationCard
-          key={invitation.pilotId}
-          invitation={invitation}
-          canAccept={availableActions.includes('acceptInvitation')}
-          hasOperator={operator !== null}
-        />
-      ))}
+      <InvitationCards account={account} />
       {hasChecklist && <ChecklistSection account={account} />}
       {operator && (
         <>

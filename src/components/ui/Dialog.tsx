@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -11,11 +11,13 @@ import { useScreenInsets } from './useScreenInsets';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
+  /** Stays visible while long content scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
 }
 
 /** A modal panel at the bottom of the screen, shown while it is mounted. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ title, footer, onClose, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { topPx, bottomPx } = useScreenInsets();
 
@@ -41,10 +43,15 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
             <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
           </View>
           <DialogScrollView>
-            <View className="gap-4 px-5" style={{ paddingBottom: bottomPx }}>
+            <View className="gap-4 px-5" style={{ paddingBottom: footer ? 0 : bottomPx }}>
               <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
             </View>
           </DialogScrollView>
+          {footer ? (
+            <View className="gap-2.5 px-5 pt-4" style={{ paddingBottom: bottomPx }}>
+              {footer}
+            </View>
+          ) : null}
         </View>
       </View>
     </ScreenModal>

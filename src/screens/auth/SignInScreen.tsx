@@ -4,14 +4,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { EmailStep } from '../../components/auth/EmailStep';
 import { StackScreen } from '../../components/ui/StackScreen';
+import { needsRegistration } from '../../domain/accounts/registration';
 import { setPendingLink } from '../../store/deepLinkStore';
 import { useSessionStore } from '../../store/sessionStore';
 import type { Account } from '../../types/api';
 import type { RootScreenProps } from '../../types/navigation';
-
-function needsRegistration({ user, operator, invitations }: Account): boolean {
-  return operator === null && invitations.length === 0 && user.role !== 'approver';
-}
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): ReactElement {
   const expiredSessionEmail = useSessionStore((state) => state.session?.email);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildPilot } from '../../../dev/fakes/accountFactory';
 import { createStubApi, type StubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
 import { openTab, pressButton } from '../../../dev/testing/screenSteps';
@@ -19,12 +20,16 @@ async function openForm(fetch = stubApi.fetch) {
   return fakes;
 }
 
-async function fillForm({ content = '%PDF-', fetch = stubApi.fetch } = {}) {
+async function fillForm({
+  content = '%PDF-',
+  typeLabel = 'Insurance',
+  fetch = stubApi.fetch,
+} = {}) {
   const { files } = await openForm(fetch);
   files.queueFile('policy.pdf', content);
   await pressButton('Choose a file');
   await pressButton(/^Type/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Insurance' }));
+  fireEvent.press(screen.getByRole('radio', { name: typeLabel }));
   await advanceClock();
 }
 
@@ -47,6 +52,30 @@ test('lists an uploaded document with its expiry date', async () => {
   await pressButton('Upload');
 
   expect(screen.getByText('Expires 3 Mar 2028')).toBeOnTheScreen();
+});
+
+test('lists a competency document under the chosen pilot', async () => {
+  stubApi.records.pilots = [
+    buildPilot({ id: 'admin', name: 'Sample Admin' }),
+    buildPilot({ id: 'inspector', name: 'Sample Inspector' }),
+  ];
+  await fillForm({ typeLabel: 'Pilot competency' });
+  await pressButton(/^Pilot:/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Sample Inspector' }));
+
+  await pressButton('Upload');
+
+  expect(screen.getByRole('button', { name: /^Pilot competency/ })).toHaveTextContent(
+    /Sample Inspector/,
+  );
+});
+
+test('asks for no pilot when there is only one', async () => {
+  stubApi.records.pilots = [buildPilot()];
+
+  await fillForm({ typeLabel: 'Pilot competency' });
+
+  expect(screen.queryByRole('button', { name: /^Pilot:/ })).not.toBeOnTheScreen();
 });
 
 test('offers only the types that the account may upload', async () => {

@@ -1,31 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DocumentForm } from '../../components/documents/DocumentForm';
-import { ErrorState } from '../../components/query/ErrorState';
-import { ListSkeleton } from '../../components/ui/ListSkeleton';
+import { DocumentDetailsForm } from '../../components/documents/DocumentDetailsForm';
+import { DocumentUploadForm } from '../../components/documents/DocumentUploadForm';
+import { QueryContent } from '../../components/query/QueryContent';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useDocumentQuery } from '../../hooks/documentQueries';
 import type { RootScreenProps } from '../../types/navigation';
 
-function ReplacementForm({ documentId }: { documentId: string }): ReactElement {
-  const { t } = useTranslation();
-  const { data: document, error, refetch } = useDocumentQuery(documentId);
+interface ExistingDocumentFormProps {
+  documentId: string;
+  keepsFile: boolean;
+}
 
-  if (document) return <DocumentForm document={document} />;
+function ExistingDocumentForm({ documentId, keepsFile }: ExistingDocumentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const documentQuery = useDocumentQuery(documentId);
+  const Form = keepsFile ? DocumentDetailsForm : DocumentUploadForm;
+
+  if (documentQuery.data) return <Form document={documentQuery.data} />;
   return (
-    <StackScreen title={t('documents.form.replaceTitle')} leaveAction="close">
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <ListSkeleton />}
+    <StackScreen title={t('documents.viewer.title')} leaveAction="close">
+      <QueryContent query={documentQuery}>{() => null}</QueryContent>
     </StackScreen>
   );
 }
 
 export function DocumentFormScreen({ route }: RootScreenProps<'DocumentForm'>): ReactElement {
-  const { documentId, type } = route.params;
+  const { documentId, keepsFile = false, type } = route.params;
 
   return documentId ? (
-    <ReplacementForm documentId={documentId} />
+    <ExistingDocumentForm documentId={documentId} keepsFile={keepsFile} />
   ) : (
-    <DocumentForm initialType={type} />
+    <DocumentUploadForm initialType={type} />
   );
 }

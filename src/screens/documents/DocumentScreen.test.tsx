@@ -46,7 +46,18 @@ test.each([
 test('offers no action that the server does not list', async () => {
   await openDocument({ availableActions: [] });
 
-  expect(screen.queryAllByRole('button', { name: /Replace|Delete/ })).toHaveLength(0);
+  expect(screen.queryAllByRole('button', { name: /Edit details|Replace|Delete/ })).toHaveLength(0);
+});
+
+test('changes the expiry date without a new file', async () => {
+  await openDocument({ expiresAt: '2028-03-03' });
+  await pressButton('Edit details');
+  await pressButton(/^Expiry date/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2029-04-05T00:00'));
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Expires 5 Apr 2029')).toBeOnTheScreen();
 });
 
 test('retries a failed download', async () => {

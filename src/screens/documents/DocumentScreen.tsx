@@ -7,13 +7,14 @@ import { DocumentFileView } from '../../components/documents/DocumentFileView';
 import { DocumentStatusRow } from '../../components/documents/DocumentStatusRow';
 import { ErrorState } from '../../components/query/ErrorState';
 import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useDocumentQuery } from '../../hooks/documentQueries';
 import { hasErrorCode } from '../../services/api/ApiError';
 import type { RootScreenProps } from '../../types/navigation';
 
-export function DocumentScreen({ route }: RootScreenProps<'Document'>): ReactElement {
+export function DocumentScreen({ navigation, route }: RootScreenProps<'Document'>): ReactElement {
   const { t } = useTranslation();
   const { data: document, error, refetch } = useDocumentQuery(route.params.documentId);
 
@@ -32,6 +33,17 @@ export function DocumentScreen({ route }: RootScreenProps<'Document'>): ReactEle
     <StackScreen
       title={t(`documents.types.${document.type}`)}
       isScrollable={false}
+      headerAction={
+        document.availableActions.includes('edit') && (
+          <IconButton
+            icon="create-outline"
+            accessibilityLabel={t('documents.form.editTitle')}
+            onPress={() =>
+              navigation.navigate('DocumentForm', { documentId: document.id, keepsFile: true })
+            }
+          />
+        )
+      }
       footer={document.availableActions.length > 0 && <DocumentActions document={document} />}
     >
       <View className="px-5 pb-3.5">

@@ -19,7 +19,7 @@ test('a pilot saves their own certificate from Profile', async () => {
   const stubApi = createStubApi({ account: ACCOUNT, pilots: [ACCOUNT.pilot!] });
   await openOwnPilotForm(stubApi);
 
-  await fillField('Certificate number (optional)', 'LUX-RP-2');
+  await fillField('Certificate number', 'LUX-RP-2');
   await pressButton(/Certificate expiry/);
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2031, 4, 20));
   await pressButton('Save');
@@ -28,6 +28,15 @@ test('a pilot saves their own certificate from Profile', async () => {
     certNo: 'LUX-RP-2',
     certExpires: '2031-05-20',
   });
+});
+
+test('an expiry date without a certificate number is refused', async () => {
+  await openOwnPilotForm(createStubApi({ account: ACCOUNT, pilots: [ACCOUNT.pilot!] }));
+  await fillField('Certificate number', '');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('This is required.')).toBeOnTheScreen();
 });
 
 test('a record that no longer exists shows an error instead of the form', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildDrone, buildPilot } from '../../../dev/fakes/accountFactory';
+import { buildDocument, buildDrone, buildPilot } from '../../../dev/fakes/accountFactory';
 import type { StubRecords } from '../../../dev/stub-api/records';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
@@ -49,6 +49,18 @@ test.each([
   await pressButton('Assign drones');
 
   expect(screen.getByRole('checkbox')).toHaveTextContent(expected);
+});
+
+test('a pilot’s screen lists only their own documents', async () => {
+  await openPilot({
+    pilots: [buildPilot({ id: 'pilot' })],
+    documents: [
+      buildDocument({ pilotId: 'pilot', fileName: 'own.pdf' }),
+      buildDocument({ pilotId: 'inspector', fileName: 'other.pdf' }),
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: /\.pdf/ })).toHaveTextContent(/own\.pdf/);
 });
 
 test('a confirmed removal shows the pilot as removed', async () => {

@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssignedDronesSection } from '../../components/pilots/AssignedDronesSection';
-import { CertificateSummary } from '../../components/pilots/CertificateSummary';
+import { CertificateSection } from '../../components/pilots/CertificateSection';
 import { InviteAgainBar } from '../../components/pilots/InviteAgainBar';
 import { PilotSummaryCard } from '../../components/pilots/PilotSummaryCard';
 import { RemovePilotButton } from '../../components/pilots/RemovePilotButton';
 import { QueryContent } from '../../components/query/QueryContent';
-import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
-import { IconTile } from '../../components/ui/IconTile';
-import { Section } from '../../components/ui/Section';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useAccountQuery } from '../../hooks/accountQueries';
 import { usePilotQuery } from '../../hooks/pilotQueries';
@@ -50,14 +47,7 @@ export function PilotScreen({ navigation, route }: RootScreenProps<'Pilot'>): Re
         {(pilot) => (
           <>
             <PilotSummaryCard pilot={pilot} />
-            {pilot.status !== 'removed' && (
-              <Section title={t('pilots.certificate.title')}>
-                <Card className="flex-row items-center gap-3 px-3.5 py-2.5">
-                  <IconTile icon="ribbon" />
-                  <CertificateSummary pilot={pilot} />
-                </Card>
-              </Section>
-            )}
+            {pilot.status !== 'removed' && <CertificateSection pilot={pilot} />}
             {actions.includes('assignDrones') && <AssignedDronesSection pilot={pilot} />}
             {actions.includes('remove') && <RemovePilotButton pilot={pilot} />}
           </>

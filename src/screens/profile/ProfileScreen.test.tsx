@@ -20,8 +20,12 @@ const INVITED_ACCOUNT = buildUnregisteredAccount({
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
-async function openProfile(account = buildAccount()) {
-  const api = createStubApi({ account, pilots: account.pilot ? [account.pilot] : [] });
+async function openProfile(account = buildAccount(), documentCount = 0) {
+  const api = createStubApi({
+    account,
+    documents: Array.from({ length: documentCount }, () => buildDocument()),
+    pilots: account.pilot ? [account.pilot] : [],
+  });
   const fakes = await launchSignedIn(api);
   await openTab('Profile');
   return { api, ...fakes };
@@ -36,6 +40,20 @@ test.each([
   await openProfile(buildAccount({ operator: buildOperator({ status, statusReason }) }));
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a draft’s notice opens the document form', async () => {
+  await openProfile(buildAccount({ operator: buildOperator({ status: 'draft' }) }));
+
+  await pressButton('Upload a document');
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
+test('a pilot of a draft organization is told that its admin handles the activation', async () => {
+  await openProfile({ ...buildOrgPilotAccount(), operator: buildOperator({ status: 'draft' }) });
+
+  expect(screen.getByText(/Its admin handles that/)).toBeOnTheScreen();
 });
 
 test('a suspended operator can call the authority', async () => {
@@ -138,6 +156,20 @@ test('returning to the tab refetches the account', async () => {
   await openTab('Profile');
 
   expect(screen.getByText('Active')).toBeOnTheScreen();
+});
+
+test('a long document list shows its first six rows', async () => {
+  await openProfile(buildAccount(), 8);
+
+  expect(screen.getAllByText('Insurance')).toHaveLength(6);
+});
+
+test('"Show all" lists every document', async () => {
+  await openProfile(buildAccount(), 8);
+
+  await pressButton('Show all 8 documents');
+
+  expect(screen.getAllByText('Insurance')).toHaveLength(8);
 });
 
 test('pull to refresh refetches the documents', async () => {

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
 import type { FileUploader, PickedFile } from '../../platform/documents';
-import type { Document, DocumentType } from '../../types/api';
+import type { Document, DocumentDetails } from '../../types/api';
 import {
   type ApiClient,
   getAuthorizationHeaders,
@@ -9,10 +9,8 @@ import {
   TRANSFER_TIMEOUT_MS,
 } from '../api/client';
 
-export interface DocumentUpload {
+export interface DocumentUpload extends DocumentDetails {
   id: string;
-  type: DocumentType;
-  expiresAt: string | null;
   file: PickedFile;
 }
 
@@ -25,7 +23,7 @@ interface UploadOptions {
 
 /** Creates the document with this `id`, or replaces it. */
 export function uploadDocument(
-  { id, type, expiresAt, file }: DocumentUpload,
+  { id, type, pilotId, expiresAt, file }: DocumentUpload,
   { apiBaseUrl, fileUploader, cancelSignal, onProgress }: UploadOptions,
 ): Promise<Document> {
   return sendRequest<Document>(async (timeoutSignal) => {
@@ -34,7 +32,12 @@ export function uploadDocument(
       headers: getAuthorizationHeaders(),
       file,
       // A phone names the file part after the picker's copy, which has a random name.
-      fields: { type, fileName: file.name, ...(expiresAt !== null && { expiresAt }) },
+      fields: {
+        type,
+        fileName: file.name,
+        ...(pilotId && { pilotId }),
+        ...(expiresAt && { expiresAt }),
+      },
       signal: AbortSignal.any([timeoutSignal, cancelSignal]),
       onProgress: (sentBytes, totalBytes) => onProgress(Math.floor((100 * sentBytes) / totalBytes)),
     });

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountQuery } from '../../hooks/accountQueries';
 import { useUploadDocumentMutation } from '../../hooks/documentQueries';
 import { useRecordId } from '../../hooks/useRecordId';
 import type { PickedFile } from '../../platform/documents';
@@ -10,44 +9,41 @@ import { getErrorMessage } from '../../services/api/errorMessage';
 import { findFileSizeError, isFileError } from '../../services/documents/fileRules';
 import { showSuccessToast } from '../../services/toasts';
 import type { Document, DocumentType } from '../../types/api';
-import { FormDateField } from '../form/FormDateField';
-import { FormSelectField } from '../form/FormSelectField';
 import { showFieldErrors } from '../form/showFieldErrors';
 import { SubmitBar } from '../form/SubmitBar';
 import { useDiscardGuard } from '../form/useDiscardGuard';
-import { Card } from '../ui/Card';
-import { Field } from '../ui/Field';
-import { ListRow } from '../ui/ListRow';
 import { StackScreen } from '../ui/StackScreen';
-import { DOCUMENT_ICONS } from './documentIcons';
+import { CurrentFileField } from './CurrentFileField';
+import { DocumentDetailsFields } from './DocumentDetailsFields';
+import {
+  buildDetailsValues,
+  buildDocumentDetails,
+  type DocumentDetailsValues,
+} from './documentDetailsValues';
 import { FileField } from './FileField';
 import { UploadProgress } from './UploadProgress';
 
-interface DocumentFormValues {
-  type: DocumentType | null;
-  expiresAt: string | null;
+interface UploadFormValues extends DocumentDetailsValues {
   file: PickedFile | null;
 }
 
-interface DocumentFormProps {
+interface DocumentUploadFormProps {
   /** The document to replace. Without it, the form adds one. */
   document?: Document;
   initialType?: DocumentType;
 }
 
-export function DocumentForm({ document, initialType }: DocumentFormProps): ReactElement {
+export function DocumentUploadForm({
+  document,
+  initialType,
+}: DocumentUploadFormProps): ReactElement {
   const { t } = useTranslation();
   const id = useRecordId(document?.id);
-  const uploadableTypes = useAccountQuery().data?.uploadableDocumentTypes ?? [];
   const [progressPercent, setProgressPercent] = useState(0);
   const { mutate, isPending, error } = useUploadDocumentMutation(setProgressPercent);
-  const form = useForm<DocumentFormValues>({
+  const form = useForm<UploadFormValues>({
     mode: 'onChange',
-    defaultValues: {
-      type: document?.type ?? initialType ?? null,
-      expiresAt: document?.expiresAt ?? null,
-      file: null,
-    },
+    defaultValues: { ...buildDetailsValues(document ?? { type: initialType }), file: null },
   });
   const { field: fileField, fieldState: fileState } = useController({
     control: form.control,
@@ -72,10 +68,10 @@ export function DocumentForm({ document, initialType }: DocumentFormProps): Reac
     else showFieldErrors(form, uploadError);
   }
 
-  function submitValues({ type, expiresAt, file }: DocumentFormValues): void {
-    if (type === null || file === null) return;
+  function submitValues({ file, ...values }: UploadFormValues): void {
+    if (file === null) return;
     mutate(
-      { id, type, expiresAt, file },
+      { id, file, ...buildDocumentDetails(values) },
       { onSuccess: handleUploadSuccess, onError: handleUploadError },
     );
   }
@@ -102,33 +98,11 @@ export function DocumentForm({ document, initialType }: DocumentFormProps): Reac
         isDisabled={isPending}
         onChange={fileField.onChange}
       />
-      <FormSelectField
-        control={form.control}
-        name="type"
-        label={t('documents.form.type')}
-        options={uploadableTypes.map((type) => ({
-          value: type,
-          label: t(`documents.types.${type}`),
-        }))}
-      />
-      <FormDateField
-        control={form.control}
-        name="expiresAt"
-        label={t('documents.form.expiresAt')}
-        hint={t('documents.form.expiresAtHint')}
-        isOptional
-      />
+      <FormProvider {...form}>
+        <DocumentDetailsFields />
+      </FormProvider>
       {document && (
-        <Field label={t('documents.form.currentFile')}>
-          <Card>
-            <ListRow
-              icon={DOCUMENT_ICONS[document.type]}
-              iconTone="textSecondary"
-              title={document.fileName}
-              subtitle={t('documents.form.currentFileHint')}
-            />
-          </Card>
-        </Field>
+        <CurrentFileField document={document} hint={t('documents.form.currentFileHint')} />
       )}
       {discardDialog}
     </StackScreen>

@@ -96,3 +96,12 @@ test('archiving names its consequences before it changes anything', async () => 
   expect(screen.getByText(/plans that haven’t started are cancelled/)).toBeOnTheScreen();
   expect(stubApi.records.drones).toEqual([DRONE]);
 });
+
+test('a remote ID is saved', async () => {
+  const { stubApi } = await openDroneForm();
+
+  await fillField('Remote ID (optional)', 'SAMPLE0RID01');
+  await pressButton('Save');
+
+  expect(stubApi.records.drones).toMatchObject([{ remoteId: 'SAMPLE0RID01' }]);
+});

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDrone, buildPilot } from '../../../dev/fakes/accountFactory';
-import { buildPlan } from '../../../dev/fakes/planFactory';
+import { buildNotification, buildPlan } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
 import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
@@ -149,4 +149,39 @@ test('a landing can be undone', async () => {
   await pressButton('I am still flying');
 
   expect(screen.getByText('Flight 2 took off at 14:50')).toBeOnTheScreen();
+});
+
+test('an incident is saved with its notes', async () => {
+  const { api } = await openNewLogForm('85');
+  fireEvent.press(screen.getByRole('switch', { name: 'There was an incident' }));
+  await fillField('Notes (optional)', 'Control link lost');
+
+  await pressButton('Save flight');
+
+  expect(api.records.flightLogs).toMatchObject([{ incident: true, notes: 'Control link lost' }]);
+});
+
+test('the log of a completed plan is prefilled from it', async () => {
+  const [drone, pilot] = [buildDrone(), buildPilot()];
+  const flight = { droneId: drone.id, pilotId: pilot.id, maxHeightM: 70 };
+  const plan = buildPlan({
+    ...flight,
+    status: 'completed',
+    start: '2027-01-09T10:00:00.000Z',
+    end: '2027-01-09T11:00:00.000Z',
+  });
+  const api = createStubApi({
+    drones: [buildDrone(), drone],
+    pilots: [buildPilot(), pilot],
+    plans: [plan],
+  });
+  await launchSignedIn(api, { launchPush: buildNotification({ targetId: plan.id }) });
+  await advanceClock();
+  await pressButton('Log this flight');
+
+  await pressButton('Save flight');
+
+  expect(api.records.flightLogs).toMatchObject([
+    { ...flight, planId: plan.id, actualStart: plan.start, actualEnd: plan.end },
+  ]);
 });

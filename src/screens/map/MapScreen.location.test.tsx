@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildZone } from '../../../dev/fakes/zoneFactory';
 import { advanceClock, launchApp, TEST_NOW } from '../../../dev/testing/launchApp';
+import { pressButton } from '../../../dev/testing/screenSteps';
 import { createZoneServer } from '../../../dev/testing/zoneServer';
 import { getSurroundingBounds } from '../../store/cameraStore';
 
@@ -64,6 +65,16 @@ test('names the distance to the nearest zone', async () => {
   expect(screen.getByText('Up to 120 m · nearest zone 1.4 km')).toBeOnTheScreen();
 });
 
+test('the card says that it answers for now while the map shows tonight', async () => {
+  await launchApp(createZoneServer());
+
+  await pressButton('Time filter: Now');
+  await pressButton('Tonight');
+  await pressButton('Done');
+
+  expect(screen.getByText('Allowed here now')).toBeOnTheScreen();
+});
+
 test('the verdict follows the user into a zone', async () => {
   const { device } = await launchApp(createZoneServer([buildZone({ restriction: 'prohibited' })]));
 
@@ -87,4 +98,13 @@ test('a lost position withdraws the verdict', async () => {
   act(() => device.setState({ position: null }));
 
   expect(screen.getByText('Can’t find you')).toBeOnTheScreen();
+});
+
+test('the position button centres the map on the latest fix', async () => {
+  const { device, map } = await launchApp(createZoneServer());
+  act(() => device.setState({ position: [6.1, 49.8] }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Centre on my position' }));
+
+  expect(map.fitBoundsCalls.at(-1)).toMatchObject({ bounds: getSurroundingBounds([6.1, 49.8]) });
 });

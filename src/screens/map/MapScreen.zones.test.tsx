@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildVolume, buildZone } from '../../../dev/fakes/zoneFactory';
 import { advanceClock, launchApp, TEST_NOW } from '../../../dev/testing/launchApp';
 import { createZoneServer } from '../../../dev/testing/zoneServer';
+import { applyOpacity } from '../../constants/theme';
 import type { Zone } from '../../types/api';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
@@ -120,3 +121,18 @@ test('the map style survives a restart', async () => {
 
   expect(map.getProps().mapStyle).toBe('satellite');
 });
+
+test.each([
+  ['prohibited', 'prohibited'],
+  ['approvalRequired', 'approvalRequired'],
+  ['info', 'notice'],
+] as const)(
+  'a zone with restriction=%s is drawn in the %s colour',
+  async (restriction, expectedColor) => {
+    const { map } = await launchApp(createZoneServer([buildZone({ restriction })]));
+
+    expect(map.getProps().polygons).toMatchObject([
+      { strokeColor: applyOpacity(expectedColor, 1) },
+    ]);
+  },
+);

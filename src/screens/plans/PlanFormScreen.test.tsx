@@ -240,3 +240,76 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('the chosen category and the notes are submitted', async () => {
+  const { stubApi } = await openPlanForm();
+  fireEvent.press(screen.getByRole('radio', { name: 'Specific' }));
+  await fillField('Notes (optional)', 'With an observer');
+
+  await submitForm();
+
+  expect(stubApi.records.plans).toMatchObject([
+    { category: 'specific', notes: 'With an observer' },
+  ]);
+});
+
+test('the Pending tab shows no empty state beside an unsent draft', async () => {
+  const { device } = await openPlanForm();
+  act(() => device.setState({ isOnline: false }));
+
+  await pressButton('Save draft');
+
+  expect(screen.getByText('1 draft saved on this phone')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing waiting')).toBeNull();
+});
+
+test('the blocker of a registration in review saves a draft', async () => {
+  const { stubApi } = await openPlanForm({
+    preflight: { submissionBlockers: ['operatorPending'], earliestStart: null, warnings: [] },
+  });
+
+  await pressButton(/Your registration is still being reviewed/);
+  await advanceClock();
+
+  expect(stubApi.records.plans).toMatchObject([{ status: 'draft' }]);
+});
+
+test('the category hint follows the chosen category', async () => {
+  await openPlanForm();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Specific' }));
+  await advanceClock();
+
+  expect(screen.getByText(/^Beyond the open limits/)).toBeOnTheScreen();
+});
+
+test('a flight that needs approval does not promise an immediate start', async () => {
+  await openPlanForm({
+    account: buildUnregisteredAccount(),
+    zoneDelta: buildZoneDelta({ zones: [buildZone({ restriction: 'approvalRequired' })] }),
+  });
+
+  expect(screen.queryByText('Starts as soon as you submit.')).toBeNull();
+});
+
+describe('a registration that is started from the form', () => {
+  beforeEach(async () => {
+    await openPlanForm({ account: buildUnregisteredAccount() });
+    await pressButton(/Register now/);
+  });
+
+  test('continues with the remaining steps once saved', async () => {
+    await fillField('Legal name', 'Sample Pilot');
+    await fillField('Operator number', 'LUX0sample00009k');
+
+    await pressButton('Save and continue');
+
+    expect(screen.getByRole('heading', { name: 'Your registration' })).toBeOnTheScreen();
+  });
+
+  test('opens no dialog once closed unsaved', async () => {
+    await pressButton('Close');
+
+    expect(screen.queryByText('Your registration')).toBeNull();
+  });
+});

@@ -4,7 +4,7 @@ The app repeats it in src/domain/airspace/ to answer offline. Both implementatio
 in tests/checks/airspace_cases.json.
 """
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from itertools import chain
@@ -19,7 +19,7 @@ from clearway.checks.geometry import Shape
 from clearway.checks.indexed_polygon import IndexedPolygon
 from clearway.geojson import MultiPolygon
 from clearway.zones.enums import Restriction
-from clearway.zones.schemas import Zone
+from clearway.zones.schemas import Zone, ZoneName
 
 RESTRICTIONS_STRICTEST_FIRST = (
     Restriction.PROHIBITED,
@@ -40,12 +40,15 @@ WORLD_POLYGON = IndexedPolygon([[(-180, -90), (180, -90), (180, 90), (-180, 90),
 
 
 class MatchedZone(Protocol):
-    """The fields that determine the result once a zone is known to count."""
+    """The fields that determine and name the result once a zone is known to count."""
 
     id: UUID
     name: str
     restriction: Restriction
     heliport_clearance: bool
+
+    @property
+    def translations(self) -> Mapping[str, ZoneName]: ...
 
 
 @dataclass(frozen=True, slots=True)

@@ -8,6 +8,7 @@ from clearway.checks.limits import MAX_HEIGHT_M, MIN_HEIGHT_M
 from clearway.fields import UtcTime
 from clearway.schemas import ApiModel
 from clearway.zones.enums import Restriction, ZoneKind
+from clearway.zones.schemas import ZoneName
 
 
 class CheckRequest(ApiModel):
@@ -26,6 +27,9 @@ class ZoneSummary(ApiModel):
     name: str
     kind: ZoneKind
     restriction: Restriction
+    translations: dict[str, ZoneName] = Field(
+        default_factory=dict, description="Names by two-letter language code."
+    )
 
 
 class CheckResponse(ApiModel):

@@ -13,11 +13,12 @@ from clearway.feeds.heights import GROUND_LEVEL, derive_height_band
 from clearway.feeds.mapping_rules import apply_overrides
 from clearway.feeds.records import SourceRecord, SourceVolume, TimePeriod
 from clearway.feeds.results import ParsedZone
-from clearway.feeds.schedule_text import format_schedule
+from clearway.feeds.schedule_text import add_schedule_translations, format_schedule
 from clearway.feeds.schedules import expand_inactive_intervals, get_validity, normalize_periods
 from clearway.feeds.terrain.grid import Terrain
 from clearway.feeds.text import join_distinct_paragraphs
 from clearway.geojson import Polygon
+from clearway.translations import Language
 from clearway.zones.enums import Restriction
 from clearway.zones.schemas import Volume, ZoneContent
 
@@ -52,14 +53,18 @@ def normalize_record(
         volumes=volumes,
         valid_from=validity.start,
         valid_to=validity.end,
-        schedule=record.schedule_text or format_schedule(periods),
+        schedule=record.schedule_text or format_schedule(periods, Language.EN),
         inactive_intervals=expand_inactive_intervals(periods, location, now),
         contacts=record.contacts,
         translations=record.translations,
         notam=record.notam,
     )
     content = _limit_approximate_restriction(apply_overrides(published_content, matching_rules))
-    return ParsedZone(key=key, content=content, content_hash=hash_content(content, periods))
+    content_hash = hash_content(content, periods)
+    # Added after hashing: a changed hash rechecks plans, which a reworded translation must not.
+    if record.schedule_text is None:
+        content.translations = add_schedule_translations(content.translations, periods)
+    return ParsedZone(key=key, content=content, content_hash=content_hash)
 
 
 def _build_volume(source: SourceVolume, polygon: Polygon, terrain: Terrain) -> Volume:
@@ -83,5 +88,7 @@ def _limit_approximate_restriction(content: ZoneContent) -> ZoneContent:
 
 
 def hash_content(content: ZoneContent, periods: list[TimePeriod]) -> str:
-    content_json = content.model_dump_json(exclude={"inactive_intervals"})
+    content_json = content.model_dump_json(
+        exclude={"inactive_intervals": True, "translations": {"__all__": {"schedule"}}}
+    )
     return hashlib.sha256(content_json.encode() + PERIODS_ADAPTER.dump_json(periods)).hexdigest()

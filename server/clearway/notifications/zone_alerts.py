@@ -6,6 +6,7 @@ from typing import Literal
 from uuid import UUID
 
 from clearway.checks.airspace import MatchedZone, get_zone_sort_key
+from clearway.checks.schemas import ZoneSummary
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice
 
@@ -39,6 +40,14 @@ def create_zone_notices(alerts: Iterable[ZoneAlert]) -> list[Notice]:
     return [_create_notice(user_id, alert) for user_id, alert in alerts_by_user_id.items()]
 
 
+def create_zone_name_parameters(zone: MatchedZone | ZoneSummary) -> dict[str, str]:
+    return {"zone_name": zone.name} | {
+        f"{language}:zone_name": text.name
+        for language, text in zone.translations.items()
+        if text.name
+    }
+
+
 def _create_notice(user_id: UUID, alert: ZoneAlert) -> Notice:
     subject = alert.subject
     if subject.type == NotificationTargetType.SITE:
@@ -51,7 +60,7 @@ def _create_notice(user_id: UUID, alert: ZoneAlert) -> Notice:
         user_ids={user_id},
         kind=NotificationKind.ZONE_CRITICAL,
         template=template,
-        parameters={"zone_name": alert.zone.name, **parameters},
+        parameters=create_zone_name_parameters(alert.zone) | parameters,
         # A lifted zone may no longer exist.
         target_type=subject.type if alert.is_lifted else NotificationTargetType.ZONE,
         target_id=subject.id if alert.is_lifted else alert.zone.id,

@@ -16,6 +16,7 @@ from clearway.clearances.repository import list_landing_orders
 from clearway.database.bulk_writes import insert_rows
 from clearway.notifications.enums import NotificationKind, NotificationTargetType
 from clearway.notifications.service import Notice, notify_users
+from clearway.notifications.zone_alerts import create_zone_name_parameters
 from clearway.pilots.models import PilotRow
 from clearway.plans.access import build_id_filter, get_owner_ids_by_plan_id
 from clearway.plans.clearance_revocation import revoke_open_clearances
@@ -117,7 +118,7 @@ def _create_notice(
         parameters={
             "purpose": target.plan.purpose,
             "reason": reason or "",
-            "zone_name": target.zones[0].name if target.zones else "",
+            **(create_zone_name_parameters(target.zones[0]) if target.zones else {"zone_name": ""}),
         },
         target_type=NotificationTargetType.PLAN,
         target_id=target.plan.id,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, ConfigDict, Field
 
 from clearway.geojson import Polygon
 from clearway.schemas import ApiModel
@@ -48,11 +48,20 @@ class ZoneContact(ApiModel):
     lead_time_minutes: int | None = Field(description="Minimum time from contact to flight.")
 
 
-class ZoneText(ApiModel):
-    """A zone's texts in one language. A text that is not published in it is null."""
+class ZoneName(ApiModel):
+    """A zone's name in one language. It is null when not published in that language."""
+
+    # A field of this type drops the other texts of a `ZoneText`.
+    model_config = ConfigDict(revalidate_instances="subclass-instances")
 
     name: str | None = None
+
+
+class ZoneText(ZoneName):
+    """A zone's texts in one language. A text that is not available in it is null."""
+
     rule_text: str | None = None
+    schedule: str | None = None
 
 
 class NotamDetail(ApiModel):

@@ -50,6 +50,7 @@ async def test_area_inside_prohibited_zone_is_prohibited(ingest_records, post_ch
                 "name": "Prison",
                 "kind": "geozone",
                 "restriction": "prohibited",
+                "translations": {},
             }
         ],
         "atsCoordination": False,
@@ -57,6 +58,15 @@ async def test_area_inside_prohibited_zone_is_prohibited(ingest_records, post_ch
         "dataAsOf": "2026-06-15T10:00:00Z",
         "isDataStale": False,
     }
+
+
+async def test_zone_summary_has_only_translated_names(ingest_records, post_check):
+    name, message = [{"lang": "fr", "text": "Château"}], [{"lang": "fr", "text": "Interdit."}]
+    await ingest_records(create_record(name=name, message=message))
+
+    response = await post_check()
+
+    assert response.json()["zones"][0]["translations"] == {"fr": {"name": "Château"}}
 
 
 async def test_flight_below_zone_is_allowed(ingest_records, post_check):

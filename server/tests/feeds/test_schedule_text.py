@@ -45,3 +45,26 @@ def test_several_periods_are_listed_in_chronological_order():
         "1 Jul 2026 00:00 – 3 Jul 2026 12:00 UTC",
         "From 1 Sep 2026 00:00 UTC: Daily 08:00–17:00 UTC",
     ]
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_lines"),
+    [
+        ("fr", ["Jusqu’au 2 mai 2026 00:00 UTC", "À partir du 2 sept. 2026 00:00 UTC"]),
+        ("de", ["Bis 2. Mai 2026 00:00 UTC", "Ab 2. Sep. 2026 00:00 UTC"]),
+    ],
+)
+def test_period_bounds_are_translated(language, expected_lines):
+    zone = parse_periods(create_period("2026-09-02T00:00Z"), create_period(end="2026-05-02T00:00Z"))
+
+    assert zone.translations[language].schedule.splitlines() == expected_lines
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_text"),
+    [("fr", "sam.–dim. 08:00–17:00 UTC"), ("de", "Sa–So 08:00–17:00 UTC")],
+)
+def test_weekdays_are_translated(language, expected_text):
+    zone = parse_schedule(create_daily_period(["SAT", "SUN"]))
+
+    assert zone.translations[language].schedule == expected_text

@@ -50,6 +50,16 @@ async def test_irrelevant_zone_notifies_nobody(user, ingest_records, record):
     assert await user.list_values("/notifications") == []
 
 
+async def test_zone_is_named_in_language_of_recipient(user, ingest_records):
+    await user.patch("/account", json={"language": "de"})
+    name = [{"lang": "en", "text": "Castle"}, {"lang": "de", "text": "Burg"}]
+
+    await ingest_records(create_covering_record(name=name))
+
+    [body] = await user.list_values("/notifications", "body")
+    assert body.startswith("Burg ist neu")
+
+
 async def test_unchanged_zone_does_not_notify_again(user, ingest_records):
     await ingest_records(create_covering_record())
 

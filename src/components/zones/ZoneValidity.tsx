@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getZoneText } from '../../domain/zones/zoneText';
+import { useCurrentLanguage } from '../../i18n/useCurrentLanguage';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Zone } from '../../types/api';
 import { LabelledValue } from '../ui/LabelledValue';
@@ -19,7 +21,8 @@ interface ZoneValidityProps {
 export function ZoneValidity({ zone, atMs, nowMs }: ZoneValidityProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatInstant, formatTimeZone } = useFormatters();
-  const { notam, schedule, validFrom, validTo } = zone;
+  const { schedule } = getZoneText(zone, useCurrentLanguage());
+  const { notam, validFrom, validTo } = zone;
   const rows = [
     { label: t('zone.activity.validFrom'), time: validFrom },
     { label: t('zone.activity.validTo'), time: validTo },

@@ -6,7 +6,9 @@ import { i18n } from '../../i18n';
 import { setAirspaceData } from '../../store/airspaceStore';
 import { useZoneNameFormatter } from './useZoneNameFormatter';
 
-const zone = buildZone({ translations: { de: { name: 'Flughafen', ruleText: null } } });
+const zone = buildZone({
+  translations: { de: { name: 'Flughafen', ruleText: null, schedule: null } },
+});
 
 beforeEach(async () => {
   await i18n.changeLanguage('de');
@@ -19,8 +21,10 @@ test('a summary takes the translation of the downloaded zone', () => {
   expect(result.current({ id: zone.id, name: 'Airport' })).toBe('Flughafen');
 });
 
-test('the summary of a withdrawn zone keeps its name', () => {
+test('the summary of a withdrawn zone uses its own translation', () => {
   const { result } = renderHook(useZoneNameFormatter);
 
-  expect(result.current({ id: 'withdrawn', name: 'Airport' })).toBe('Airport');
+  expect(
+    result.current({ id: 'withdrawn', name: 'Crane', translations: { de: { name: 'Kran' } } }),
+  ).toBe('Kran');
 });

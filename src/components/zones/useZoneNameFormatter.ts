@@ -1,17 +1,13 @@
-import { getZoneText } from '../../domain/zones/zoneText';
+import { getZoneName, type NamedZone } from '../../domain/zones/zoneText';
 import { useCurrentLanguage } from '../../i18n/useCurrentLanguage';
 import { useAirspaceStore } from '../../store/airspaceStore';
-import type { Zone } from '../../types/api';
 
-export type ZoneNameFormatter = (zone: Zone | Pick<Zone, 'id' | 'name'>) => string;
+export type ZoneNameFormatter = (zone: NamedZone) => string;
 
-/** A zone's summary has no translations, so it takes those of the downloaded zone. */
+/** Names a zone as the map does, or as its summary does once it is withdrawn. */
 export function useZoneNameFormatter(): ZoneNameFormatter {
   const language = useCurrentLanguage();
   const zonesById = useAirspaceStore((state) => state.airspace.zonesById);
 
-  return (zone) => {
-    const fullZone = 'translations' in zone ? zone : zonesById.get(zone.id);
-    return fullZone ? getZoneText(fullZone, language).name : zone.name;
-  };
+  return (zone) => getZoneName(zonesById.get(zone.id) ?? zone, language);
 }

@@ -68,7 +68,7 @@ test('a future zone is found', () => {
 test.each(['airport', 'flughafen'])('a translated zone is found by %s', (query) => {
   const zone = buildZone({
     name: 'Airport',
-    translations: { de: { name: 'Flughafen', ruleText: null } },
+    translations: { de: { name: 'Flughafen', ruleText: null, schedule: null } },
   });
 
   expect(searchZones([zone], query, NOW_MS)).toEqual([zone]);

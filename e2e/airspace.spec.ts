@@ -33,7 +33,9 @@ test(
       '100 m',
     );
     await expect(page.getByRole('heading', { name: 'Prohibited' })).toBeVisible();
-    await expect(page.getByRole('button', { name: /Schrassig prison.*120 m GND/ })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: /Schrassig prison.*ground, ceiling: 120 m/ }),
+    ).toBeVisible();
   },
 );
 

@@ -40,13 +40,27 @@ test('the hour strip selects a restricted hour and a chip the next Allowed start
   await expect(page.getByRole('heading', { name: 'Allowed' })).toBeVisible();
 });
 
+test('a drag along the hour strip moves the start', async ({ page }) => {
+  await openMap(page);
+  await checkPosition(page, POSITIONS.microlightField);
+  const strip = page.getByRole('slider', { name: 'Take-off hour' });
+
+  await strip.hover({ position: { x: 4, y: 12 } });
+  await page.mouse.down();
+  await page.mouse.move(200, (await strip.boundingBox())!.y + 12, { steps: 8 });
+  await page.mouse.up();
+
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('button', { name: /^Time filter: .*:00$/ })).toBeVisible();
+});
+
 test('a night flight shows the sun times and the darkness note', async ({ page }) => {
   await openMap(page);
   await checkPosition(page, POSITIONS.microlightField);
 
   await selectTakeOffHour(page, 23);
 
-  await expect(page.getByRole('img', { name: /Sunset \d\d:\d\d/ })).toBeVisible();
+  await expect(page.getByText(/Sunset \d\d:\d\d/)).toBeVisible();
   await expect(page.getByText('This flight runs into darkness')).toBeVisible();
 });
 

@@ -18,7 +18,7 @@ import { VerdictCard } from './VerdictCard';
 interface QuickCheckContentProps extends PropsWithChildren {
   quickCheck: QuickCheck;
   limits: Pick<Flight, 'maxHeightM' | 'startMs'>;
-  /** A row under the verdict. Null keeps the row empty; undefined omits it. */
+  /** A row under the verdict. */
   alternatives?: ReactNode;
   onEditArea: AreaDraftUpdater;
   onResizeEnd: (area?: Area | null) => void;
@@ -50,11 +50,11 @@ export function QuickCheckContent({
         <PolygonHintCard error={areaError} />
       )}
       {/* A fixed height: chips that come and go must not move the sliders during a drag. */}
-      {alternatives !== undefined && areaError === null && (
+      {alternatives ? (
         <View className="-mx-5 -my-1.5 h-11 justify-center">{alternatives}</View>
-      )}
+      ) : null}
       <View className="mt-1">
-        <View className="flex-row flex-wrap gap-5">
+        <View className="flex-row flex-wrap items-end gap-x-5 gap-y-2">
           <View className={areaDraft.shape === 'polygon' ? 'w-full' : 'flex-1'}>
             <AreaSizeControl areaDraft={areaDraft} onEdit={onEditArea} onResizeEnd={onResizeEnd} />
           </View>

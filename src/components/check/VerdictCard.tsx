@@ -44,7 +44,12 @@ export function VerdictCard({ flight, result }: VerdictCardProps): ReactElement 
       <OutdatedWarning />
       {/* Never empty: a change of height would move the sliders under the user's finger. */}
       <View className="flex-row flex-wrap gap-1.5">
-        {!atsCoordination && <Badge label={t('check.noAtsCoordination')} />}
+        {verdict === 'prohibited' && !atsCoordination && (
+          <Badge tone="prohibited" label={t('check.noFlyZone')} />
+        )}
+        {verdict !== 'prohibited' && !atsCoordination && (
+          <Badge label={t('check.noAtsCoordination')} />
+        )}
         <RequirementBadges atsCoordination={atsCoordination} needsClearance={needsClearance} />
       </View>
     </StatusCard>

@@ -21,7 +21,7 @@ export function FreshnessIndicator(): ReactElement | null {
   return (
     <View
       className={clsx(
-        'ml-auto min-h-8 flex-row items-center gap-1.5 rounded-full px-3',
+        'ml-auto min-h-8 flex-row items-center gap-1.5 rounded-full px-3 narrow:px-2',
         FLOATING_CLASSES,
       )}
     >

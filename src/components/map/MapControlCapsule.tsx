@@ -77,7 +77,9 @@ export function MapControlCapsule({
       <View className="h-px bg-text/10" />
       <CapsuleButton
         icon={fix ? 'navigate' : 'navigate-outline'}
-        label={t('map.centerOnUser')}
+        label={
+          fix || permission === 'undetermined' ? t('map.centerOnUser') : t('map.centerOnCapital')
+        }
         isHighlighted={fix !== null}
         onPress={centerOnUser}
       />

@@ -31,7 +31,7 @@ export function MapFilterChips(): ReactElement {
     <>
       <Chip
         icon="time-outline"
-        label={time}
+        label={startMs === nowMs ? t('common.nowShort') : time}
         accessibilityLabel={t('map.filters.time', { time })}
         isHighlighted={startMs !== nowMs}
         onPress={() => setOpenDialog('time')}

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { StatusIcon, type StatusIconProps } from '../ui/StatusIcon';
-import { COMPACT_MAX_FONT_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { FLOATING_CLASSES } from '../ui/tones';
 
 interface PositionCardFrameProps extends StatusIconProps, PropsWithChildren {
@@ -34,15 +34,8 @@ export function PositionCardFrame({
     >
       <StatusIcon icon={icon} tone={tone} />
       <View className="flex-1">
-        <Text variant="navigationTitle" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {title}
-        </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
+        <Text variant="navigationTitle">{title}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={3}>
           {message}
         </Text>
         {children}

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { PositionCheck } from '../../domain/flight/positionCheck';
 import { DEFAULT_TIME_SELECTION } from '../../domain/flight/timeWindow';
+import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
+import { useTimeWindow } from '../../hooks/useTimeWindow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { setTimeSelection } from '../../store/flightStore';
 import { openQuickCheck } from '../../store/mapSheetStore';
@@ -20,6 +22,8 @@ export function PositionVerdictCard({
   const formatZoneName = useZoneNameFormatter();
   const { formatDistance, formatHeight } = useFormatters();
   const { center, radiusM, maxHeightM, result, nearestZoneDistanceM } = positionCheck;
+  // The card answers for now, which it must say while the map shows a later time.
+  const isLaterTimeSelected = useTimeWindow().startMs > useCurrentMinuteMs();
   const status = result.verdict ?? 'unavailable';
 
   function getMessage(): string {
@@ -45,7 +49,11 @@ export function PositionVerdictCard({
   return (
     <PositionCardFrame
       {...VERDICT_STYLES[status]}
-      title={t(`map.position.verdicts.${status}`)}
+      title={
+        isLaterTimeSelected && result.verdict
+          ? t(`map.position.currentVerdicts.${result.verdict}`)
+          : t(`map.position.verdicts.${status}`)
+      }
       message={getMessage()}
       action={{ icon: 'chevron-up', onPress: openFullCheck }}
     >

@@ -11,7 +11,7 @@ import type { Area } from '../../types/api';
 import { Alternatives } from '../check/Alternatives';
 import { AreaTools } from '../check/AreaTools';
 import { QuickCheckContent } from '../check/QuickCheckContent';
-import { SunStrip } from '../check/SunStrip';
+import { SunTimes } from '../check/SunTimes';
 import { TimeWindowRow } from '../check/TimeWindowRow';
 import { VerdictStrip } from '../check/VerdictStrip';
 import { SaveSiteButton } from '../sites/SaveSiteButton';
@@ -63,10 +63,14 @@ export function QuickCheckSheet({ quickCheck, onPlanFlight }: QuickCheckSheetPro
         onZonePress={pushZoneDetail}
       >
         <TimeWindowRow />
-        {outlook && (
-          <VerdictStrip hourlyVerdicts={outlook.hourlyVerdicts} flightVerdict={verdict} />
+        {flight && verdict && outlook && (
+          <VerdictStrip
+            area={flight.area}
+            hourlyVerdicts={outlook.hourlyVerdicts}
+            flightVerdict={verdict}
+          />
         )}
-        {flight && <SunStrip flight={flight} />}
+        {flight && <SunTimes flight={flight} />}
       </QuickCheckContent>
     </MapSheetFrame>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { FIELD_LIMITS } from '../../constants/fieldLimits.generated';
 import { useFleetQueries } from '../../hooks/planFormQueries';
 import { HeightSlider } from '../check/HeightSlider';
-import { SunStrip } from '../check/SunStrip';
+import { SunTimes } from '../check/SunTimes';
 import { TimeWindowFields } from '../check/TimeWindowFields';
 import { FormSegmentedField } from '../form/FormSegmentedField';
 import { FormTextField } from '../form/FormTextField';
@@ -32,7 +32,8 @@ export function PlanFields({ state, onOpenPicker }: PlanFieldsProps): ReactEleme
     drone: dronesQuery.data?.find(({ id }) => id === values.droneId)?.name,
     pilot: pilot && getPilotName(pilot),
   };
-  const startsNow = values.startMs !== flight.startMs;
+  const needsApproval = checkResult.verdict === 'approvalRequired';
+  const startsNow = values.startMs !== flight.startMs && !needsApproval;
 
   return (
     <>
@@ -43,12 +44,12 @@ export function PlanFields({ state, onOpenPicker }: PlanFieldsProps): ReactEleme
             {t('planForm.startsNow')}
           </Text>
         )}
-        {isStartPrefilled && checkResult.verdict === 'approvalRequired' && (
+        {isStartPrefilled && needsApproval && (
           <Text role="status" variant="caption" color="approvalRequired">
             {t('planForm.startPrefilled')}
           </Text>
         )}
-        <SunStrip flight={flight} />
+        <SunTimes flight={flight} />
       </View>
       <View className="-mb-3">
         <HeightSlider
@@ -76,6 +77,7 @@ export function PlanFields({ state, onOpenPicker }: PlanFieldsProps): ReactEleme
         control={form.control}
         name="category"
         label={t('planForm.labels.category')}
+        hint={t(`planForm.categoryHints.${values.category}`)}
         options={CATEGORIES.map((value) => ({ value, label: t(`plans.categories.${value}`) }))}
       />
       <FormTextField

@@ -37,7 +37,7 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-h-8 flex-row items-center justify-center gap-1.5 rounded-full px-3',
+          'min-h-8 flex-row items-center justify-center gap-1.5 rounded-full px-3 narrow:px-2',
           isHighlighted ? 'border border-accent bg-accent' : surfaceClasses,
         )}
       >

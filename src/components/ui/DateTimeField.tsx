@@ -27,7 +27,7 @@ export function DateTimeField({
   const { formatTime, formatTimeZone, formatWeekdayDate } = useFormatters();
   const cardClasses = useCardClasses();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const caption = `${label} · ${formatWeekdayDate(valueMs)}`;
+  const date = formatWeekdayDate(valueMs);
 
   function handleConfirm(value: Date): void {
     setIsPickerOpen(false);
@@ -36,12 +36,17 @@ export function DateTimeField({
 
   return (
     <View className="flex-1 justify-end gap-1.5">
-      <Text aria-hidden variant="label" color="textTertiary">
-        {caption}
-      </Text>
+      <View aria-hidden className="flex-row flex-wrap gap-x-2 narrow:flex-col">
+        <Text variant="label" color="textTertiary">
+          {label}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {date}
+        </Text>
+      </View>
       <Pressable
         role="button"
-        aria-label={`${caption}, ${formatTime(valueMs)}`}
+        aria-label={`${label} · ${date}, ${formatTime(valueMs)}`}
         onPress={() => setIsPickerOpen(true)}
         className={clsx(
           'min-h-12 flex-row flex-wrap content-center items-center justify-between rounded-input px-3 active:opacity-70',

@@ -25,8 +25,8 @@ export function HourSlider({
   valueIndex,
   isValueHighlighted,
   cells,
-  startsNow,
   onChange,
+  ...cellsProps
 }: HourSliderProps): ReactElement {
   const [widthPx, setWidthPx] = useState(0);
 
@@ -68,7 +68,7 @@ export function HourSlider({
       >
         <HourCells
           cells={cells}
-          startsNow={startsNow}
+          {...cellsProps}
           highlightedIndex={isValueHighlighted ? valueIndex : undefined}
         />
       </View>

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,10 +14,17 @@ export interface HourCellsProps {
   cells: { startMs: number; tone: Tone | null }[];
   startsNow: boolean;
   highlightedIndex?: number;
+  /** Drawn between the cells and the axis. */
+  underline?: ReactNode;
 }
 
 /** One cell an hour. Each axis label stands under the left edge of its cell. */
-export function HourCells({ cells, startsNow, highlightedIndex }: HourCellsProps): ReactElement {
+export function HourCells({
+  cells,
+  startsNow,
+  highlightedIndex,
+  underline,
+}: HourCellsProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const labelledCells = cells.filter((_, index) => index % CELLS_PER_LABEL === 0);
@@ -36,6 +43,7 @@ export function HourCells({ cells, startsNow, highlightedIndex }: HourCellsProps
           />
         ))}
       </View>
+      {underline}
       <View className="flex-row gap-0.5">
         {labelledCells.map(({ startMs }, index) => (
           <Text
@@ -45,7 +53,7 @@ export function HourCells({ cells, startsNow, highlightedIndex }: HourCellsProps
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             className="flex-1 uppercase"
           >
-            {index === 0 && startsNow ? t('common.now') : formatTime(startMs)}
+            {index === 0 && startsNow ? t('common.nowShort') : formatTime(startMs)}
           </Text>
         ))}
       </View>

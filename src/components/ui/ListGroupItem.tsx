@@ -12,9 +12,9 @@ export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps)
   return (
     <View
       className={clsx(
-        'overflow-hidden border-x border-b border-border bg-surface',
-        isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card',
+        'overflow-hidden border-x border-t border-border bg-surface',
+        isFirst && 'rounded-t-card',
+        isLast && 'rounded-b-card border-b',
       )}
     >
       {children}

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -40,6 +40,9 @@ export type TextVariant = keyof typeof VARIANT_CLASSES;
 /** For text in a control or a diagram of fixed size. Sentences scale to 200%. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;
 
+/** Lowered where text must leave room for what is behind it, as over the map. */
+export const MaxFontScaleContext = createContext(2);
+
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: TextVariant;
   color?: ColorName;
@@ -68,15 +71,17 @@ export function Text({
   children,
   ...textProps
 }: TextProps): ReactElement {
+  const maxFontScale = use(MaxFontScaleContext);
+
   return (
     <NativeText
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={{ color: COLORS[color], ...(hasGlow && getGlowStyle(color)) }}
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), maxFontScale)}
       {...textProps}
     >
-      {typeof children === 'string' && !textProps.selectable
-        ? applyLineBreakRules(children)
+      {typeof children === 'string'
+        ? applyLineBreakRules(children, textProps.selectable)
         : children}
     </NativeText>
   );

@@ -21,3 +21,9 @@ test('lets a long email address wrap before its @', () => {
     'flight.operations\u200b@example.org',
   );
 });
+
+test('leaves an email address in selectable text unchanged', () => {
+  expect(applyLineBreakRules('flight.operations@example.org', true)).toBe(
+    'flight.operations@example.org',
+  );
+});

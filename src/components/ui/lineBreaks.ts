@@ -7,9 +7,10 @@ const LONG_EMAIL_LOCAL_PART = /(\S{10})(?=@)/g;
  * Binds a unit to its number and a separator to the preceding word, and lets a long email address
  * wrap before its @. Applied at display time, so that it covers texts from feeds and users too.
  */
-export function applyLineBreakRules(text: string): string {
-  return text
+export function applyLineBreakRules(text: string, isSelectable = false): string {
+  const boundText = text
     .replace(SPACE_BEFORE_UNIT, '$1\u00a0')
-    .replace(SPACE_BEFORE_SEPARATOR, '\u00a0')
-    .replace(LONG_EMAIL_LOCAL_PART, '$1\u200b');
+    .replace(SPACE_BEFORE_SEPARATOR, '\u00a0');
+  // A zero-width space would corrupt a copied address.
+  return isSelectable ? boundText : boundText.replace(LONG_EMAIL_LOCAL_PART, '$1\u200b');
 }

@@ -23,12 +23,12 @@ interface ZoneRowProps {
 export function ZoneRow({ match, atMs, nowMs, onPress }: ZoneRowProps): ReactElement {
   const { t } = useTranslation();
   const formatZoneName = useZoneNameFormatter();
-  const { formatActivity, formatLimit } = useZoneTexts();
+  const { formatActivity, formatLimit, formatSpokenBand } = useZoneTexts();
   const { zone, volumes } = match;
   const band = getEnclosingBand(volumes);
 
   const content = (
-    <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5">
+    <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5 narrow:gap-2 narrow:px-2.5">
       <View className={clsx('w-1 self-stretch rounded-full', FILL_CLASSES[getZoneLayer(zone)])} />
       <View className="flex-1">
         <Text variant="bodyStrong">{formatZoneName(zone)}</Text>
@@ -41,7 +41,7 @@ export function ZoneRow({ match, atMs, nowMs, onPress }: ZoneRowProps): ReactEle
           </View>
         )}
       </View>
-      <View className="min-w-[50px] items-center">
+      <View aria-label={formatSpokenBand(band)} className="min-w-[50px] items-center">
         <Text variant="dataStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {formatLimit(band.upperM)}
         </Text>

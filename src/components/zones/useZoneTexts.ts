@@ -10,6 +10,8 @@ interface ZoneTexts {
   formatLimit: (heightM: number | null) => string;
   /** "GND–120 m" or "50–120 m" */
   formatBand: (band: HeightBand) => string;
+  /** "Floor: ground, ceiling: 120 m", for screen readers */
+  formatSpokenBand: (band: HeightBand) => string;
   /** "1,500 ft (457.2 m) above sea level – FL 95 (2,896 m)" */
   formatPublishedBand: (volume: Volume) => string;
   /** "Active until 21:00" */
@@ -28,6 +30,13 @@ export function useZoneTexts(): ZoneTexts {
   function formatBand({ lowerM, upperM }: HeightBand): string {
     const sharesUnit = lowerM > 0 && upperM !== null;
     return `${sharesUnit ? formatNumber(roundHeight(lowerM)) : formatLimit(lowerM)}–${formatLimit(upperM)}`;
+  }
+
+  function formatSpokenBand({ lowerM, upperM }: HeightBand): string {
+    return t('zone.height.spokenBand', {
+      lower: lowerM <= 0 ? t('zone.height.ground') : formatLimit(lowerM),
+      upper: upperM === null ? t('zone.height.unlimited') : formatLimit(upperM),
+    });
   }
 
   function formatPublishedLimit(limit: PublishedLimit | null): string {
@@ -51,6 +60,7 @@ export function useZoneTexts(): ZoneTexts {
   return {
     formatLimit,
     formatBand,
+    formatSpokenBand,
     formatPublishedBand: ({ publishedLower, publishedUpper }) =>
       `${formatPublishedLimit(publishedLower)} – ${formatPublishedLimit(publishedUpper)}`,
     formatActivity,

@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Position } from '../../types/geometry';
-import { computeDaylight } from './daylight';
+import { computeDaylight, listDarkWindows } from './daylight';
 
 const LUXEMBOURG: Position = [6.13, 49.61];
 const TROMSO: Position = [18.96, 69.65];
@@ -34,6 +34,15 @@ test.each([
   const daylight = getDaylight(LUXEMBOURG, `2027-01-09T${time}+01:00`, durationHours);
 
   expect(daylight.isFlightInDarkness).toBe(expected);
+});
+
+test('the dark windows of a period that starts at night reach into the next night', () => {
+  const startMs = Date.parse('2027-01-09T22:00+01:00');
+  const endMs = startMs + 24 * millisecondsInHour;
+
+  const darkWindows = listDarkWindows(LUXEMBOURG, { startMs, endMs });
+
+  expect([darkWindows.at(0), darkWindows.at(-1)]).toMatchObject([{ startMs }, { endMs }]);
 });
 
 test('detects a night between a start and an end in daylight', () => {

@@ -1,21 +1,17 @@
-import { addDays, startOfDay } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getTimes } from 'suncalc';
 
 import type { Position } from '../../types/geometry';
 import type { TimeWindow } from '../airspace/activity';
 
-/** A night spans two solar days, and a flight can end on the day after its start. */
+/** A night spans two solar days, and a period can end on the day after its start. */
 const SOLAR_DAY_OFFSETS = [-1, 0, 1, 2];
 
 /** The sun on the calendar day of a flight's start, in the device's time zone. */
 interface Daylight {
-  day: TimeWindow;
   sunriseMs: number | null;
   sunsetMs: number | null;
   polarPeriod: 'polarDay' | 'polarNight' | null;
-  /** The parts of `day` with the sun below the horizon. */
-  darkWindows: TimeWindow[];
   /** Whether any part of the flight is between sunset and sunrise. */
   isFlightInDarkness: boolean;
 }
@@ -23,25 +19,26 @@ interface Daylight {
 export function computeDaylight(position: Position, flight: TimeWindow): Daylight {
   const [longitude, latitude] = position;
   const start = new Date(flight.startMs);
-  const dayStart = startOfDay(start);
-  const day = { startMs: dayStart.getTime(), endMs: addDays(dayStart, 1).getTime() };
   const times = getTimes(start, latitude, longitude, 0, -start.getTimezoneOffset());
-  const darkWindows = SOLAR_DAY_OFFSETS.flatMap((dayOffset) =>
-    listDarkWindows(position, day.startMs + dayOffset * millisecondsInDay),
-  );
 
   return {
-    day,
     sunriseMs: times.sunrise?.getTime() ?? null,
     sunsetMs: times.sunset?.getTime() ?? null,
     polarPeriod: times.alwaysUp ? 'polarDay' : times.alwaysDown ? 'polarNight' : null,
-    darkWindows: clipWindows(darkWindows, day),
-    isFlightInDarkness: clipWindows(darkWindows, flight).length > 0,
+    isFlightInDarkness: listDarkWindows(position, flight).length > 0,
   };
 }
 
+/** The parts of `period`, which lasts at most 24 hours, with the sun below the horizon. */
+export function listDarkWindows(position: Position, period: TimeWindow): TimeWindow[] {
+  const darkWindows = SOLAR_DAY_OFFSETS.flatMap((dayOffset) =>
+    listSolarDayDarkWindows(position, period.startMs + dayOffset * millisecondsInDay),
+  );
+  return clipWindows(darkWindows, period);
+}
+
 /** The dark parts of the solar day that contains `timeMs`. */
-function listDarkWindows([longitude, latitude]: Position, timeMs: number): TimeWindow[] {
+function listSolarDayDarkWindows([longitude, latitude]: Position, timeMs: number): TimeWindow[] {
   const { solarNoon, sunrise, sunset, alwaysDown } = getTimes(
     new Date(timeMs),
     latitude,

@@ -78,7 +78,7 @@ test('shows no hour strip without a verdict', async () => {
 test('a flight in daylight shows the sun times without the darkness note', async () => {
   await openCheck();
 
-  expect(screen.getByLabelText(/Sunset 16:5\d/)).toBeOnTheScreen();
+  expect(screen.getByText(/Sunset 16:5\d/)).toBeOnTheScreen();
   expect(screen.queryByText(/runs into darkness/)).toBeNull();
 });
 

@@ -5,11 +5,16 @@ import { AirspaceMap } from '../../components/map/AirspaceMap';
 import { FirstDownload } from '../../components/map/FirstDownload';
 import { MapOverlay } from '../../components/map/MapOverlay';
 import { MapSheetSwitch } from '../../components/map/MapSheetSwitch';
+import { StatusBarScrim } from '../../components/map/StatusBarScrim';
 import { ScreenBackground } from '../../components/ui/ScreenBackground';
+import { MaxFontScaleContext } from '../../components/ui/Text';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useAirspaceStore } from '../../store/airspaceStore';
 import { getFlightOverArea } from '../../store/flightStore';
 import { useMapSheetStore } from '../../store/mapSheetStore';
+
+/** The overlay does not scroll, and must leave the map visible. */
+const OVERLAY_MAX_FONT_SCALE = 1.3;
 
 export function MapScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -26,6 +31,7 @@ export function MapScreen(): ReactElement {
   return (
     <View className="flex-1 overflow-hidden bg-background">
       <AirspaceMap country={country} />
+      <StatusBarScrim />
       {sheet ? (
         <MapSheetSwitch
           sheet={sheet}
@@ -34,7 +40,9 @@ export function MapScreen(): ReactElement {
           }
         />
       ) : (
-        <MapOverlay country={country} onOpenSearch={() => navigation.navigate('Search')} />
+        <MaxFontScaleContext value={OVERLAY_MAX_FONT_SCALE}>
+          <MapOverlay country={country} onOpenSearch={() => navigation.navigate('Search')} />
+        </MaxFontScaleContext>
       )}
     </View>
   );

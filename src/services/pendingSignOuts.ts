@@ -5,21 +5,27 @@ import { type ApiClient, sendRequest } from './api/client';
 import type { Services } from './services';
 import { readSecretValue } from './storage/readSecretValue';
 import { STORED_FORMATS } from './storage/storedFormats';
+import { createTaskQueue } from './storage/taskQueue';
 
 const SIGN_OUT_TIMEOUT_MS = 3_000;
+
+/** Two overlapping updates would read the same tokens, and the second write would undo the first. */
+const enqueueUpdate = createTaskQueue();
 
 async function readTokens(secureStore: SecureStore): Promise<string[]> {
   return (await readSecretValue(secureStore, STORED_FORMATS.pendingSignOuts)) ?? [];
 }
 
-async function updateTokens(
+function updateTokens(
   secureStore: SecureStore,
   update: (tokens: string[]) => string[],
 ): Promise<void> {
   const { name } = STORED_FORMATS.pendingSignOuts;
-  const tokens = update(await readTokens(secureStore));
-  if (tokens.length === 0) return secureStore.deleteSecret(name);
-  return secureStore.writeSecret(name, JSON.stringify(tokens));
+  return enqueueUpdate(async () => {
+    const tokens = update(await readTokens(secureStore));
+    if (tokens.length === 0) return secureStore.deleteSecret(name);
+    return secureStore.writeSecret(name, JSON.stringify(tokens));
+  });
 }
 
 async function deleteSession(api: ApiClient, token: string, timeoutMs?: number): Promise<void> {

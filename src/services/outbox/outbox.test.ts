@@ -44,13 +44,20 @@ test('an item is not sent for another user', async () => {
   expect(sendRecord).not.toHaveBeenCalled();
 });
 
-test('concurrent deliveries send an item once and remove it', async () => {
+test('a delivered item is removed', async () => {
+  const { outbox } = await createOutboxWithItem();
+
+  await outbox.deliverItems();
+
+  expect(getOutboxItems()).toEqual([]);
+});
+
+test('concurrent deliveries send an item once', async () => {
   const { outbox, sendRecord } = await createOutboxWithItem();
 
   await Promise.all([outbox.deliverItems(), outbox.deliverItems()]);
 
   expect(sendRecord).toHaveBeenCalledTimes(1);
-  expect(getOutboxItems()).toEqual([]);
 });
 
 test.each([

@@ -21,7 +21,7 @@ from clearway.plans.schemas import PlanRequest
 from clearway.plans.submission import submit_plan
 from clearway.plans.transitions import OPEN_STATUSES
 from dev.server.seed import samples
-from dev.server.seed.plans import find_drone_id, find_sample_member, skip_refused_sample
+from dev.server.seed.plans import find_drone_id, skip_refused_sample
 from dev.server.seed.seeder import Seeder
 
 SUBMISSION_AGE = timedelta(hours=2)
@@ -62,7 +62,7 @@ async def seed_current_flights(seeder: Seeder) -> None:
     if not seeder.context.country_config.country.is_sample_data:
         return
     for sample in CURRENT_FLIGHTS:
-        if pilot := await find_sample_member(seeder, sample.pilot_email):
+        if pilot := await seeder.find_member(sample.pilot_email):
             async with skip_refused_sample(seeder, sample.purpose):
                 plan = await _find_open_plan(seeder, pilot, sample)
                 plan = plan or await _create_approved_plan(seeder, pilot, sample)

@@ -16,7 +16,6 @@ from clearway.flight_logs.service import save_log
 from clearway.pilots.membership import Member
 from clearway.pilots.service import select_visible_pilots
 from dev.server.seed.models import SamplePilot
-from dev.server.seed.plans import find_sample_member
 from dev.server.seed.samples import (
     INDIVIDUAL,
     LIDAR_DRONE,
@@ -62,7 +61,7 @@ INCIDENT_NOTES = "Control link lost for 8 s. The drone returned home and landed 
 
 async def seed_missing_flight_logs(seeder: Seeder) -> None:
     for owner_email, flights in FLIGHTS_BY_OWNER_EMAIL.items():
-        owner = await find_sample_member(seeder, owner_email)
+        owner = await seeder.find_member(owner_email)
         if owner is None:
             continue
         stored_logs = select(FlightLogRow).filter_by(operator_id=owner.operator.id)

@@ -16,7 +16,7 @@ from clearway.plans.decisions import Decision, decide_plan
 from clearway.plans.drafts import save_draft
 from clearway.plans.enums import PlanStatus
 from clearway.plans.models import PlanRow
-from clearway.plans.schedule import lock_plans
+from clearway.plans.schedule import lock_plan
 from clearway.plans.schemas import PlanRequest
 from clearway.plans.submission import submit_plan
 from dev.server.seed.models import SamplePlan
@@ -55,7 +55,7 @@ async def seed_plan_history(
         await cancel_plan(session, creator, plan.id, next(event_times))
     if sample.status == PlanStatus.COMPLETED:
         # Locking applies the transitions that are due at `plan.end`.
-        await lock_plans(session, col(PlanRow.id) == plan.id, plan.end)
+        await lock_plan(session, plan.id, plan.end)
     await _mark_old_notifications_read(seeder, plan)
 
 

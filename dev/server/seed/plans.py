@@ -7,12 +7,11 @@ from uuid import UUID
 
 from sqlmodel import select
 
-from clearway.auth.users import find_user
 from clearway.database import count_rows
 from clearway.drones.service import select_visible_drones
 from clearway.errors import DomainError
 from clearway.logs import logger
-from clearway.pilots.membership import Member, find_member
+from clearway.pilots.membership import Member
 from clearway.plans.blockers import APPROVAL_LEAD_TIME
 from clearway.plans.models import PlanRow
 from clearway.plans.schemas import PlanRequest
@@ -27,17 +26,12 @@ async def seed_missing_plans(seeder: Seeder) -> None:
     if not seeder.context.country_config.country.is_sample_data:
         return
     for owner_email, samples in PLANS_BY_OWNER_EMAIL.items():
-        owner = await find_sample_member(seeder, owner_email)
+        owner = await seeder.find_member(owner_email)
         if owner is None:
             continue
         for sample in samples:
             if not await _is_stored(seeder, owner, sample):
                 await _seed_plan(seeder, owner, sample)
-
-
-async def find_sample_member(seeder: Seeder, sample_email: str) -> Member | None:
-    user = await find_user(seeder.session, seeder.resolve_email(sample_email))
-    return None if user is None else await find_member(seeder.session, user, for_update=True)
 
 
 async def _is_stored(seeder: Seeder, owner: Member, sample: SamplePlan) -> bool:
@@ -48,7 +42,7 @@ async def _is_stored(seeder: Seeder, owner: Member, sample: SamplePlan) -> bool:
 
 
 async def _seed_plan(seeder: Seeder, owner: Member, sample: SamplePlan) -> None:
-    creator = await find_sample_member(seeder, sample.pilot.email)
+    creator = await seeder.find_member(sample.pilot.email)
     if creator is None or creator.operator.id != owner.operator.id:
         return
     request = await _build_request(seeder, creator, sample)

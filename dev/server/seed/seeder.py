@@ -5,8 +5,9 @@ from uuid import uuid4
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
-from clearway.auth.users import get_or_create_user
+from clearway.auth.users import find_user, get_or_create_user
 from clearway.context import AppContext
+from clearway.pilots.membership import Member, find_member
 
 
 @dataclass(frozen=True)
@@ -38,3 +39,7 @@ class Seeder:
     async def get_or_create_user(self, sample_email: str) -> UserRow:
         email = self.resolve_email(sample_email)
         return await get_or_create_user(self.session, email=email, now=self.now)
+
+    async def find_member(self, sample_email: str) -> Member | None:
+        user = await find_user(self.session, self.resolve_email(sample_email))
+        return None if user is None else await find_member(self.session, user, for_update=True)

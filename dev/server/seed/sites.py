@@ -6,7 +6,6 @@ from clearway.checks.area import CircleArea
 from clearway.database import count_rows
 from clearway.sites.schemas import SiteRequest
 from clearway.sites.service import save_site, select_sites
-from dev.server.seed.plans import find_sample_member
 from dev.server.seed.samples import INDIVIDUAL, ORGANIZATION
 from dev.server.seed.seeder import Seeder
 
@@ -26,7 +25,7 @@ SAMPLE_SITES = (
 
 async def seed_missing_sites(seeder: Seeder) -> None:
     for operator in (ORGANIZATION, INDIVIDUAL):
-        owner = await find_sample_member(seeder, operator.owner.email)
+        owner = await seeder.find_member(operator.owner.email)
         if owner is None or await count_rows(seeder.session, select_sites(owner.user.id)) > 0:
             continue
         for site in SAMPLE_SITES:

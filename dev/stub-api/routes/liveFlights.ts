@@ -38,9 +38,8 @@ export const liveFlightHandlers: LiveFlightHandlers = {
       records,
       query,
       ({ status, clearance, landingOrder }) =>
-        status === 'active' ||
-        clearance?.status === 'granted' ||
-        landingOrder?.acknowledgedAt === null,
+        landingOrder?.acknowledgedAt === null ||
+        (!query.unacknowledgedOnly && (status === 'active' || clearance?.status === 'granted')),
     ),
   'POST /clearances/{id}/grant': ({ records, params }) =>
     updateClearance(records, params.id, { status: 'granted', decidedAt: new Date().toISOString() }),

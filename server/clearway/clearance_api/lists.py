@@ -7,7 +7,13 @@ from sqlmodel import col, select, union
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
-from clearway.clearance_api.schemas import LandingOrderPage, LiveFlight, LiveFlightPage
+from clearway.clearance_api.schemas import (
+    LandingOrderPage,
+    LiveFlight,
+    LiveFlightPage,
+    LiveFlightQuery,
+)
+from clearway.clearances.enums import ClearanceStatus
 from clearway.clearances.models import ClearanceRow, LandingOrderRow
 from clearway.clearances.repository import IS_PENDING, build_overdue_filter
 from clearway.clearances.serialization import serialize_landing_order
@@ -39,17 +45,31 @@ async def get_clearance_queue_page(
 
 
 async def get_live_flight_page(
-    session: AsyncSession, serializer: PlanSerializer, query: PageQuery
+    session: AsyncSession, serializer: PlanSerializer, query: LiveFlightQuery
 ) -> LiveFlightPage:
     now = serializer.now
-    live_plan_ids = union(
-        select(PlanRow.id).where(PlanRow.status == PlanStatus.ACTIVE, PlanRow.end > now),
+    active_ids = select(PlanRow.id).where(PlanRow.status == PlanStatus.ACTIVE, PlanRow.end > now)
+    cleared_ids = (
+        select(ClearanceRow.plan_id)
+        .join(PlanRow)
+        .where(
+            ClearanceRow.status == ClearanceStatus.GRANTED,
+            PlanRow.status == PlanStatus.APPROVED,
+            PlanRow.end > now,
+        )
+    )
+    unacknowledged_ids = (
         select(LandingOrderRow.plan_id)
         .join(PlanRow)
         .where(
             col(LandingOrderRow.acknowledged_at).is_(None),
             PlanRow.end > now - UNACKNOWLEDGED_FLIGHT_RETENTION,
-        ),
+        )
+    )
+    live_plan_ids = (
+        unacknowledged_ids
+        if query.unacknowledged_only
+        else union(active_ids, cleared_ids, unacknowledged_ids)
     )
     plans, next_cursor = await fetch_page(
         session,

@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from clearway.auth.dependencies import ApproverDependency, UserDependency
 from clearway.clearance_api import decisions, landing, lists, requests
@@ -9,6 +10,7 @@ from clearway.clearance_api.schemas import (
     LandingOrderPage,
     LandingOrderRequest,
     LiveFlightPage,
+    LiveFlightQuery,
     ReasonRequest,
 )
 from clearway.clearances.schemas import LandingOrder
@@ -93,12 +95,12 @@ async def revoke_clearance(
 
 @router.get("/live/flights")
 async def list_live_flights(
-    query: PageParameters,
+    query: Annotated[LiveFlightQuery, Query()],
     _reviewer: ApproverDependency,
     session: SessionDependency,
     serializer: SerializerDependency,
 ) -> LiveFlightPage:
-    """List by start the active plans, and recent ones with an unacknowledged landing order."""
+    """List by start the active and cleared plans, and recent ones with an unacknowledged order."""
     return await lists.get_live_flight_page(session, serializer, query)
 
 

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from clearway.clearances.schemas import LandingOrder
 from clearway.geojson import Latitude, Longitude
-from clearway.pagination import Page
+from clearway.pagination import Page, PageQuery
 from clearway.plan_api.schemas import Plan
 from clearway.reviews.schemas import Reason
 from clearway.schemas import ApiModel
@@ -29,6 +29,12 @@ class LandingOrderRequest(ReasonRequest):
 
 class LandingOrderPage(Page[LandingOrder]):
     pass
+
+
+class LiveFlightQuery(PageQuery):
+    unacknowledged_only: bool = Field(
+        default=False, description="Only flights with an unacknowledged landing order."
+    )
 
 
 class LiveFlight(Plan):

@@ -43,8 +43,29 @@ async def log_flight(user, plan, start="10:00", end="10:03"):
 
 
 @pytest.mark.usefixtures("approved_plan", "pilot_flight")
-async def test_live_list_has_only_active_flights_with_phone(approver):
+async def test_live_list_has_phone_of_active_flight(approver):
     assert await approver.list_values("/live/flights", "pilotPhone") == [PILOT["phone"]]
+
+
+async def test_live_list_has_cleared_plan_before_its_start(approver, cleared_plan):
+    assert await approver.list_values("/live/flights") == [cleared_plan["id"]]
+
+
+@pytest.mark.usefixtures("requested_plan")
+async def test_live_list_omits_plan_with_pending_clearance(approver):
+    assert await approver.list_values("/live/flights") == []
+
+
+@pytest.mark.usefixtures("order_id")
+async def test_unacknowledged_filter_keeps_ordered_flight(approver, pilot_flight):
+    plan_ids = await approver.list_values("/live/flights", unacknowledgedOnly=True)
+
+    assert plan_ids == [pilot_flight["id"]]
+
+
+@pytest.mark.usefixtures("pilot_flight")
+async def test_unacknowledged_filter_omits_flight_without_order(approver):
+    assert await approver.list_values("/live/flights", unacknowledgedOnly=True) == []
 
 
 @pytest.mark.usefixtures("order_id")

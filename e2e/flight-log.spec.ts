@@ -70,7 +70,7 @@ test('a correction changes the log and marks its deviation', async ({ page, requ
   const { id } = await createFlightLog(request, user);
   await openLogbook(page, user);
   await pressButton(page, /Facade survey/);
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Correct this flight');
   await fillHeight(page, '130,5');
 
   await pressButton(page, 'Save flight');

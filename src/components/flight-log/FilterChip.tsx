@@ -33,6 +33,7 @@ export function FilterChip({
   return (
     <>
       <Chip
+        icon="chevron-down"
         label={options.find((option) => option.value === value)?.label ?? allLabel}
         isHighlighted={value !== undefined}
         onPress={() => setIsOpen(true)}

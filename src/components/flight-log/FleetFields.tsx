@@ -13,7 +13,7 @@ export function FleetFields({ form }: { form: UseFormReturn<LogFormValues> }): R
 
   return (
     <View className="flex-row flex-wrap gap-x-2.5 gap-y-4">
-      <View className="min-w-[160px] flex-1">
+      <View className="min-w-[150px] max-w-full grow">
         <FormSelectField
           control={form.control}
           name="droneId"
@@ -21,7 +21,7 @@ export function FleetFields({ form }: { form: UseFormReturn<LogFormValues> }): R
           options={droneOptions}
         />
       </View>
-      <View className="min-w-[160px] flex-1">
+      <View className="min-w-[150px] max-w-full grow">
         <FormSelectField
           control={form.control}
           name="pilotId"

@@ -69,7 +69,7 @@ export function LandedButton({ plan }: { plan: CachedPlan }): ReactElement {
             variant={mayTakeOff ? 'secondary' : 'primary'}
             label={t('flightLog.landed.finish')}
             onPress={openLogForm}
-            className="grow"
+            className="grow narrow:px-2"
           />
           {mayTakeOff && (
             <Button
@@ -77,7 +77,7 @@ export function LandedButton({ plan }: { plan: CachedPlan }): ReactElement {
               label={t('flightLog.landed.takeOff')}
               isLoading={saveMutation.isPending}
               onPress={() => saveMutation.mutate(addTakeOff(flight, system.createUuid(), nowMs))}
-              className="grow"
+              className="grow narrow:px-2"
             />
           )}
         </View>

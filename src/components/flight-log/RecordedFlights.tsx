@@ -8,6 +8,7 @@ import { useRecordedFlightStore } from '../../store/recordedFlightStore';
 import { UnsentRow } from '../outbox/UnsentRow';
 import { ListGroup } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
 
 /** The plans with recorded times and no log. Renders nothing without any. */
 export function RecordedFlights(): ReactElement | null {
@@ -36,6 +37,9 @@ export function RecordedFlights(): ReactElement | null {
           />
         ))}
       </ListGroup>
+      <Text variant="caption" color="textSecondary">
+        {t('flightLog.recorded.hint')}
+      </Text>
     </Section>
   );
 }

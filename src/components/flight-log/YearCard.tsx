@@ -44,7 +44,7 @@ export function YearCard({ filters }: { filters: LogFilters }): ReactElement {
           >
             {formatFlightTime(totals.durationS)}
           </Text>
-          <View className="min-w-[96px] flex-1">
+          <View className="max-w-full grow">
             <Text variant="dataValue" className="text-right">
               {t('flightLog.flightCount', { count: totals.flightCount })}
             </Text>

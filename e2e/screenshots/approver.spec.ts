@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
 
+import type { OperatorDetail } from '../../src/types/api';
 import { createUser, launchAs } from '../support/accounts';
 import { setDeviceState } from '../support/device';
 import { openOperatorReview, searchOperators } from '../support/operatorReview';
+import { openTab, pressButton } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
+const QUEUE_URL = '**/queue/*';
 const OPERATOR_LIST_URL = /\/operators\?/;
 
 async function openQueue(page: Page): Promise<void> {
   await createUser(page.request, 'submittedOperator');
   await launchAs(page, await createUser(page.request, 'approver'));
-  await page.getByRole('tab', { name: 'Queue' }).click();
+  await openTab(page, 'Queue');
 }
 
 async function openSubmittedOperator(page: Page): Promise<void> {
@@ -22,7 +25,7 @@ async function openSubmittedOperator(page: Page): Promise<void> {
 captureScreens({
   'queue-operators': openQueue,
   'queue-empty': async (page) => {
-    await page.route('**/queue/*', (route) =>
+    await page.route(QUEUE_URL, (route) =>
       route.fulfill({
         json: { items: [], nextCursor: null, totalCount: 0, serverTime: new Date() },
       }),
@@ -33,12 +36,17 @@ captureScreens({
     await openQueue(page);
   },
   'queue-loading': async (page) => {
-    await page.route(OPERATOR_LIST_URL, () => undefined);
+    await page.route(QUEUE_URL, () => undefined);
     await openQueue(page);
   },
   'queue-error': async (page) => {
-    await page.route(OPERATOR_LIST_URL, (route) => route.abort());
+    await page.route(QUEUE_URL, (route) => route.abort());
     await openQueue(page);
+  },
+  'queue-offline': async (page) => {
+    await openQueue(page);
+    await page.getByText('Waiting to take off').waitFor();
+    await setDeviceState(page, { isOnline: false });
   },
   'operators-list': async (page) => {
     await openQueue(page);
@@ -49,6 +57,21 @@ captureScreens({
     await searchOperators(page, 'Unknown');
   },
   'review-submitted': openSubmittedOperator,
+  'review-duplicate': async (page) => {
+    const { account } = await createUser(page.request, 'orgAdmin');
+    await page.route('**/operators/*', async (route) => {
+      const operator: OperatorDetail = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...operator, duplicates: [account.operator] } });
+    });
+    await openSubmittedOperator(page);
+  },
+  'review-suspend': async (page) => {
+    const owner = await createUser(page.request, 'operator');
+    await launchAs(page, await createUser(page.request, 'approver'));
+    await openOperatorReview(page, owner.email);
+    await pressButton(page, 'Suspend');
+    await pressButton(page, 'Violation');
+  },
   'review-offline': async (page) => {
     await openSubmittedOperator(page);
     await setDeviceState(page, { isOnline: false });
@@ -61,11 +84,11 @@ captureScreens({
       }),
     );
     await openSubmittedOperator(page);
-    await page.getByRole('button', { name: 'Activate', exact: true }).click();
-    await page.getByRole('button', { name: 'Activate operator' }).click();
+    await pressButton(page, 'Activate');
+    await pressButton(page, 'Activate operator');
   },
   'review-reason': async (page) => {
     await openSubmittedOperator(page);
-    await page.getByRole('button', { name: 'Return', exact: true }).click();
+    await pressButton(page, 'Return');
   },
 });

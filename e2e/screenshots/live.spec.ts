@@ -53,11 +53,16 @@ async function openLive(page: Page): Promise<TestUser> {
   return approver;
 }
 
+/** Other flights' markers can cover this one. */
+async function selectMarker(page: Page, plan: Plan): Promise<void> {
+  await page.getByRole('button', { name: plan.reference, exact: true }).dispatchEvent('click');
+}
+
 async function openLandingDialog(page: Page): Promise<{ pilot: TestUser; plan: Plan }> {
   const pilot = await createUser(page.request, 'operator');
   const plan = await createActiveFlight(page.request, pilot);
   await openLive(page);
-  await page.getByRole('button', { name: plan.reference, exact: true }).dispatchEvent('click');
+  await selectMarker(page, plan);
   await page
     .getByRole('group', { name: plan.reference })
     .getByRole('button', { name: 'Order landing' })
@@ -93,6 +98,12 @@ captureScreens({
   'live-flights': async (page) => {
     await createActiveFlight(page.request, await createUser(page.request, 'operator'));
     await openLive(page);
+  },
+  'live-cleared': async (page) => {
+    const plan = await createRequest(page, 70);
+    await decideClearance(page.request, plan, 'grant');
+    await openLive(page);
+    await selectMarker(page, plan);
   },
   'live-order-landing': async (page) => {
     await openLandingDialog(page);
@@ -147,6 +158,10 @@ captureScreens({
   'temporary-zone-area': async (page) => {
     await openZoneForm(page);
     await pressButton(page, /Edit the area/);
+  },
+  'temporary-zone-coordinates': async (page) => {
+    await openZoneForm(page);
+    await pressButton(page, /^Enter coordinates/);
   },
   'temporary-zone-invalid': async (page) => {
     await openZoneForm(page);

@@ -2,18 +2,20 @@ import type { Page } from '@playwright/test';
 import { addDays, startOfHour } from 'date-fns';
 
 import type { Plan } from '../../src/types/api';
-import { createUser, launchAs } from '../support/accounts';
+import { createUser, launchAs, sendRequestAs, type TestUser } from '../support/accounts';
 import { setDeviceState } from '../support/device';
 import { POSITIONS } from '../support/map';
 import { createPlan } from '../support/plans';
+import { openTab, pressButton } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
-async function clickButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+interface SubmittedPlan {
+  owner: TestUser;
+  plan: Plan;
 }
 
 /** Returns a submitted plan that another one overlaps. */
-async function openQueue(page: Page): Promise<Plan> {
+async function openQueue(page: Page): Promise<SubmittedPlan> {
   const owner = await createUser(page.request, 'operator');
   const start = addDays(startOfHour(new Date()), 2).toISOString();
   const options = { site: 'heliport', status: 'submitted', start } as const;
@@ -28,17 +30,18 @@ async function openQueue(page: Page): Promise<Plan> {
     area: { type: 'Circle', center: POSITIONS.craneInHeliport, radiusM: 700 },
   });
   await launchAs(page, await createUser(page.request, 'approver'));
-  await page.getByRole('tab', { name: 'Queue' }).click();
-  return plan;
+  await openTab(page, 'Queue');
+  return { owner, plan };
 }
 
-async function openReview(page: Page): Promise<void> {
-  const plan = await openQueue(page);
-  await clickButton(page, 'Search the queue');
+async function openReview(page: Page): Promise<SubmittedPlan> {
+  const { owner, plan } = await openQueue(page);
+  await pressButton(page, 'Search the queue');
   await page.getByRole('searchbox').fill(plan.reference);
-  await clickButton(page, 'Plans 1');
+  await pressButton(page, 'Plans 1');
   await page.getByText(plan.purpose, { exact: true }).click();
   await page.getByText(plan.reference).waitFor();
+  return { owner, plan };
 }
 
 captureScreens({
@@ -47,10 +50,19 @@ captureScreens({
   },
   'queue-filters': async (page) => {
     await openQueue(page);
-    await clickButton(page, 'Filter plans');
+    await pressButton(page, 'Filter plans');
     await page.getByRole('radio', { name: 'Specific' }).click();
   },
-  'plan-review': openReview,
+  'plan-review': async (page) => {
+    await openReview(page);
+  },
+  'plan-review-reply': async (page) => {
+    const { owner, plan } = await openReview(page);
+    await sendRequestAs(page.request, owner, 'POST', `/plans/${plan.id}/messages`, {
+      data: { id: crypto.randomUUID(), body: 'We take off from the car park.' },
+    });
+    await page.getByText('1 new').last().waitFor();
+  },
   'plan-review-operator': async (page) => {
     await openReview(page);
     await page.getByRole('heading', { name: 'Pilot', exact: true }).scrollIntoViewIfNeeded();
@@ -61,13 +73,13 @@ captureScreens({
   },
   'plan-review-approve': async (page) => {
     await openReview(page);
-    await clickButton(page, 'Approve');
-    await clickButton(page, 'Helicopters');
+    await pressButton(page, 'Approve');
+    await pressButton(page, 'Helicopters');
   },
   'plan-review-reject': async (page) => {
     await openReview(page);
-    await clickButton(page, 'Reject');
-    await clickButton(page, 'Reject plan');
+    await pressButton(page, 'Reject');
+    await pressButton(page, 'Reject plan');
   },
   'plan-review-conflict': async (page) => {
     await page.route('**/approve', (route) =>
@@ -77,7 +89,7 @@ captureScreens({
       }),
     );
     await openReview(page);
-    await clickButton(page, 'Approve');
-    await clickButton(page, 'Approve plan');
+    await pressButton(page, 'Approve');
+    await pressButton(page, 'Approve plan');
   },
 });

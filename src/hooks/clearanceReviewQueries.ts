@@ -11,6 +11,8 @@ import { fetchFlights, LIVE_REFETCH_INTERVAL_MS, refreshFlightQueries } from './
 import { QUEUE_KEY } from './planReviewQueries';
 import { useServices } from './useServices';
 
+const CLEARANCE_QUEUE_KEY = [...QUEUE_KEY, 'clearances'];
+
 export type ClearanceDecision = { clearanceId: string } & (
   { action: 'grant' } | { action: 'refuse'; reason: string }
 );
@@ -20,7 +22,7 @@ export function useClearanceQueueQuery(isEnabled: boolean): UseQueryResult<LiveF
   const { api } = useServices();
 
   return useQuery({
-    queryKey: [...QUEUE_KEY, 'clearances'],
+    queryKey: CLEARANCE_QUEUE_KEY,
     queryFn: () => fetchFlights(api, '/queue/clearances'),
     refetchInterval: LIVE_REFETCH_INTERVAL_MS,
     enabled: isEnabled,
@@ -47,6 +49,10 @@ export function useClearanceDecisionMutation(): UseMutationResult<
             }),
       );
     },
+    onSuccess: (_, { clearanceId }) =>
+      queryClient.setQueryData<LiveFlight[]>(CLEARANCE_QUEUE_KEY, (flights) =>
+        flights?.filter(({ clearance }) => clearance?.id !== clearanceId),
+      ),
     onSettled: () => refreshFlightQueries(queryClient),
   });
 }

@@ -26,11 +26,12 @@ export type FlightAction = { flight: LiveFlight } & (
 export function fetchFlights(
   api: ApiClient,
   path: '/live/flights' | '/queue/clearances',
+  filter: { unacknowledgedOnly?: true } = {},
 ): Promise<LiveFlight[]> {
   return fetchAllPages(async (cursor) => {
     const requestStartMs = Date.now();
     const page = await sendRequest((signal) =>
-      api.GET(path, { params: { query: { cursor } }, signal }),
+      api.GET(path, { params: { query: { ...filter, cursor } }, signal }),
     );
     recordServerTime(page.serverTime, requestStartMs);
     // openapi-fetch widens the tuple type of a position to number[].
@@ -53,6 +54,19 @@ export function useLiveFlightsQuery(isEnabled: boolean): UseQueryResult<LiveFlig
     refetchInterval: LIVE_REFETCH_INTERVAL_MS,
     enabled: isEnabled,
   });
+}
+
+/** The number of flights whose pilot has not acknowledged a landing order. */
+export function useUnacknowledgedFlightCount(isEnabled: boolean): number {
+  const { api } = useServices();
+  const { data: flights } = useQuery({
+    queryKey: [...QUEUE_KEY, 'unacknowledgedFlights'],
+    queryFn: () => fetchFlights(api, '/live/flights', { unacknowledgedOnly: true }),
+    refetchInterval: LIVE_REFETCH_INTERVAL_MS,
+    enabled: isEnabled,
+  });
+
+  return flights?.length ?? 0;
 }
 
 /** Takes the reason. Every attempt of one mounted component sends the same landing order id. */

@@ -17,11 +17,12 @@ import type {
   OperatorStatus,
   ReviewAction,
 } from '../types/api';
-import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { type CachedPages, CURSOR_PAGINATION, flattenPages, removeFromPages } from './pagination';
 import { QUEUE_KEY } from './planReviewQueries';
 import { useServices } from './useServices';
 
 const LIST_REFETCH_INTERVAL_MS = millisecondsInMinute;
+const OPERATOR_LISTS_KEY = [...QUEUE_KEY, 'operators'];
 
 interface OperatorFilter {
   status?: OperatorStatus;
@@ -45,7 +46,7 @@ export function useOperatorsQuery(
 
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: [...QUEUE_KEY, 'operators', filter],
+    queryKey: [...OPERATOR_LISTS_KEY, filter],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((signal) =>
         api.GET('/operators', { params: { query: { ...filter, cursor } }, signal }),
@@ -89,7 +90,16 @@ export function useOperatorDecisionMutation(
           signal,
         }),
       ),
-    onSuccess: (operator) => queryClient.setQueryData(queryKey, operator),
+    onSuccess: (operator) => {
+      queryClient.setQueryData(queryKey, operator);
+      queryClient.setQueriesData<CachedPages>(
+        { queryKey: [...OPERATOR_LISTS_KEY, { status: 'submitted' }] },
+        (data) => removeFromPages(data, operatorId),
+      );
+      for (const { id } of operator.duplicates) {
+        void queryClient.invalidateQueries({ queryKey: getOperatorReviewKey(id) });
+      }
+    },
     onError: async (error) => {
       if (isStaleDecisionError(error)) await queryClient.invalidateQueries({ queryKey });
     },

@@ -15,11 +15,12 @@ import { sendRequest } from '../services/api/client';
 import { refreshQueries } from '../services/live/refreshQueries';
 import { PLANS_KEY } from '../services/queryKeys';
 import type { Category, PlanDetail, PlanReview, QueuePage, QueuePlan } from '../types/api';
-import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { type CachedPages, CURSOR_PAGINATION, flattenPages, removeFromPages } from './pagination';
 import { recordServerTime } from './useServerClock';
 import { useServices } from './useServices';
 
 export const QUEUE_KEY = ['queue'];
+const PLAN_QUEUE_KEY = [...QUEUE_KEY, 'plans'];
 
 /** An absent field matches every plan. */
 export interface PlanQueueFilter {
@@ -53,7 +54,7 @@ export function usePlanQueueQuery(
 
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: [...QUEUE_KEY, 'plans', filter],
+    queryKey: [...PLAN_QUEUE_KEY, filter],
     queryFn: ({ pageParam: cursor }) =>
       sendRequest((signal) =>
         api.GET('/queue/plans', { params: { query: { ...filter, cursor } }, signal }),
@@ -106,7 +107,13 @@ export function usePlanDecisionMutation(
               signal,
             }),
       ) as Promise<PlanDetail>,
-    onSuccess: () => void refreshQueries(queryClient, PLANS_KEY),
+    onSuccess: () => {
+      // Until its refetch, the queue would list the plan, and then shift every row below it.
+      queryClient.setQueriesData<CachedPages>({ queryKey: PLAN_QUEUE_KEY }, (data) =>
+        removeFromPages(data, planId),
+      );
+      void refreshQueries(queryClient, PLANS_KEY);
+    },
     onError: async (error) => {
       if (isPlanConflictError(error)) await refreshQueries(queryClient, PLANS_KEY);
     },

@@ -7,6 +7,8 @@ import { TabBarCenterButton } from '../components/navigation/TabBarCenterButton'
 import { Icon } from '../components/ui/Icon';
 import { Logo } from '../components/ui/Logo';
 import { useIsApproverMode } from '../hooks/accountQueries';
+import { useClearanceQueueQuery } from '../hooks/clearanceReviewQueries';
+import { useUnacknowledgedFlightCount } from '../hooks/liveFlightQueries';
 import { LiveScreen } from '../screens/approver/LiveScreen';
 import { QueueScreen } from '../screens/approver/QueueScreen';
 import { LogbookScreen } from '../screens/flight-log/LogbookScreen';
@@ -32,6 +34,8 @@ function MainTabBar(tabBarProps: BottomTabBarProps): ReactElement | null {
   const { state, navigation } = tabBarProps;
   const isApproverMode = useIsApproverMode();
   const isSheetOpen = useMapSheetStore(({ sheets }) => sheets.length > 0);
+  const requestCount = useClearanceQueueQuery(isApproverMode).data?.length ?? 0;
+  const unacknowledgedCount = useUnacknowledgedFlightCount(isApproverMode);
 
   function startQuickCheck(): void {
     navigation.navigate('Map');
@@ -43,6 +47,18 @@ function MainTabBar(tabBarProps: BottomTabBarProps): ReactElement | null {
     <TabBar
       {...tabBarProps}
       iconsByRouteName={TAB_ICONS}
+      badgesByRouteName={{
+        Queue: {
+          count: requestCount,
+          tone: 'approvalRequired',
+          description: t('approver.queue.requestCount', { count: requestCount }),
+        },
+        Live: {
+          count: unacknowledgedCount,
+          tone: 'prohibited',
+          description: t('live.unacknowledgedCount', { count: unacknowledgedCount }),
+        },
+      }}
       centerButton={
         isApproverMode ? (
           <TabBarCenterButton

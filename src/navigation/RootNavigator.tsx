@@ -119,7 +119,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           <Stack.Screen name="TemporaryZoneForm" component={TemporaryZoneFormScreen} />
           <Stack.Screen name="FeedList" component={FeedListScreen} />
           <Stack.Screen name="OperatorList" component={OperatorListScreen} />
-          <Stack.Screen name="OperatorReview" component={OperatorReviewScreen} />
+          <Stack.Screen
+            name="OperatorReview"
+            component={OperatorReviewScreen}
+            getId={({ params }) => params.operatorId}
+          />
         </Stack.Group>
       </Stack.Navigator>
       {isReady && <NotificationListener container={navigationRef} />}

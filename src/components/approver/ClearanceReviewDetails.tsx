@@ -6,15 +6,16 @@ import type { ClearanceStatus, PlanReview } from '../../types/api';
 import { PlanRequirements } from '../plans/PlanRequirements';
 import { PlanStatusNotice } from '../plans/PlanStatusNotice';
 import { PlanZones } from '../plans/PlanZones';
-import { NoticeCard } from '../profile/NoticeCard';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { TintedCard } from '../ui/TintedCard';
 import { ClearanceOutcome } from './ClearanceOutcome';
 import { ClearanceRequestRow } from './ClearanceRequestRow';
 import { OverlappingPlans } from './OverlappingPlans';
+import { OwnOperatorNotice } from './OwnOperatorNotice';
 import { ReportedPositionCard } from './ReportedPositionCard';
 import { ReviewContact } from './ReviewContact';
+import { ReviewMessages } from './ReviewMessages';
 
 interface ClearanceReviewDetailsProps {
   review: PlanReview;
@@ -38,19 +39,14 @@ export function ClearanceReviewDetails({
       ) : (
         <ClearanceOutcome status={status} reason={plan.clearance?.reason} />
       )}
-      {review.isOwnOperator && (
-        <NoticeCard
-          icon="lock-closed"
-          tone="accent"
-          {...t('approver.review.ownOperator', { returnObjects: true })}
-        />
-      )}
+      {review.isOwnOperator && <OwnOperatorNotice />}
       {plan.clearance && <ReportedPositionCard review={review} clearance={plan.clearance} />}
       {plan.atsCoordination && <PlanRequirements plan={plan} />}
       <PlanStatusNotice plan={plan} />
+      <OverlappingPlans plans={review.overlappingPlans} />
+      <ReviewMessages plan={plan} />
       <ReviewContact title={t('approver.planReview.pilot')} contact={review.pilot} />
       <PlanZones plan={plan} />
-      <OverlappingPlans plans={review.overlappingPlans} />
       <ListGroup>
         <ListRow
           icon="paper-plane"

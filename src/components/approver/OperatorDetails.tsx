@@ -8,6 +8,8 @@ import { getCountryName } from '../profile/countries';
 import { NoticeCard } from '../profile/NoticeCard';
 import { OperatorCard } from '../profile/OperatorCard';
 import { DataStrip } from '../ui/DataStrip';
+import { DuplicateOperators } from './DuplicateOperators';
+import { OwnOperatorNotice } from './OwnOperatorNotice';
 import { ReviewContact } from './ReviewContact';
 import { ReviewDocuments } from './ReviewDocuments';
 
@@ -15,7 +17,7 @@ export function OperatorDetails({ operator }: { operator: OperatorDetail }): Rea
   const { t, i18n } = useTranslation();
   const { formatInstant } = useFormatters();
   const nowMs = useCurrentMinuteMs();
-  const { country, documents, duplicates, statusReason, submittedAt } = operator;
+  const { country, documents, statusReason, submittedAt } = operator;
 
   const cells = [
     { label: t('approver.review.country'), value: getCountryName(country, i18n.language) },
@@ -24,9 +26,6 @@ export function OperatorDetails({ operator }: { operator: OperatorDetail }): Rea
       value: submittedAt ? formatInstant(Date.parse(submittedAt), nowMs) : '–',
     },
   ];
-  const duplicateNames = duplicates
-    .map(({ legalName, status }) => `${legalName} (${t(`profile.statuses.${status}`)})`)
-    .join(', ');
 
   return (
     <>
@@ -41,21 +40,8 @@ export function OperatorDetails({ operator }: { operator: OperatorDetail }): Rea
           message={statusReason}
         />
       ) : null}
-      {duplicates.length > 0 && (
-        <NoticeCard
-          icon="warning"
-          tone="approvalRequired"
-          title={t('approver.review.duplicates.title')}
-          message={t('approver.review.duplicates.message', { names: duplicateNames })}
-        />
-      )}
-      {operator.isOwnOperator && (
-        <NoticeCard
-          icon="lock-closed"
-          tone="accent"
-          {...t('approver.review.ownOperator', { returnObjects: true })}
-        />
-      )}
+      <DuplicateOperators operator={operator} />
+      {operator.isOwnOperator && <OwnOperatorNotice />}
       <ReviewDocuments documents={documents} />
       <ReviewContact title={t('approver.review.owner')} contact={operator.owner} />
     </>

@@ -10,7 +10,6 @@ import { PlanStatusNotice } from '../plans/PlanStatusNotice';
 import { PlanSummaryCard } from '../plans/PlanSummaryCard';
 import { PlanTimeline } from '../plans/PlanTimeline';
 import { PlanZones } from '../plans/PlanZones';
-import { NoticeCard } from '../profile/NoticeCard';
 import { OperatorStatusBadge } from '../profile/OperatorStatusBadge';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
@@ -19,8 +18,10 @@ import { TintedCard } from '../ui/TintedCard';
 import { ClearanceRequestRow } from './ClearanceRequestRow';
 import { OperatorRow } from './OperatorRow';
 import { OverlappingPlans } from './OverlappingPlans';
+import { OwnOperatorNotice } from './OwnOperatorNotice';
 import { ReviewContact } from './ReviewContact';
 import { ReviewDocuments } from './ReviewDocuments';
+import { ReviewMessages } from './ReviewMessages';
 
 const MAP_HEIGHT_PX = 200;
 
@@ -50,13 +51,8 @@ export function PlanReviewDetails({ review }: { review: PlanReview }): ReactElem
       />
       <PlanRequirements plan={plan} />
       <PlanStatusNotice plan={plan} />
-      {review.isOwnOperator && (
-        <NoticeCard
-          icon="lock-closed"
-          tone="accent"
-          {...t('approver.review.ownOperator', { returnObjects: true })}
-        />
-      )}
+      {review.isOwnOperator && <OwnOperatorNotice />}
+      {plan.lastMessage && <ReviewMessages plan={plan} />}
       <PlanZones plan={plan} />
       <OverlappingPlans plans={overlappingPlans} />
       <FlightSection plan={plan} hasPilotRow={false} />
@@ -66,7 +62,9 @@ export function PlanReviewDetails({ review }: { review: PlanReview }): ReactElem
             operator={operator}
             badge={<OperatorStatusBadge status={operator.status} />}
           />
-          {plan.availableActions.includes('message') && <MessagesRow plan={plan} />}
+          {!plan.lastMessage && plan.availableActions.includes('message') && (
+            <MessagesRow plan={plan} />
+          )}
         </ListGroup>
       </Section>
       <ReviewContact title={t('approver.planReview.pilot')} contact={review.pilot} />

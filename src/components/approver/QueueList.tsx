@@ -5,13 +5,12 @@ import { useHeldZoneCount } from '../../hooks/feedQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { HeldRemovalsLink } from '../feeds/HeldRemovalsLink';
 import { PagedList, type PagedQuery } from '../query/PagedList';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { OperatorRow } from './OperatorRow';
 import { QueueClearances } from './QueueClearances';
+import { QueueEmptyState, type QueueEmptyStateProps } from './QueueEmptyState';
 import { QueuePlanRow } from './QueuePlanRow';
 import type { QueueItem } from './useQueue';
 import { WaitingTime } from './WaitingTime';
@@ -28,48 +27,23 @@ function renderRow(item: QueueItem): ReactElement {
   );
 }
 
-interface QueueListProps {
+interface QueueListProps extends QueueEmptyStateProps {
   query: PagedQuery<QueueItem>;
-  isFiltered: boolean;
-  hasOperatorListLink: boolean;
-  onClearFilters: () => void;
 }
 
-export function QueueList({
-  query,
-  isFiltered,
-  hasOperatorListLink,
-  onClearFilters,
-}: QueueListProps): ReactElement {
+export function QueueList({ query, section, isFiltered, onShowAll }: QueueListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const hasHeldRemovals = useHeldZoneCount() > 0 && !isFiltered;
-
-  const emptyState = isFiltered ? (
-    <EmptyState icon="search" {...t('approver.queue.noMatch', { returnObjects: true })}>
-      <Button
-        variant="secondary"
-        label={t('approver.queue.clearFilters')}
-        onPress={onClearFilters}
-      />
-    </EmptyState>
-  ) : (
-    <EmptyState icon="checkmark-done" {...t('approver.queue.empty', { returnObjects: true })}>
-      <Button
-        variant="secondary"
-        label={t('approver.queue.showOperators')}
-        onPress={() => navigation.navigate('OperatorList')}
-      />
-    </EmptyState>
-  );
+  const hasHeldRemovals = useHeldZoneCount() > 0 && section === 'all' && !isFiltered;
 
   return (
     <PagedList
       query={query}
+      keepsVisibleRows={!isFiltered}
       header={
         <>
           {hasHeldRemovals && <HeldRemovalsLink />}
-          {hasOperatorListLink && (
+          {section === 'operators' && (
             <ListGroup>
               <ListRow
                 icon="business"
@@ -80,11 +54,15 @@ export function QueueList({
           )}
         </>
       }
-      emptyState={!hasHeldRemovals && emptyState}
-      getGroupKey={({ section }) => section}
-      renderGroupHeader={({ section }) => (
+      emptyState={
+        !hasHeldRemovals && (
+          <QueueEmptyState section={section} isFiltered={isFiltered} onShowAll={onShowAll} />
+        )
+      }
+      getGroupKey={(item) => item.section}
+      renderGroupHeader={(item) => (
         <Text role="heading" variant="label" color="textTertiary">
-          {t(`approver.queue.${section}`)}
+          {t(`approver.queue.${item.section}`)}
         </Text>
       )}
       renderRow={renderRow}

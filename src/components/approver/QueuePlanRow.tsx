@@ -19,7 +19,9 @@ export function QueuePlanRow({ plan }: { plan: QueuePlan }): ReactElement {
     unreadMessageCount,
   } = plan;
   const hasZoneChange = plan.statusReason === 'zonesChanged';
+  const isAwaitingReply = plan.lastMessage?.isFromAuthority === true;
   const hasBadges =
+    isAwaitingReply ||
     atsCoordination ||
     needsClearance ||
     hasZoneChange ||
@@ -44,6 +46,9 @@ export function QueuePlanRow({ plan }: { plan: QueuePlan }): ReactElement {
               tone="plan"
               label={t('approver.queue.badges.overlaps', { count: overlapCount })}
             />
+          )}
+          {isAwaitingReply && (
+            <Badge icon="chatbubble-outline" label={t('approver.queue.badges.awaitingReply')} />
           )}
           <UnreadMessagesBadge count={unreadMessageCount} />
         </View>

@@ -61,11 +61,6 @@ export function ReasonDialog({
       onConfirm={() => void submitReason()}
       onCancel={reason.trim() ? () => setIsConfirmingDiscard(true) : onCancel}
     >
-      <ReasonSuggestions
-        suggestions={suggestions}
-        reason={reason}
-        onChange={(value) => setValue('reason', value, { shouldValidate: isSubmitted })}
-      />
       <FormTextField
         control={control}
         name="reason"
@@ -77,6 +72,12 @@ export function ReasonDialog({
         }
         maxLength={maxLength}
         multiline
+      />
+      {/* The dialog grows upwards, so chips below the field stay still as the text gets longer. */}
+      <ReasonSuggestions
+        suggestions={suggestions}
+        reason={reason}
+        onChange={(value) => setValue('reason', value, { shouldValidate: isSubmitted })}
       />
     </ConfirmDialog>
   );

@@ -6,6 +6,7 @@ import { useOperatorsQuery } from '../../hooks/operatorReviewQueries';
 import { type PlanQueueFilter, usePlanQueueQuery } from '../../hooks/planReviewQueries';
 import type { Operator, Plan, QueuePlan } from '../../types/api';
 import type { PagedQuery } from '../query/PagedList';
+import { concatenateQueries } from './concatenateQueries';
 
 export type QueueItem =
   | { id: string; section: 'clearances'; plans: Plan[] }
@@ -14,23 +15,13 @@ export type QueueItem =
 
 export type QueueSection = 'all' | QueueItem['section'];
 
-/** Appends the items of `second` once `first` has no more pages. */
-function concatenateQueries<Item>(
-  first: PagedQuery<Item>,
-  second: PagedQuery<Item>,
-): PagedQuery<Item> {
-  return {
-    data:
-      first.data &&
-      second.data &&
-      (first.hasNextPage ? first.data : [...first.data, ...second.data]),
-    error: first.error ?? second.error,
-    isFetching: first.isFetching || second.isFetching,
-    isFetchingNextPage: first.isFetchingNextPage || second.isFetchingNextPage,
-    hasNextPage: first.hasNextPage || second.hasNextPage,
-    fetchNextPage: first.hasNextPage ? first.fetchNextPage : second.fetchNextPage,
-    refetch: () => Promise.all([first.refetch(), second.refetch()]),
-  };
+/**
+ * The list anchors its scroll position to the first visible item. Without a constant first item, a
+ * new clearance request would be inserted above the visible area.
+ */
+function ensureClearancesItem(items: QueueItem[]): QueueItem[] {
+  if (items[0] === undefined || items[0].section === 'clearances') return items;
+  return [{ id: 'clearances', section: 'clearances', plans: [] }, ...items];
 }
 
 function formatCount(count: number, isLowerBound = false): string {
@@ -85,9 +76,12 @@ export function useQueue(
     })),
   };
 
+  const all = concatenateQueries(clearances, concatenateQueries(plans, operators));
+
   return {
     all: {
-      query: concatenateQueries(clearances, concatenateQueries(plans, operators)),
+      query:
+        search === undefined ? { ...all, data: all.data && ensureClearancesItem(all.data) } : all,
       countText: formatCount(
         clearanceCount + planCount + operatorCount + holdCount,
         operators.hasNextPage,

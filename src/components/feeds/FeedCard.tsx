@@ -8,10 +8,11 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { FeedReport } from '../../types/api';
 import { Card } from '../ui/Card';
 import { DataStrip } from '../ui/DataStrip';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { Disclosure } from './Disclosure';
 import { FeedStatusBadge } from './FeedStatusBadge';
 import { RejectedRecords } from './RejectedRecords';
+import { TechnicalDetails } from './TechnicalDetails';
 
 const FORMAT_NAMES: Record<string, string> = { ed269: 'ED-269', ed318: 'ED-318', notam: 'ICAO' };
 
@@ -44,8 +45,8 @@ export function FeedCard({ feed }: { feed: FeedReport }): ReactElement {
         <Text role="heading" variant="cardTitle">
           {t(format === 'notam' ? 'feeds.kinds.notam' : 'feeds.kinds.geozone')}
         </Text>
-        <Text selectable variant="data" color="textTertiary" className="mb-1">
-          {id}
+        <Text variant="caption" color="textTertiary" className="mb-1">
+          {t('feeds.name', { feedId: id })}
         </Text>
         <Text variant="caption" color="textSecondary">
           {describeStatus(feed, t)}
@@ -58,14 +59,14 @@ export function FeedCard({ feed }: { feed: FeedReport }): ReactElement {
         ]}
       />
       {lastError && (
-        <Disclosure
-          title={t('feeds.lastError', { time: formatTimestamp(feed.lastAttemptAt) })}
-          subtitle={t(`feeds.failures.${lastError.code}`)}
-        >
-          <Text selectable variant="data" color="textTertiary">
-            {lastError.detail}
-          </Text>
-        </Disclosure>
+        <View className="border-t border-border">
+          <ListRow
+            title={t('feeds.lastError', { time: formatTimestamp(feed.lastAttemptAt) })}
+            subtitle={t(`feeds.failures.${lastError.code}`)}
+          >
+            <TechnicalDetails lines={[lastError.detail]} />
+          </ListRow>
+        </View>
       )}
       {feed.rejectedRecordCount > 0 && <RejectedRecords feed={feed} />}
     </Card>

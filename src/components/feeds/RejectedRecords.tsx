@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,27 +6,29 @@ import { View } from 'react-native';
 import type { FeedReport, RejectedFeedRecord } from '../../types/api';
 import { Text } from '../ui/Text';
 import { Disclosure } from './Disclosure';
+import { TechnicalDetails } from './TechnicalDetails';
 
 function getOutcome(record: RejectedFeedRecord): 'kept' | 'expired' | 'missing' {
   if (record.isPreviousVersionKept) return 'kept';
   return record.isExpired ? 'expired' : 'missing';
 }
 
+function getRecordName({ recordIndex, sourceId }: RejectedFeedRecord, t: TFunction): string {
+  const recordLabel = t('feeds.rejected.record', { number: recordIndex + 1 });
+  return [sourceId, recordLabel].filter(Boolean).join(' · ');
+}
+
 function RejectedRecordRow({ record }: { record: RejectedFeedRecord }): ReactElement {
   const { t } = useTranslation();
   const outcome = getOutcome(record);
-  const recordLabel = t('feeds.rejected.record', { number: record.recordIndex + 1 });
 
   return (
     <View className="gap-1">
       <Text selectable variant="control">
-        {[record.sourceId, recordLabel].filter(Boolean).join(' · ')}
+        {getRecordName(record, t)}
       </Text>
       <Text variant="caption" color={outcome === 'missing' ? 'prohibitedLight' : 'textSecondary'}>
         {t(`feeds.rejected.outcomes.${outcome}`)}
-      </Text>
-      <Text selectable variant="data" color="textTertiary">
-        {record.reason}
       </Text>
     </View>
   );
@@ -51,6 +54,9 @@ export function RejectedRecords({ feed }: { feed: FeedReport }): ReactElement {
           })}
         </Text>
       )}
+      <TechnicalDetails
+        lines={rejectedRecords.map((record) => `${getRecordName(record, t)}: ${record.reason}`)}
+      />
     </Disclosure>
   );
 }

@@ -14,16 +14,15 @@ import { LandingOrderStatus } from './LandingOrderStatus';
 import { getCurrentLandingOrder } from './liveItems';
 import { PilotPhone } from './PilotPhone';
 
-function listActions(flight: LiveFlight): FlightAction[] {
+/** A landing order also revokes the clearance, so a flight in progress needs no second action. */
+function findFlightAction(flight: LiveFlight): FlightAction | null {
   const { clearance, landingOrder, status } = flight;
-  const actions: FlightAction[] = [];
-  if (clearance?.status === 'granted') {
-    actions.push({ type: 'revoke', flight, clearanceId: clearance.id });
-  }
+  if (status === 'completed') return null;
   if (status === 'active' && landingOrder?.acknowledgedAt !== null) {
-    actions.push({ type: 'orderLanding', flight });
+    return { type: 'orderLanding', flight };
   }
-  return actions;
+  if (clearance?.status === 'granted') return { type: 'revoke', flight, clearanceId: clearance.id };
+  return null;
 }
 
 interface LiveFlightCardProps {
@@ -38,7 +37,7 @@ export function LiveFlightCard({ flight, mapButton, onAction }: LiveFlightCardPr
   const { pilot, pilotPhone, purpose, reference } = flight;
   const landingOrder = getCurrentLandingOrder(flight);
   const isUnacknowledged = landingOrder?.acknowledgedAt === null;
-  const actions = listActions(flight);
+  const action = findFlightAction(flight);
 
   return (
     <Card
@@ -65,19 +64,14 @@ export function LiveFlightCard({ flight, mapButton, onAction }: LiveFlightCardPr
         </Text>
         <PilotPhone phone={pilotPhone} isUrgent={isUnacknowledged} />
       </View>
-      {actions.length > 0 && (
-        <View className="flex-row flex-wrap gap-2 px-3.5 pb-3.5">
-          {actions.map((action) => (
-            <Button
-              key={action.type}
-              variant={action.type === 'revoke' ? 'secondary' : 'destructive'}
-              label={t(`live.actions.${action.type}.label`)}
-              isDisabled={!isConnected}
-              onPress={() => onAction(action)}
-              className="grow"
-            />
-          ))}
-        </View>
+      {action && (
+        <Button
+          variant="destructive"
+          label={t(`live.actions.${action.type}.label`)}
+          isDisabled={!isConnected}
+          onPress={() => onAction(action)}
+          className="mx-3.5 mb-3.5"
+        />
       )}
     </Card>
   );

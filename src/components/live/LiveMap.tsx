@@ -3,13 +3,12 @@ import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { applyOpacity, COLORS } from '../../constants/theme';
 import { getAreaBounds } from '../../domain/geometry/area';
 import { expandBounds, getBoundsCenter, mergeBounds } from '../../domain/geometry/bounds';
 import { useAdapters } from '../../platform/AdaptersContext';
 import type { MapHandle, MapPolygon } from '../../platform/map';
 import { useMapSettingsStore } from '../../store/mapSettingsStore';
-import { createPlanPolygon } from '../map/planPolygons';
+import { createTintedPolygon } from '../map/planPolygons';
 import { Z_INDEXES } from '../map/zIndexes';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
@@ -44,11 +43,9 @@ function LivePin({ item: { group, tone, type } }: { item: LiveItem }): ReactElem
 }
 
 function createItemPolygon({ id, area, group, tone }: LiveItem): MapPolygon {
-  return {
-    ...createPlanPolygon(`live:${id}`, area, 'filled'),
-    strokeColor: COLORS[tone],
-    fillColor: group === 'cleared' || group === 'zoneUpcoming' ? null : applyOpacity(tone, 0.22),
-  };
+  const polygon = createTintedPolygon(`live:${id}`, area, tone);
+  const isUpcoming = group === 'cleared' || group === 'zoneUpcoming';
+  return isUpcoming ? { ...polygon, fillColor: null } : polygon;
 }
 
 interface LiveMapProps {

@@ -27,6 +27,8 @@ export type LiveItem = {
   tone: Tone;
 } & ({ type: 'flight'; flight: LiveFlight } | { type: 'zone'; zone: TemporaryZone });
 
+export type LiveFilter = 'all' | LiveItem['type'];
+
 /** An order revokes the clearance, so a granted one is newer and supersedes an acknowledged order. */
 export function getCurrentLandingOrder({
   clearance,
@@ -64,4 +66,16 @@ export function listLiveItems(
     ...zones.map((zone) => createZoneItem(zone, nowMs)),
   ];
   return GROUPS.flatMap((group) => items.filter((item) => item.group === group));
+}
+
+export function filterLiveItems(items: LiveItem[], filter: LiveFilter): LiveItem[] {
+  return items.filter(({ type }) => filter === 'all' || type === filter);
+}
+
+/** A selection never hides a flight with an unacknowledged landing order. */
+export function narrowToSelection(items: LiveItem[], selectedItem: LiveItem): LiveItem[] {
+  return [
+    selectedItem,
+    ...items.filter((item) => item !== selectedItem && item.group === 'unacknowledged'),
+  ];
 }

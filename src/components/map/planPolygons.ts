@@ -4,12 +4,15 @@ import { memoizeByIdentity } from '../../domain/memoize';
 import type { MapPolygon } from '../../platform/map';
 import type { Area } from '../../types/api';
 import type { Ring } from '../../types/geometry';
+import type { Tone } from '../ui/tones';
 import { Z_INDEXES } from './zIndexes';
+
+const FILL_OPACITY = 0.28;
 
 const STYLES = {
   filled: {
     strokeColor: COLORS.plan,
-    fillColor: applyOpacity('plan', 0.28),
+    fillColor: applyOpacity('plan', FILL_OPACITY),
     zIndex: Z_INDEXES.plan,
   },
   outlined: { strokeColor: COLORS.plan, fillColor: null, zIndex: Z_INDEXES.plan },
@@ -22,4 +25,12 @@ const getAreaRings = memoizeByIdentity((area: Area): Ring[] =>
 
 export function createPlanPolygon(key: string, area: Area, style: keyof typeof STYLES): MapPolygon {
   return { key, rings: getAreaRings(area), strokeWidthPx: 2, ...STYLES[style] };
+}
+
+export function createTintedPolygon(key: string, area: Area, tone: Tone): MapPolygon {
+  return {
+    ...createPlanPolygon(key, area, 'filled'),
+    strokeColor: COLORS[tone],
+    fillColor: applyOpacity(tone, FILL_OPACITY),
+  };
 }

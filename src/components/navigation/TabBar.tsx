@@ -8,6 +8,7 @@ import { useAdapters } from '../../platform/AdaptersContext';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { TAB_BAR_HEIGHT_PX, useScreenInsets } from '../ui/useScreenInsets';
+import { TabBadge, type TabBadgeProps } from './TabBadge';
 
 const SLIDE_DURATION_MS = 220;
 
@@ -27,6 +28,7 @@ export interface TabIcons {
 
 interface TabBarProps extends BottomTabBarProps {
   iconsByRouteName: Record<string, TabIcons>;
+  badgesByRouteName: Record<string, TabBadgeProps & { description: string }>;
   centerButton: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function TabBar({
   descriptors,
   navigation,
   iconsByRouteName,
+  badgesByRouteName,
   centerButton,
 }: TabBarProps): ReactElement {
   const { GlassBackdrop } = useAdapters();
@@ -55,12 +58,13 @@ export function TabBar({
     const isSelected = index === state.index;
     const color = isSelected ? 'accent' : 'textSecondary';
     const icon = iconsByRouteName[route.name]?.[isSelected ? 'selected' : 'unselected'];
+    const badge = badgesByRouteName[route.name];
     const title = descriptors[route.key]?.options.title;
     return (
       <Pressable
         key={route.key}
         role="tab"
-        aria-label={title}
+        aria-label={badge?.count ? `${title}, ${badge.description}` : title}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(route.name)}
         className="flex-1 items-center justify-center gap-0.5 active:opacity-70"
@@ -69,6 +73,7 @@ export function TabBar({
         <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
           {title}
         </Text>
+        {badge && <TabBadge count={badge.count} tone={badge.tone} />}
       </Pressable>
     );
   });

@@ -15,14 +15,16 @@ import { useAirspaceStore } from '../../store/airspaceStore';
 import { useMapSettingsStore } from '../../store/mapSettingsStore';
 import type { Area } from '../../types/api';
 import type { Position, Viewport } from '../../types/geometry';
-import { createPlanPolygon } from '../map/planPolygons';
+import { createPlanPolygon, createTintedPolygon } from '../map/planPolygons';
 import { createPositionMarker } from '../map/positionMarker';
 import { createZoneShapes } from '../map/zoneShapes';
+import type { Tone } from '../ui/tones';
 
 const MARGIN_RATIO = 0.5;
 
 interface AreaMapProps {
   area: Area;
+  tone?: Tone;
   maxHeightM: number;
   startMs: number;
   endMs: number;
@@ -36,6 +38,7 @@ interface AreaMapProps {
 /** A non-interactive map of `area` over the zones at its time and height. */
 export function AreaMap({
   area,
+  tone = 'plan',
   maxHeightM,
   startMs,
   endMs,
@@ -73,7 +76,7 @@ export function AreaMap({
         mapStyle={mapStyle}
         polygons={[
           ...zoneShapes.polygons,
-          createPlanPolygon('plan-area', area, 'filled'),
+          createTintedPolygon('plan-area', area, tone),
           ...otherAreas.map((otherArea, index) =>
             createPlanPolygon(
               `other-area:${index}:${getAreaBounds(otherArea).join()}`,

@@ -7,8 +7,8 @@ import { ListGroupItem } from '../ui/ListGroupItem';
 import { useHeaderScrollProps } from '../ui/ScreenFrame';
 import { type RefreshHandler, useRefreshControl } from '../ui/useRefreshControl';
 import { useScreenInsets } from '../ui/useScreenInsets';
-import { QueryContent } from './QueryContent';
-import type { QueryStatus } from './StaleDataBanner';
+import { hasLostAccess, QueryContent } from './QueryContent';
+import { type QueryStatus, StaleDataBanner } from './StaleDataBanner';
 
 /** The part of an infinite query that a list reads. */
 export interface PagedQuery<Item> extends QueryStatus {
@@ -28,6 +28,8 @@ interface PagedListProps<Item> {
   /** Consecutive items with the same key share a card. By default all do. */
   getGroupKey?: (item: Item) => string;
   renderGroupHeader?: (firstItem: Item) => ReactElement;
+  /** Keeps the visible rows still when rows are added or removed above them. */
+  keepsVisibleRows?: boolean;
   onRefresh?: RefreshHandler;
 }
 
@@ -40,11 +42,13 @@ export function PagedList<Item extends { id: string }>({
   renderRow,
   getGroupKey = () => '',
   renderGroupHeader,
+  keepsVisibleRows = false,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { aboveTabBarPx } = useScreenInsets();
   const scrollProps = useHeaderScrollProps();
   const refreshControl = useRefreshControl(onRefresh);
+  const hasData = query.data !== undefined && !hasLostAccess(query.error);
   const items = query.data ?? [];
 
   function isSameGroup(item: Item, neighbor: Item | undefined): boolean {
@@ -77,13 +81,14 @@ export function PagedList<Item extends { id: string }>({
       renderItem={renderItem}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={{ disabled: !keepsVisibleRows }}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
       ListHeaderComponent={
         <View className="gap-3.5 px-5 pb-3.5">
+          {hasData && <StaleDataBanner query={query} offlineMessage={offlineMessage} />}
           {header}
-          <QueryContent query={query} offlineMessage={offlineMessage}>
+          <QueryContent query={query} hasBanner={false}>
             {() => items.length === 0 && emptyState}
           </QueryContent>
         </View>

@@ -1,5 +1,4 @@
 import { StackActions } from '@react-navigation/native';
-import { startOfMinute } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { MAX_HEIGHT_M } from '../../constants/limits';
 import { resolveTimeWindow } from '../../domain/flight/timeWindow';
 import { usePublishZoneMutation } from '../../hooks/temporaryZoneQueries';
 import { useIsConnected } from '../../hooks/useDeviceStatus';
-import { useServerNowMs } from '../../hooks/useServerClock';
+import { useServerMinuteMs } from '../../hooks/useServerClock';
 import { showSuccessToast } from '../../services/toasts';
 import type { Area, TemporaryZoneRequest } from '../../types/api';
 import type { Position } from '../../types/geometry';
@@ -27,7 +26,7 @@ export function TemporaryZoneForm({ initialCenter }: { initialCenter: Position }
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   // A device clock that runs fast would delay a zone that starts now.
-  const nowMs = startOfMinute(useServerNowMs()).getTime();
+  const nowMs = useServerMinuteMs();
   const form = useForm({ defaultValues: buildNewZoneValues(initialCenter) });
   const values = useWatch({ control: form.control, compute: (current: ZoneFormValues) => current });
   const publishMutation = usePublishZoneMutation();
@@ -92,7 +91,13 @@ export function TemporaryZoneForm({ initialCenter }: { initialCenter: Position }
         </>
       }
     >
-      <ZoneAreaCard area={values.area} limits={limits} onPress={() => setIsEditingArea(true)} />
+      <ZoneAreaCard
+        area={values.area}
+        restriction={values.restriction}
+        limits={limits}
+        onEditOnMap={() => setIsEditingArea(true)}
+        onChange={applyArea}
+      />
       <ZoneFields form={form} values={values} nowMs={nowMs} />
       {requestToConfirm && (
         <PublishZoneDialog

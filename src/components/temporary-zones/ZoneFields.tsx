@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { FIELD_LIMITS } from '../../constants/fieldLimits.generated';
 import type { TimeSelection } from '../../domain/flight/timeWindow';
 import type { Restriction } from '../../types/api';
-import { ReasonSuggestions } from '../approver/ReasonSuggestions';
 import { FormSelectField } from '../form/FormSelectField';
 import { FormTextField } from '../form/FormTextField';
 import type { ZoneFormValues } from './zoneFormValues';
 import { ZoneHeightFields } from './ZoneHeightFields';
+import { ZonePresets } from './ZonePresets';
 import { ZoneTimeFields } from './ZoneTimeFields';
 
 const RESTRICTIONS: Restriction[] = ['prohibited', 'approvalRequired', 'conditional', 'info'];
@@ -32,6 +32,7 @@ export function ZoneFields({ form, values, nowMs }: ZoneFieldsProps): ReactEleme
 
   return (
     <>
+      <ZonePresets form={form} values={values} />
       <FormTextField
         control={control}
         name="name"
@@ -45,20 +46,9 @@ export function ZoneFields({ form, values, nowMs }: ZoneFieldsProps): ReactEleme
         name="reason"
         label={t('approver.reason')}
         placeholder={t('temporaryZones.reasonHint')}
-        // A suggestion can extend the text beyond the input's own limit.
-        findError={(text) =>
-          text.length > LIMITS.reason.maxLength ? t('errors.fields.stringTooLong') : undefined
-        }
         maxLength={LIMITS.reason.maxLength}
         autoComplete="off"
         multiline
-      />
-      <ReasonSuggestions
-        suggestions={Object.values(t('temporaryZones.suggestions', { returnObjects: true }))}
-        reason={values.reason}
-        onChange={(reason) =>
-          setValue('reason', reason, { shouldDirty: true, shouldValidate: true })
-        }
       />
       <FormSelectField
         control={control}

@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 import { FILL_CLASSES } from '../ui/tones';
 import { useZoneTexts } from '../zones/useZoneTexts';
 import { getRestrictionTone } from './restrictionTone';
+import { getZoneCenter } from './zoneArea';
 
 export function ZoneSummary({
   zone,
@@ -17,10 +18,10 @@ export function ZoneSummary({
   zone: TemporaryZone | TemporaryZoneRequest;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatInstant, formatPosition } = useFormatters();
   const { formatBand } = useZoneTexts();
   const nowMs = useCurrentMinuteMs();
-  const { name, restriction, start, end } = zone;
+  const { area, name, restriction, start, end } = zone;
 
   return (
     <View className="shrink grow flex-row gap-3">
@@ -29,6 +30,9 @@ export function ZoneSummary({
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="textSecondary">
           {`${t(`zone.restrictions.${restriction}`)} · ${formatBand(zone)}`}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatPosition(getZoneCenter(area))}
         </Text>
         <Text variant="data" color="textTertiary" className="mt-0.5">
           {[start, end].map((time) => formatInstant(Date.parse(time), nowMs)).join(' – ')}

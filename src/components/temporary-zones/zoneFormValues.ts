@@ -5,8 +5,8 @@ import {
 } from '../../domain/flight/timeWindow';
 import type { TemporaryZoneRequest } from '../../types/api';
 import type { Position } from '../../types/geometry';
+import { createZoneCircle } from './zoneArea';
 
-const DEFAULT_RADIUS_M = 500;
 const DEFAULT_UPPER_M = 150;
 
 export interface ZoneFormValues
@@ -19,7 +19,7 @@ export interface ZoneFormValues
 export function buildNewZoneValues(center: Position): ZoneFormValues {
   return {
     name: '',
-    area: { type: 'Circle', center, radiusM: DEFAULT_RADIUS_M },
+    area: createZoneCircle(center),
     lowerM: '0',
     upperM: String(DEFAULT_UPPER_M),
     restriction: 'prohibited',

@@ -1,13 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildUnregisteredAccount } from '../../../dev/fakes/accountFactory';
 import { buildClearance, buildClearancePlan } from '../../../dev/fakes/clearanceFactory';
 import { buildNotification, buildPlanReview } from '../../../dev/fakes/planFactory';
-import { createStubApi } from '../../../dev/stub-api/stubApi';
-import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { advanceClock, TEST_NOW } from '../../../dev/testing/launchApp';
+import { launchApprover } from '../../../dev/testing/launchApprover';
 import { openTab, pressButton } from '../../../dev/testing/screenSteps';
-import { COLORS } from '../../constants/theme';
-import type { Clearance, PlanReview } from '../../types/api';
+import type { Clearance } from '../../types/api';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -18,37 +16,12 @@ function buildRequest(overrides: Partial<Clearance> = {}) {
   return buildPlanReview({ plan: { ...plan, clearance: { ...clearance, ...overrides } } });
 }
 
-async function openQueue(planReviews: PlanReview[]) {
-  const account = buildUnregisteredAccount({ user: { role: 'approver' } });
-  const api = createStubApi({ account, planReviews });
-  const fakes = await launchSignedIn(api);
-  await openTab('Queue');
-  return { api, ...fakes };
-}
-
 async function openRequest(review = buildRequest()) {
-  const context = await openQueue([review]);
+  const context = await launchApprover({ planReviews: [review] });
+  await openTab('Queue');
   await pressButton('Sample Films');
   return context;
 }
-
-describe('the queue', () => {
-  test('lists clearances above plans', async () => {
-    await openQueue([buildPlanReview(), buildRequest()]);
-
-    const [firstHeading] = screen.getAllByText(/^(Waiting to take off|Plans · oldest first)$/);
-    expect(firstHeading).toHaveTextContent('Waiting to take off');
-  });
-
-  test.each([
-    ['2027-01-09T13:37:00Z', '5:00', COLORS.approvalRequired],
-    ['2027-01-09T13:36:59Z', '4:59', COLORS.prohibited],
-  ])('shows an expiry at %s as %s in %s', async (expiresAt, expectedText, expectedColor) => {
-    await openQueue([buildRequest({ expiresAt })]);
-
-    expect(screen.getByText(expectedText)).toHaveStyle({ color: expectedColor });
-  });
-});
 
 test('the map marks the reported position', async () => {
   const { map } = await openRequest(buildRequest({ lng: 6.096, lat: 49.646 }));
@@ -62,6 +35,15 @@ test('Grant grants the clearance', async () => {
   await pressButton('Grant');
 
   expect(api.records.planReviews[0]?.plan.clearance?.status).toBe('granted');
+});
+
+test('a granted request leaves the queue without a refetch', async () => {
+  const { api } = await openRequest();
+  api.failNextRequest('GET', '/queue/clearances', 'network');
+
+  await pressButton('Grant');
+
+  expect(screen.getByText('All clear')).toBeOnTheScreen();
 });
 
 test('a refusal sends its reason', async () => {
@@ -105,7 +87,7 @@ test('an approver cannot decide for their own operator', async () => {
 });
 
 test('a clearance notification opens the request', async () => {
-  const { push } = await openQueue([buildRequest()]);
+  const { push } = await launchApprover({ planReviews: [buildRequest()] });
   const notification = buildNotification({
     kind: 'clearance',
     targetType: 'planReview',

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildUnregisteredAccount } from '../../../dev/fakes/accountFactory';
 import {
   buildFeedReport,
   buildFeedWithHold,
@@ -8,8 +7,8 @@ import {
 } from '../../../dev/fakes/feedFactory';
 import { buildNotification } from '../../../dev/fakes/planFactory';
 import { buildZone } from '../../../dev/fakes/zoneFactory';
-import { createStubApi } from '../../../dev/stub-api/stubApi';
-import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { advanceClock, TEST_NOW } from '../../../dev/testing/launchApp';
+import { launchApprover } from '../../../dev/testing/launchApprover';
 import { openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { FeedReport } from '../../types/api';
 
@@ -19,14 +18,8 @@ const harbour = buildZone({ name: 'Harbour' });
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
-async function launchApprover(feeds: FeedReport[]) {
-  const account = buildUnregisteredAccount({ user: { role: 'approver' } });
-  const api = createStubApi({ account, feeds });
-  return { api, ...(await launchSignedIn(api)) };
-}
-
 async function openFeedList(feeds: FeedReport[]) {
-  const fakes = await launchApprover(feeds);
+  const fakes = await launchApprover({ feeds });
   await openTab('Profile');
   await pressButton(/Zone feeds/);
   return fakes;
@@ -47,20 +40,28 @@ test('a failure shows the translation of its code', async () => {
   expect(screen.getByText(/took too long to answer/)).toBeOnTheScreen();
 });
 
-test('the disclosure shows the reason for a rejected record', async () => {
-  const rejectedRecords = [buildRejectedRecord({ reason: 'radius=-1' })];
-  await openFeedList([buildFeedReport({ rejectedRecords })]);
+describe('a rejected record', () => {
+  beforeEach(async () => {
+    const rejectedRecords = [buildRejectedRecord({ reason: 'radius=-1' })];
+    await openFeedList([buildFeedReport({ rejectedRecords })]);
+    await pressButton(/1 rejected record/);
+  });
 
-  await pressButton(/1 rejected record/);
+  test('hides its technical reason', () => {
+    expect(screen.queryByText(/radius=-1/)).toBeNull();
+  });
 
-  expect(screen.getByText('radius=-1')).toBeOnTheScreen();
+  test('shows its technical reason on request', async () => {
+    await pressButton('Show technical details');
+
+    expect(screen.getByText(/radius=-1/)).toBeOnTheScreen();
+  });
 });
 
 test('the profile shows the most severe feed status', async () => {
-  await launchApprover([
-    buildFeedWithHold([prison]),
-    buildFeedReport({ id: 'notams', status: 'stale' }),
-  ]);
+  await launchApprover({
+    feeds: [buildFeedWithHold([prison]), buildFeedReport({ id: 'notams', status: 'stale' })],
+  });
 
   await openTab('Profile');
 
@@ -68,7 +69,7 @@ test('the profile shows the most severe feed status', async () => {
 });
 
 test('the queue links to the held zones', async () => {
-  await launchApprover([buildFeedWithHold([prison, harbour])]);
+  await launchApprover({ feeds: [buildFeedWithHold([prison, harbour])] });
   await openTab('Queue');
 
   await pressButton(/2 zone removals to confirm/);
@@ -77,7 +78,7 @@ test('the queue links to the held zones', async () => {
 });
 
 test('the queue counts the held removals as a waiting item', async () => {
-  await launchApprover([buildFeedWithHold([prison, harbour])]);
+  await launchApprover({ feeds: [buildFeedWithHold([prison, harbour])] });
 
   await openTab('Queue');
 
@@ -86,7 +87,7 @@ test('the queue counts the held removals as a waiting item', async () => {
 });
 
 test('a feed notification opens the list', async () => {
-  const { push } = await launchApprover([buildFeedReport()]);
+  const { push } = await launchApprover({ feeds: [buildFeedReport()] });
 
   act(() => push.emitOpen(buildNotification({ targetType: 'feeds', targetId: 'geozones' })));
   await advanceClock();

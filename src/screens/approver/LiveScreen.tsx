@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FlightActionDialog } from '../../components/live/FlightActionDialog';
 import { LiveFlightCard } from '../../components/live/LiveFlightCard';
-import type { LiveItem } from '../../components/live/liveItems';
+import {
+  filterLiveItems,
+  type LiveFilter,
+  type LiveItem,
+  narrowToSelection,
+} from '../../components/live/liveItems';
 import { LiveList } from '../../components/live/LiveList';
 import { LiveMap } from '../../components/live/LiveMap';
 import { useLiveItems } from '../../components/live/useLiveItems';
@@ -20,13 +25,7 @@ import type { FlightAction } from '../../hooks/liveFlightQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { TemporaryZone } from '../../types/api';
 
-type LiveFilter = 'all' | LiveItem['type'];
-
 const FILTERS: LiveFilter[] = ['all', 'flight', 'zone'];
-
-function filterItems(items: LiveItem[], filter: LiveFilter): LiveItem[] {
-  return items.filter(({ type }) => filter === 'all' || type === filter);
-}
 
 export function LiveScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,13 +38,9 @@ export function LiveScreen(): ReactElement {
   const [zoneToEnd, setZoneToEnd] = useState<TemporaryZone | null>(null);
   const items = query.data ?? [];
   const selectedItem = items.find(({ id }) => id === selectedId);
-  // A selection never hides a pilot who has not acknowledged a landing order.
   const listedItems = selectedItem
-    ? [
-        selectedItem,
-        ...items.filter((item) => item !== selectedItem && item.group === 'unacknowledged'),
-      ]
-    : filterItems(items, filter);
+    ? narrowToSelection(items, selectedItem)
+    : filterLiveItems(items, filter);
 
   function changeFilter(nextFilter: LiveFilter): void {
     setFilter(nextFilter);
@@ -83,7 +78,7 @@ export function LiveScreen(): ReactElement {
             {FILTERS.map((option) => (
               <Chip
                 key={option}
-                label={`${t(`live.filters.${option}`)} ${filterItems(items, option).length}`}
+                label={`${t(`live.filters.${option}`)} ${filterLiveItems(items, option).length}`}
                 isHighlighted={!selectedItem && option === filter}
                 onPress={() => changeFilter(option)}
               />

@@ -73,7 +73,7 @@ export function OperatorReviewScreen({
         />
       )}
       <OperatorDecisionButtons
-        availableActions={operator.availableActions}
+        operator={operator}
         isDisabled={decisionMutation.isPending}
         onSelect={(action) => openDialog({ action, expectedVersion: operator.version })}
       />

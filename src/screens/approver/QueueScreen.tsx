@@ -86,11 +86,12 @@ export function QueueScreen(): ReactElement {
         ))}
       </ChipRow>
       <QueueList
-        key={section}
+        // Another selection starts at the top of its list.
+        key={JSON.stringify([section, search, planFilter])}
         query={queue[section].query}
-        isFiltered={section !== 'all' || filterCount > 0 || search !== undefined}
-        hasOperatorListLink={section === 'operators'}
-        onClearFilters={clearFilters}
+        section={section}
+        isFiltered={filterCount > 0 || search !== undefined}
+        onShowAll={clearFilters}
       />
       {isFilterDialogOpen && (
         <QueueFilterDialog

@@ -158,7 +158,7 @@ captureScreens({
     await orderLanding(page, plan, 'A rescue helicopter is on its way.');
     await orderLanding(page, plan, 'A second helicopter follows. Stay on the ground.');
     await pressButton(page, /^Facade survey/);
-    await page.getByText('Land by').scrollIntoViewIfNeeded();
+    await page.getByRole('button', { name: /^Flight pass/ }).scrollIntoViewIfNeeded();
   },
   'clearance-outdated': openOutdatedClearance,
   'plan-outdated': openOutdatedPlan,

@@ -10,6 +10,8 @@ async function openFilledForm(page: Page): Promise<void> {
   await launchPlanForm(page, 'operator', POSITIONS.heliportOuterRing);
   await fillPurpose(page, 'Roof inspection');
   await page.getByText('Moved to the earliest start').waitFor();
+  await page.getByRole('textbox', { name: 'Purpose' }).blur();
+  await page.getByRole('button', { name: /radius/ }).scrollIntoViewIfNeeded();
 }
 
 async function saveOfflineDraft(page: Page): Promise<void> {

@@ -9,6 +9,7 @@ import { captureScreens } from './captureScreens';
 type PlanOptions = Parameters<typeof createPlan>[2];
 
 const PLAN_LIST_URL = /\/plans\?/;
+const PLAN_DETAIL_URL = /\/plans\/[\da-f-]{36}$/;
 const LONG_PURPOSE =
   'Thermal survey of the northern roofs, facades and chimneys of the old town centre';
 
@@ -52,6 +53,7 @@ async function openPlan(page: Page, status: PlanOptions['status'], tab: string):
 captureScreens({
   'plans-upcoming': (page) => openPlans(page),
   'plans-pending': (page) => openPlans(page, SAMPLE_PLANS, 'Pending'),
+  'plans-past': (page) => openPlans(page, [{ ...FACADE_SURVEY, status: 'rejected' }], 'Past'),
   'plans-empty': (page) => openPlans(page, []),
   'plans-loading': async (page) => {
     await page.route(PLAN_LIST_URL, () => undefined);
@@ -76,6 +78,10 @@ captureScreens({
     await launchWithPlans(page, [FACADE_SURVEY]);
     await page.getByRole('button', { name: 'Your plan' }).waitFor();
   },
+  'plan-loading': async (page) => {
+    await page.route(PLAN_DETAIL_URL, () => undefined);
+    await openPlan(page, 'approved', 'Upcoming');
+  },
   'plan-approved': (page) => openPlan(page, 'approved', 'Upcoming'),
   'plan-approved-end': async (page) => {
     await openPlan(page, 'approved', 'Upcoming');
@@ -85,6 +91,18 @@ captureScreens({
     await openPlan(page, 'submitted', 'Pending');
     await page.getByRole('button', { name: 'Cancel plan' }).click();
   },
+  'plan-in-review': (page) => openPlan(page, 'submitted', 'Pending'),
   'plan-rejected': (page) => openPlan(page, 'rejected', 'Past'),
   'plan-draft': (page) => openPlan(page, 'draft', 'Pending'),
+  'plan-draft-blockers': async (page) => {
+    const draft: PlanOptions = {
+      site: 'heliport',
+      status: 'draft',
+      purpose: '',
+      droneId: null,
+      start: getStartInDays(-1),
+    };
+    await openPlans(page, [draft], 'Pending');
+    await page.getByText('Untitled draft').click();
+  },
 });

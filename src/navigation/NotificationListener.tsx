@@ -14,6 +14,8 @@ import type { RootStackParamList } from '../types/navigation';
 const MIN_TOAST_INTERVAL_MS = 3000;
 /** From the arrival of a notification to the end of its toast. */
 const MAX_TOAST_LIFETIME_MS = MIN_TOAST_INTERVAL_MS + NOTIFICATION_VISIBILITY_MS;
+/** These screens show the count of clearance requests, or return to one that does. */
+const QUEUE_ROUTE_NAMES = ['Queue', 'Live', 'ClearanceReview'];
 
 interface NotificationListenerProps {
   container: NavigationContainerRef<RootStackParamList>;
@@ -32,7 +34,7 @@ export function NotificationListener({ container }: NotificationListenerProps): 
   }, MIN_TOAST_INTERVAL_MS);
   const showDeferredToast = useDebouncedCallback(showToast, MAX_TOAST_LIFETIME_MS);
 
-  function isScreenOpen(name: 'Clearance' | 'Messages', planId: string): boolean {
+  function isScreenOpen(name: 'Clearance' | 'FlightPass' | 'Messages', planId: string): boolean {
     const route = container.getCurrentRoute();
     if (route?.name !== name) return false;
     return (route.params as RootStackParamList[typeof name]).planId === planId;
@@ -43,12 +45,14 @@ export function NotificationListener({ container }: NotificationListenerProps): 
     if (receivedIdsRef.current.has(id)) return;
     receivedIdsRef.current.add(id);
     if (targetType === 'messages' && isScreenOpen('Messages', targetId)) return;
-    // The clearance screen shows these changes itself, where a toast would cover them.
+    // These screens show a status change at the top, where a toast would cover it.
+    const isStatusShown =
+      isScreenOpen('Clearance', targetId) || isScreenOpen('FlightPass', targetId);
     const isStatusChange = kind === 'clearance' || kind === 'planStatus';
-    if (isStatusChange && isScreenOpen('Clearance', targetId)) return;
+    if (isStatusChange && isStatusShown) return;
     // On a busy shift, a toast for every arrival in the queue would keep the header covered.
-    const isQueueOpen = container.getCurrentRoute()?.name === 'Queue';
-    if (targetType === 'planReview' && (kind === 'planStatus' || isQueueOpen)) return;
+    const isQueueRoute = QUEUE_ROUTE_NAMES.includes(container.getCurrentRoute()?.name ?? '');
+    if (targetType === 'planReview' && (kind === 'planStatus' || isQueueRoute)) return;
 
     if (kind === 'planStatus') statusToastEndMsRef.current = Date.now() + MAX_TOAST_LIFETIME_MS;
     // A zone that rejects a plan also sends a zone alert, which must not replace the rejection.

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getContactAgeMs, hasContactTimedOut } from '../../domain/clearance/serverContact';
 import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import { useServerNowMs } from '../../hooks/useServerClock';
-import { OutdatedPlanBanner } from '../plans/OutdatedPlanBanner';
+import { OutdatedPlanCard } from '../plans/OutdatedPlanCard';
 import { PlanStatusNotice } from '../plans/PlanStatusNotice';
 import { Banner } from '../ui/Banner';
 import { AuthorityPhoneRow } from './AuthorityPhoneRow';
@@ -15,16 +16,6 @@ import { ClearanceStatusCard } from './ClearanceStatusCard';
 import { RequestBlockerNotice } from './RequestBlockerNotice';
 import { useClearanceState } from './useClearanceState';
 
-const CONTACT_TIMEOUT_MS = 60_000;
-/** `nowMs` lags behind the server by up to a round trip, the offset's jitter and its rounding. */
-const MAX_CLOCK_LAG_MS = 5000;
-
-/** Null when the age is unknown because the device's clock was set back since `serverTime`. */
-function getContactAgeMs(serverTime: string, nowMs: number): number | null {
-  const ageMs = nowMs - Date.parse(serverTime);
-  return ageMs < -MAX_CLOCK_LAG_MS ? null : Math.max(0, ageMs);
-}
-
 export function ClearanceContent({ plan }: { plan: CachedPlan }): ReactElement {
   const { t } = useTranslation();
   const nowMs = useServerNowMs();
@@ -33,14 +24,14 @@ export function ClearanceContent({ plan }: { plan: CachedPlan }): ReactElement {
   const blocker = state.kind === 'request' ? state.blocker : null;
   const isFirstRequest = state.phase === 'notRequested';
   const contactAgeMs = getContactAgeMs(plan.serverTime, nowMs);
-  const hasLostContact =
-    state.kind === 'countdown' && (contactAgeMs === null || contactAgeMs >= CONTACT_TIMEOUT_MS);
+  const hasLostContact = state.kind === 'countdown' && hasContactTimedOut(contactAgeMs);
 
   if (plan.isOutdated && !landingOrder) {
     return (
       <>
-        <OutdatedPlanBanner />
+        <OutdatedPlanCard />
         <AuthorityPhoneRow />
+        <ClearancePlanRow plan={plan} nowMs={nowMs} />
       </>
     );
   }

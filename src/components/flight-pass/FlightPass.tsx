@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { AreaMap } from '../plans/AreaMap';
+import { PlanNoticeCard } from '../plans/PlanNoticeCard';
 import { Card } from '../ui/Card';
 import { LabelledValue } from '../ui/LabelledValue';
 import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
-import { TintedCard } from '../ui/TintedCard';
 import { PassStatusCard } from './PassStatusCard';
 import { usePassContent } from './usePassContent';
 
@@ -20,14 +19,11 @@ export function FlightPass({ plan }: { plan: CachedPlan }): ReactElement {
   return (
     <>
       <PassStatusCard plan={plan} pass={pass} />
-      {pass.conditions ? (
-        <TintedCard tone="approvalRequired" className="gap-1 p-3.5">
-          <Text role="heading" variant="label" color="approvalRequired">
-            {t('plans.notices.conditions')}
-          </Text>
-          <Text selectable>{pass.conditions}</Text>
-        </TintedCard>
-      ) : null}
+      <PlanNoticeCard
+        tone="approvalRequired"
+        title={t('plans.notices.conditions')}
+        text={pass.conditions}
+      />
       {pass.sections.map(({ title, rows }) => (
         <Section key={title} title={title}>
           <Card className="gap-2.5 p-3.5">

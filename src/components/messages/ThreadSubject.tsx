@@ -26,7 +26,12 @@ export function ThreadSubject({ plan, onPress }: ThreadSubjectProps): ReactEleme
     >
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="flex-1"
+          >
             {plan.purpose}
           </Text>
           <PlanStatusBadge status={plan.status} />

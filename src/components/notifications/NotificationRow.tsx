@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Notification } from '../../types/api';
-import { Text } from '../ui/Text';
+import { COMPACT_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { NotificationSummary } from './NotificationSummary';
 
 interface NotificationRowProps {
@@ -21,16 +21,20 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       <NotificationSummary
         notification={notification}
         isRead={notification.read}
-        trailing={
-          <View className="items-end gap-2 pt-0.5">
-            <Text variant="data" color={notification.read ? 'textTertiary' : 'accent'}>
+        titleAccessory={
+          <View className="flex-row items-center gap-1.5 pt-0.5">
+            <Text
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              variant="data"
+              color={notification.read ? 'textTertiary' : 'accent'}
+            >
               {formatTime(Date.parse(notification.sentAt))}
             </Text>
             {!notification.read && (
               <View
                 role="img"
                 aria-label={t('notifications.unread')}
-                className="h-2.5 w-2.5 rounded-full bg-accent"
+                className="h-2 w-2 rounded-full bg-accent"
               />
             )}
           </View>

@@ -21,14 +21,14 @@ interface NotificationSummaryProps {
   notification: PushNotification;
   isRead?: boolean;
   maxBodyLineCount?: number;
-  trailing: ReactNode;
+  titleAccessory: ReactNode;
 }
 
 export function NotificationSummary({
   notification,
   isRead = false,
   maxBodyLineCount,
-  trailing,
+  titleAccessory,
 }: NotificationSummaryProps): ReactElement {
   const { kind, targetType } = notification;
 
@@ -36,14 +36,16 @@ export function NotificationSummary({
     <View className="flex-row gap-3 px-3.5 py-3">
       <IconTile {...ICONS[targetType === 'profile' && kind !== 'reminder' ? 'profile' : kind]} />
       <View className="flex-1 gap-0.5">
-        <Text variant="bodyStrong" color={isRead ? 'textSecondary' : 'text'}>
-          {notification.title}
-        </Text>
+        <View className="flex-row items-start gap-2">
+          <Text variant="bodyStrong" color={isRead ? 'textSecondary' : 'text'} className="flex-1">
+            {notification.title}
+          </Text>
+          {titleAccessory}
+        </View>
         <Text variant="caption" color="textSecondary" numberOfLines={maxBodyLineCount}>
           {notification.body}
         </Text>
       </View>
-      {trailing}
     </View>
   );
 }

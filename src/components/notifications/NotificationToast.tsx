@@ -22,11 +22,7 @@ export function NotificationToast({
         <NotificationSummary
           notification={notification}
           maxBodyLineCount={3}
-          trailing={
-            <View className="justify-center">
-              <Icon name="chevron-forward" color="textTertiary" sizePx={18} />
-            </View>
-          }
+          titleAccessory={<Icon name="chevron-forward" color="textTertiary" sizePx={18} />}
         />
       </Pressable>
     </View>

@@ -25,7 +25,7 @@ export function UnreadSummary(): ReactElement | null {
 
   if (unreadCount === 0) return null;
   return (
-    <View className="-my-1.5 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="-my-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
       <Badge tone="accent" label={t('notifications.unreadCount', { count: unreadCount })} />
       {markAllMutation.isPending ? (
         <ActivityIndicator

@@ -34,7 +34,9 @@ export function AreaCard({ flight, result, onPress }: AreaCardProps): ReactEleme
       className="active:opacity-70"
     >
       <Card pointerEvents="none">
-        <AreaMap {...flight} heightPx={MAP_HEIGHT_PX} />
+        <View aria-hidden>
+          <AreaMap {...flight} heightPx={MAP_HEIGHT_PX} />
+        </View>
         <View aria-live="polite" className="gap-2 px-3.5 py-2.5">
           <View className="flex-row items-center gap-2">
             <Icon name={icon} color={tone} sizePx={18} />

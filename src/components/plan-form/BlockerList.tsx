@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { BLOCKER_ICONS, type PlanFormOverlay } from './blockers';
+import { BlockerRow } from './BlockerRow';
+import type { PlanFormOverlay } from './blockers';
 import { useBlockerFixes } from './useBlockerFixes';
 import type { PlanFormState } from './usePlanForm';
 
 interface BlockerListProps {
   state: PlanFormState;
   onOverlayChange: (overlay: PlanFormOverlay | null) => void;
+  onSaveDraft: () => void;
 }
 
-export function BlockerList({ state, onOverlayChange }: BlockerListProps): ReactElement {
-  const { t } = useTranslation();
-  const fixes = useBlockerFixes(state, onOverlayChange);
+export function BlockerList({
+  state,
+  onOverlayChange,
+  onSaveDraft,
+}: BlockerListProps): ReactElement {
+  const fixes = useBlockerFixes(state, onOverlayChange, onSaveDraft);
 
   function startFix(applyFix: () => void): void {
     onOverlayChange(null);
@@ -27,17 +30,15 @@ export function BlockerList({ state, onOverlayChange }: BlockerListProps): React
       {state.blockers.map((blocker) => {
         const { label, onPress } = fixes[blocker];
         return (
-          <ListRow
+          <BlockerRow
             key={blocker}
-            icon={BLOCKER_ICONS[blocker]}
-            iconTone={blocker === 'areaProhibited' ? 'prohibited' : 'approvalRequired'}
-            title={t(`planForm.blockers.${blocker}`)}
+            blocker={blocker}
             onPress={onPress && (() => startFix(onPress))}
           >
             <Text variant="caption" color={onPress ? 'accent' : 'textSecondary'}>
               {label}
             </Text>
-          </ListRow>
+          </BlockerRow>
         );
       })}
     </ListGroup>

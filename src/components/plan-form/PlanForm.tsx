@@ -26,8 +26,8 @@ import { FlightAreaEditor } from './FlightAreaEditor';
 import { PlanFields } from './PlanFields';
 import { PlanFormBanners } from './PlanFormBanners';
 import { PlanFormDialog } from './PlanFormDialog';
-import { buildPlanRequest, type PlanFormValues } from './planFormValues';
-import { type PlanFormMode, usePlanForm } from './usePlanForm';
+import { buildPlanRequest, type PlanFormMode, type PlanFormValues } from './planFormValues';
+import { usePlanForm } from './usePlanForm';
 
 interface PlanFormProps {
   mode?: PlanFormMode;
@@ -163,7 +163,7 @@ export function PlanForm({
       <AreaCard flight={flight} result={state.checkResult} onPress={() => changeOverlay('area')} />
       {blockers.length > 0 && overlay !== 'blockers' && (
         <Section title={t('planForm.labels.blockers')}>
-          <BlockerList state={state} onOverlayChange={changeOverlay} />
+          <BlockerList state={state} onOverlayChange={changeOverlay} onSaveDraft={saveDraft} />
         </Section>
       )}
       <BookingWarnings warnings={state.warnings} />
@@ -172,7 +172,12 @@ export function PlanForm({
         onOpenPicker={(picker) => changeOverlay(needsOperator ? 'blockers' : picker)}
       />
       {overlay && (
-        <PlanFormDialog overlay={overlay} state={state} onOverlayChange={changeOverlay} />
+        <PlanFormDialog
+          overlay={overlay}
+          state={state}
+          onOverlayChange={changeOverlay}
+          onSaveDraft={saveDraft}
+        />
       )}
       {discardDialog}
     </StackScreen>

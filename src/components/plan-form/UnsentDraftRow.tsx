@@ -9,6 +9,7 @@ import { getErrorMessage } from '../../services/api/errorMessage';
 import { createRejectionError } from '../../services/outbox/outbox';
 import type { OutboxItem } from '../../store/outboxStore';
 import { UnsentRow } from '../outbox/UnsentRow';
+import { getPlanTitle } from '../plans/planTitle';
 
 export function UnsentDraftRow({ draft }: { draft: OutboxItem<'planDraft'> }): ReactElement {
   const { t } = useTranslation();
@@ -16,12 +17,12 @@ export function UnsentDraftRow({ draft }: { draft: OutboxItem<'planDraft'> }): R
   const navigation = useRootNavigation();
   const nowMs = useCurrentMinuteMs();
   const removeMutation = useRemoveFromOutboxMutation();
-  const { purpose, start, end, maxHeightM } = draft.body;
+  const { start, end, maxHeightM } = draft.body;
   const rejectionError = createRejectionError(draft);
 
   return (
     <UnsentRow
-      title={purpose || t('plans.untitled')}
+      title={getPlanTitle(draft.body, t)}
       details={`${formatTimeRange(Date.parse(start), Date.parse(end), nowMs)} · ${formatHeight(maxHeightM)}`}
       rejectionMessage={rejectionError && getErrorMessage(rejectionError)}
       removalTitle={t('planForm.unsent.removalTitle')}

@@ -1,12 +1,12 @@
 import type { SubmissionBlocker } from '../../types/api';
 import type { IconName } from '../ui/Icon';
 
-/** A missing purpose is shown as the error of its field. */
+/** The form shows a missing purpose as the error of its field. */
 export type ListedBlocker = Exclude<SubmissionBlocker, 'purposeRequired'>;
 
 export type PlanFormOverlay = 'area' | 'blockers' | 'drone' | 'pilot' | 'registration';
 
-export const BLOCKER_ICONS: Record<ListedBlocker, IconName> = {
+export const BLOCKER_ICONS: Record<SubmissionBlocker, IconName> = {
   registrationRequired: 'id-card',
   operatorPending: 'hourglass',
   operatorSuspended: 'lock-closed',
@@ -23,8 +23,9 @@ export const BLOCKER_ICONS: Record<ListedBlocker, IconName> = {
   areaProhibited: 'ban',
   startInPast: 'time',
   startTooSoon: 'time',
+  purposeRequired: 'create',
 };
 
 export function isListedBlocker(code: string): code is ListedBlocker {
-  return code in BLOCKER_ICONS;
+  return code !== 'purposeRequired' && code in BLOCKER_ICONS;
 }

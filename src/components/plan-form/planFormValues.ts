@@ -8,6 +8,8 @@ import { useLocationStore } from '../../store/locationStore';
 import type { Category, Country, PlanRequest } from '../../types/api';
 import type { CheckedFlight } from '../../types/navigation';
 
+export type PlanFormMode = 'new' | 'edit' | 'copy';
+
 export interface PlanFormValues extends CheckedFlight {
   droneId: string | null;
   pilotId: string | null;

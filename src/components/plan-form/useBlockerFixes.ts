@@ -4,6 +4,7 @@ import { useAccountQuery } from '../../hooks/accountQueries';
 import { useFleetQueries } from '../../hooks/planFormQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { ListedBlocker, PlanFormOverlay } from './blockers';
+import { hasRegistrationSteps } from './RegistrationSteps';
 import type { PlanFormState } from './usePlanForm';
 
 /** Without `onPress`, `label` is advice about something that this user cannot change. */
@@ -15,6 +16,7 @@ interface BlockerFix {
 export function useBlockerFixes(
   { values, earliestStartMs, selectTime }: PlanFormState,
   setOverlay: (overlay: PlanFormOverlay) => void,
+  saveDraft: () => void,
 ): Record<ListedBlocker, BlockerFix> {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -24,11 +26,16 @@ export function useBlockerFixes(
   const labels = t('planForm.fixes', { returnObjects: true });
   const adminAdvice = { label: labels.askAdmin };
 
+  // The dialog stays hidden until this screen regains focus with a saved operator.
+  function startRegistration(): void {
+    setOverlay('registration');
+    navigation.navigate('Registration');
+  }
+
   function getRegistrationFix(): BlockerFix {
     if (!account) return { label: labels.signIn, onPress: () => navigation.navigate('SignIn') };
-    if (account.operator === null && account.invitations.length === 0) {
-      return { label: labels.register, onPress: () => navigation.navigate('Registration') };
-    }
+    if (!hasRegistrationSteps(account))
+      return { label: labels.register, onPress: startRegistration };
     return { label: labels.showSteps, onPress: () => setOverlay('registration') };
   }
 
@@ -56,14 +63,13 @@ export function useBlockerFixes(
     };
   }
 
-  const statusFix = { label: labels.showStatus, onPress: () => setOverlay('registration') };
   const pilotFix = { label: labels.choosePilot, onPress: () => setOverlay('pilot') };
   const areaFix = { label: labels.editArea, onPress: () => setOverlay('area') };
 
   return {
     registrationRequired: getRegistrationFix(),
-    operatorPending: statusFix,
-    operatorSuspended: statusFix,
+    operatorPending: { label: labels.saveUntilActive, onPress: saveDraft },
+    operatorSuspended: { label: labels.showStatus, onPress: () => setOverlay('registration') },
     insuranceExpired: getInsuranceFix(),
     droneRequired: getDroneFix(),
     droneArchived: getDroneFix(),

@@ -2,19 +2,16 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { checkAirspace, type CheckResult, type Flight } from '../../domain/airspace/check';
-import { findDefaultDrone, findDefaultPilot } from '../../domain/flight/defaultSelection';
 import { resolveTimeWindow, type TimeSelection } from '../../domain/flight/timeWindow';
 import { useAccountQuery } from '../../hooks/accountQueries';
 import { useFleetQueries, usePreflightQuery } from '../../hooks/planFormQueries';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useAirspaceStore } from '../../store/airspaceStore';
-import { usePlanDefaultsStore } from '../../store/planDefaultsStore';
 import { useIsSignedIn } from '../../store/sessionStore';
 import type { BookingWarning } from '../../types/api';
 import { isListedBlocker, type ListedBlocker } from './blockers';
-import { buildPlanRequest, type PlanFormValues } from './planFormValues';
-
-export type PlanFormMode = 'new' | 'edit' | 'copy';
+import { buildPlanRequest, type PlanFormMode, type PlanFormValues } from './planFormValues';
+import { useFleetSelection } from './useFleetSelection';
 
 export interface PlanFormState {
   form: UseFormReturn<PlanFormValues>;
@@ -30,36 +27,6 @@ export interface PlanFormState {
   earliestStartMs: number | null;
   isStartPrefilled: boolean;
   selectTime: (selection: TimeSelection) => void;
-}
-
-/**
- * Fills in the default drone and pilot. A copy gets no default, so that an archived drone or a
- * removed pilot is left unselected and never replaced unnoticed.
- */
-function useFleetSelection(values: PlanFormValues, mode: PlanFormMode): PlanFormValues {
-  const ownPilotId = useAccountQuery().data?.pilot?.id;
-  const { dronesQuery, pilotsQuery } = useFleetQueries();
-  const defaults = usePlanDefaultsStore();
-  const pilots = pilotsQuery.data ?? [];
-
-  if (mode === 'copy') {
-    const isDroneUnavailable = dronesQuery.data?.every(
-      ({ id, archived }) => id !== values.droneId || archived,
-    );
-    const isPilotUnavailable = pilotsQuery.data?.every(
-      ({ id, status }) => id !== values.pilotId || status !== 'active',
-    );
-    return {
-      ...values,
-      droneId: isDroneUnavailable ? null : values.droneId,
-      pilotId: isPilotUnavailable ? null : values.pilotId,
-    };
-  }
-  const defaultPilot = findDefaultPilot(pilots, [defaults.pilotId, ownPilotId]);
-  const pilotId = values.pilotId ?? defaultPilot?.id ?? null;
-  const defaultDrone = findDefaultDrone(dronesQuery.data ?? [], pilots, pilotId, defaults.droneId);
-
-  return { ...values, pilotId, droneId: values.droneId ?? defaultDrone?.id ?? null };
 }
 
 /** The form's values and what follows from them: the verdict and the server's blockers. */

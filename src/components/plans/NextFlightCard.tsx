@@ -3,17 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { findClearanceOpeningMs } from '../../domain/clearance/planActions';
 import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerMinuteMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { Plan } from '../../types/api';
+import { useOtherPilotName } from '../pilots/useOtherPilotName';
 import { Badge } from '../ui/Badge';
 import { DataStrip } from '../ui/DataStrip';
 import { Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import { RequirementBadges } from '../zones/RequirementBadges';
 import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
+import { ClearanceOpeningNote } from './ClearanceOpeningNote';
 import { OpenClearanceButton } from './OpenClearanceButton';
 import { PlanStatusBadge } from './PlanStatusBadge';
 import { getPlanTitle } from './planTitle';
@@ -27,7 +30,9 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
   const navigation = useRootNavigation();
   const nowMs = useServerMinuteMs();
   const flightCells = useFlightCells(plan);
+  const pilotName = useOtherPilotName(plan);
   const landingOrder = useLandingOrder(plan);
+  const opensAtMs = findClearanceOpeningMs(plan, nowMs);
   const { atsCoordination, conditions, needsClearance, unreadMessageCount } = plan;
   const hasBadges =
     atsCoordination || needsClearance || conditions !== null || unreadMessageCount > 0;
@@ -69,7 +74,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
             {getPlanTitle(plan, t)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {[plan.zones[0] && formatZoneName(plan.zones[0]), plan.drone?.name]
+            {[plan.zones[0] && formatZoneName(plan.zones[0]), plan.drone?.name, pilotName]
               .filter(Boolean)
               .join(' · ')}
           </Text>
@@ -94,11 +99,17 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
           ]}
         />
       </Pressable>
-      <OpenClearanceButton
-        plan={plan}
-        variant={landingOrder ? 'secondary' : 'primary'}
-        className="m-3"
-      />
+      {opensAtMs === null ? (
+        <OpenClearanceButton
+          plan={plan}
+          variant={landingOrder ? 'secondary' : 'primary'}
+          className="m-3"
+        />
+      ) : (
+        <View className="border-t border-border px-4 py-3">
+          <ClearanceOpeningNote opensAtMs={opensAtMs} nowMs={nowMs} />
+        </View>
+      )}
     </TintedCard>
   );
 }

@@ -1,17 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getClearanceAction, getLogAction } from '../../domain/clearance/planActions';
+import {
+  findClearanceOpeningMs,
+  getClearanceAction,
+  getLogAction,
+} from '../../domain/clearance/planActions';
 import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Plan } from '../../types/api';
 import { Button } from '../ui/Button';
+import { ClearanceOpeningNote } from './ClearanceOpeningNote';
 import { OpenClearanceButton } from './OpenClearanceButton';
 import { PlanLogButton } from './PlanLogButton';
+
+function hasUnreadReviewMessages({ status, unreadMessageCount }: Plan): boolean {
+  return status === 'submitted' && unreadMessageCount > 0;
+}
 
 export function hasFooterAction(plan: Plan, nowMs: number): boolean {
   return (
     plan.availableActions.includes('edit') ||
+    hasUnreadReviewMessages(plan) ||
     getClearanceAction(plan) !== null ||
     getLogAction(plan, nowMs) !== null
   );
@@ -20,6 +30,8 @@ export function hasFooterAction(plan: Plan, nowMs: number): boolean {
 export function PlanFooter({ plan, nowMs }: { plan: CachedPlan; nowMs: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const opensAtMs = findClearanceOpeningMs(plan, nowMs);
+  const isClearanceNext = opensAtMs === null && getLogAction(plan, nowMs) === null;
 
   return (
     <>
@@ -30,10 +42,15 @@ export function PlanFooter({ plan, nowMs }: { plan: CachedPlan; nowMs: number })
           onPress={() => navigation.navigate('PlanForm', { planId: plan.id })}
         />
       )}
-      <OpenClearanceButton
-        plan={plan}
-        variant={getLogAction(plan, nowMs) ? 'secondary' : 'primary'}
-      />
+      {hasUnreadReviewMessages(plan) && (
+        <Button
+          icon="chatbubbles"
+          label={t('messages.readNew', { count: plan.unreadMessageCount })}
+          onPress={() => navigation.navigate('Messages', { planId: plan.id })}
+        />
+      )}
+      {opensAtMs !== null && <ClearanceOpeningNote opensAtMs={opensAtMs} nowMs={nowMs} />}
+      <OpenClearanceButton plan={plan} variant={isClearanceNext ? 'primary' : 'secondary'} />
       <PlanLogButton plan={plan} nowMs={nowMs} />
     </>
   );

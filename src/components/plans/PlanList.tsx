@@ -5,6 +5,7 @@ import { getRelativeDateGroup } from '../../domain/plans/dateGroup';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerMinuteMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useOutboxItems } from '../../store/outboxStore';
 import type { Plan, PlanTab } from '../../types/api';
 import type { DateRange } from '../../types/dates';
 import { UnsentDrafts } from '../plan-form/UnsentDrafts';
@@ -40,6 +41,8 @@ export function PlanList({ tab, query, dateRange, onClearDateRange }: PlanListPr
   const nextPlan = showsNextFlight
     ? query.data?.find(({ end }) => Date.parse(end) > nowMs)
     : undefined;
+  const hasUnsentDrafts = useOutboxItems('planDraft').length > 0;
+  const hasPlanInHeader = nextPlan !== undefined || (tab === 'pending' && hasUnsentDrafts);
 
   function getGroupTitle({ start }: Plan): string {
     const group = getRelativeDateGroup(Date.parse(start), nowMs);
@@ -70,7 +73,8 @@ export function PlanList({ tab, query, dateRange, onClearDateRange }: PlanListPr
           {tab !== 'past' && <UnsentDrafts />}
         </>
       }
-      emptyState={nextPlan ? null : emptyState}
+      emptyState={hasPlanInHeader ? null : emptyState}
+      offlineMessage={t('plans.offline')}
       getGroupKey={getGroupTitle}
       renderGroupHeader={(plan) => (
         <Text role="heading" variant="label" color="textTertiary">

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
@@ -22,8 +23,13 @@ export function TimelineRow({
   isDone,
   isLast,
 }: TimelineEntry & { isLast: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const accessibilityLabel = [!isDone && t('plans.upcomingStep'), title, time, detail]
+    .filter(Boolean)
+    .join(', ');
+
   return (
-    <View accessible role="listitem" className="flex-row gap-3">
+    <View accessible role="listitem" aria-label={accessibilityLabel} className="flex-row gap-3">
       <View className="items-center gap-1 pt-1">
         <View
           className={clsx('h-3 w-3 rounded-full border-2', isDone && FILL_CLASSES[tone])}

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { Plan } from '../../types/api';
+import type { PlanRequest } from '../../types/api';
 
 /** A draft can be saved without a purpose. */
-export function getPlanTitle({ purpose }: Pick<Plan, 'purpose'>, t: TFunction): string {
+export function getPlanTitle({ purpose }: Pick<PlanRequest, 'purpose'>, t: TFunction): string {
   return purpose || t('plans.untitled');
 }

@@ -11,6 +11,15 @@ export function getClearanceAction(plan: Plan): 'request' | 'show' | null {
   return availableActions.includes('requestClearance') ? 'request' : 'show';
 }
 
+/** When the plan's clearance can first be requested, or null unless that is after `nowMs`. */
+export function findClearanceOpeningMs(plan: Plan, nowMs: number): number | null {
+  const { clearanceOpensAt, needsClearance, status } = plan;
+
+  if (status !== 'approved' || !needsClearance || clearanceOpensAt === null) return null;
+  const opensAtMs = Date.parse(clearanceOpensAt);
+  return nowMs < opensAtMs ? opensAtMs : null;
+}
+
 /** The server activates such a plan, but a device without a connection does not learn of it. */
 function isActivationDue(plan: Plan, nowMs: number): boolean {
   return plan.status === 'approved' && isCleared(plan) && Date.parse(plan.start) <= nowMs;

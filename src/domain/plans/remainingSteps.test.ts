@@ -1,3 +1,4 @@
+import { buildActiveFlight, buildLandingOrder } from '../../../dev/fakes/clearanceFactory';
 import { listRemainingSteps } from './remainingSteps';
 
 test.each([
@@ -9,6 +10,12 @@ test.each([
 ] as const)(
   'status=%s with needsClearance=%s leaves %j',
   (status, needsClearance, expectedSteps) => {
-    expect(listRemainingSteps({ status, needsClearance, clearance: null })).toEqual(expectedSteps);
+    expect(
+      listRemainingSteps({ status, needsClearance, clearance: null, landingOrder: null }),
+    ).toEqual(expectedSteps);
   },
 );
+
+test('a flight with a landing order has no remaining step', () => {
+  expect(listRemainingSteps(buildActiveFlight({ landingOrder: buildLandingOrder() }))).toEqual([]);
+});

@@ -15,7 +15,9 @@ const REMAINING_STEPS: Record<PlanStatus, PlanStep[]> = {
 
 /** The steps still to come, next step first. */
 export function listRemainingSteps(
-  plan: Pick<Plan, 'status' | 'needsClearance' | 'clearance'>,
+  plan: Pick<Plan, 'status' | 'needsClearance' | 'clearance' | 'landingOrder'>,
 ): PlanStep[] {
+  // After a landing order, the plan's end is no longer the landing deadline.
+  if (plan.landingOrder) return [];
   return REMAINING_STEPS[plan.status].filter((step) => step !== 'clearance' || !isCleared(plan));
 }

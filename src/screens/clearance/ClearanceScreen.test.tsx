@@ -31,7 +31,7 @@ function listClearanceRequests(api: StubApi) {
   return api.requests.filter(({ path }) => path.endsWith('/clearance'));
 }
 
-test('a request sends the position and becomes pending', async () => {
+test('a request sends the position', async () => {
   const { api } = await openClearance(buildClearancePlan());
 
   await pressButton('Request now');
@@ -39,6 +39,13 @@ test('a request sends the position and becomes pending', async () => {
   expect(listClearanceRequests(api)).toMatchObject([
     { body: { lng: 6.095, lat: 49.645, accuracyM: 8 } },
   ]);
+});
+
+test('a sent request is shown as pending', async () => {
+  await openClearance(buildClearancePlan());
+
+  await pressButton('Request now');
+
   expect(screen.getByText('Request sent')).toBeOnTheScreen();
 });
 
@@ -102,9 +109,14 @@ test('a grant shows its validity window and the time left', async () => {
   expect(screen.getByText('1:12:59')).toBeOnTheScreen();
 });
 
-test('the screen stays awake only while the grant is shown', async () => {
+test('a grant holds a wake lock', async () => {
   const { device } = await openClearance(buildActiveFlight());
+
   expect(device.getState().wakeLockCount).toBe(1);
+});
+
+test('leaving a grant releases its wake lock', async () => {
+  const { device } = await openClearance(buildActiveFlight());
 
   await pressButton('Back');
 

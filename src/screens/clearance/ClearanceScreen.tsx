@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ClearanceContent } from '../../components/clearance/ClearanceContent';
 import { ClearanceFooter } from '../../components/clearance/ClearanceFooter';
 import { PlanSkeleton } from '../../components/plans/PlanSkeleton';
-import { QueryContent } from '../../components/query/QueryContent';
+import { hasLostAccess, QueryContent } from '../../components/query/QueryContent';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { usePlanQuery } from '../../hooks/planQueries';
 import { useSessionStore } from '../../store/sessionStore';
@@ -13,12 +13,13 @@ import type { RootScreenProps } from '../../types/navigation';
 export function ClearanceScreen({ route }: RootScreenProps<'Clearance'>): ReactElement {
   const { t } = useTranslation();
   const planQuery = usePlanQuery(route.params.planId, { isPolling: true });
+  const footerPlan = hasLostAccess(planQuery.error) ? undefined : planQuery.data;
   const isSessionExpired = useSessionStore((state) => state.isExpired);
 
   return (
     <StackScreen
       title={t('clearance.title')}
-      footer={planQuery.data && <ClearanceFooter plan={planQuery.data} />}
+      footer={footerPlan && <ClearanceFooter plan={footerPlan} />}
       onRefresh={planQuery.refetch}
     >
       {/* The content reports a lost connection itself. */}

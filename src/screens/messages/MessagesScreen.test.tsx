@@ -127,3 +127,12 @@ test.each([
 
   expect(screen.queryAllByText('New message')).toHaveLength(expectedCount);
 });
+
+test('the refresh button loads a message that no event announced', async () => {
+  const { stubApi } = await openThread();
+  stubApi.records.messages = [buildMessage({ planId: PLAN.id, body: 'Which side?' })];
+
+  await pressButton('Check for new messages');
+
+  expect(screen.getByText('Which side?')).toBeOnTheScreen();
+});

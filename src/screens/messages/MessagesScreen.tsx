@@ -10,6 +10,7 @@ import { ThreadSubject } from '../../components/messages/ThreadSubject';
 import { useReadMarking } from '../../components/messages/useReadMarking';
 import { QueryContent } from '../../components/query/QueryContent';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { ScreenBackground } from '../../components/ui/ScreenBackground';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useScreenInsets } from '../../components/ui/useScreenInsets';
@@ -60,7 +61,17 @@ export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'
         keyboardVerticalOffset={COMPOSER_PADDING_PX - bottomPx}
         style={StyleSheet.absoluteFill}
       >
-        <ScreenHeader title={t('messages.title')} />
+        <ScreenHeader
+          title={t('messages.title')}
+          headerAction={
+            <IconButton
+              icon="refresh"
+              accessibilityLabel={t('messages.refresh')}
+              isDisabled={messagesQuery.isFetching}
+              onPress={() => void messagesQuery.refetch()}
+            />
+          }
+        />
         {plan && !isKeyboardVisible && (
           <ThreadSubject
             plan={plan}
@@ -68,7 +79,11 @@ export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'
           />
         )}
         <View className="flex-1 overflow-hidden px-5 pt-2">
-          <QueryContent query={messagesQuery} skeleton={<ThreadSkeleton />}>
+          <QueryContent
+            query={messagesQuery}
+            skeleton={<ThreadSkeleton />}
+            offlineMessage={t('messages.offline')}
+          >
             {renderThread}
           </QueryContent>
         </View>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildActiveFlight,
@@ -114,4 +114,14 @@ test('a failure to create the PDF is shown', async () => {
   await pressButton('Share as PDF');
 
   expect(screen.getByText('The PDF couldn’t be shared. Try again.')).toBeOnTheScreen();
+});
+
+test('a status change of its plan shows no toast over the pass', async () => {
+  const plan = buildActiveFlight();
+  const { push } = await openPass(plan);
+
+  act(() => push.emitReceive(buildNotification({ title: 'Plan completed', targetId: plan.id })));
+  await advanceClock();
+
+  expect(screen.queryByText('Plan completed')).toBeNull();
 });

@@ -4,21 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { FlightPass } from '../../components/flight-pass/FlightPass';
 import { SharePassButton } from '../../components/flight-pass/SharePassButton';
 import { PlanSkeleton } from '../../components/plans/PlanSkeleton';
-import { QueryContent } from '../../components/query/QueryContent';
+import { hasLostAccess, QueryContent } from '../../components/query/QueryContent';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { usePlanQuery } from '../../hooks/planQueries';
-import { hasErrorCode } from '../../services/api/ApiError';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function FlightPassScreen({ route }: RootScreenProps<'FlightPass'>): ReactElement {
   const { t } = useTranslation();
   const planQuery = usePlanQuery(route.params.planId, { isPolling: true });
-  const hasLostAccess = hasErrorCode(planQuery.error, 'notFound');
+  const footerPlan = hasLostAccess(planQuery.error) ? undefined : planQuery.data;
 
   return (
     <StackScreen
       title={t('flightPass.title')}
-      footer={planQuery.data && !hasLostAccess && <SharePassButton plan={planQuery.data} />}
+      footer={footerPlan && <SharePassButton plan={footerPlan} />}
       onRefresh={planQuery.refetch}
     >
       <QueryContent

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,17 @@ import { useAirspaceStore } from '../../store/airspaceStore';
 import { filterByKind, getOutboxItems } from '../../store/outboxStore';
 import type { RootScreenProps } from '../../types/navigation';
 
+/** The loading and error states of a form whose initial values come from `query`. */
+function PendingForm({ title, query }: { title: string; query: UseQueryResult }): ReactElement {
+  return (
+    <StackScreen title={title} leaveAction="close">
+      <QueryContent query={query} skeleton={<PlanFormSkeleton />} hasBanner={false}>
+        {() => <PlanFormSkeleton />}
+      </QueryContent>
+    </StackScreen>
+  );
+}
+
 function ServerDraftForm({ planId }: { planId: string }): ReactElement {
   const { t } = useTranslation();
   const planQuery = usePlanQuery(planId);
@@ -29,13 +41,7 @@ function ServerDraftForm({ planId }: { planId: string }): ReactElement {
       <PlanForm mode="edit" draftId={planId} initialValues={buildDraftValues(planQuery.data)} />
     );
   }
-  return (
-    <StackScreen title={t('planForm.editTitle')} leaveAction="close">
-      <QueryContent query={planQuery} skeleton={<PlanFormSkeleton />} hasBanner={false}>
-        {() => <PlanFormSkeleton />}
-      </QueryContent>
-    </StackScreen>
-  );
+  return <PendingForm title={t('planForm.editTitle')} query={planQuery} />;
 }
 
 function DraftForm({ planId }: { planId: string }): ReactElement {
@@ -64,13 +70,7 @@ function CopyForm({ sourcePlanId }: { sourcePlanId: string }): ReactElement {
   if (!source && planQuery.data) setSource(planQuery.data);
 
   if (source) return <PlanForm mode="copy" initialValues={buildCopyValues(source, nowMs)} />;
-  return (
-    <StackScreen title={t('planForm.copyTitle')} leaveAction="close">
-      <QueryContent query={planQuery} skeleton={<PlanFormSkeleton />} hasBanner={false}>
-        {() => <PlanFormSkeleton />}
-      </QueryContent>
-    </StackScreen>
-  );
+  return <PendingForm title={t('planForm.copyTitle')} query={planQuery} />;
 }
 
 function DefaultFlightForm(): ReactElement {

@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildActiveFlight, buildLandingOrder } from '../../../dev/fakes/clearanceFactory';
+import {
+  buildActiveFlight,
+  buildClearancePlan,
+  buildLandingOrder,
+} from '../../../dev/fakes/clearanceFactory';
 import { buildPlan } from '../../../dev/fakes/planFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
@@ -98,4 +102,27 @@ test('the next flight shows an acknowledged landing order', async () => {
   await openPlans([buildActiveFlight({ landingOrder })]);
 
   expect(screen.getByText('Landing ordered')).toBeOnTheScreen();
+});
+
+describe('a next flight whose request window has not opened', () => {
+  beforeEach(() =>
+    openPlans([
+      buildClearancePlan({
+        start: '2027-01-09T14:00:00Z',
+        clearanceOpensAt: '2027-01-09T13:45:00Z',
+      }),
+    ]),
+  );
+
+  test('shows the opening time instead of the request button', () => {
+    expect(screen.getByText('You can ask for clearance from 14:45.')).toBeOnTheScreen();
+    expect(screen.queryByText('Request take-off clearance')).toBeNull();
+  });
+
+  test('offers the request once the window opens', async () => {
+    jest.setSystemTime(new Date('2027-01-09T13:45:00Z'));
+    await advanceClock(1000);
+
+    expect(screen.getByRole('button', { name: 'Request take-off clearance' })).toBeOnTheScreen();
+  });
 });

@@ -196,3 +196,59 @@ test('an approved plan that starts while offline offers "I have landed"', async 
 
   expect(screen.getByText('I have landed')).toBeOnTheScreen();
 });
+
+describe('a draft with submission blockers', () => {
+  beforeEach(() =>
+    openPlan(
+      buildPlan({
+        status: 'draft',
+        availableActions: ['edit', 'submit'],
+        submissionBlockers: ['operatorPending', 'purposeRequired'],
+      }),
+    ),
+  );
+
+  test.each(['Your registration is still being reviewed', 'This plan needs a purpose'])(
+    'lists "%s"',
+    (expectedText) => {
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test('opens its form from a blocker', async () => {
+    await pressButton(/This plan needs a purpose/);
+
+    expect(screen.getByRole('heading', { name: 'Edit draft' })).toBeOnTheScreen();
+  });
+});
+
+test('a plan whose request window has not opened shows the opening time', async () => {
+  await openPlan(buildPlan({ needsClearance: true, clearanceOpensAt: '2027-01-09T13:45:00Z' }));
+
+  expect(screen.getByText('You can ask for clearance from 14:45.')).toBeOnTheScreen();
+});
+
+test('a plan that the user can no longer access has no footer action', async () => {
+  const plan = buildActiveFlight();
+  const { api, push } = await openPlan(plan);
+  api.records.plans = [];
+
+  act(() => push.emitReceive(buildNotification({ targetId: plan.id })));
+  await advanceClock();
+
+  expect(screen.queryByText('I have landed')).toBeNull();
+});
+
+test('the footer of a plan in review opens its unread message', async () => {
+  await openPlan(buildPlan({ status: 'submitted', unreadMessageCount: 1 }));
+
+  await pressButton('Read the new message');
+
+  expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
+});
+
+test('the accessibility label of a remaining step marks it as upcoming', async () => {
+  await openPlan(buildPlan({ status: 'submitted' }));
+
+  expect(screen.getByLabelText('Still to come, Authority’s decision')).toBeOnTheScreen();
+});

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../ui/Banner';
+import { StatusCard } from '../ui/StatusCard';
 
 /** Replaces whatever would show an outdated plan as approved or cleared. */
-export function OutdatedPlanBanner(): ReactElement {
+export function OutdatedPlanCard(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Banner
-      severity="error"
-      icon="alert-circle"
+    <StatusCard
+      icon="alert"
+      tone="prohibited"
       {...t('flightPass.statuses.outdated', { returnObjects: true })}
     />
   );

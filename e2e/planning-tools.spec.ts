@@ -54,6 +54,15 @@ test('a drag along the hour strip moves the start', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Time filter: .*:00$/ })).toBeVisible();
 });
 
+test('a tap on the handle expands a collapsed sheet', async ({ page }) => {
+  await openMap(page);
+  await pressButton(page, 'Draw an area');
+
+  await pressButton(page, 'Show the details');
+
+  await expect(page.getByRole('slider', { name: 'Max height' })).toBeInViewport();
+});
+
 test('a night flight shows the sun times and the darkness note', async ({ page }) => {
   await openMap(page);
   await checkPosition(page, POSITIONS.microlightField);

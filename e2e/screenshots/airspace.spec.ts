@@ -21,6 +21,7 @@ captureScreens({
     await showBounds(page, [5.7, 49.35, 6.56, 50.2]);
   },
   'map-location-denied': (page) => openMap(page, { locationPermission: 'denied' }),
+  'map-position-failed': (page) => openMap(page, { position: null }),
   'map-offline': async (page) => {
     await openMap(page, { position: POSITIONS.prison });
     await setDeviceState(page, { isOnline: false });
@@ -83,6 +84,15 @@ captureScreens({
       [6.08, 49.634],
     ]);
   },
+  'check-polygon-intersecting': async (page) => {
+    await openMap(page);
+    await drawPolygon(page, [
+      [6.075, 49.655],
+      [6.115, 49.636],
+      [6.11, 49.66],
+      [6.08, 49.634],
+    ]);
+  },
   'zone-detail': async (page) => {
     await openMap(page);
     await tapMap(page, POSITIONS.heliportOuterRing);
@@ -91,6 +101,11 @@ captureScreens({
     await openMap(page);
     await typeSearchQuery(page, 'crane arlon');
     await page.getByRole('button', { name: 'Crane' }).click();
+  },
+  'zone-schedule': async (page) => {
+    await openMap(page);
+    await typeSearchQuery(page, 'microlight');
+    await page.getByRole('button', { name: 'Medernach' }).click();
   },
   'zone-list': async (page) => {
     await openMap(page);
@@ -104,6 +119,14 @@ captureScreens({
   'search-results': async (page) => {
     await openMap(page);
     await typeSearchQuery(page, 'r');
+  },
+  'search-no-match': async (page) => {
+    await openMap(page);
+    await typeSearchQuery(page, 'Main Street');
+  },
+  'search-coordinates': async (page) => {
+    await openMap(page);
+    await typeSearchQuery(page, '49.61, 6.13');
   },
   'guest-plans': async (page) => {
     await openMap(page);

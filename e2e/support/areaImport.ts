@@ -24,7 +24,7 @@ export const SURVEY_OUTLINES: Record<string, Position[]> = {
 
 async function expandSheet(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: 'Plan this flight' })).toBeInViewport({ ratio: 1 });
-  await page.getByRole('slider', { name: 'Bottom sheet handle' }).hover();
+  await page.getByRole('button', { name: 'Show the details' }).hover();
   await page.mouse.down();
   await page.mouse.move(160, 150, { steps: 10 });
   await page.mouse.up();

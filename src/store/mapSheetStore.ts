@@ -4,6 +4,7 @@ import { getZoneBounds } from '../domain/airspace/airspace';
 import type { ZoneMatch } from '../domain/airspace/check';
 import {
   type AreaShape,
+  convertToAreaDraft,
   createAreaDraft,
   createDefaultArea,
   DEFAULT_RADIUS_M,
@@ -11,6 +12,7 @@ import {
   validateAreaDraft,
 } from '../domain/flight/areaDraft';
 import { getBoundsCenter, getPositionsBounds, intersectsBounds } from '../domain/geometry/bounds';
+import type { Area } from '../types/api';
 import type { Position } from '../types/geometry';
 import { showBounds, useCameraStore } from './cameraStore';
 import { setAreaDraft, updateAreaDraft, useFlightStore } from './flightStore';
@@ -28,6 +30,11 @@ interface MapSheetState {
 }
 
 export const useMapSheetStore = create<MapSheetState>(() => ({ sheets: [], isExpanded: true }));
+
+/** Also true while a zone's detail covers the check. */
+export function isQuickCheckOpen({ sheets }: MapSheetState): boolean {
+  return sheets[0]?.type === 'quickCheck';
+}
 
 function showAreaDraft(): void {
   const { areaDraft } = useFlightStore.getState();
@@ -84,6 +91,11 @@ export function openQuickCheck(
 ): void {
   setAreaDraft(createAreaDraft(shape, center, radiusM));
   setSheets([{ type: 'quickCheck' }], shape === 'circle');
+}
+
+export function openAreaCheck(area: Area): void {
+  setAreaDraft(convertToAreaDraft(area));
+  setSheets([{ type: 'quickCheck' }]);
 }
 
 /** Checks the user's position if the map shows it, and otherwise the center of the map. */

@@ -7,6 +7,7 @@ import { useCameraStore } from '../../store/cameraStore';
 import { updateAreaDraft } from '../../store/flightStore';
 import {
   closeSheets,
+  isQuickCheckOpen,
   openQuickCheck,
   openSheet,
   popSheet,
@@ -43,16 +44,12 @@ function continueQuickCheck(position: Position): void {
   else editAreaAt(position);
 }
 
-function isQuickCheckOpen(): boolean {
-  return useMapSheetStore.getState().sheets[0]?.type === 'quickCheck';
-}
-
 export function handleMapPress(scene: ZoneScene, position: Position): void {
-  if (isQuickCheckOpen()) continueQuickCheck(position);
+  if (isQuickCheckOpen(useMapSheetStore.getState())) continueQuickCheck(position);
   else selectZonesAt(scene, position);
 }
 
 export function handleMapLongPress(position: Position): void {
-  if (isQuickCheckOpen()) continueQuickCheck(position);
+  if (isQuickCheckOpen(useMapSheetStore.getState())) continueQuickCheck(position);
   else openQuickCheck(position);
 }

@@ -10,7 +10,7 @@ import { useUnfinishedPlans } from '../../hooks/useUnfinishedPlans';
 import type { MapPolygon } from '../../platform/map';
 import { useCameraStore } from '../../store/cameraStore';
 import { useMapSettingsStore } from '../../store/mapSettingsStore';
-import { useMapSheetStore } from '../../store/mapSheetStore';
+import { isQuickCheckOpen, useMapSheetStore } from '../../store/mapSheetStore';
 import type { Plan } from '../../types/api';
 import { getPlanTitle } from '../plans/planTitle';
 import { PlanPin } from './markerContents';
@@ -33,7 +33,7 @@ export function usePlanShapes(onSharedPinPress: (plans: Plan[]) => void): LayerS
   const unfinishedPlans = useUnfinishedPlans();
   const viewport = useCameraStore((state) => state.viewport);
   const isVisible = useMapSettingsStore((state) => state.isPlanLayerVisible);
-  const isEditingArea = useMapSheetStore((state) => state.sheets[0]?.type === 'quickCheck');
+  const isEditingArea = useMapSheetStore(isQuickCheckOpen);
 
   return useMemo(() => {
     if (!isVisible || viewport === null) return { polygons: [], markers: [] };

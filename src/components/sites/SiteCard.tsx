@@ -8,6 +8,8 @@ import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAirspaceStore } from '../../store/airspaceStore';
+import { setMaxHeight, setTimeSelection } from '../../store/flightStore';
+import { openAreaCheck } from '../../store/mapSheetStore';
 import type { Site } from '../../types/api';
 import { VERDICT_STYLES } from '../check/verdictStyles';
 import { Button } from '../ui/Button';
@@ -33,6 +35,13 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
   }, [airspace, area, maxHeightM, nowMs]);
   const height = formatHeight(maxHeightM);
 
+  function checkOnMap(): void {
+    setMaxHeight(maxHeightM);
+    setTimeSelection(DEFAULT_TIME_SELECTION);
+    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
+    openAreaCheck(area);
+  }
+
   function openPlanForm(): void {
     navigation.navigate('PlanForm', { flight: { area, maxHeightM, ...DEFAULT_TIME_SELECTION } });
   }
@@ -42,7 +51,7 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
       <View className="flex-row items-center gap-3">
         <StatusIcon {...VERDICT_STYLES[result.verdict ?? 'unavailable']} />
         <View className="flex-1">
-          <Text role="heading" variant="cardTitle">
+          <Text role="heading" variant="navigationTitle">
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -52,7 +61,14 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
           </Text>
         </View>
       </View>
-      <SiteVerdict result={result} />
+      <View className="flex-row items-center gap-2">
+        <SiteVerdict result={result} />
+        <IconButton
+          icon="map-outline"
+          accessibilityLabel={t('sites.checkOnMap', { name })}
+          onPress={checkOnMap}
+        />
+      </View>
       <View className="flex-row items-center gap-2">
         <Button
           variant="secondary"

@@ -21,7 +21,7 @@ export function SiteVerdict({ result }: { result: CheckResult }): ReactElement {
     : strictestMatch && formatZoneName(strictestMatch.zone);
 
   return (
-    <View className="gap-1.5">
+    <View className="flex-1 gap-1.5">
       <View className="flex-row flex-wrap gap-1.5">
         <Badge label={t(`check.verdicts.${verdict}`)} tone={VERDICT_STYLES[verdict].tone} />
         <RequirementBadges atsCoordination={atsCoordination} needsClearance={needsClearance} />

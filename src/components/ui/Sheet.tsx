@@ -1,4 +1,5 @@
 import BottomSheet, {
+  type BottomSheetBackgroundProps,
   BottomSheetFooter,
   type BottomSheetFooterProps,
   BottomSheetScrollView,
@@ -13,8 +14,9 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { applyOpacity, COLORS, RADII_PX } from '../../constants/theme';
+import { COLORS, RADII_PX } from '../../constants/theme';
 import { IsOnSurfaceContext } from './Card';
+import { SheetHandle } from './SheetHandle';
 import { useScreenInsets } from './useScreenInsets';
 
 const COLLAPSED_INDEX = 0;
@@ -34,7 +36,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     marginHorizontal: -1,
   },
-  handle: { backgroundColor: applyOpacity('textTertiary', 0.45), height: 5, width: 38 },
 });
 
 export function useSheetHeights(): { collapsedPx: number; expandedPx: number } {
@@ -47,8 +48,27 @@ export function useSheetHeights(): { collapsedPx: number; expandedPx: number } {
   };
 }
 
-// BottomSheet takes its footer as a component type and remounts it when that type changes.
-const FooterContext = createContext<ReactNode>(null);
+interface SheetControls {
+  footer: ReactNode;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+}
+
+// BottomSheet takes its handle and footer as component types, and remounts one whose type changes.
+const SheetControlsContext = createContext<SheetControls | null>(null);
+
+/** The library's background is announced as a slider named "Bottom Sheet". */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents="none" style={[style, styles.background]} />;
+}
+
+function SheetHeader(): ReactElement | null {
+  const controls = use(SheetControlsContext);
+
+  if (controls === null) return null;
+  const { isExpanded, onExpandedChange } = controls;
+  return <SheetHandle isExpanded={isExpanded} onToggle={() => onExpandedChange(!isExpanded)} />;
+}
 
 function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
   const { bottomPx } = useScreenInsets();
@@ -59,16 +79,13 @@ function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
         className="border-t border-border/60 bg-surface px-5 pt-3"
         style={{ paddingBottom: bottomPx }}
       >
-        {use(FooterContext)}
+        {use(SheetControlsContext)?.footer}
       </View>
     </BottomSheetFooter>
   );
 }
 
-interface SheetProps extends PropsWithChildren {
-  footer: ReactNode;
-  isExpanded: boolean;
-  onExpandedChange: (isExpanded: boolean) => void;
+interface SheetProps extends SheetControls, PropsWithChildren {
   onClose: () => void;
 }
 
@@ -80,7 +97,6 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactElement {
-  const { bottomPx } = useScreenInsets();
   const { collapsedPx, expandedPx } = useSheetHeights();
   const snapPoints = useMemo(() => [collapsedPx, expandedPx], [collapsedPx, expandedPx]);
 
@@ -89,7 +105,7 @@ export function Sheet({
   }
 
   return (
-    <FooterContext value={footer}>
+    <SheetControlsContext value={{ footer, isExpanded, onExpandedChange }}>
       <BottomSheet
         // An accessible container would hide its children from VoiceOver.
         accessible={false}
@@ -101,18 +117,18 @@ export function Sheet({
         enablePanDownToClose
         activeOffsetY={DRAG_THRESHOLD_PX}
         failOffsetX={DRAG_THRESHOLD_PX}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHeader}
         footerComponent={SheetFooter}
         onChange={handleSnap}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-3 px-5" style={{ paddingBottom: FOOTER_HEIGHT_PX + bottomPx + 12 }}>
+        <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-5 pb-3">
             <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </FooterContext>
+    </SheetControlsContext>
   );
 }

@@ -4,13 +4,15 @@ import type { FakeMap } from '../../../dev/fakes/fakeMap';
 import { buildVolume, buildZone } from '../../../dev/fakes/zoneFactory';
 import { launchApp, TEST_NOW } from '../../../dev/testing/launchApp';
 import { createZoneServer } from '../../../dev/testing/zoneServer';
+import { HEIGHT_STEPS_M } from '../../domain/flight/heightSteps';
+import { RADIUS_STEPS_M } from '../../domain/flight/radiusSteps';
 import type { Zone } from '../../types/api';
 import type { Position } from '../../types/geometry';
 
 const INSIDE_ZONE: Position = [6.13, 49.61];
 const WEST_OF_ZONE_700_M: Position = [6.11, 49.61];
-const STEP_INDEX_50_M = 13;
-const STEP_INDEX_1_KM = 14;
+const STEP_INDEX_50_M = HEIGHT_STEPS_M.indexOf(50);
+const STEP_INDEX_1_KM = RADIUS_STEPS_M.indexOf(1000);
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -49,6 +51,18 @@ test('shows the ATS flag of a zone that counts', async () => {
 
   expect(screen.getByText('ATS coordination required')).toBeOnTheScreen();
 });
+
+test.each([
+  ['prohibited', 'No-fly zone'],
+  ['approvalRequired', 'No ATS coordination'],
+] as const)(
+  'restriction=%s without the ATS flag has the badge "%s"',
+  async (restriction, expectedLabel) => {
+    await openCheck([buildZone({ restriction, atsCoordination: false })], INSIDE_ZONE);
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
 
 test('shows the general rules under an Allowed verdict', async () => {
   await openCheck([], INSIDE_ZONE);

@@ -22,6 +22,14 @@ test('a tap on one zone opens its detail', async () => {
   expect(screen.getByText('No flights.')).toBeOnTheScreen();
 });
 
+test('Check in the detail gives the verdict inside the zone', async () => {
+  await tapZones([buildZone({ restriction: 'approvalRequired' })]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Check' }));
+
+  expect(screen.getByRole('heading', { name: 'Approval required' })).toBeOnTheScreen();
+});
+
 test('a tap on overlapping zones lists the strictest first', async () => {
   await tapZones([
     buildZone({ name: 'Crane', restriction: 'info' }),
@@ -97,7 +105,7 @@ test('a layer toggle hides its zones', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Layers' }));
   fireEvent.press(screen.getByRole('switch', { name: 'Prohibited' }));
 
-  expect(map.getProps().polygons).toMatchObject([{ strokeColor: '#B58CFFff' }]);
+  expect(map.getProps().polygons).toMatchObject([{ strokeColor: applyOpacity('notice', 1) }]);
 });
 
 test('a zone above the height filter loses its fill', async () => {

@@ -34,6 +34,14 @@ test('a site shows its verdict and the zone that causes it', async () => {
   expect(screen.getByText('Prison')).toBeOnTheScreen();
 });
 
+test('the map button checks the site at its saved height', async () => {
+  await openSites(createStubApi({ sites: [SITE] }));
+
+  await pressButton('Check Quarry on the map');
+
+  expect(screen.getByText('Up to 60 m · Today 14:32–15:32')).toBeOnTheScreen();
+});
+
 test('an offline launch lists the sites with a warning', async () => {
   const stubApi = createStubApi({ sites: [SITE] });
   const { adapters } = await launchSignedIn(stubApi);

@@ -86,6 +86,20 @@ test('an approver cannot decide for their own operator', async () => {
   expect(screen.queryByText('Grant')).toBeNull();
 });
 
+test('another request shows no toast over the countdown', async () => {
+  const { push } = await openRequest();
+  const notification = buildNotification({
+    title: 'New request',
+    kind: 'clearance',
+    targetType: 'planReview',
+  });
+
+  act(() => push.emitReceive(notification));
+  await advanceClock();
+
+  expect(screen.queryByText('New request')).toBeNull();
+});
+
 test('a clearance notification opens the request', async () => {
   const { push } = await launchApprover({ planReviews: [buildRequest()] });
   const notification = buildNotification({

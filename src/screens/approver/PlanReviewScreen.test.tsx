@@ -94,3 +94,18 @@ test('an overlapping plan is a dashed outline on the map', async () => {
 
   expect(map.getStaticProps().polygons).toMatchObject([{ key: 'plan-area' }, { fillColor: null }]);
 });
+
+test('the fourth overlapping plan is listed on request', async () => {
+  await openReview({
+    overlappingPlans: [
+      buildPlan(),
+      buildPlan(),
+      buildPlan(),
+      buildPlan({ purpose: 'Crane check' }),
+    ],
+  });
+
+  await pressButton('Show all 4 plans');
+
+  expect(screen.getByText('Crane check')).toBeOnTheScreen();
+});

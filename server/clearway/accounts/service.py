@@ -103,6 +103,9 @@ async def _build_checklist(
     if member.is_owner:
         is_done_by_step[ChecklistStep.REGISTRATION] = True
         is_done_by_step[ChecklistStep.SUBMISSION] = operator.status != OperatorStatus.DRAFT
+    # An admin whose team does the flying needs no certificate.
+    if member.is_org_admin and counts.active_pilots > 1 and certificate_status is None:
+        del is_done_by_step[ChecklistStep.CERTIFICATE]
     if operator.has_uploaded_insurance:
         is_done_by_step[ChecklistStep.INSURANCE] = await has_valid_insurance(
             session, operator.id, today

@@ -10,6 +10,7 @@ from clearway.drones.schemas import Drone
 from clearway.drones.service import get_drone, serialize_drone
 from clearway.live.events import LiveResource, publish_change
 from clearway.pilots.dependencies import OrgAdminDependency, OwnerDependency
+from clearway.pilots.notices import notify_pilot_removal
 from clearway.pilots.schemas import Pilot
 from clearway.pilots.serialization import serialize_pilot
 from clearway.pilots.service import deactivate_pilot, get_removable_pilot
@@ -46,6 +47,7 @@ async def remove_pilot(
     # The cancellation comes first, because only an active pilot is notified.
     reason = PlanStatusReason.PILOT_REMOVED
     await cancel_matching_plans(session, col(PlanRow.pilot_id) == id, reason, now)
+    await notify_pilot_removal(session, pilot, now)
     await deactivate_pilot(session, pilot)
     if pilot.user_id is not None:
         await publish_change(session, LiveResource.ACCOUNT, user_ids={pilot.user_id})

@@ -106,6 +106,14 @@ async def test_checklist_completes_with_certificate_drone_and_activation(users):
     assert await list_open_steps(owner) == []
 
 
+async def test_admin_with_active_pilot_needs_no_certificate(users):
+    admin = await users.create_owner(type="organization")
+
+    await users.create_org_pilot(admin)
+
+    assert "certificate" not in await list_open_steps(admin)
+
+
 async def test_deleting_expired_insurance_keeps_it_required(users):
     owner = await users.create_owner()
     document_id = await owner.create_document(expiresAt="2020-01-01")

@@ -156,3 +156,11 @@ async def test_malformed_phone_is_rejected(pilot, phone):
     response = await pilot.put(f"/pilots/{pilot.pilot_id}", json=PILOT | {"phone": phone})
 
     assert list_field_errors(response) == [("phone", "invalidPhone")]
+
+
+async def test_retried_removal_notifies_pilot_once(admin, pilot):
+    await admin.delete(f"/pilots/{pilot.pilot_id}")
+
+    await admin.delete(f"/pilots/{pilot.pilot_id}")
+
+    assert await pilot.list_values("/notifications", "title") == ["You were removed from your team"]

@@ -8,6 +8,7 @@ import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 interface DateRowProps extends PropsWithChildren {
   timeMs: number;
   title: string;
+  subtitle?: string;
   /** Short values such as times and heights. */
   details: string;
   /** Stays at the end of the row on a narrow screen too. */
@@ -19,6 +20,7 @@ interface DateRowProps extends PropsWithChildren {
 export function DateRow({
   timeMs,
   title,
+  subtitle,
   details,
   value,
   onPress,
@@ -44,6 +46,11 @@ export function DateRow({
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
         <Text variant="data" color="textSecondary" className="mt-0.5">
           {details}
         </Text>

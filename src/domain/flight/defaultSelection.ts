@@ -1,15 +1,20 @@
 import type { Drone, Pilot } from '../../types/api';
 
-/** The first active pilot of `preferredIds`, or else of `pilots`. */
+/**
+ * The first active pilot of `preferredIds`, or else of `pilots`. One without a certificate, such as
+ * an admin who does not fly, is considered only when nobody has one.
+ */
 export function findDefaultPilot(
   pilots: Pilot[],
   preferredIds: (string | null | undefined)[],
 ): Pilot | undefined {
   const activePilots = pilots.filter(({ status }) => status === 'active');
+  const certifiedPilots = activePilots.filter(({ certStatus }) => certStatus !== null);
+  const candidates = certifiedPilots.length > 0 ? certifiedPilots : activePilots;
   const preferredPilots = preferredIds.flatMap((preferredId) =>
-    activePilots.filter(({ id }) => id === preferredId),
+    candidates.filter(({ id }) => id === preferredId),
   );
-  return preferredPilots[0] ?? activePilots[0];
+  return preferredPilots[0] ?? candidates[0];
 }
 
 /** Considers only the drones that are unassigned or assigned to `pilotId`. */

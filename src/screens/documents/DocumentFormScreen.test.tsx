@@ -87,6 +87,14 @@ test('offers only the types that the account may upload', async () => {
   expect(screen.getByRole('radio')).toHaveAccessibleName(/Pilot competency/);
 });
 
+test('preselects the only type that the account may upload', async () => {
+  stubApi.records.account.uploadableDocumentTypes = ['pilotCompetency'];
+
+  await openForm();
+
+  expect(screen.getByRole('button', { name: 'Type: Pilot competency' })).toBeOnTheScreen();
+});
+
 test('asks for a file when none is chosen', async () => {
   await openForm();
 

@@ -5,6 +5,7 @@ import { DocumentDetailsForm } from '../../components/documents/DocumentDetailsF
 import { DocumentUploadForm } from '../../components/documents/DocumentUploadForm';
 import { QueryContent } from '../../components/query/QueryContent';
 import { StackScreen } from '../../components/ui/StackScreen';
+import { useAccountQuery } from '../../hooks/accountQueries';
 import { useDocumentQuery } from '../../hooks/documentQueries';
 import type { RootScreenProps } from '../../types/navigation';
 
@@ -28,10 +29,12 @@ function ExistingDocumentForm({ documentId, keepsFile }: ExistingDocumentFormPro
 
 export function DocumentFormScreen({ route }: RootScreenProps<'DocumentForm'>): ReactElement {
   const { documentId, keepsFile = false, type } = route.params;
+  const uploadableTypes = useAccountQuery().data?.uploadableDocumentTypes;
+  const onlyType = uploadableTypes?.length === 1 ? uploadableTypes[0] : undefined;
 
   return documentId ? (
     <ExistingDocumentForm documentId={documentId} keepsFile={keepsFile} />
   ) : (
-    <DocumentUploadForm initialType={type} />
+    <DocumentUploadForm initialType={type ?? onlyType} />
   );
 }

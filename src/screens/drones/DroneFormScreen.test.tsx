@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDrone } from '../../../dev/fakes/accountFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
@@ -44,6 +44,16 @@ test('a mass that contradicts the class mark shows a warning and the stricter re
 
   expect(screen.getByText('Too heavy for class C2')).toBeOnTheScreen();
   expect(screen.getByText('Open category A3')).toBeOnTheScreen();
+});
+
+test('the warning for a heavy C1 drone names the impact energy exception', async () => {
+  await openDroneForm();
+  await pressButton(/^Class mark/);
+
+  fireEvent.press(screen.getByRole('radio', { name: /^C1/ }));
+  await advanceClock();
+
+  expect(screen.getByText(/unless its impact energy/)).toBeOnTheScreen();
 });
 
 test('a mass that contradicts the class mark can be saved', async () => {

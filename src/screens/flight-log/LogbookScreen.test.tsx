@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildDrone, buildUnregisteredAccount } from '../../../dev/fakes/accountFactory';
+import {
+  buildAccount,
+  buildDrone,
+  buildUnregisteredAccount,
+} from '../../../dev/fakes/accountFactory';
 import { buildFlightLog } from '../../../dev/fakes/flightLogFactory';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
 import { openTab, pressButton } from '../../../dev/testing/screenSteps';
+
+const ACCOUNT = buildAccount();
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
@@ -20,6 +26,18 @@ test('the total of a month includes the pages that are not loaded', async () => 
 
   expect(screen.getByText('41:00 · 60 flights')).toBeOnTheScreen();
 });
+
+test.each([
+  ['another pilot', 'other-pilot', 1],
+  ['the signed-in user', ACCOUNT.pilot!.id, 0],
+])(
+  'a flight by %s names its pilot only if that is someone else',
+  async (_, pilotId, expectedCount) => {
+    await openLogbook({ account: ACCOUNT, flightLogs: [buildFlightLog({ pilotId })] });
+
+    expect(screen.queryAllByText('Sample Pilot')).toHaveLength(expectedCount);
+  },
+);
 
 test('the drone filter applies to the totals', async () => {
   const drone = buildDrone({ name: 'Mini' });

@@ -60,15 +60,13 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
               : t('sites.polygon', { height })}
           </Text>
         </View>
-      </View>
-      <View className="flex-row items-center gap-2">
-        <SiteVerdict result={result} />
         <IconButton
           icon="map-outline"
           accessibilityLabel={t('sites.checkOnMap', { name })}
           onPress={checkOnMap}
         />
       </View>
+      <SiteVerdict result={result} />
       <View className="flex-row items-center gap-2">
         <Button
           variant="secondary"

@@ -24,7 +24,11 @@ export function SiteVerdict({ result }: { result: CheckResult }): ReactElement {
     <View className="flex-1 gap-1.5">
       <View className="flex-row flex-wrap gap-1.5">
         <Badge label={t(`check.verdicts.${verdict}`)} tone={VERDICT_STYLES[verdict].tone} />
-        <RequirementBadges atsCoordination={atsCoordination} needsClearance={needsClearance} />
+        <RequirementBadges
+          isCompact
+          atsCoordination={atsCoordination}
+          needsClearance={needsClearance}
+        />
       </View>
       {cause ? (
         <Text variant="caption" color="textSecondary">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/query/QueryContent';
 import { SiteList } from '../../components/sites/SiteList';
+import { SiteListSkeleton } from '../../components/sites/SiteListSkeleton';
 import { StackScreen } from '../../components/ui/StackScreen';
 import { useSitesQuery } from '../../hooks/siteQueries';
 
@@ -12,7 +13,9 @@ export function SavedSiteListScreen(): ReactElement {
 
   return (
     <StackScreen title={t('sites.title')} onRefresh={sitesQuery.refetch}>
-      <QueryContent query={sitesQuery}>{(sites) => <SiteList sites={sites} />}</QueryContent>
+      <QueryContent query={sitesQuery} skeleton={<SiteListSkeleton />}>
+        {(sites) => <SiteList sites={sites} />}
+      </QueryContent>
     </StackScreen>
   );
 }

@@ -12,6 +12,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsModalVisible } from './modalVisibility';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './Text';
 
 const ParentModalContext = createContext<((hasNestedModal: boolean) => void) | null>(null);
 
@@ -46,7 +47,9 @@ export function ScreenModal({ onClose, children }: ScreenModalProps): ReactEleme
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <ParentModalContext value={setHasNestedModal}>{children}</ParentModalContext>
+        <ParentModalContext value={setHasNestedModal}>
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+        </ParentModalContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -37,11 +37,13 @@ const VARIANT_CLASSES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
+export const MAX_FONT_SCALE = 2;
+
 /** For text in a control or a diagram of fixed size. Sentences scale to 200%. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;
 
 /** Lowered where text must leave room for what is behind it, as over the map. */
-export const MaxFontScaleContext = createContext(2);
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: TextVariant;
@@ -52,7 +54,7 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
 /** Text that is large, bold or uppercase to begin with grows less, which keeps the hierarchy. */
 function getMaxFontScale(variant: TextVariant): number {
   if (variant.endsWith('Title')) return 1.4;
-  return ['button', 'label', 'badge'].includes(variant) ? 1.5 : 2;
+  return ['button', 'label', 'badge'].includes(variant) ? 1.5 : MAX_FONT_SCALE;
 }
 
 function getGlowStyle(color: ColorName): TextStyle {

@@ -28,6 +28,12 @@ captureScreens({
     await launchAs(page, await createUser(page.request, 'operator'));
     await fillNewSite(page, POSITIONS.endedCyclingRace, 'Training field');
   },
+  'site-saved': async (page) => {
+    await launchAs(page, await createUser(page.request, 'operator'));
+    await fillNewSite(page, POSITIONS.endedCyclingRace, 'Training field');
+    await pressButton(page, 'Save');
+    await page.getByText('Site saved').waitFor();
+  },
   'site-list': launchSites,
   'site-list-empty': (page) => launchSites(page, []),
   'site-list-loading': async (page) => {

@@ -86,6 +86,15 @@ test('the pass of a plan that has ended keeps its details offline, and is not va
   expect(screen.getByText(plan.operatorRegistrationNo)).toBeOnTheScreen();
 });
 
+test('an outdated pass does not list its clearance as granted', async () => {
+  const { changePlan } = await openPlan(buildActiveFlight());
+  await changePlan({ clearance: buildClearance({ status: 'revoked' }) });
+
+  await pressButton(/Flight pass/);
+
+  expect(screen.queryByText('Granted')).toBeNull();
+});
+
 test('an outdated pass shows the new status after the next response', async () => {
   const { changePlan, restoreDetailRequests } = await openPlan(buildActiveFlight());
   await changePlan({ status: 'completed' });

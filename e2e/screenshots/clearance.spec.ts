@@ -158,7 +158,7 @@ captureScreens({
     await orderLanding(page, plan, 'A rescue helicopter is on its way.');
     await orderLanding(page, plan, 'A second helicopter follows. Stay on the ground.');
     await pressButton(page, /^Facade survey/);
-    await page.getByRole('button', { name: /^Flight pass/ }).scrollIntoViewIfNeeded();
+    await page.getByRole('list', { name: 'Timeline' }).scrollIntoViewIfNeeded();
   },
   'clearance-outdated': openOutdatedClearance,
   'plan-outdated': openOutdatedPlan,

@@ -20,7 +20,7 @@ export function ClearancePlanRow({ plan, nowMs }: { plan: Plan; nowMs: number })
         icon="paper-plane"
         iconTone="plan"
         title={getPlanTitle(plan, t)}
-        subtitle={`${timeRange} · ${plan.reference}`}
+        subtitle={`${plan.reference} · ${timeRange}`}
         onPress={() => navigation.navigate('Plan', { planId: plan.id }, { pop: true })}
       />
     </ListGroup>

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getClearanceStatus } from '../../domain/clearance/clearanceState';
+import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { hasFlightPass } from '../../domain/plans/passStatus';
 import type { Formatters } from '../../i18n/formatters';
 import type { PlanDetail } from '../../types/api';
@@ -24,20 +25,44 @@ function getClearanceText(plan: PlanDetail, nowMs: number, t: TFunction): string
   return t(`clearance.phases.${getClearanceStatus(plan.clearance, nowMs)}.title`);
 }
 
-export function listPassSections(
+function createApprovalSection(
   plan: PlanDetail,
   nowMs: number,
   t: TFunction,
   formatters: Formatters,
-): PassSection[] {
-  const { clearance, drone, events, pilot } = plan;
-  const { formatCalendarDate, formatHeight, formatPosition } = formatters;
+): PassSection {
+  const { clearance, events } = plan;
   const labels = t('flightPass.labels', { returnObjects: true });
-  const area = getAreaSummary(plan.area, t);
   const isApproved = hasFlightPass(plan) || plan.status === 'completed';
   const approval = isApproved ? events.findLast(({ toStatus }) => toStatus === 'approved') : null;
   const wasGranted = clearance?.status === 'granted' || clearance?.status === 'ended';
   const grant = isApproved && wasGranted ? clearance : null;
+
+  return createSection(t('flightPass.sections.approval'), [
+    [labels.status, t(`plans.statuses.${plan.status}`)],
+    [labels.approvedAt, approval && formatPassTime(approval.occurredAt, formatters)],
+    [
+      labels.decision,
+      approval &&
+        t(approval.actor === 'system' ? 'flightPass.automatic' : 'flightPass.byAuthority'),
+    ],
+    [labels.clearance, isApproved ? getClearanceText(plan, nowMs, t) : null],
+    [labels.clearedFrom, grant?.validFrom && formatPassTime(grant.validFrom, formatters)],
+    [labels.clearedUntil, grant?.validUntil && formatPassTime(grant.validUntil, formatters)],
+  ]);
+}
+
+/** An outdated plan has no approval section, because its approval may have been withdrawn. */
+export function listPassSections(
+  plan: CachedPlan,
+  nowMs: number,
+  t: TFunction,
+  formatters: Formatters,
+): PassSection[] {
+  const { drone, pilot } = plan;
+  const { formatCalendarDate, formatHeight, formatPosition } = formatters;
+  const labels = t('flightPass.labels', { returnObjects: true });
+  const area = getAreaSummary(plan.area, t);
 
   return [
     createSection(t('flightPass.sections.operator'), [
@@ -56,18 +81,7 @@ export function listPassSections(
       [labels.serial, drone?.serial],
       [labels.remoteId, drone?.remoteId],
     ]),
-    createSection(t('flightPass.sections.approval'), [
-      [labels.status, t(`plans.statuses.${plan.status}`)],
-      [labels.approvedAt, approval && formatPassTime(approval.occurredAt, formatters)],
-      [
-        labels.decision,
-        approval &&
-          t(approval.actor === 'system' ? 'flightPass.automatic' : 'flightPass.byAuthority'),
-      ],
-      [labels.clearance, isApproved ? getClearanceText(plan, nowMs, t) : null],
-      [labels.clearedFrom, grant?.validFrom && formatPassTime(grant.validFrom, formatters)],
-      [labels.clearedUntil, grant?.validUntil && formatPassTime(grant.validUntil, formatters)],
-    ]),
+    ...(plan.isOutdated ? [] : [createApprovalSection(plan, nowMs, t, formatters)]),
     createSection(t('plans.flight.title'), [
       [t('planForm.labels.purpose'), plan.purpose],
       [t('plans.fields.category'), t(`plans.categories.${plan.category}`)],

@@ -36,15 +36,22 @@ test.each([
   expect(screen.getByRole('heading', { name: expected })).toBeOnTheScreen();
 });
 
-test('a tap opens the plan and marks the notification read', async () => {
+test('a tap opens the notification’s plan', async () => {
   const plan = buildPlan();
   const notifications = [buildNotification({ targetId: plan.id })];
-  const stubApi = createStubApi({ plans: [plan], notifications });
-  await openNotifications(stubApi);
+  await openNotifications(createStubApi({ plans: [plan], notifications }));
 
   await pressButton(/Plan approved/);
 
   expect(screen.getByText(plan.reference)).toBeOnTheScreen();
+});
+
+test('a tap marks the notification read', async () => {
+  const stubApi = createStubApi({ notifications: [buildNotification()] });
+  await openNotifications(stubApi);
+
+  await pressButton(/Plan approved/);
+
   expect(stubApi.records.notifications).toMatchObject([{ read: true }]);
 });
 

@@ -3,37 +3,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildDrone,
   buildInvitedPilot,
-  buildPilot,
   buildUnregisteredAccount,
 } from '../../../dev/fakes/accountFactory';
-import { buildPlan } from '../../../dev/fakes/planFactory';
 import { buildZone } from '../../../dev/fakes/zoneFactory';
-import { buildZoneDelta, type StubRecords } from '../../../dev/stub-api/records';
+import { buildZoneDelta } from '../../../dev/stub-api/records';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
+import { CENTER, DRONE, openPlanForm, PILOT, submitForm } from '../../../dev/testing/planFormSteps';
 import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
 import type { Position } from '../../types/geometry';
 
-const CENTER: Position = [6.13, 49.61];
-const DRONE = buildDrone({ name: 'Survey One' });
-const PILOT = buildPilot();
-
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
-
-async function openPlanForm(records: Partial<StubRecords> = {}) {
-  const stubApi = createStubApi({ drones: [DRONE], pilots: [PILOT], ...records });
-  const fakes = await launchSignedIn(stubApi);
-  act(() => fakes.map.getProps().onLongPress(CENTER));
-  await pressButton('Plan this flight');
-  await advanceClock(500);
-  await advanceClock();
-  return { stubApi, ...fakes };
-}
-
-async function submitForm() {
-  await fillField('Purpose', 'Roof inspection');
-  await pressButton('Submit');
-}
 
 test('a plan that starts now is submitted with the time of submission', async () => {
   const { stubApi } = await openPlanForm();
@@ -59,28 +39,6 @@ test('a flight that needs approval is prefilled with the earliest start', async 
 
   expect(screen.getByRole('button', { name: /^Start.*15:40/ })).toBeOnTheScreen();
   expect(screen.getByText(/Moved to the earliest start/)).toBeOnTheScreen();
-});
-
-test('a user without an operator sees the registration blocker and no field error', async () => {
-  await openPlanForm({ account: buildUnregisteredAccount() });
-
-  await pressButton('Submit');
-
-  expect(screen.getByText('Complete your operator registration')).toBeOnTheScreen();
-  expect(screen.queryByText('This is required.')).toBeNull();
-});
-
-test('a blocker is refreshed on return from its fix', async () => {
-  const { stubApi } = await openPlanForm({
-    preflight: { submissionBlockers: ['insuranceExpired'], earliestStart: null, warnings: [] },
-  });
-  await pressButton(/Upload a valid policy/);
-  stubApi.records.preflight = { submissionBlockers: [], earliestStart: null, warnings: [] };
-
-  await pressButton('Close');
-
-  expect(screen.getByText('New flight plan')).toBeOnTheScreen();
-  expect(screen.queryByText('Upload a valid policy')).toBeNull();
 });
 
 test('an archived drone is not offered', async () => {
@@ -150,43 +108,6 @@ test('a submission that fails offline is not sent after reconnecting', async () 
   expect(stubApi.records.plans).toEqual([]);
 });
 
-test('a draft whose delivery failed is sent again after the interval', async () => {
-  const { stubApi } = await openPlanForm();
-  stubApi.failNextRequest('PUT', '/plans/{id}', 'network');
-  await pressButton('Save draft');
-
-  await advanceClock(31_000);
-
-  expect(stubApi.records.plans).toMatchObject([{ status: 'draft' }]);
-});
-
-test('a rejected draft opens with the error beside its field', async () => {
-  const { stubApi } = await openPlanForm();
-  stubApi.failNextRequest('PUT', '/plans/{id}', {
-    status: 422,
-    code: 'validationFailed',
-    fieldErrors: [{ field: 'purpose', code: 'invalidCharacters' }],
-  });
-  await pressButton('Save draft');
-  await advanceClock();
-
-  await pressButton(/Not sent/);
-
-  expect(screen.getByText(/contains a hidden character/)).toBeOnTheScreen();
-});
-
-test('the sign-out dialog warns about an unsent draft', async () => {
-  const { device } = await openPlanForm();
-  act(() => device.setState({ isOnline: false }));
-  await pressButton('Save draft');
-
-  await openTab('Profile');
-  await pressButton('Settings');
-  await pressButton('Sign out');
-
-  expect(screen.getByText('1 item has not been sent')).toBeOnTheScreen();
-});
-
 test('"Plan here" starts the plan at the tapped position of the zone', async () => {
   const zoneDelta = buildZoneDelta({ zones: [buildZone({ restriction: 'info' })] });
   const stubApi = createStubApi({ drones: [DRONE], pilots: [PILOT], zoneDelta });
@@ -197,36 +118,6 @@ test('"Plan here" starts the plan at the tapped position of the zone', async () 
   await submitForm();
 
   expect(stubApi.records.plans).toMatchObject([{ area: { center: [6.125, 49.605] } }]);
-});
-
-test('a draft begun from My plans is shown under Pending once saved', async () => {
-  await launchSignedIn(createStubApi({ drones: [DRONE], pilots: [PILOT], plans: [buildPlan()] }));
-  await openTab('Plans');
-  await pressButton('New flight plan');
-
-  await pressButton('Save draft');
-
-  expect(screen.getByRole('radio', { name: /Pending/ })).toBeChecked();
-});
-
-test('a draft from the server is submitted under its own id', async () => {
-  const draft = buildPlan({
-    status: 'draft',
-    purpose: 'Mast inspection',
-    droneId: DRONE.id,
-    pilotId: PILOT.id,
-    availableActions: ['edit', 'submit'],
-  });
-  const stubApi = createStubApi({ drones: [DRONE], pilots: [PILOT], plans: [draft] });
-  await launchSignedIn(stubApi);
-  await openTab('Plans');
-  fireEvent.press(screen.getByRole('radio', { name: /Pending/ }));
-  await pressButton(/Mast inspection/);
-
-  await pressButton('Edit and submit');
-  await submitForm();
-
-  expect(stubApi.records.plans).toMatchObject([{ id: draft.id, purpose: 'Roof inspection' }]);
 });
 
 test.each([
@@ -253,27 +144,6 @@ test('the chosen category and the notes are submitted', async () => {
   ]);
 });
 
-test('the Pending tab shows no empty state beside an unsent draft', async () => {
-  const { device } = await openPlanForm();
-  act(() => device.setState({ isOnline: false }));
-
-  await pressButton('Save draft');
-
-  expect(screen.getByText('1 draft saved on this phone')).toBeOnTheScreen();
-  expect(screen.queryByText('Nothing waiting')).toBeNull();
-});
-
-test('the blocker of a registration in review saves a draft', async () => {
-  const { stubApi } = await openPlanForm({
-    preflight: { submissionBlockers: ['operatorPending'], earliestStart: null, warnings: [] },
-  });
-
-  await pressButton(/Your registration is still being reviewed/);
-  await advanceClock();
-
-  expect(stubApi.records.plans).toMatchObject([{ status: 'draft' }]);
-});
-
 test('the category hint follows the chosen category', async () => {
   await openPlanForm();
 
@@ -290,26 +160,4 @@ test('a flight that needs approval does not promise an immediate start', async (
   });
 
   expect(screen.queryByText('Starts as soon as you submit.')).toBeNull();
-});
-
-describe('a registration that is started from the form', () => {
-  beforeEach(async () => {
-    await openPlanForm({ account: buildUnregisteredAccount() });
-    await pressButton(/Register now/);
-  });
-
-  test('continues with the remaining steps once saved', async () => {
-    await fillField('Legal name', 'Sample Pilot');
-    await fillField('Operator number', 'LUX0sample00009k');
-
-    await pressButton('Save and continue');
-
-    expect(screen.getByRole('heading', { name: 'Your registration' })).toBeOnTheScreen();
-  });
-
-  test('opens no dialog once closed unsaved', async () => {
-    await pressButton('Close');
-
-    expect(screen.queryByText('Your registration')).toBeNull();
-  });
 });

@@ -252,3 +252,12 @@ test('the accessibility label of a remaining step marks it as upcoming', async (
 
   expect(screen.getByLabelText('Still to come, Authority’s decision')).toBeOnTheScreen();
 });
+
+test('a landing order precedes the summary', async () => {
+  const plan = buildActiveFlight({ landingOrder: ACKNOWLEDGED_ORDER });
+
+  await openPlan(plan);
+
+  const [firstText] = screen.getAllByText(new RegExp(`Landing ordered|${plan.reference}`));
+  expect(firstText).toHaveTextContent('Landing ordered');
+});

@@ -14,6 +14,7 @@ from uuid import UUID
 from clearway.checks.activity import ZoneActivity
 from clearway.checks.area import Area
 from clearway.checks.bounds_index import BoundsIndex
+from clearway.checks.coverage import Coverage, WorldCoverage
 from clearway.checks.enums import Category, UnavailableReason, Verdict
 from clearway.checks.geometry import Shape
 from clearway.checks.indexed_polygon import IndexedPolygon
@@ -34,9 +35,6 @@ VERDICT_BY_RESTRICTION = {
     Restriction.INFO: Verdict.ALLOWED,
 }
 CLEARANCE_CATEGORIES = (Category.SPECIFIC, Category.CERTIFIED)
-
-# Planar geometry does not wrap, so an area across the antimeridian or a pole is never covered.
-WORLD_POLYGON = IndexedPolygon([[(-180, -90), (180, -90), (180, 90), (-180, 90), (-180, -90)]])
 
 
 class MatchedZone(Protocol):
@@ -63,6 +61,7 @@ class Airspace:
     """A spatial index of zones. `coverage=None` means no coverage limit.
 
     It reuses the indexed volumes of `previous` for the `Zone` objects that both contain.
+    `previous` must have the same `coverage`.
     """
 
     def __init__(
@@ -81,7 +80,11 @@ class Airspace:
         }
         self._volumes = list(chain.from_iterable(self._volumes_by_zone_identity.values()))
         self._index = BoundsIndex([volume.polygon.bounds for volume in self._volumes])
-        self._coverage_polygons = [WORLD_POLYGON] if coverage is None else _index_coverage(coverage)
+        self._coverage: Coverage | WorldCoverage
+        if previous:
+            self._coverage = previous._coverage
+        else:
+            self._coverage = WorldCoverage() if coverage is None else Coverage(coverage)
 
     def find_candidate_volumes(self, shape: Shape) -> list[IndexedVolume]:
         """Return the volumes whose bounding box intersects that of `shape`, in zone sort order."""
@@ -92,7 +95,7 @@ class Airspace:
         return len(self._index.find_indices(bounds)) > 0
 
     def covers_shape(self, shape: Shape) -> bool:
-        return any(map(shape.is_inside, self._coverage_polygons))
+        return self._coverage.contains_shape(shape)
 
 
 def _index_zone(zone: Zone) -> list[IndexedVolume]:
@@ -105,13 +108,7 @@ def _index_zone(zone: Zone) -> list[IndexedVolume]:
     ]
 
 
-def _index_coverage(coverage: MultiPolygon) -> list[IndexedPolygon]:
-    """Put the mainland before the islands, since most checks end there."""
-    polygons = [IndexedPolygon(rings) for rings in coverage.coordinates]
-    return sorted(polygons, key=lambda polygon: polygon.geometry.area, reverse=True)
-
-
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class CheckResult:
     """Exactly one of `verdict` and `unavailable_reason` is set. `zones` is strictest first."""
 

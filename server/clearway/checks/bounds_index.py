@@ -24,7 +24,7 @@ class BoundsIndex:
         self._entries_by_cell: dict[Cell, list[Entry]] = defaultdict(list)
         self._oversized_entries: list[Entry] = []
         for entry, bounds in zip(self._entries, bounds_list, strict=True):
-            if cells := _list_cells(bounds):
+            if cells := list_cells(bounds):
                 for cell in cells:
                     self._entries_by_cell[cell].append(entry)
             else:
@@ -34,7 +34,7 @@ class BoundsIndex:
         """Return the indices in `bounds_list` of the boxes that touch `bounds`."""
         west, south, east, north = bounds
         entry_lists = [self._entries]
-        if cells := _list_cells(bounds):
+        if cells := list_cells(bounds):
             entry_lists = [self._entries_by_cell.get(cell, []) for cell in cells]
             entry_lists.append(self._oversized_entries)
         return {
@@ -45,11 +45,11 @@ class BoundsIndex:
         }
 
 
-def _list_cells(bounds: Sequence[float]) -> list[Cell] | None:
-    """Return None if `bounds` covers more than MAX_CELL_COUNT cells."""
+def list_cells(bounds: Sequence[float], max_count: int = MAX_CELL_COUNT) -> list[Cell] | None:
+    """Return None if `bounds` covers more than `max_count` cells."""
     west, south, east, north = bounds
     first_column, last_column = floor(west / CELL_SIZE_DEG), floor(east / CELL_SIZE_DEG)
     first_row, last_row = floor(south / CELL_SIZE_DEG), floor(north / CELL_SIZE_DEG)
-    if (last_column - first_column + 1) * (last_row - first_row + 1) > MAX_CELL_COUNT:
+    if (last_column - first_column + 1) * (last_row - first_row + 1) > max_count:
         return None
     return list(product(range(first_column, last_column + 1), range(first_row, last_row + 1)))

@@ -27,6 +27,8 @@ class EdgeNode:
 
     bounds: Bounds
     first_vertex: Position
+    # Equal to `first_vertex` in a node of whole rings.
+    last_vertex: Position
     positions: Sequence[Position] = ()
     children: Sequence["EdgeNode"] = ()
 
@@ -47,11 +49,15 @@ class IndexedPolygon:
         """Count the crossings of a ray to the east. The result on the boundary is unspecified."""
         x, y = position
         is_inside = False
-        nodes = [self._root] if x >= self.bounds[0] else []
+        nodes = [self._root]
         while nodes:
             node = nodes.pop()
-            _, south, east, north = node.bounds
+            west, south, east, north = node.bounds
             if y < south or y > north or x > east:
+                continue
+            if x < west:
+                # A path has an odd crossing count exactly if its ends are on opposite sides.
+                is_inside ^= (node.first_vertex[1] > y) != (node.last_vertex[1] > y)
                 continue
             if node.children:
                 nodes += node.children
@@ -100,14 +106,22 @@ def _get_segment_distance(x1: float, y1: float, x2: float, y2: float) -> float:
 
 
 def _create_root(rings: Sequence[Ring]) -> EdgeNode:
-    nodes = [
+    ring_roots = [_create_tree(_create_leaves(ring), is_path=True) for ring in rings]
+    return _create_tree(ring_roots, is_path=False)
+
+
+def _create_leaves(ring: Ring) -> list[EdgeNode]:
+    return [
         _create_leaf(ring[index : index + LEAF_EDGE_COUNT + 1])
-        for ring in rings
         for index in range(0, len(ring) - 1, LEAF_EDGE_COUNT)
     ]
+
+
+def _create_tree(nodes: Sequence[EdgeNode], *, is_path: bool) -> EdgeNode:
+    """`nodes` are consecutive parts of one ring if `is_path`, and whole rings otherwise."""
     while len(nodes) > 1:
         nodes = [
-            _create_parent(nodes[index : index + CHILD_COUNT])
+            _create_parent(nodes[index : index + CHILD_COUNT], is_path)
             for index in range(0, len(nodes), CHILD_COUNT)
         ]
     return nodes[0]
@@ -117,10 +131,12 @@ def _create_leaf(positions: Sequence[Position]) -> EdgeNode:
     longitudes, latitudes = zip(*positions, strict=True)
     bounds = (min(longitudes), min(latitudes), max(longitudes), max(latitudes))
     # The garbage collector stops traversing a tuple of numbers, but never a list.
-    return EdgeNode(bounds, positions[0], positions=tuple(positions))
+    return EdgeNode(bounds, positions[0], positions[-1], positions=tuple(positions))
 
 
-def _create_parent(children: Sequence[EdgeNode]) -> EdgeNode:
+def _create_parent(children: Sequence[EdgeNode], is_path: bool) -> EdgeNode:
     wests, souths, easts, norths = zip(*(child.bounds for child in children), strict=True)
     bounds = (min(wests), min(souths), max(easts), max(norths))
-    return EdgeNode(bounds, children[0].first_vertex, children=children)
+    first_vertex = children[0].first_vertex
+    last_vertex = children[-1].last_vertex if is_path else first_vertex
+    return EdgeNode(bounds, first_vertex, last_vertex, children=children)

@@ -1,9 +1,12 @@
 """GeoJSON geometries (RFC 7946). A position is (longitude, latitude) in WGS 84."""
 
 from collections.abc import Sequence
+from itertools import chain
 from typing import Annotated, Literal
 
+import numpy as np
 import shapely
+from numpy.typing import NDArray
 from pydantic import Field
 
 from clearway.schemas import ApiModel
@@ -29,6 +32,17 @@ class MultiPolygon(ApiModel):
 
 
 def create_polygon(rings: Sequence[Ring]) -> shapely.Polygon:
-    # shapely.Polygon would convert a list's positions one at a time.
-    exterior, *holes = (shapely.linearrings(ring) for ring in rings)
+    exterior, *holes = map(_create_ring, rings)
     return shapely.Polygon(exterior, holes)
+
+
+def list_ring_coordinates(polygon: shapely.Polygon) -> list[NDArray[np.float64]]:
+    """Return the positions of the exterior ring, followed by those of each hole."""
+    # Extracting a ring takes longer than reading its coordinates.
+    rings = shapely.get_rings(polygon) if shapely.get_num_interior_rings(polygon) else [polygon]
+    return [shapely.get_coordinates(ring) for ring in rings]
+
+
+def _create_ring(ring: Ring) -> shapely.LinearRing:
+    # Shapely and NumPy take several times as long to convert nested sequences.
+    return shapely.linearrings(np.fromiter(chain.from_iterable(ring), float).reshape(-1, 2))

@@ -7,7 +7,14 @@ from pyproj import Geod
 
 from clearway.feeds.errors import RecordError
 from clearway.feeds.records import Circle
-from clearway.geojson import WGS84_BOUNDS, Polygon, Position, Ring, create_polygon
+from clearway.geojson import (
+    WGS84_BOUNDS,
+    Polygon,
+    Position,
+    Ring,
+    create_polygon,
+    list_ring_coordinates,
+)
 
 COORDINATE_DECIMALS = 6
 GRID_SIZE_DEG = 10**-COORDINATE_DECIMALS
@@ -118,7 +125,5 @@ def _extract_polygons(geometry: shapely.Geometry) -> shapely.MultiPolygon:
 def _convert_to_geojson(polygon: shapely.Polygon) -> Polygon:
     # The canonical form keeps the content hash independent of winding and of the first vertex.
     canonical_polygon = shapely.orient_polygons(shapely.normalize(polygon))
-    rings = [canonical_polygon.exterior, *canonical_polygon.interiors]
-    return Polygon(
-        type="Polygon", coordinates=[shapely.get_coordinates(ring).tolist() for ring in rings]
-    )
+    rings = list_ring_coordinates(canonical_polygon)
+    return Polygon(type="Polygon", coordinates=[ring.tolist() for ring in rings])

@@ -27,7 +27,7 @@ class TerrainGrid:
         coverage_area = shape(coverage.model_dump())
         if np.isnan(raster.list_elevations(coverage_area.envelope)).all():
             raise ValueError(
-                f"grid with bounds={raster.build_envelope().bounds} has no data in the coverage"
+                f"grid with bounds={raster.envelope.bounds} has no data in the coverage"
             )
         self._raster = raster
         self._total_range = _compute_range(raster.elevations_m)
@@ -42,20 +42,24 @@ class TerrainGrid:
         """
         area = create_polygon(polygon.coordinates)
         elevations_m = self._raster.list_elevations(area)
-        if not np.isnan(elevations_m).any():
+        is_missing = np.isnan(elevations_m)
+        if not is_missing.any():
             return _compute_range(elevations_m)
+        if is_missing.all():
+            return UNKNOWN_ELEVATION_RANGE
         interior_area = area.intersection(self._interior)
         has_interior_gap = (
             not interior_area.is_empty
             and np.isnan(self._raster.list_elevations(interior_area)).any()
         )
-        if has_interior_gap or np.isnan(elevations_m).all():
-            return UNKNOWN_ELEVATION_RANGE
-        return self._total_range
+        return UNKNOWN_ELEVATION_RANGE if has_interior_gap else self._total_range
 
 
 Terrain = TerrainConfig | TerrainGrid
 
 
 def _compute_range(elevations_m: Elevations) -> ElevationRange:
-    return ElevationRange(float(np.nanmin(elevations_m)), float(np.nanmax(elevations_m)))
+    """Ignore the cells without data."""
+    return ElevationRange(
+        float(np.fmin.reduce(elevations_m, None)), float(np.fmax.reduce(elevations_m, None))
+    )

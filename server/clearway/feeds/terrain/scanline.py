@@ -1,6 +1,6 @@
 """Finds the raster cells that a polygon touches. Coordinates are fractional columns and rows."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 
 import numpy as np
 from numpy.typing import NDArray
@@ -16,8 +16,8 @@ Coordinates = NDArray[np.float64]
 Indices = NDArray[np.int64]
 
 
-def find_cell_spans(rings: Sequence[Coordinates], row_count: int) -> Iterator[tuple[int, int, int]]:
-    """Return the row, start column and exclusive end column of spans, which may overlap.
+def find_cell_spans(rings: Sequence[Coordinates], row_count: int, column_count: int) -> list[slice]:
+    """Return disjoint slices of the cells in row-major order.
 
     A touched cell either touches an edge, or lies between two crossings of its row's center line.
     """
@@ -34,7 +34,18 @@ def find_cell_spans(rings: Sequence[Coordinates], row_count: int) -> Iterator[tu
     left_x, right_x = np.minimum(top_x, bottom_x), np.maximum(top_x, bottom_x)
     right_x[entries] = np.maximum(right_x[entries], center_x[exits])
     start_columns, end_columns = _find_cell_ranges(left_x, right_x)
-    return zip(rows.tolist(), start_columns.tolist(), end_columns.tolist(), strict=True)
+    row_starts = rows * column_count
+    return _merge_spans(
+        row_starts + start_columns, row_starts + np.minimum(end_columns, column_count)
+    )
+
+
+def _merge_spans(starts: Indices, ends: Indices) -> list[slice]:
+    starts, ends = np.sort(starts), np.sort(ends)
+    has_gap = starts[1:] > ends[:-1]
+    merged_starts = [starts[0], *starts[1:][has_gap].tolist()]
+    merged_ends = [*ends[:-1][has_gap].tolist(), ends[-1]]
+    return list(map(slice, merged_starts, merged_ends))
 
 
 def _pair_edges_with_rows(edges: Coordinates, row_count: int) -> tuple[Indices, Indices]:

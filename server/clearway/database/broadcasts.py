@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, Text, func, literal
+from sqlalchemy import JSON, cast, func
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,5 +22,6 @@ def split_ids(ids: Iterable[UUID]) -> list[list[UUID]]:
 
 async def publish_broadcasts(session: AsyncSession, broadcasts: Iterable[BaseModel]) -> None:
     payloads = [broadcast.model_dump_json() for broadcast in broadcasts]
-    payload = func.unnest(literal(payloads, ARRAY(Text))).column_valued()
+    # psycopg would escape each quote of an array element in Python.
+    payload = func.json_array_elements_text(cast(payloads, JSON)).column_valued()
     await session.exec(select(func.pg_notify(BROADCAST_CHANNEL, payload)))

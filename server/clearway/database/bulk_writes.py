@@ -2,9 +2,10 @@
 
 from collections.abc import Mapping, Sequence
 from enum import Enum
+from itertools import product
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, TableValuedAlias, cast, column, func, insert, literal, update
+from sqlalchemy import JSON, TableValuedAlias, cast, column, func, insert, literal, types, update
 from sqlalchemy.orm import class_mapper
 from sqlalchemy.orm.attributes import instance_state, set_committed_value
 from sqlmodel import SQLModel
@@ -18,7 +19,7 @@ async def insert_rows(
 ) -> None:
     """All `rows` must have the same keys. Column defaults are not applied."""
     if rows:
-        source = _build_source_table(table, rows).select()
+        source = build_source_table(table, rows).select()
         await session.exec(insert(table).from_select(list(rows[0]), source, include_defaults=False))
 
 
@@ -38,7 +39,7 @@ async def flush_rows(session: AsyncSession, rows: Sequence[SQLModel]) -> None:
     if not names:
         return
     values = [{name: getattr(row, name) for name in ("id", *names)} for row in rows]
-    source = _build_source_table(table, values)
+    source = build_source_table(table, values)
     with session.no_autoflush:
         await session.exec(
             update(table)
@@ -51,13 +52,14 @@ async def flush_rows(session: AsyncSession, rows: Sequence[SQLModel]) -> None:
             set_committed_value(row, name, row_values[name])
 
 
-def _build_source_table(table: type[SQLModel], rows: Sequence[ColumnValues]) -> TableValuedAlias:
+def build_source_table(table: type[SQLModel], rows: Sequence[ColumnValues]) -> TableValuedAlias:
     """Bind `rows` as one JSON document, because psycopg escapes array elements in Python."""
-    # An enum column stores the member's name, whereas JSON would have its value.
-    records = [
-        {name: value.name if isinstance(value, Enum) else value for name, value in row.items()}
-        for row in rows
-    ]
-    document = cast(literal(to_json(records).decode()), JSON)
     columns = [column(name, class_mapper(table).columns[name].type) for name in rows[0]]
+    # An enum column stores the member's name, whereas JSON would have its value.
+    enum_names = [source.name for source in columns if isinstance(source.type, types.Enum)]
+    records = [dict(row) for row in rows]
+    for record, name in product(records, enum_names):
+        if isinstance(value := record[name], Enum):
+            record[name] = value.name
+    document = cast(literal(to_json(records).decode()), JSON)
     return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)

@@ -5,7 +5,7 @@ An open plan stores every zone that counts for it, so only the revision's own zo
 
 import asyncio
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
@@ -44,6 +44,10 @@ from clearway.zones.enums import Restriction
 from clearway.zones.models import ZoneRow
 from clearway.zones.service import list_zones
 
+# Loading all plans at once makes each garbage collection slower, and statements spill to disk.
+# A batch runs about 40 statements, so a much smaller one is slower too.
+BATCH_PLAN_COUNT = 4000
+
 
 @dataclass(frozen=True)
 class RecheckResult:
@@ -51,6 +55,15 @@ class RecheckResult:
     """Plans that were rejected or returned to the queue."""
     flight_count: int = 0
     """Active plans that must land."""
+
+
+@dataclass
+class RecheckTotals:
+    """Accumulated over the batches."""
+
+    transition_count: int = 0
+    landing_count: int = 0
+    requeued_plans: list[PlanRow] = field(default_factory=list)
 
 
 async def recheck_plans(
@@ -67,17 +80,38 @@ async def recheck_plans(
     hashes_by_zone_id = await get_content_hashes(session, col(ZoneRow.revision) == revision)
     airspace = await asyncio.to_thread(Airspace, zones, coverage=None, has_zone_data=True)
     candidate_ids = await _list_candidate_ids(session, airspace, hashes_by_zone_id, now)
-    plans = await lock_plans(session, build_id_filter(candidate_ids) & IS_UNFINISHED, now)
-    updates = await asyncio.to_thread(_list_updates, plans, airspace, hashes_by_zone_id, now)
+    plan_ids = await _lock_plan_ids(session, candidate_ids)
 
-    owner_ids_by_plan_id = await get_owner_ids_by_plan_id(
-        session, [update.plan for update in updates]
+    totals = RecheckTotals()
+    alerts = []
+    for index in range(0, len(plan_ids), BATCH_PLAN_COUNT):
+        batch_filter = build_id_filter(plan_ids[index : index + BATCH_PLAN_COUNT])
+        plans = await lock_plans(session, batch_filter, now)
+        updates = await asyncio.to_thread(_list_updates, plans, airspace, hashes_by_zone_id, now)
+        owner_ids_by_plan_id = await get_owner_ids_by_plan_id(
+            session, [update.plan for update in updates]
+        )
+        alerts += list_plan_alerts(updates, owner_ids_by_plan_id)
+        submitted_updates = [update for update in updates if update.plan.status != PlanStatus.DRAFT]
+        await _apply_updates(
+            session, submitted_updates, owner_ids_by_plan_id, revision, now, totals
+        )
+    await notify_approvers(session, totals.requeued_plans, now)
+    return RecheckResult(totals.transition_count, totals.landing_count), alerts
+
+
+async def _lock_plan_ids(session: AsyncSession, plan_ids: list[UUID]) -> list[UUID]:
+    """Lock the unfinished plans in one statement, to keep the lock order.
+
+    The result is grouped by operator, so that few users receive changes from several batches.
+    """
+    rows = await session.exec(
+        select(PlanRow.operator_id, PlanRow.id)
+        .where(build_id_filter(plan_ids), IS_UNFINISHED)
+        .order_by(col(PlanRow.id))
+        .with_for_update(key_share=True)
     )
-    alerts = list_plan_alerts(updates, owner_ids_by_plan_id)
-
-    submitted_updates = [update for update in updates if update.plan.status != PlanStatus.DRAFT]
-    result = await _apply_updates(session, submitted_updates, owner_ids_by_plan_id, revision, now)
-    return result, alerts
+    return [plan_id for _, plan_id in sorted(rows, key=lambda row: row[0].int)]
 
 
 async def _apply_updates(
@@ -86,7 +120,8 @@ async def _apply_updates(
     owner_ids_by_plan_id: Mapping[UUID, set[UUID]],
     revision: int,
     now: datetime,
-) -> RecheckResult:
+    totals: RecheckTotals,
+) -> None:
     clearances_by_plan_id = await get_latest_clearances(
         session, [update.plan.id for update in updates if update.plan.needs_clearance]
     )
@@ -98,7 +133,8 @@ async def _apply_updates(
         invalidating_zones = _list_invalidating_zones(update)
         set_plan_zones(plan, update.current_zones, revision)
         # Otherwise a lifted zone would activate a plan whose clearance was refused or revoked.
-        plan.needs_clearance |= plan.id in clearances_by_plan_id
+        if plan.id in clearances_by_plan_id:
+            plan.needs_clearance = True
         # The new version invalidates a review that shows the previous zones.
         plan.version += 1
         plan.updated_at = now
@@ -113,13 +149,13 @@ async def _apply_updates(
     await transition_plans(session, transitions, now)
     await issue_landing_orders(session, landing_targets, LandingCause.ZONES_CHANGED, now)
     await publish_plan_changes(session, plans_without_transition, owner_ids_by_plan_id)
-    requeued_plans = [
+    totals.transition_count += len(transitions)
+    totals.landing_count += len(landing_targets)
+    totals.requeued_plans += [
         transition.plan
         for transition in transitions
         if transition.to_status == PlanStatus.SUBMITTED
     ]
-    await notify_approvers(session, requeued_plans, now)
-    return RecheckResult(plan_count=len(transitions), flight_count=len(landing_targets))
 
 
 async def _list_candidate_ids(

@@ -20,7 +20,10 @@ class ZoneUpdate:
 
     def list_changed_zones(self) -> list[ZoneSnapshot]:
         """Return the zones that are new or have another content hash."""
-        return [zone for zone in self.current_zones if zone not in self.previous_zones]
+        previous_keys = {(zone.id, zone.content_hash) for zone in self.previous_zones}
+        return [
+            zone for zone in self.current_zones if (zone.id, zone.content_hash) not in previous_keys
+        ]
 
     def list_lifted_zones(self) -> list[ZoneSnapshot]:
         """Return the critical zones that no longer count or are no longer critical."""

@@ -19,6 +19,11 @@ from tests.support.plan_requests import (
 )
 
 
+@pytest.fixture(params=[1, 2])
+def batch_plan_count(request, monkeypatch):
+    monkeypatch.setattr("clearway.plans.recheck.BATCH_PLAN_COUNT", request.param)
+
+
 @pytest.mark.parametrize(
     ("overrides", "expected_status"),
     [
@@ -48,7 +53,7 @@ async def test_new_flag_returns_plan_to_queue(
     assert await fetch_status(owner, approved_plan) == ("submitted", "zonesChanged")
 
 
-@pytest.mark.usefixtures("approved_plan")
+@pytest.mark.usefixtures("approved_plan", "batch_plan_count")
 async def test_requeued_plans_notify_approver_once(owner, approver, ingest_records):
     read_body(await submit_plan(owner))
 
@@ -67,6 +72,7 @@ async def test_changed_zone_withdraws_approval(approver, submitted_plan, ingest_
     assert (plan["statusReason"], plan["conditions"]) == ("zonesChanged", None)
 
 
+@pytest.mark.usefixtures("batch_plan_count")
 async def test_revision_stores_each_plans_own_result(
     owner, approved_plan, submitted_plan, ingest_records
 ):
@@ -102,7 +108,7 @@ async def test_removed_zone_keeps_approval(approver, submitted_plan, ingest_reco
     assert (plan["status"], plan["verdict"], plan["zones"]) == ("approved", "allowed", [])
 
 
-@pytest.mark.usefixtures("approved_plan", "submitted_plan")
+@pytest.mark.usefixtures("approved_plan", "submitted_plan", "batch_plan_count")
 async def test_revision_alerts_each_user_once(owner, ingest_records):
     await ingest_records(create_covering_record("A"), create_covering_record("B"))
 

@@ -97,6 +97,7 @@ export function buildPlan(overrides: Partial<PlanDetail> = {}): PlanDetail {
     submittedAt: status === 'draft' ? null : SUBMITTED_AT,
     updatedAt: SUBMITTED_AT,
     unreadMessageCount: 0,
+    isAwaitingReply: false,
     lastMessage: null,
     clearance: null,
     clearanceOpensAt: null,

@@ -30,7 +30,7 @@ interface PlanList {
 }
 
 function selectPlanList(data: InfiniteData<PlanPage>): PlanList {
-  return { plans: flattenPages(data), pendingCount: data.pages[0]?.counts.pending ?? 0 };
+  return { plans: flattenPages(data), pendingCount: data.pages[0]?.pendingCount ?? 0 };
 }
 
 export function usePlansQuery(

@@ -27,8 +27,11 @@ async def count_statuses(client, tab):
 
 
 async def count_future_plans(client, clock):
-    response = await client.get("/plans", params={"tab": "past", "from": clock.now().isoformat()})
-    return response.json()["counts"]
+    counts = {}
+    for tab in ("upcoming", "pending", "past"):
+        response = await client.get("/plans", params={"tab": tab, "from": clock.now().isoformat()})
+        counts[tab] = len(response.json()["items"])
+    return counts
 
 
 @pytest.fixture

@@ -20,7 +20,11 @@ export const messageHandlers: MessageHandlers = {
       isOwn: true,
       sentAt: new Date().toISOString(),
     });
-    savePlan(records, { ...getPlan(records, params.id), lastMessage: message });
+    savePlan(records, {
+      ...getPlan(records, params.id),
+      isAwaitingReply: message.isFromAuthority,
+      lastMessage: message,
+    });
     records.messages = upsertRecord(records.messages, message);
     return message;
   },

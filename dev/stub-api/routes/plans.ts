@@ -45,11 +45,7 @@ export const planHandlers: PlanHandlers = {
     const listTab = (tab?: string) => plans.filter(({ status }) => TAB_BY_STATUS[status] === tab);
     return {
       ...getPage(listTab(query.tab), query),
-      counts: {
-        upcoming: listTab('upcoming').length,
-        pending: listTab('pending').length,
-        past: listTab('past').length,
-      },
+      pendingCount: listTab('pending').length,
     };
   },
   'POST /plans/preflight': ({ records }) => records.preflight,

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import col, delete, select
+from sqlmodel import bindparam, col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow, UserSessionRow
@@ -13,6 +13,14 @@ from clearway.errors import DomainError, ErrorCode
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+# Built once, because nearly every request runs it.
+USER_STATEMENT = (
+    select(UserRow)
+    .join(UserSessionRow)
+    .where(
+        UserSessionRow.id == bindparam("session_id"), UserSessionRow.expires_at > bindparam("now")
+    )
+)
 
 
 class UnauthenticatedError(DomainError):
@@ -39,14 +47,8 @@ def decode_session_id(token: str, signing_secret: str) -> UUID:
 async def get_session_user(
     session: AsyncSession, session_id: UUID, *, now: datetime, for_update: bool = False
 ) -> UserRow:
-    statement = (
-        select(UserRow)
-        .join(UserSessionRow)
-        .where(UserSessionRow.id == session_id, UserSessionRow.expires_at > now)
-    )
-    if for_update:
-        statement = add_row_lock(statement, UserRow)
-    user = (await session.exec(statement)).first()
+    statement = add_row_lock(USER_STATEMENT, UserRow) if for_update else USER_STATEMENT
+    user = (await session.exec(statement, params={"session_id": session_id, "now": now})).first()
     if user is None:
         raise UnauthenticatedError("session has ended or expired")
     return user

@@ -8,7 +8,7 @@ from typing import TypeVar
 from sqlalchemy import URL, ColumnElement, Connection, NullPool, create_engine, func, make_url
 from sqlalchemy.exc import ArgumentError, DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlmodel import SQLModel, select
+from sqlmodel import SQLModel, select, true
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -115,4 +115,6 @@ def add_row_lock(statement: SelectOfScalar[RowT], table: type[RowT]) -> SelectOf
 
 
 async def count_rows(session: AsyncSession, statement: SelectOfScalar[RowT]) -> int:
-    return (await session.exec(select(func.count()).select_from(statement.subquery()))).one()
+    # SQLAlchemy would build a proxy for each of the table's columns in the subquery.
+    rows = statement.with_only_columns(true(), maintain_column_froms=True).subquery()
+    return (await session.exec(select(func.count()).select_from(rows))).one()

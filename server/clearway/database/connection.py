@@ -50,6 +50,8 @@ async def open_connection(database_url: str, timeout_s: float) -> TimeLimitedCon
     server_settings = {
         "statement_timeout": f"{timeout_s}s",
         "idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_S}s",
+        # Compiling takes longer than any statement of a request runs.
+        "jit": "off",
         **{f"tcp_{name}": str(value) for name, value in KEEPALIVE_PARAMETERS.items()},
     }
     connection = await TimeLimitedConnection.connect(

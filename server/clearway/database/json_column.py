@@ -1,7 +1,7 @@
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import Dialect, TypeDecorator
+from sqlalchemy import ColumnElement, Dialect, Text, TypeDecorator, cast, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 
 
@@ -18,5 +18,9 @@ class PydanticJson(TypeDecorator[object]):
     def process_bind_param(self, value: object, dialect: Dialect) -> object:
         return None if value is None else self.adapter.dump_python(value, mode="json")
 
-    def process_result_value(self, value: object, dialect: Dialect) -> object:
-        return None if value is None else self.adapter.validate_python(value)
+    def column_expression(self, column: ColumnElement[object]) -> ColumnElement[object]:
+        """Select the JSON text, which Pydantic validates without intermediate Python objects."""
+        return type_coerce(cast(column, Text), self)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> object:
+        return None if value is None else self.adapter.validate_json(value)

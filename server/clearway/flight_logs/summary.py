@@ -61,7 +61,8 @@ def _select_totals(condition: ColumnElement[bool], month_starts: list[datetime])
         FlightLogRow.actual_start, literal(month_starts, ARRAY(DateTime(timezone=True)))
     )
     drone_id, pilot_id = col(FlightLogRow.drone_id), col(FlightLogRow.pilot_id)
-    totals = (
+    # Grouping sets over the logs themselves would aggregate each log three times.
+    subtotals = (
         select(
             month_number.label("month_number"),
             drone_id,
@@ -71,7 +72,14 @@ def _select_totals(condition: ColumnElement[bool], month_starts: list[datetime])
             func.count().filter(col(FlightLogRow.incident)).label("incident_count"),
         )
         .where(condition)
-        .group_by(func.grouping_sets(month_number, drone_id, pilot_id))
+        .group_by(month_number, drone_id, pilot_id)
+        .subquery()
+    )
+    keys = subtotals.c["month_number", "drone_id", "pilot_id"]
+    amounts = subtotals.c["duration_s", "flight_count", "incident_count"]
+    totals = (
+        select(*keys, *(func.sum(amount).label(amount.name) for amount in amounts))
+        .group_by(func.grouping_sets(*keys))
         .subquery()
     )
     name = func.coalesce(DroneRow.name, PilotRow.name, func.nullif(PilotRow.invite_email, ""))

@@ -1,38 +1,39 @@
-from collections.abc import Collection
-from dataclasses import dataclass
+"""What a plan's response says about its thread. The caller has checked the access."""
+
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.auth.models import UserRow
 from clearway.messages.models import MessageRow
 from clearway.messages.participants import Participant
 from clearway.messages.schemas import Message
 from clearway.messages.serialization import serialize_messages
 
-
-@dataclass(frozen=True)
-class ThreadSummary:
-    unread_count: int = 0
-    last_message: Message | None = None
+LAST_MESSAGE_STATEMENT = (
+    select(MessageRow).order_by(col(MessageRow.sent_at).desc(), col(MessageRow.id).desc()).limit(1)
+)
 
 
-async def get_thread_summaries(
-    session: AsyncSession, plan_ids: Collection[UUID], participant: Participant
-) -> dict[UUID, ThreadSummary]:
-    """Return a summary for each of `plan_ids`. The caller has checked the access."""
-    plan_id = col(MessageRow.plan_id)
-    unread_count = func.count().filter(participant.build_unread_condition())
-    statement = (
-        select(MessageRow, unread_count.over(partition_by=plan_id))
-        .where(plan_id.in_(plan_ids))
-        .distinct(plan_id)
-        .order_by(plan_id, col(MessageRow.sent_at).desc(), col(MessageRow.id).desc())
+async def find_last_message(
+    session: AsyncSession, plan_id: UUID, viewer: UserRow
+) -> Message | None:
+    rows = await session.exec(LAST_MESSAGE_STATEMENT.where(MessageRow.plan_id == plan_id))
+    messages = await serialize_messages(session, rows.all(), viewer)
+    return messages[0] if messages else None
+
+
+def build_unread_count(plan_id: Mapped[UUID], participant: Participant) -> ColumnElement[int]:
+    is_unread = participant.build_unread_condition()
+    return (
+        select(func.count()).where(col(MessageRow.plan_id) == plan_id, is_unread).scalar_subquery()
     )
-    rows = (await session.exec(statement)).all()
-    messages = [message for message, _ in rows]
-    last_messages = await serialize_messages(session, messages, participant.user)
-    return dict.fromkeys(plan_ids, ThreadSummary()) | {
-        message.plan_id: ThreadSummary(count, message)
-        for message, (_, count) in zip(last_messages, rows, strict=True)
-    }
+
+
+def build_awaiting_reply_condition(plan_id: Mapped[UUID]) -> ColumnElement[bool]:
+    last_message = LAST_MESSAGE_STATEMENT.where(col(MessageRow.plan_id) == plan_id)
+    is_from_authority = last_message.with_only_columns(col(MessageRow.is_from_authority))
+    return is_from_authority.scalar_subquery().is_(True)

@@ -1,7 +1,8 @@
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-GZIP_LEVEL = 6
+# Higher levels at least double the CPU time, and save a page of plans about 1 kB.
+GZIP_LEVEL = 2
 # A PDF file is already compressed.
 EXCLUDED_CONTENT_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
 

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlmodel import select
+from sqlmodel import bindparam, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
@@ -12,6 +12,10 @@ from clearway.operators.models import OperatorRow
 from clearway.operators.service import lock_operators
 from clearway.pilots.enums import PilotStatus
 from clearway.pilots.models import PilotRow
+
+IS_MEMBERSHIP = (PilotRow.user_id == bindparam("user_id"), PilotRow.status == PilotStatus.ACTIVE)
+# Built once, because most requests run it.
+MEMBER_STATEMENT = select(OperatorRow, PilotRow).join(PilotRow).where(*IS_MEMBERSHIP)
 
 
 @dataclass(frozen=True)
@@ -33,12 +37,11 @@ async def find_member(
     session: AsyncSession, user: UserRow, *, for_update: bool = False
 ) -> Member | None:
     """`for_update` locks the operator before the read, so a concurrent removal is observed."""
-    is_membership = (PilotRow.user_id == user.id, PilotRow.status == PilotStatus.ACTIVE)
+    parameters = {"user_id": user.id}
     if for_update:
-        operator_ids = await session.exec(select(PilotRow.operator_id).where(*is_membership))
-        await lock_operators(session, *operator_ids)
-    statement = select(OperatorRow, PilotRow).join(PilotRow).where(*is_membership)
-    row = (await session.exec(statement)).first()
+        statement = select(PilotRow.operator_id).where(*IS_MEMBERSHIP)
+        await lock_operators(session, *await session.exec(statement, params=parameters))
+    row = (await session.exec(MEMBER_STATEMENT, params=parameters)).first()
     return None if row is None else Member(user, *row)
 
 

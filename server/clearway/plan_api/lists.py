@@ -1,16 +1,15 @@
 """A member's tabs and the approvers' queue."""
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, literal, select
+from sqlmodel import col, func, literal, literal_column, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.checks.limits import MAX_FLIGHT_DURATION
 from clearway.database import count_rows
 from clearway.operators.models import OperatorRow
-from clearway.pagination import fetch_page
+from clearway.pagination import fetch_counted_page, fetch_page
 from clearway.pilots.membership import Member
 from clearway.plan_api.schemas import (
-    PlanCounts,
     PlanPage,
     PlanQuery,
     QueuePage,
@@ -20,8 +19,8 @@ from clearway.plan_api.schemas import (
 from clearway.plan_api.serialization import PlanSerializer
 from clearway.plans.access import build_ownership_filter
 from clearway.plans.enums import STATUSES_BY_TAB, PlanStatus, PlanTab
-from clearway.plans.models import PlanRow
-from clearway.plans.overlaps import get_overlaps_by_plan_id
+from clearway.plans.models import SEARCH_EXPRESSIONS, PlanRow
+from clearway.plans.overlaps import get_overlap_ids_by_plan_id
 
 
 async def get_plan_page(
@@ -41,11 +40,13 @@ async def get_plan_page(
         time_column=col(PlanRow.start),
         id_column=col(PlanRow.id),
         is_descending=query.tab == PlanTab.PAST,
+        is_filter_in_index=True,
     )
+    pending_plans = select(PlanRow).where(condition, _build_tab_filter(PlanTab.PENDING))
     return PlanPage(
-        items=await serializer.serialize_plans(plans),
+        items=await serializer.serialize_plans_for_member(plans, member),
         next_cursor=next_cursor,
-        counts=await _count_plans_by_tab(session, condition),
+        pending_count=None if query.cursor else await count_rows(session, pending_plans),
     )
 
 
@@ -59,17 +60,15 @@ async def get_queue_page(
     )
     statement = select(PlanRow).filter_by(status=PlanStatus.SUBMITTED, **filters)
     if query.search is not None:
-        statement = statement.join(OperatorRow).where(_build_search_filter(query.search))
-    plans, next_cursor = await fetch_page(
+        statement = statement.where(_build_search_filter(query.search))
+    plans, next_cursor, total_count = await fetch_counted_page(
         session, statement, query, time_column=col(PlanRow.submitted_at), id_column=col(PlanRow.id)
     )
-    overlaps_by_plan_id = await get_overlaps_by_plan_id(session, plans)
+    overlap_ids_by_plan_id = await get_overlap_ids_by_plan_id(session, plans)
     items = [
-        QueuePlan(**vars(plan), overlap_count=len(overlaps_by_plan_id[plan.id]))
+        QueuePlan(**vars(plan), overlap_count=len(overlap_ids_by_plan_id[plan.id]))
         for plan in await serializer.serialize_plans(plans)
     ]
-    is_only_page = not query.cursor and next_cursor is None
-    total_count = len(plans) if is_only_page else await count_rows(session, statement)
     return QueuePage(items=items, next_cursor=next_cursor, total_count=total_count)
 
 
@@ -77,27 +76,14 @@ def _build_tab_filter(tab: PlanTab) -> ColumnElement[bool]:
     return col(PlanRow.status).in_(STATUSES_BY_TAB[tab])
 
 
-async def _count_plans_by_tab(session: AsyncSession, condition: ColumnElement[bool]) -> PlanCounts:
-    counts = [
-        select(func.count())
-        .select_from(PlanRow)
-        .where(condition, _build_tab_filter(tab))
-        .label(tab)
-        for tab in PlanTab
-    ]
-    row = (await session.exec(select(*counts))).one()
-    return PlanCounts.model_validate(row, from_attributes=True)
-
-
 def _build_search_filter(search: str) -> ColumnElement[bool]:
-    """`search` is a single line, so a match cannot span two fields."""
-    searched_text = func.concat_ws(
-        "\n",
-        PlanRow.reference,
-        func.replace(PlanRow.reference, "-", ""),
-        PlanRow.purpose,
-        func.jsonb_extract_path_text(PlanRow.pilot, "name"),
-        OperatorRow.legal_name,
-        OperatorRow.registration_no,
+    term = func.lower(search)
+
+    def match_any(*lowercase_fields: ColumnElement[str]) -> ColumnElement[bool]:
+        return or_(*(func.strpos(field, term) > 0 for field in lowercase_fields))
+
+    operator_ids = select(OperatorRow.id).where(
+        match_any(func.lower(OperatorRow.legal_name), func.lower(OperatorRow.registration_no))
     )
-    return func.strpos(func.lower(searched_text), func.lower(search)) > 0
+    has_plan_match = match_any(*map(literal_column, SEARCH_EXPRESSIONS))
+    return has_plan_match | col(PlanRow.operator_id).in_(operator_ids)

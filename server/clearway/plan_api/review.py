@@ -14,8 +14,9 @@ from clearway.pilots.models import PilotRow
 from clearway.pilots.serialization import serialize_contact
 from clearway.plan_api.schemas import PlanReview
 from clearway.plan_api.serialization import PlanSerializer
+from clearway.plans.access import build_id_filter
 from clearway.plans.models import PlanRow
-from clearway.plans.overlaps import get_overlaps_by_plan_id
+from clearway.plans.overlaps import get_overlap_ids_by_plan_id
 
 
 async def build_review(
@@ -31,12 +32,17 @@ async def build_review(
         )
         .order_by(col(DocumentRow.created_at), col(DocumentRow.id))
     )
-    overlaps_by_plan_id = await get_overlaps_by_plan_id(session, [plan])
+    overlap_ids = (await get_overlap_ids_by_plan_id(session, [plan]))[plan.id]
+    overlapping_plans = await session.exec(
+        select(PlanRow)
+        .where(build_id_filter(overlap_ids))
+        .order_by(col(PlanRow.start), col(PlanRow.id))
+    )
     return PlanReview(
         plan=await serializer.serialize_detail(plan),
         operator=serialize_operator(operator),
         pilot=serialize_contact(pilot, today),
         documents=await serialize_documents(session, documents.all(), None, today),
-        overlapping_plans=await serializer.serialize_plans(overlaps_by_plan_id[plan.id]),
+        overlapping_plans=await serializer.serialize_plans(overlapping_plans.all()),
         is_own_operator=await is_own_operator(session, serializer.viewer, operator),
     )

@@ -57,7 +57,7 @@ class Plan(ApiModel):
     submitted_at: datetime | None
     updated_at: datetime
     unread_message_count: int
-    last_message: Message | None
+    is_awaiting_reply: bool = Field(description="The authority wrote the last message.")
     clearance: Clearance | None = Field(description="The latest request.")
     clearance_opens_at: datetime | None = Field(description="Null unless `needsClearance`.")
     landing_order: LandingOrder | None = Field(description="The latest order.")
@@ -78,6 +78,7 @@ class PlanEvent(ApiModel):
 class PlanDetail(Plan):
     operator_registration_no: str
     events: list[PlanEvent] = Field(description="Oldest first; empty for a draft.")
+    last_message: Message | None
     landing_orders: list[LandingOrder] = Field(description="Oldest first.")
     submission_blockers: list[SubmissionBlocker] = Field(description="Empty unless a draft.")
     reviewer_id: UUID | None = Field(
@@ -96,14 +97,10 @@ class PlanQuery(PageQuery):
     )
 
 
-class PlanCounts(ApiModel):
-    upcoming: int
-    pending: int
-    past: int
-
-
 class PlanPage(Page[Plan]):
-    counts: PlanCounts = Field(description="The size of each tab within `from` and `to`.")
+    pending_count: int | None = Field(
+        description="The size of the pending tab within `from` and `to`. Null after the first page."
+    )
 
 
 class QueueQuery(PageQuery):
@@ -121,7 +118,9 @@ class QueuePlan(Plan):
 
 
 class QueuePage(Page[QueuePlan]):
-    total_count: int = Field(description="The number of plans that match the filters.")
+    total_count: int | None = Field(
+        description="The number of plans that match the filters. Null after the first page."
+    )
 
 
 class PlanReview(ApiModel):

@@ -1,28 +1,26 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
 from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.dependencies import UserDependency
+from clearway.auth.models import UserRow
 from clearway.clearances.models import ClearanceRow
-from clearway.clearances.repository import (
-    get_latest_clearances,
-    get_latest_landing_orders,
-    list_landing_orders,
-)
+from clearway.clearances.repository import list_landing_orders
 from clearway.clearances.serialization import serialize_clearance, serialize_landing_order
-from clearway.context import ContextDependency
+from clearway.context import AppContext, ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency
-from clearway.messages.participants import create_participant
-from clearway.messages.summaries import get_thread_summaries
+from clearway.messages.summaries import find_last_message
 from clearway.operators.models import OperatorRow
 from clearway.pilots.membership import Member, find_member
 from clearway.plan_api.preflight import run_preflight
+from clearway.plan_api.relations import get_plan_relations
 from clearway.plan_api.schemas import Plan, PlanDetail, PlanEvent
-from clearway.plans.access import build_id_filter, build_ownership_filter
 from clearway.plans.enums import PlanAction, PlanActor, PlanStatus, SubmissionBlocker
 from clearway.plans.models import PlanEventRow, PlanRow
 from clearway.plans.schedule import get_clearance_opening_time, list_due_transitions
@@ -33,40 +31,38 @@ from clearway.plans.transitions import CANCELLABLE_STATUSES
 class PlanSerializer:
     """Builds responses for `viewer`. The query count is independent of the plan count."""
 
-    viewer: UserDependency
-    context: ContextDependency
-    session: SessionDependency
-    now: NowDependency
+    viewer: UserRow
+    context: AppContext
+    session: AsyncSession
+    now: datetime
 
     async def serialize_plans(self, plans: Sequence[PlanRow]) -> list[Plan]:
+        if not plans:
+            return []
         member = await find_member(self.session, self.viewer)
+        return await self.serialize_plans_for_member(plans, member)
+
+    async def serialize_plans_for_member(
+        self, plans: Sequence[PlanRow], member: Member | None
+    ) -> list[Plan]:
+        """`member` is the membership of `viewer`."""
         plan_ids = [plan.id for plan in plans]
-        participant = create_participant(self.viewer, member)
-        threads = await get_thread_summaries(self.session, plan_ids, participant)
-        ownership_rows = await self.session.exec(
-            select(PlanRow.id, OperatorRow.legal_name, build_ownership_filter(member).is_(True))
-            .join(OperatorRow)
-            .where(build_id_filter(plan_ids))
-        )
-        ownership_by_plan_id = {
-            plan_id: (name, is_owner) for plan_id, name, is_owner in ownership_rows
-        }
-        clearances_by_plan_id = await get_latest_clearances(self.session, plan_ids)
-        orders_by_plan_id = await get_latest_landing_orders(self.session, plan_ids)
+        relations_by_plan_id = await get_plan_relations(self.session, plan_ids, self.viewer, member)
 
         def serialize_plan(plan: PlanRow) -> Plan:
-            clearance = clearances_by_plan_id.get(plan.id)
-            order = orders_by_plan_id.get(plan.id)
-            operator_name, is_owner = ownership_by_plan_id[plan.id]
+            relations = relations_by_plan_id[plan.id]
+            clearance, order = relations.latest_clearance, relations.latest_landing_order
             return Plan(
                 **vars(plan),
-                operator_name=operator_name,
-                unread_message_count=threads[plan.id].unread_count,
-                last_message=threads[plan.id].last_message,
+                operator_name=relations.operator_name,
+                unread_message_count=relations.unread_message_count,
+                is_awaiting_reply=relations.is_awaiting_reply,
                 clearance=serialize_clearance(clearance, self.now) if clearance else None,
                 clearance_opens_at=get_clearance_opening_time(plan),
                 landing_order=serialize_landing_order(order) if order else None,
-                available_actions=self._list_actions(plan, clearance, member, is_owner=is_owner),
+                available_actions=self._list_actions(
+                    plan, clearance, member, is_owner=relations.is_owner
+                ),
             )
 
         return [serialize_plan(plan) for plan in plans]
@@ -85,6 +81,7 @@ class PlanSerializer:
             **dict(summary),
             operator_registration_no=operator.registration_no,
             events=[PlanEvent(**event.model_dump()) for event in events],
+            last_message=await find_last_message(self.session, plan.id, self.viewer),
             landing_orders=[serialize_landing_order(order) for order in orders],
             submission_blockers=await self._list_blockers(plan, operator),
             reviewer_id=_find_reviewer_id(events),
@@ -134,4 +131,14 @@ def _find_reviewer_id(events: Sequence[PlanEventRow]) -> UUID | None:
     return None
 
 
-SerializerDependency = Annotated[PlanSerializer, Depends()]
+async def _create_serializer(
+    viewer: UserDependency,
+    context: ContextDependency,
+    session: SessionDependency,
+    now: NowDependency,
+) -> PlanSerializer:
+    """FastAPI would call the class itself in a thread."""
+    return PlanSerializer(viewer, context, session, now)
+
+
+SerializerDependency = Annotated[PlanSerializer, Depends(_create_serializer)]

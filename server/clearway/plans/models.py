@@ -2,13 +2,21 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlmodel import Field, Index, SQLModel, column
+from sqlmodel import Field, Index, SQLModel, column, text
 
 from clearway.checks.area import Area
 from clearway.checks.enums import Category, Verdict
 from clearway.database.json_column import PydanticJson
 from clearway.plans.enums import STATUSES_BY_TAB, PlanActor, PlanStatus, PlanStatusReason
 from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot, ZoneSnapshot
+
+# PostgreSQL reads an indexed expression from the index only if a query repeats it exactly.
+SEARCH_EXPRESSIONS = (
+    "lower(reference)",
+    "lower(replace(reference, '-', ''))",
+    "lower(purpose)",
+    "lower(pilot ->> 'name')",
+)
 
 
 class PlanRow(SQLModel, table=True):
@@ -22,6 +30,7 @@ class PlanRow(SQLModel, table=True):
             "ix_flight_plan_queue_order",
             "submitted_at",
             "id",
+            *map(text, SEARCH_EXPRESSIONS),
             postgresql_include=[
                 "category",
                 "ats_coordination",

@@ -3,33 +3,48 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from clearway.checks.area import Area, PolygonArea
 from clearway.checks.indexed_polygon import IndexedPolygon
 from clearway.checks.limits import MAX_FLIGHT_DURATION
 from clearway.checks.schemas import CheckRequest
-from clearway.plans.access import build_id_filter
+from clearway.database.filters import build_parameter_filter
 from clearway.plans.models import PlanRow
 from clearway.plans.transitions import OPEN_STATUSES
 
 
-async def get_overlaps_by_plan_id(
+async def get_overlap_ids_by_plan_id(
     session: AsyncSession, plans: Sequence[PlanRow]
-) -> defaultdict[UUID, list[PlanRow]]:
+) -> defaultdict[UUID, list[UUID]]:
     areas_by_plan_id = {plan.id: plan.area for plan in plans}
-    other_plan = aliased(PlanRow)
     candidates = await session.exec(
-        select(PlanRow.id, other_plan)
+        _select_candidates(), params={"plan_ids": list(areas_by_plan_id)}
+    )
+    overlap_ids_by_plan_id: defaultdict[UUID, list[UUID]] = defaultdict(list)
+    for plan_id, candidate_id, candidate_area in candidates:
+        if _have_intersection(areas_by_plan_id[plan_id], candidate_area):
+            overlap_ids_by_plan_id[plan_id].append(candidate_id)
+    return overlap_ids_by_plan_id
+
+
+@cache
+def _select_candidates() -> Select[tuple[UUID, UUID, Area]]:
+    """Cached, because building an alias takes longer than running the statement."""
+    other_plan = aliased(PlanRow)
+    return (
+        select(col(PlanRow.id), col(other_plan.id), col(other_plan.area))
         .select_from(PlanRow)
         .join(other_plan, col(other_plan.id) != PlanRow.id)
         .where(
-            build_id_filter(list(areas_by_plan_id)),
+            build_parameter_filter(col(PlanRow.id), "plan_ids"),
             col(other_plan.status).in_(OPEN_STATUSES),
             # Implied by the next two conditions, but it bounds the index scan.
             col(other_plan.start) > col(PlanRow.start) - MAX_FLIGHT_DURATION,
@@ -40,13 +55,7 @@ async def get_overlaps_by_plan_id(
             other_plan.south <= PlanRow.north,
             other_plan.north >= PlanRow.south,
         )
-        .order_by(col(other_plan.start), col(other_plan.id))
     )
-    overlaps_by_plan_id: defaultdict[UUID, list[PlanRow]] = defaultdict(list)
-    for plan_id, candidate in candidates:
-        if _have_intersection(areas_by_plan_id[plan_id], candidate.area):
-            overlaps_by_plan_id[plan_id].append(candidate)
-    return overlaps_by_plan_id
 
 
 def build_concurrent_filter(start: datetime, end: datetime) -> ColumnElement[bool]:

@@ -44,6 +44,20 @@ async def test_plan_has_newest_message(thread, clock):
     assert (await fetch_plan(thread.owner, thread.plan))["lastMessage"]["body"] == "Answer"
 
 
+@pytest.mark.parametrize(
+    ("first_sender", "last_sender", "expected"),
+    [("owner", "approver", True), ("approver", "owner", False)],
+)
+async def test_plan_awaits_reply_after_message_of_authority(
+    thread, clock, first_sender, last_sender, expected
+):
+    await thread.send_message(getattr(thread, first_sender), body="Question")
+    clock.advance_time(timedelta(seconds=1))
+    await thread.send_message(getattr(thread, last_sender), body="Answer")
+
+    assert (await fetch_plan(thread.approver, thread.plan))["isAwaitingReply"] is expected
+
+
 async def test_thread_omits_other_plans_messages(thread):
     other_plan = read_body(await submit_plan(thread.owner))
 

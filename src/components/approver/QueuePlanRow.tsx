@@ -13,13 +13,13 @@ export function QueuePlanRow({ plan }: { plan: QueuePlan }): ReactElement {
   const {
     atsCoordination,
     category,
+    isAwaitingReply,
     needsClearance,
     overlapCount,
     submittedAt,
     unreadMessageCount,
   } = plan;
   const hasZoneChange = plan.statusReason === 'zonesChanged';
-  const isAwaitingReply = plan.lastMessage?.isFromAuthority === true;
   const hasBadges =
     isAwaitingReply ||
     atsCoordination ||

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { Plan } from '../../types/api';
+import type { PlanDetail } from '../../types/api';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 /** A row for a ListGroup that opens the plan's thread. */
-export function MessagesRow({ plan }: { plan: Plan }): ReactElement {
+export function MessagesRow({ plan }: { plan: PlanDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 

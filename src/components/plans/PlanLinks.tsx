@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { hasFlightPass } from '../../domain/plans/passStatus';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { Plan } from '../../types/api';
+import type { PlanDetail } from '../../types/api';
 import { MessagesRow } from '../messages/MessagesRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
-export function PlanLinks({ plan }: { plan: Plan }): ReactElement {
+export function PlanLinks({ plan }: { plan: PlanDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildOperatorDetail } from '../../../dev/fakes/accountFactory';
 import { buildClearance, buildClearancePlan } from '../../../dev/fakes/clearanceFactory';
-import { buildMessage, buildPlan, buildPlanReview } from '../../../dev/fakes/planFactory';
+import { buildPlan, buildPlanReview } from '../../../dev/fakes/planFactory';
 import { advanceClock, TEST_NOW } from '../../../dev/testing/launchApp';
 import { launchApprover } from '../../../dev/testing/launchApprover';
 import { fillField, openTab, pressButton } from '../../../dev/testing/screenSteps';
@@ -134,9 +134,7 @@ describe('plans', () => {
   });
 
   test('a plan whose last message is from the authority awaits a reply', async () => {
-    const lastMessage = buildMessage({ isFromAuthority: true });
-
-    await openQueue([buildPlanReview({ plan: { lastMessage } })]);
+    await openQueue([buildPlanReview({ plan: { isAwaitingReply: true } })]);
 
     expect(screen.getByText('Awaiting reply')).toBeOnTheScreen();
   });

@@ -50,26 +50,16 @@ async def delete_reminders(
 
 
 async def erase_operator_texts(session: AsyncSession, operator_id: UUID) -> None:
-    """Reduce a closed operator's records to its flights. The caller has locked its plans."""
+    """Must precede the erasure of the plans' purposes, by which zone alerts are matched."""
     await _delete_operator_notifications(session, operator_id)
     await session.exec(delete(MessageRow).filter_by(operator_id=operator_id))
-    # One statement per table: a second update of a row would recheck all of its foreign keys.
-    await session.exec(
-        update(PlanRow)
-        .filter_by(operator_id=operator_id)
-        .values(purpose=PlanRow.reference, notes="", pilot=None, drone=_replace_drone_name(PlanRow))
-    )
-    await session.exec(
-        update(FlightLogRow)
-        .filter_by(operator_id=operator_id)
-        .values(purpose="", notes="", pilot=None, drone=_replace_drone_name(FlightLogRow))
-    )
     await session.exec(
         update(DroneRow).filter_by(operator_id=operator_id).values(name=DroneRow.model)
     )
 
 
-def _replace_drone_name(table: type[PlanRow] | type[FlightLogRow]) -> ColumnElement[object]:
+def build_anonymous_drone(table: type[PlanRow] | type[FlightLogRow]) -> ColumnElement[object]:
+    """Return the drone snapshot of `table` with its model as its name."""
     snapshot = cast(table.drone, JSONB)
     return cast(snapshot.concat(func.jsonb_build_object("name", snapshot["model"])), JSONB)
 

@@ -12,6 +12,7 @@ from apscheduler.triggers.interval import IntervalTrigger
 from sqlmodel import func, select
 
 from clearway.accounts.cleanup import delete_expired_records
+from clearway.accounts.record_erasure import complete_erasures
 from clearway.context import AppContext
 from clearway.database import Database, get_advisory_lock_key
 from clearway.ingestion.service import ingest_feeds
@@ -23,6 +24,7 @@ from clearway.temporary_zones.service import remove_expired_zones
 # Intervals count from a fixed time, so all workers contend for a job's lock at the same moment.
 SCHEDULE_EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
 CLEANUP_INTERVAL_S = 600
+ERASURE_INTERVAL_S = 10
 PLAN_ADVANCE_INTERVAL_S = 10
 REMINDER_INTERVAL_S = 3600
 
@@ -91,6 +93,11 @@ def _list_jobs(context: AppContext) -> list[Job]:
             name="remove_expired_zones",
             interval_s=CLEANUP_INTERVAL_S,
             action=partial(remove_expired_zones, context.database, context.gateways.clock),
+        ),
+        Job(
+            name="complete_erasures",
+            interval_s=ERASURE_INTERVAL_S,
+            action=partial(complete_erasures, context.database, context.gateways.clock),
         ),
         Job(
             name="delete_expired_records",

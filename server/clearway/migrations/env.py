@@ -4,6 +4,7 @@ from alembic import context
 from sqlalchemy import Connection
 from sqlmodel import SQLModel
 
+import clearway.accounts.models
 import clearway.auth.models
 import clearway.clearances.models
 import clearway.documents.models

@@ -21,7 +21,7 @@ from clearway.plans.models import PlanRow
 WAS_SUBMITTED = col(PlanRow.submitted_at).is_not(None)
 
 
-def build_id_filter(plan_ids: list[UUID]) -> ColumnElement[bool]:
+def build_id_filter(plan_ids: Sequence[UUID]) -> ColumnElement[bool]:
     return build_in_filter(col(PlanRow.id), plan_ids)
 
 

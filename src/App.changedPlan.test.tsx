@@ -5,7 +5,7 @@ import { buildActiveFlight, buildClearance } from '../dev/fakes/clearanceFactory
 import { buildNotification } from '../dev/fakes/planFactory';
 import { createStubApi } from '../dev/stub-api/stubApi';
 import { advanceClock, launchSignedIn, TEST_NOW } from '../dev/testing/launchApp';
-import { fillField, pressButton } from '../dev/testing/screenSteps';
+import { fillField, openTab, pressButton } from '../dev/testing/screenSteps';
 import type { Notification, PlanDetail } from './types/api';
 
 const OUTDATED_TITLE = 'This plan has changed';
@@ -172,6 +172,16 @@ describe('a notification whose plan cannot be refetched', () => {
     await relaunchOffline(convertToPush(notification));
 
     expect(screen.getByText(OUTDATED_TITLE)).toBeOnTheScreen();
+  });
+
+  test('replaces the status in the cached list', async () => {
+    const { relaunchOffline } = await openPlan(plan);
+    await relaunchOffline(convertToPush(notification));
+
+    await pressButton('Back');
+    await openTab('Plans');
+
+    expect(screen.getByText('Changed')).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 // The responses are cast because openapi-fetch widens the tuple type of a position to number[].
 import {
   type InfiniteData,
+  notifyManager,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -9,6 +10,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 import type { CachedPlan } from '../domain/plans/cachedPlan';
 import { convertToTimeFilter } from '../domain/timeFilter';
@@ -76,6 +78,19 @@ export function usePlanQuery(
     ...getPlanQueryOptions(useServices().api, planId),
     refetchInterval: isPolling && FLIGHT_POLL_INTERVAL_MS,
   });
+}
+
+/** True if `status` is that of a cached detail that has since changed on the server. */
+export function useIsPlanOutdated({ id, status }: Pick<Plan, 'id' | 'status'>): boolean {
+  const { queryClient } = useServices();
+
+  return useSyncExternalStore(
+    (onChange) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    () => {
+      const detail = queryClient.getQueryData<CachedPlan>(getPlanDetailKey(id));
+      return detail?.isOutdated === true && detail.status === status;
+    },
+  );
 }
 
 export function useCancelPlanMutation(planId: string): UseMutationResult<PlanDetail, Error, void> {

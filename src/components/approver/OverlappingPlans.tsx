@@ -24,7 +24,7 @@ export function OverlappingPlans({ plans }: { plans: Plan[] }): ReactElement | n
           <ReviewPlanRow
             key={plan.id}
             plan={plan}
-            trailing={<PlanStatusBadge status={plan.status} hasIcon={false} />}
+            trailing={<PlanStatusBadge plan={plan} hasIcon={false} />}
           />
         ))}
         {listedPlans.length < plans.length && (

@@ -34,7 +34,7 @@ export function ThreadSubject({ plan, onPress }: ThreadSubjectProps): ReactEleme
           >
             {plan.purpose}
           </Text>
-          <PlanStatusBadge status={plan.status} />
+          <PlanStatusBadge plan={plan} />
         </View>
         <Text variant="data" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {plan.reference} · {formatTimeRange(Date.parse(plan.start), Date.parse(plan.end), nowMs)}

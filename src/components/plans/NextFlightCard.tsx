@@ -67,7 +67,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
                 label={t('clearance.phases.landingOrdered.title')}
               />
             ) : (
-              <PlanStatusBadge status={plan.status} />
+              <PlanStatusBadge plan={plan} />
             )}
           </View>
           <Text variant="cardTitle" numberOfLines={3}>

@@ -23,7 +23,7 @@ export function PlanRow({ plan, onPress }: { plan: Plan; onPress: () => void }):
       details={`${formatTime(startMs)}–${formatTime(Date.parse(plan.end))} · ${formatHeight(plan.maxHeightM)}`}
       onPress={onPress}
     >
-      <PlanStatusBadge status={plan.status} hasIcon={false} />
+      <PlanStatusBadge plan={plan} hasIcon={false} />
       <UnreadMessagesBadge count={plan.unreadMessageCount} />
     </DateRow>
   );

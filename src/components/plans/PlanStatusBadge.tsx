@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlanStatus } from '../../types/api';
+import { useIsPlanOutdated } from '../../hooks/planQueries';
+import type { Plan, PlanStatus } from '../../types/api';
 import { Badge } from '../ui/Badge';
 import type { StatusIconProps } from '../ui/StatusIcon';
 
@@ -15,16 +16,18 @@ const STATUS_STYLES: Record<PlanStatus, StatusIconProps> = {
   completed: { icon: 'checkmark-done', tone: 'plan' },
 };
 
+const OUTDATED_STYLE: StatusIconProps = { icon: 'warning', tone: 'approvalRequired' };
+
 interface PlanStatusBadgeProps {
-  status: PlanStatus;
+  plan: Pick<Plan, 'id' | 'status'>;
   hasIcon?: boolean;
 }
 
-export function PlanStatusBadge({ status, hasIcon = true }: PlanStatusBadgeProps): ReactElement {
+export function PlanStatusBadge({ plan, hasIcon = true }: PlanStatusBadgeProps): ReactElement {
   const { t } = useTranslation();
-  const { icon, tone } = STATUS_STYLES[status];
+  const isOutdated = useIsPlanOutdated(plan);
+  const { icon, tone } = isOutdated ? OUTDATED_STYLE : STATUS_STYLES[plan.status];
+  const label = isOutdated ? t('plans.changed') : t(`plans.statuses.${plan.status}`);
 
-  return (
-    <Badge label={t(`plans.statuses.${status}`)} tone={tone} icon={hasIcon ? icon : undefined} />
-  );
+  return <Badge label={label} tone={tone} icon={hasIcon ? icon : undefined} />;
 }

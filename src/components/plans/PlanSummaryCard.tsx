@@ -41,7 +41,7 @@ export function PlanSummaryCard({
         <Text variant="dataStrong" color="textSecondary">
           {`${formatWeekdayDate(startMs)} · ${formatTimeZone(startMs)}`}
         </Text>
-        <PlanStatusBadge status={plan.status} />
+        <PlanStatusBadge plan={plan} />
       </View>
       <DataStrip
         cells={[{ label: t('plans.fields.reference'), value: plan.reference }, ...flightCells]}

@@ -29,6 +29,7 @@ test.each([
   { serverTime: '13:27:00', roundTripMs: 300_000, expectedTime: '13:32:00' },
   { serverTime: '13:27:00', roundTripMs: 200, expectedTime: '13:27:00' },
   { serverTime: '13:37:00', roundTripMs: 300_000, expectedTime: '13:37:00' },
+  { serverTime: '11:32:00', roundTripMs: 3000, expectedTime: '11:32:03' },
 ])(
   'a sample of $serverTime after $roundTripMs ms gives $expectedTime',
   ({ serverTime, roundTripMs, expectedTime }) => {

@@ -14,11 +14,17 @@ const MAX_ROUND_TRIP_MS = 2000;
  * `requestStartMs` is on the device's clock.
  */
 export function recordServerTime(serverTime: string, requestStartMs: number): void {
-  const offsetMs = Date.parse(serverTime) - Date.now();
-  const changeMs = offsetMs - useServerClockStore.getState().offsetMs;
-  // A response delayed by the network or a suspension gives only a lower bound of the offset.
-  if (changeMs < 0 && Date.now() - requestStartMs > MAX_ROUND_TRIP_MS) return;
-  if (Math.abs(changeMs) >= MIN_OFFSET_CHANGE_MS) useServerClockStore.setState({ offsetMs });
+  const minOffsetMs = Date.parse(serverTime) - Date.now();
+  const maxOffsetMs = Date.parse(serverTime) - requestStartMs;
+  const previousOffsetMs = useServerClockStore.getState().offsetMs;
+  // A response delayed by the network or a suspension only bounds the offset.
+  const isDelayed = maxOffsetMs - minOffsetMs > MAX_ROUND_TRIP_MS;
+  const offsetMs = isDelayed
+    ? Math.min(Math.max(previousOffsetMs, minOffsetMs), maxOffsetMs)
+    : minOffsetMs;
+  if (Math.abs(offsetMs - previousOffsetMs) >= MIN_OFFSET_CHANGE_MS) {
+    useServerClockStore.setState({ offsetMs });
+  }
 }
 
 function subscribeToClock(onTick: () => void): () => void {

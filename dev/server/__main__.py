@@ -10,7 +10,6 @@ import uvicorn
 
 from clearway.errors import StartupError
 from clearway.gateways.clock import SystemClock
-from clearway.logs import configure_logging
 from clearway.migrations.runner import run_migrations
 from clearway.settings import Settings, load_settings
 from dev.server.app import allow_loopback_origins, create_dev_app
@@ -22,6 +21,7 @@ from dev.server.database import (
     replace_database_name,
 )
 from dev.server.environment import create_environment
+from dev.server.logs import configure_console_logging
 from dev.server.sample_country.writer import write_sample_country
 
 # dev/mail-catcher/ports.ts applies the same offset.
@@ -61,7 +61,7 @@ def serve_api(
 
 
 def main() -> None:
-    configure_logging()
+    configure_console_logging()
     try:
         cli()
     except StartupError as error:

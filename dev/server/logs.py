@@ -4,10 +4,10 @@ import sys
 import structlog
 
 
-def configure_benchmark_logging() -> None:
-    """Write only warnings and errors, to standard error. Standard output has the measurements.
+def configure_console_logging() -> None:
+    """Write only warnings and errors, to standard error.
 
-    The production `configure_logging` would omit the message of an uncaught exception.
+    The production `configure_logging` would log every request and omit exception messages.
     """
     structlog.configure(
         wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),

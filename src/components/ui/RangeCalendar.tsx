@@ -125,7 +125,7 @@ interface RangeCalendarProps {
 }
 
 export function RangeCalendar({
-  initialDate,
+  initialDate = formatISO(Date.now(), { representation: 'date' }),
   range,
   onDatePress,
 }: RangeCalendarProps): ReactElement {

@@ -15,6 +15,7 @@ import {
   tapMap,
   typeSearchQuery,
 } from './support/map';
+import { waitForStoredText } from './support/storedFiles';
 
 const ACCEPTANCE = { tag: '@acceptance' };
 const SEVEN_HOURS_MS = 7.1 * 3_600_000;
@@ -69,6 +70,7 @@ test(
   '10. offline, the cached zones show with their time and a warning',
   ACCEPTANCE,
   async ({ page }) => {
+    await waitForStoredText(page, 'airspace-snapshot', '"zones"');
     await setDeviceState(page, { isOnline: false });
     await expect(page.getByRole('alert')).toContainText('Offline');
 

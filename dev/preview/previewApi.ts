@@ -1,4 +1,5 @@
 /** The contract between the preview and its controllers: the device panel and Playwright. */
+import type { FileStore } from '../../src/platform/adapters';
 import type { Session } from '../../src/store/sessionStore';
 import type { Language, NotificationKind } from '../../src/types/api';
 import type { Bounds, Position } from '../../src/types/geometry';
@@ -13,6 +14,7 @@ export const LONG_PRESS_DURATION_MS = 500;
 export type PushDelivery = 'receive' | 'open' | 'coldStart';
 
 export interface PreviewApi {
+  fileStore: FileStore;
   getDeviceState: SimulatedDevice['getState'];
   setDeviceState: SimulatedDevice['setState'];
   getDeviceEvents: SimulatedDevice['getEvents'];

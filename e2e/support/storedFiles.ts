@@ -1,26 +1,36 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-/** Cuts each of the preview's files under `namePrefix` in half, and returns their count. */
-export function truncateStoredFiles(page: Page, namePrefix: string): Promise<number> {
+/** Returns the name and text of each of the preview's files whose name starts with `namePrefix`. */
+function readStoredFiles(page: Page, namePrefix: string): Promise<[string, string][]> {
   return page.evaluate(async (prefix) => {
-    function getResult<Result>(request: IDBRequest<Result>): Promise<Result> {
-      return new Promise((resolve, reject) => {
-        request.onsuccess = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-      });
-    }
-
-    const database = await getResult(indexedDB.open('clearway-preview'));
-    const transaction = database.transaction('files', 'readwrite');
-    const files = transaction.objectStore('files');
-    const fileNames = await getResult(
-      files.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+    const { fileStore } = window.clearwayPreview;
+    const names = (await fileStore.listFileNames()).filter((name) => name.startsWith(prefix));
+    return Promise.all(
+      names.map(async (name): Promise<[string, string]> => [name, await fileStore.readText(name)]),
     );
-    for (const fileName of fileNames) {
-      const text: string = await getResult(files.get(fileName));
-      files.put(text.slice(0, text.length / 2), fileName);
-    }
-    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
-    return fileNames.length;
   }, namePrefix);
+}
+
+export async function waitForStoredText(
+  page: Page,
+  namePrefix: string,
+  expectedText: string,
+): Promise<void> {
+  await expect(async () => {
+    const files = await readStoredFiles(page, namePrefix);
+    expect(files.some(([, text]) => text.includes(expectedText))).toBe(true);
+  }).toPass();
+}
+
+/** Cuts each of the files in half, and returns their count. */
+export async function truncateStoredFiles(page: Page, namePrefix: string): Promise<number> {
+  const files = await readStoredFiles(page, namePrefix);
+  for (const file of files) {
+    await page.evaluate(
+      ([name, text]) =>
+        window.clearwayPreview.fileStore.writeText(name, text.slice(0, text.length / 2)),
+      file,
+    );
+  }
+  return files.length;
 }

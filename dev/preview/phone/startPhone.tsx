@@ -18,6 +18,7 @@ export function startPhone(apiBaseUrl: string): ReactElement {
   const push = startPreviewPush(device);
   const adapters = createPreviewAdapters(device, push.gateway);
   window.clearwayPreview = {
+    fileStore: adapters.fileStore,
     getDeviceState: device.getState,
     setDeviceState: device.setState,
     getDeviceEvents: device.getEvents,

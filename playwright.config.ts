@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { getInboxUrl } from './dev/mail-catcher/inboxClient';
+import { HIDE_CHART_STORAGE_KEY } from './dev/preview/previewApi';
 import { findChromiumPath } from './dev/scripts/chromium';
 import {
   E2E_API_PORT,
@@ -16,6 +17,14 @@ import { SERVER_READINESS_PATH } from './dev/scripts/server';
 const PREVIEW_EXPORT_TIMEOUT_MS = 10 * 60 * 1000;
 const SERVICE_STARTUP_TIMEOUT_MS = 3 * 60 * 1000;
 
+// The preview draws its base map on the JavaScript thread, which delays the app. A phone does not.
+const STORAGE_STATE_WITHOUT_CHART = {
+  cookies: [],
+  origins: [
+    { origin: E2E_PREVIEW_URL, localStorage: [{ name: HIDE_CHART_STORAGE_KEY, value: 'true' }] },
+  ],
+};
+
 export default defineConfig({
   outputDir: `test-results/${E2E_RUN_NAME}`,
   workers: 2,
@@ -26,9 +35,18 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**', use: { deviceScaleFactor: 1 } },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: 'screenshots/**',
+      use: { deviceScaleFactor: 1, storageState: STORAGE_STATE_WITHOUT_CHART },
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
-    { name: 'benchmarks', testDir: 'benchmarks/screens', use: { trace: 'off' } },
+    {
+      name: 'benchmarks',
+      testDir: 'benchmarks/screens',
+      use: { trace: 'off', storageState: STORAGE_STATE_WITHOUT_CHART },
+    },
   ],
   use: {
     baseURL: E2E_PREVIEW_URL,

@@ -10,6 +10,9 @@ export const DEVICE_STORAGE_KEY = 'clearway-preview-device';
 
 export const LONG_PRESS_DURATION_MS = 500;
 
+/** The preview draws no base map while localStorage has this key. */
+export const HIDE_CHART_STORAGE_KEY = 'clearway-preview-hide-chart';
+
 /** A push arrives in the foreground, is tapped while the app runs, or is tapped and starts it. */
 export type PushDelivery = 'receive' | 'open' | 'coldStart';
 

@@ -7,6 +7,7 @@ import {
 } from 'leaflet';
 import { useEffect, useState } from 'react';
 
+import { HIDE_CHART_STORAGE_KEY } from '../previewApi';
 import { type ChartData, loadChartData } from './chartData';
 import { drawTile } from './drawTile';
 import type { ChartPalette } from './palettes';
@@ -45,7 +46,7 @@ export function Chart({ map, palette, attributionOffsetPx }: ChartProps) {
   const [chart, setChart] = useState<ChartData | null>(null);
 
   useEffect(() => {
-    void loadChartData().then(setChart);
+    if (localStorage.getItem(HIDE_CHART_STORAGE_KEY) === null) void loadChartData().then(setChart);
   }, []);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useHeldZoneCount } from '../../hooks/feedQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -42,15 +43,21 @@ export function QueueList({ query, section, isFiltered, onShowAll }: QueueListPr
       keepsVisibleRows={!isFiltered}
       header={
         <>
-          {hasHeldRemovals && <HeldRemovalsLink />}
+          {hasHeldRemovals && (
+            <View className="mt-2">
+              <HeldRemovalsLink />
+            </View>
+          )}
           {section === 'operators' && (
-            <ListGroup>
-              <ListRow
-                icon="business"
-                title={t('approver.queue.showOperators')}
-                onPress={() => navigation.navigate('OperatorList')}
-              />
-            </ListGroup>
+            <View className="mt-2">
+              <ListGroup>
+                <ListRow
+                  icon="business"
+                  title={t('approver.queue.showOperators')}
+                  onPress={() => navigation.navigate('OperatorList')}
+                />
+              </ListGroup>
+            </View>
           )}
         </>
       }

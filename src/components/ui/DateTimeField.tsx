@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAdapters } from '../../platform/AdaptersContext';
@@ -29,6 +29,11 @@ export function DateTimeField({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = formatWeekdayDate(valueMs);
 
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
   function handleConfirm(value: Date): void {
     setIsPickerOpen(false);
     onChange(value.getTime());
@@ -47,7 +52,7 @@ export function DateTimeField({
       <Pressable
         role="button"
         aria-label={`${label} · ${date}, ${formatTime(valueMs)}`}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         className={clsx(
           'min-h-12 flex-row flex-wrap content-center items-center justify-between rounded-input px-3 active:opacity-70',
           cardClasses,

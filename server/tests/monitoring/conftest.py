@@ -1,1 +1,1 @@
-from tests.plans.conftest import approver, owner, requested_plan, uncleared_plan  # noqa: F401
+from tests.plans.conftest import owner, requested_plan, uncleared_plan  # noqa: F401

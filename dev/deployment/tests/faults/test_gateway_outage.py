@@ -3,6 +3,7 @@ from types import SimpleNamespace
 
 import pytest
 
+from clearway.notifications.outbox import LEASE_DURATION
 from dev.deployment.deployment import create_deployment
 from dev.deployment.polling import wait_until
 from dev.deployment.ports import LOOPBACK_HOST
@@ -72,14 +73,16 @@ async def scenario(gateways):
         await send_submissions(server, [submission])
         await register_push_token(server, submission.token)
 
+        earliest_lease_end = deployment.context.gateways.clock.now() + LEASE_DURATION
         append_prohibited_zone(deployment)
         await ingest_sample_feeds(deployment)
         code_responses = {"refusing": await request_code(client)}
-        # A failed attempt replaces the 90 s lease with a shorter retry delay.
+        # A failed attempt replaces the lease with a shorter retry delay.
         await wait_for_condition(
             deployment,
             "SELECT count(DISTINCT channel) = 2 FROM notification_delivery"
-            " WHERE attempt_count > 0 AND next_attempt_at < now() + interval '1 minute'",
+            " WHERE attempt_count > 0 AND next_attempt_at < :lease_end",
+            lease_end=earliest_lease_end,
         )
 
         await stall_deliveries(gateways.proxies)

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { addDays, eachDayOfInterval, formatISO, parseISO, startOfISOWeek } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -125,13 +125,15 @@ interface RangeCalendarProps {
 }
 
 export function RangeCalendar({
-  initialDate = formatISO(Date.now(), { representation: 'date' }),
+  initialDate,
   range,
   onDatePress,
 }: RangeCalendarProps): ReactElement {
+  const [today] = useState(() => formatISO(Date.now(), { representation: 'date' }));
+
   return (
     <Calendar
-      initialDate={initialDate}
+      initialDate={initialDate ?? today}
       firstDay={MONDAY_INDEX}
       hideExtraDays
       theme={THEME}

@@ -18,7 +18,7 @@ export function LocationPermissionRow(): ReactElement {
       icon="navigate"
       title={t('settings.location.title')}
       subtitle={t(`settings.location.hints.${permission}`)}
-      badge={
+      trailing={
         permission === 'granted' ? (
           <Badge label={t('settings.location.on')} tone="allowed" />
         ) : (

@@ -16,7 +16,7 @@ export function PushPermissionRow(): ReactElement {
       icon="notifications"
       title={t('notifications.permission.title')}
       subtitle={t(`notifications.permission.hints.${status}`)}
-      badge={
+      trailing={
         <Badge
           label={t(`notifications.permission.${status}`)}
           tone={status === 'on' ? 'allowed' : 'textSecondary'}

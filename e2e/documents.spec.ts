@@ -10,27 +10,27 @@ import {
 } from './support/documents';
 import { openTab, pressButton } from './support/signIn';
 
-async function openAuthorisationForm(page: Page): Promise<void> {
+async function openAuthorizationForm(page: Page): Promise<void> {
   await openDocumentList(page, 'operator');
   await pressButton(page, 'Add document');
   await pressButton(page, /^Type/);
-  await page.getByRole('radio', { name: 'Authorisation' }).click();
+  await page.getByRole('radio', { name: 'Authorization' }).click();
 }
 
 test('an uploaded PDF can be read to its last page', async ({ page }) => {
   const pdf = await generatePdf(page, 12);
-  await openAuthorisationForm(page);
+  await openAuthorizationForm(page);
   await chooseFile(page, pdf);
   await pressButton(page, 'Upload');
 
-  await pressButton(page, /Authorisation No expiry date/);
+  await pressButton(page, /Authorization No expiry date/);
   await getViewer(page).getByText('12 / 12').scrollIntoViewIfNeeded();
 
   await expect(getViewer(page).getByRole('img', { name: 'Section 12' })).toBeVisible();
 });
 
 test('a text file named as a PDF is refused and not stored', async ({ page }) => {
-  await openAuthorisationForm(page);
+  await openAuthorizationForm(page);
   await chooseFile(page, createPdfFile(Buffer.from('Plain text')));
 
   await pressButton(page, 'Upload');
@@ -39,7 +39,7 @@ test('a text file named as a PDF is refused and not stored', async ({ page }) =>
   await pressButton(page, 'Close');
   await pressButton(page, 'Discard');
   await expect(page.getByRole('heading', { name: 'Documents' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Authorisation/ })).toBeHidden();
+  await expect(page.getByRole('button', { name: /Authorization/ })).toBeHidden();
 });
 
 test('a failed replacement keeps the old file', async ({ page }) => {

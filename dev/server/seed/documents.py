@@ -16,7 +16,7 @@ TITLES = {
     DocumentType.OPERATOR_REGISTRATION: "Operator registration",
     DocumentType.INSURANCE: "Insurance certificate",
     DocumentType.PILOT_COMPETENCY: "Remote pilot certificate",
-    DocumentType.AUTHORISATION: "Operational authorisation",
+    DocumentType.AUTHORISATION: "Operational authorization",
 }
 
 

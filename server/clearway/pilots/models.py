@@ -35,6 +35,16 @@ class PilotRow(SQLModel, table=True):
     created_at: datetime
 
 
+class InvitationMailRow(SQLModel, table=True):
+    """One email of an invitation, which a rate limit counts."""
+
+    __tablename__ = "invitation_mail"
+
+    pilot_id: UUID = Field(foreign_key="pilot.id", ondelete="CASCADE", primary_key=True)
+    request_id: UUID = Field(primary_key=True)
+    sent_at: datetime
+
+
 class DroneAssignmentRow(SQLModel, table=True):
     __tablename__ = "drone_assignment"
 

@@ -4,12 +4,15 @@ from codecs import BOM_UTF8
 from io import StringIO
 
 import pytest
+from sqlmodel import update
 
 from clearway.flight_logs.enums import Deviation
 from clearway.flight_logs.export import report, rows
 from clearway.flight_logs.export.catalogue import CATALOGUE
 from clearway.flight_logs.export.csv_file import escape_cell
+from clearway.flight_logs.models import FlightLogRow
 from clearway.gateways.file_storage import StorageError
+from clearway.plans.snapshots import DroneSnapshot, PilotSnapshot
 from clearway.translations import Language
 from tests.support.flight_log_requests import create_log, export_logs
 from tests.support.responses import list_field_errors
@@ -25,7 +28,7 @@ def test_language_has_every_text(language):
     assert set(CATALOGUE[language].deviations) == set(Deviation)
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+1", "-1", "@A1", "\t1", "\r1", "007", "1581E5"])
+@pytest.mark.parametrize("text", ["=1\n+1", "+1", "-1", "@A1", "\t1", "\r1", "007", "1581E5"])
 def test_interpretable_cell_is_escaped(text):
     assert escape_cell(text) == f"'{text}"
 
@@ -44,6 +47,22 @@ async def test_csv_note_stays_one_text_cell(owner, notes, expected):
     [row] = parse_csv(await export_logs(owner, "csv"))
 
     assert row["Notes"] == expected
+
+
+@pytest.mark.parametrize(
+    "column", ["Purpose", "Drone", "Model", "Serial number", "Pilot", "Certificate"]
+)
+async def test_csv_escapes_formula_in_text_column(database, owner, column):
+    log = await create_log(owner, purpose="=A1")
+    drone = DroneSnapshot(**log["drone"] | dict.fromkeys(["name", "manufacturer", "serial"], "=A1"))
+    pilot = PilotSnapshot(name="=A1", cert_no="=A1", cert_expires=None)
+    async with database.create_session() as session:
+        await session.exec(update(FlightLogRow).values(drone=drone, pilot=pilot))
+        await session.commit()
+
+    [row] = parse_csv(await export_logs(owner, "csv"))
+
+    assert row[column].startswith("'=A1")
 
 
 @pytest.mark.parametrize(

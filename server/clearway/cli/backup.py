@@ -9,8 +9,9 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from psycopg.conninfo import conninfo_to_dict, make_conninfo
-from sqlmodel import func, select
+from sqlmodel import delete, func, select
 
+from clearway.auth.models import UserSessionRow
 from clearway.database import get_advisory_lock_key, open_blocking_connection
 from clearway.documents.file_cleanup import FILE_DELETION_LOCK_NAME
 from clearway.documents.models import DocumentRow
@@ -52,7 +53,7 @@ def create_backup(
 
 
 def restore_backup(database_url: str, upload_directory: Path, backup_directory: Path) -> None:
-    """Restore the output of `create_backup`. The database must be empty."""
+    """Restore the output of `create_backup` into an empty database, and end every session."""
     # Files come first, so that a failed restore leaves the database empty and can be repeated.
     upload_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
     archive_path = backup_directory / ARCHIVE_FILE_NAME
@@ -60,8 +61,10 @@ def restore_backup(database_url: str, upload_directory: Path, backup_directory: 
     subprocess.run(["tar", "-xf", archive_path, "-C", upload_directory], check=True)
     dump_path = backup_directory / DUMP_FILE_NAME
     _run_client("pg_restore", database_url, "--single-transaction", "--no-owner", str(dump_path))
-    # A dump has no planner statistics.
     with open_blocking_connection(database_url) as connection, connection.begin():
+        # A session that ended after the backup would authenticate and receive pushes again.
+        connection.execute(delete(UserSessionRow))
+        # A dump has no planner statistics.
         connection.exec_driver_sql("ANALYZE")
 
 

@@ -116,7 +116,7 @@ def restore_backup_directory(
         Path, typer.Argument(metavar="DIRECTORY", exists=True, file_okay=False, resolve_path=True)
     ],
 ) -> None:
-    """Restore a directory that create-backup wrote. The database must be empty."""
+    """Restore a directory that create-backup wrote into an empty database. Every session ends."""
     settings = load_settings(Settings)
     try:
         restore_backup(settings.database_url, settings.upload_directory, backup_directory)

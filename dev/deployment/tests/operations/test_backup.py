@@ -67,16 +67,13 @@ async def restored_deployment():
 async def previous_state(restored_deployment):
     """The backup, and what clients obtained before and after it."""
     deployment = restored_deployment
-    state = SimpleNamespace(
-        owner_token=await create_user_token(deployment, UserKind.OPERATOR),
-        approver_token=await create_user_token(deployment, UserKind.APPROVER),
-    )
+    approver_token = await create_user_token(deployment, UserKind.APPROVER)
+    state = SimpleNamespace(owner_token=await create_user_token(deployment, UserKind.OPERATOR))
     async with run_server(deployment) as server, server.create_client(state.owner_token) as owner:
         state.backup_delta = await fetch_delta(server)
         state.backup_directory = await create_backup_during_replacement(deployment, owner)
-        await publish_zone(server, state.approver_token, "Before restore")
+        await publish_zone(server, approver_token, "Before restore")
         state.lost_delta = await fetch_delta(server)
-        state.lost_token = await create_user_token(deployment, UserKind.NEW)
     return state
 
 
@@ -85,8 +82,9 @@ async def server(restored_deployment, previous_state):
     recreate_database(restored_deployment)
     shutil.rmtree(restored_deployment.context.settings.upload_directory)
     await run_cli(restored_deployment, "restore-backup", previous_state.backup_directory)
+    approver_token = await create_user_token(restored_deployment, UserKind.APPROVER)
     async with run_server(restored_deployment) as server:
-        await publish_zone(server, previous_state.approver_token, "After restore")
+        await publish_zone(server, approver_token, "After restore")
         yield server
 
 
@@ -98,9 +96,11 @@ async def test_every_restored_document_has_its_file(restored_deployment):
     assert {path.name for path in upload_directory.iterdir()} == set(file_refs)
 
 
-async def test_document_replaced_during_backup_has_its_earlier_file(server, previous_state):
-    async with server.create_client(previous_state.owner_token) as owner:
-        response = await owner.get(f"{DOCUMENT_PATH}/file")
+async def test_document_replaced_during_backup_has_its_earlier_file(server, restored_deployment):
+    approver_token = await create_user_token(restored_deployment, UserKind.APPROVER)
+
+    async with server.create_client(approver_token) as approver:
+        response = await approver.get(f"{DOCUMENT_PATH}/file")
 
     assert response.content == PDF
 
@@ -122,8 +122,8 @@ async def test_cursor_of_a_reused_revision_number_gets_a_reset(server, previous_
     assert (zone["revision"], zone["name"]) == (lost_zone["revision"], "After restore")
 
 
-async def test_session_from_after_the_backup_has_ended(server, previous_state):
-    async with server.create_client(previous_state.lost_token) as client:
+async def test_restore_ends_a_session_of_the_backup(server, previous_state):
+    async with server.create_client(previous_state.owner_token) as client:
         response = await client.get("/account")
 
     assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")

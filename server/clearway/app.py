@@ -38,6 +38,7 @@ from clearway.middleware.error_handlers import register_error_handlers
 from clearway.middleware.request_limits import RequestLimitMiddleware
 from clearway.monitoring.metrics import register_worker
 from clearway.monitoring.middleware import MonitoringMiddleware
+from clearway.monitoring.probes import Probes, get_probes
 from clearway.monitoring.router import router as monitoring_router
 from clearway.notifications.delivery import run_delivery_loops
 from clearway.notifications.router import router as notifications_router
@@ -59,7 +60,9 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     # The last middleware is the outermost, so refused requests are logged and counted too.
     app.add_middleware(RequestLimitMiddleware, settings=settings)
     app.add_middleware(MonitoringMiddleware)
-    app.state.context = create_context(settings, gateways)
+    context = create_context(settings, gateways)
+    app.state.context = context
+    app.state.probes = Probes(context.database, context.airspace_cache, gateways.clock)
     return app
 
 
@@ -128,7 +131,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context = get_app_context(app)
     async with (
         limit_shutdown_time("listener", run_listener(context)),
-        limit_shutdown_time("probes", context.probes.run_tasks()),
+        limit_shutdown_time("probes", get_probes(app).run_tasks()),
         limit_shutdown_time("airspace", run_airspace_refresh(context)),
         limit_shutdown_time("deliveries", run_delivery_loops(context)),
         limit_shutdown_time("jobs", run_scheduler(context)),

@@ -11,7 +11,6 @@ from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.gateways import Gateways
 from clearway.live.hub import LiveHub
-from clearway.monitoring.probes import Probes
 from clearway.settings import Settings
 from clearway.zones.cache import DeltaResponseCache, ResetResponseCache, ZoneCache
 
@@ -26,24 +25,21 @@ class AppContext:
     reset_response_cache: ResetResponseCache
     delta_response_cache: DeltaResponseCache
     live_hub: LiveHub
-    probes: Probes
 
 
 def create_context(settings: Settings, gateways: Gateways) -> AppContext:
     country_config = load_country_config(settings.country_config_path)
     database = Database(settings.database_url, settings.database_timeout_s)
     zone_cache = ZoneCache(database)
-    airspace_cache = AirspaceCache(zone_cache, country_config.country.coverage)
     return AppContext(
         settings=settings,
         gateways=gateways,
         country_config=country_config,
         database=database,
-        airspace_cache=airspace_cache,
+        airspace_cache=AirspaceCache(zone_cache, country_config.country.coverage),
         reset_response_cache=ResetResponseCache(zone_cache),
         delta_response_cache=DeltaResponseCache(database),
         live_hub=LiveHub(),
-        probes=Probes(database, airspace_cache, gateways.clock),
     )
 
 

@@ -4,6 +4,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from enum import StrEnum
 
+from fastapi import FastAPI
+
 from clearway.checks.cache import AirspaceCache
 from clearway.database import Database
 from clearway.gateways.clock import Clock
@@ -56,3 +58,8 @@ class Probes:
             connection = await session.connection()
             current_revision = await connection.run_sync(get_current_revision)
         return current_revision == get_expected_revision()
+
+
+def get_probes(app: FastAPI) -> Probes:
+    probes: Probes = app.state.probes
+    return probes

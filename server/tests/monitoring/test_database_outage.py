@@ -4,7 +4,7 @@ import socket
 
 import pytest
 
-from clearway.context import get_app_context
+from clearway.monitoring.probes import get_probes
 from tests.support.metrics import METRICS_TOKEN, fetch_metrics
 from tests.support.settings import create_settings
 
@@ -20,7 +20,7 @@ def settings(tmp_path):
 @pytest.fixture(autouse=True)
 async def run_probe_tasks(app, monkeypatch):
     monkeypatch.setattr("clearway.monitoring.probes.PROBE_TIMEOUT_S", 0.01)
-    async with get_app_context(app).probes.run_tasks():
+    async with get_probes(app).run_tasks():
         yield
 
 

@@ -1,6 +1,7 @@
-import { startOfMinute } from 'date-fns';
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
+
+import { truncateToMinute } from '../domain/truncateTime';
 
 function subscribeToClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, millisecondsInSecond);
@@ -8,7 +9,7 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 function getCurrentMinuteMs(): number {
-  return startOfMinute(Date.now()).getTime();
+  return truncateToMinute(Date.now());
 }
 
 /** The start of the current minute. Renders the component again when it changes. */

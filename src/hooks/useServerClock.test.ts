@@ -1,7 +1,8 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { useServerClockStore } from '../store/serverClockStore';
-import { recordServerTime, useServerNowMs } from './useServerClock';
+import { useCurrentMinuteMs } from './useCurrentMinuteMs';
+import { recordServerTime, useServerMinuteMs, useServerNowMs } from './useServerClock';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-09T13:32:00Z') });
@@ -38,5 +39,14 @@ test.each([
     expect(renderHook(useServerNowMs).result.current).toBe(
       Date.parse(`2027-01-09T${expectedTime}Z`),
     );
+  },
+);
+
+test.each([useServerNowMs, useServerMinuteMs, useCurrentMinuteMs])(
+  '%p is correct in the repeated hour at the end of daylight saving time',
+  (useTimeMs) => {
+    jest.setSystemTime(new Date('2027-10-31T01:10:00.500Z'));
+
+    expect(renderHook(useTimeMs).result.current).toBe(Date.parse('2027-10-31T01:10:00Z'));
   },
 );

@@ -1,6 +1,6 @@
-import { startOfMinute, startOfSecond } from 'date-fns';
 import { useSyncExternalStore } from 'react';
 
+import { truncateToMinute, truncateToSecond } from '../domain/truncateTime';
 import { useServerClockStore } from '../store/serverClockStore';
 
 /** Shorter than a second, so that timer drift never skips one. */
@@ -33,7 +33,7 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 function getServerNowMs(): number {
-  return startOfSecond(Date.now() + useServerClockStore.getState().offsetMs).getTime();
+  return truncateToSecond(Date.now() + useServerClockStore.getState().offsetMs);
 }
 
 /** The start of the current second on the server. Renders the component again when it changes. */
@@ -43,5 +43,5 @@ export function useServerNowMs(): number {
 
 /** The start of the current minute on the server. */
 export function useServerMinuteMs(): number {
-  return useSyncExternalStore(subscribeToClock, () => startOfMinute(getServerNowMs()).getTime());
+  return useSyncExternalStore(subscribeToClock, () => truncateToMinute(getServerNowMs()));
 }

@@ -4,8 +4,8 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { findPositionBlocker, type PositionBlocker } from '../domain/clearance/position';
 import { useAdapters } from '../platform/AdaptersContext';
 import { sendRequest } from '../services/api/client';
-import { refreshQueries } from '../services/live/refreshQueries';
-import { getPlanDetailKey, PLANS_KEY } from '../services/queryKeys';
+import { refreshPlans } from '../services/live/refreshPlans';
+import { getPlanDetailKey } from '../services/queryKeys';
 import type { Plan } from '../types/api';
 import { getFreshFix } from './useLocation';
 import { useServices } from './useServices';
@@ -41,6 +41,6 @@ export function useRequestClearanceMutation(
   return useMutation({
     mutationFn: requestClearance,
     // After a lost response, the server may hold the request.
-    onSettled: () => void refreshQueries(queryClient, PLANS_KEY),
+    onSettled: () => void refreshPlans(queryClient, plan.id),
   });
 }

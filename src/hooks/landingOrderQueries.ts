@@ -2,7 +2,7 @@ import { useMutation, useQuery, type UseQueryOptions } from '@tanstack/react-que
 import { useEffect } from 'react';
 
 import { type ApiClient, sendRequest } from '../services/api/client';
-import { refreshQueries } from '../services/live/refreshQueries';
+import { refreshPlans } from '../services/live/refreshPlans';
 import { getPlanDetailKey, PLANS_KEY } from '../services/queryKeys';
 import { setAcknowledgedOrderIds, useLandingOrderStore } from '../store/landingOrderStore';
 import { useIsSignedIn } from '../store/sessionStore';
@@ -48,7 +48,7 @@ function useSendAcknowledgement(): (order: LandingOrder) => void {
         getPlanDetailKey(order.planId),
         (plan) => plan && { ...plan, landingOrder: plan.landingOrder ?? order },
       );
-      void refreshQueries(queryClient, PLANS_KEY);
+      void refreshPlans(queryClient, order.planId);
     },
   }).mutate;
 }

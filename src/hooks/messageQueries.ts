@@ -9,8 +9,9 @@ import {
 
 import { ApiError } from '../services/api/ApiError';
 import { sendRequest } from '../services/api/client';
+import { refreshPlans } from '../services/live/refreshPlans';
 import { refreshQueries } from '../services/live/refreshQueries';
-import { NOTIFICATIONS_KEY, PLANS_KEY } from '../services/queryKeys';
+import { NOTIFICATIONS_KEY } from '../services/queryKeys';
 import type { Message, MessagePage, MessageRequest } from '../types/api';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { useServices } from './useServices';
@@ -65,7 +66,7 @@ export function useSendMessageMutation(
         (thread) => thread && prependMessage(thread, message),
       );
       void queryClient.invalidateQueries({ queryKey: threadKey });
-      void refreshQueries(queryClient, PLANS_KEY);
+      void refreshPlans(queryClient, planId);
     },
   });
 }
@@ -79,7 +80,7 @@ export function useMarkThreadReadMutation(planId: string): UseMutationResult<unk
         api.POST('/plans/{id}/messages/read', { params: { path: { id: planId } }, signal }),
       ),
     onSuccess: () => {
-      void refreshQueries(queryClient, PLANS_KEY);
+      void refreshPlans(queryClient, planId);
       void refreshQueries(queryClient, NOTIFICATIONS_KEY);
     },
   });

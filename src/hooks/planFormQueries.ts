@@ -9,8 +9,8 @@ import { useCallback } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { sendRequest } from '../services/api/client';
-import { refreshQueries } from '../services/live/refreshQueries';
-import { getPlanDetailKey, PLANS_KEY } from '../services/queryKeys';
+import { refreshPlans } from '../services/live/refreshPlans';
+import { getPlanDetailKey } from '../services/queryKeys';
 import { showStorageErrorToast } from '../services/toasts';
 import type {
   Drone,
@@ -79,6 +79,6 @@ export function useSubmitPlanMutation(
     },
     onError: () => void queryClient.invalidateQueries({ queryKey: PREFLIGHT_KEY }),
     // A request whose response was lost has created the plan too.
-    onSettled: () => void refreshQueries(queryClient, PLANS_KEY),
+    onSettled: () => void refreshPlans(queryClient, planId),
   });
 }

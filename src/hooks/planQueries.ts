@@ -15,7 +15,7 @@ import { useSyncExternalStore } from 'react';
 import type { CachedPlan } from '../domain/plans/cachedPlan';
 import { convertToTimeFilter } from '../domain/timeFilter';
 import { type ApiClient, sendRequest } from '../services/api/client';
-import { refreshQueries } from '../services/live/refreshQueries';
+import { refreshPlans } from '../services/live/refreshPlans';
 import { getPlanDetailKey, PLANS_KEY } from '../services/queryKeys';
 import { useIsSignedIn } from '../store/sessionStore';
 import type { Plan, PlanDetail, PlanPage, PlanTab } from '../types/api';
@@ -103,6 +103,6 @@ export function useCancelPlanMutation(planId: string): UseMutationResult<PlanDet
       ) as Promise<PlanDetail>,
     onSuccess: (plan) => queryClient.setQueryData(getPlanDetailKey(planId), plan),
     // After a refusal, the plan on screen is outdated too.
-    onSettled: () => void refreshQueries(queryClient, PLANS_KEY),
+    onSettled: () => void refreshPlans(queryClient, planId),
   });
 }

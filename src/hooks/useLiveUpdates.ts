@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAdapters } from '../platform/AdaptersContext';
 import type { PushNotification } from '../platform/push';
 import { openLiveConnection } from '../services/live/liveConnection';
+import { refreshPlans } from '../services/live/refreshPlans';
 import { refreshQueries } from '../services/live/refreshQueries';
 import { applyPlanNotification } from '../services/planDetailCache';
 import { AIRSPACE_SYNC_KEY, NOTIFICATIONS_KEY, PLANS_KEY } from '../services/queryKeys';
@@ -30,6 +31,15 @@ function refreshAllResources(queryClient: QueryClient): void {
   for (const queryKey of Object.values(QUERY_KEYS)) void refreshQueries(queryClient, queryKey);
 }
 
+function refreshResource(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  recordId: string | null,
+): void {
+  if (queryKey === PLANS_KEY) void refreshPlans(queryClient, recordId);
+  else void refreshQueries(queryClient, queryKey);
+}
+
 /**
  * Keeps the signed-in user's queries current from the socket and from foreground pushes.
  * A notification that arrives through both reaches `onNotification` twice.
@@ -49,7 +59,7 @@ export function useLiveUpdates(onNotification: (notification: PushNotification) 
     if (event.type === 'ready') refreshAllResources(queryClient);
     // A newer server can name a resource that this version of the app does not have.
     if (event.type === 'changed' && event.resource in QUERY_KEYS) {
-      void refreshQueries(queryClient, QUERY_KEYS[event.resource]);
+      refreshResource(queryClient, QUERY_KEYS[event.resource], event.id);
     }
     if (event.type === 'notification') {
       applyPlanNotification(queryClient, event.notification);
@@ -61,7 +71,9 @@ export function useLiveUpdates(onNotification: (notification: PushNotification) 
   const handlePush = useEffectEvent((notification: PushNotification) => {
     applyPlanNotification(queryClient, notification);
     // The socket may be down, and a push does not list the resources that changed.
-    refreshAllResources(queryClient);
+    for (const queryKey of Object.values(QUERY_KEYS)) {
+      refreshResource(queryClient, queryKey, notification.targetId);
+    }
     onNotification(notification);
   });
 

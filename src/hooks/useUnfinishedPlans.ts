@@ -8,16 +8,23 @@ import type { Plan, PlanTab } from '../types/api';
 import { getPlanQueryOptions, usePlansQuery } from './planQueries';
 import { useServices } from './useServices';
 
+interface CompleteTab {
+  plans: Plan[] | undefined;
+  isCurrent: boolean;
+  updatedAtMs: number;
+}
+
 /** Loads every page of `tab`. */
-function useCompleteTab(tab: PlanTab): { plans: Plan[] | undefined; isCurrent: boolean } {
-  const { data, fetchNextPage, hasNextPage, isFetching, isSuccess } = usePlansQuery(tab);
+function useCompleteTab(tab: PlanTab): CompleteTab {
+  const { data, dataUpdatedAt, fetchNextPage, hasNextPage, isFetching, isSuccess } =
+    usePlansQuery(tab);
   const isLoaded = isSuccess && !isFetching;
 
   useEffect(() => {
     if (isLoaded && hasNextPage) void fetchNextPage();
   }, [data, fetchNextPage, hasNextPage, isLoaded]);
 
-  return { plans: data?.plans, isCurrent: isLoaded && !hasNextPage };
+  return { plans: data?.plans, isCurrent: isLoaded && !hasNextPage, updatedAtMs: dataUpdatedAt };
 }
 
 /** Sends one request at a time, so that a long list does not delay the user's own requests. */
@@ -50,6 +57,7 @@ export function useUnfinishedPlans(): Plan[] {
     if (upcoming.isCurrent) reconcileDetails(queryClient, upcoming.plans ?? []);
   }, [queryClient, upcoming.isCurrent, upcoming.plans]);
 
+  // Repeats after every refetch, because a detail can be invalidated while the lists stay equal.
   useEffect(() => {
     if (!isCurrent) return;
     const controller = new AbortController();
@@ -57,7 +65,7 @@ export function useUnfinishedPlans(): Plan[] {
     reconcileDetails(queryClient, plans);
     void fetchMissingDetails(queryClient, api, plans, controller.signal);
     return () => controller.abort();
-  }, [api, isCurrent, plans, queryClient]);
+  }, [api, isCurrent, pending.updatedAtMs, plans, queryClient, upcoming.updatedAtMs]);
 
   return plans;
 }

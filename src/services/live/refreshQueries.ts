@@ -15,8 +15,12 @@ async function refreshBatch(queryClient: QueryClient, queries: Query[]): Promise
  * No query waits for another, so a slow plan request never delays the landing orders.
  * Calls made during one request share the next one, and no two airspace syncs overlap.
  */
-export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  const queries = queryClient.getQueryCache().findAll({ queryKey });
+export async function refreshQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  predicate?: (query: Query) => boolean,
+): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll({ queryKey, predicate });
   // Each batch scans the whole cache, so the queries without a running request share one.
   const batches = [
     queries.filter(({ state }) => state.fetchStatus !== 'fetching'),

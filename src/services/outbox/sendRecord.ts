@@ -3,8 +3,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { OutboxRecord } from '../../store/outboxStore';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, sendRequest } from '../api/client';
+import { refreshPlans } from '../live/refreshPlans';
 import { refreshQueries } from '../live/refreshQueries';
-import { FLIGHT_LOGS_KEY, PLANS_KEY } from '../queryKeys';
+import { FLIGHT_LOGS_KEY } from '../queryKeys';
 
 async function sendPlanDraft(
   api: ApiClient,
@@ -14,7 +15,7 @@ async function sendPlanDraft(
   const { status } = await sendRequest((signal) =>
     api.PUT('/plans/{id}', { params: { path: { id } }, body, signal }),
   );
-  await refreshQueries(queryClient, PLANS_KEY);
+  await refreshPlans(queryClient, id);
   // The server ignores a late save of a plan that is no longer a draft.
   if (status !== 'draft') throw new ApiError('invalidStatus', `id=${id} status=${status}`, false);
 }
@@ -29,7 +30,7 @@ async function sendFlightLog(
   );
   await Promise.all([
     refreshQueries(queryClient, FLIGHT_LOGS_KEY),
-    refreshQueries(queryClient, PLANS_KEY),
+    refreshPlans(queryClient, body.planId ?? null),
   ]);
 }
 

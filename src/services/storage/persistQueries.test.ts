@@ -38,6 +38,28 @@ test('prefetches into a large cache share one write', async () => {
   expect(writeSpy).toHaveBeenCalledTimes(1);
 });
 
+test('refetches that confirm the restored data share one write', async () => {
+  const { queryClient, writeSpy } = await createLargeCache();
+
+  await prefetchPlans(queryClient, 'upcoming', 1);
+  await prefetchPlans(queryClient, 'upcoming', 2);
+  await jest.runAllTimersAsync();
+
+  expect(writeSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a refetch that changes the restored data is written without delay', async () => {
+  const { queryClient, writeSpy } = await createLargeCache();
+
+  await queryClient.prefetchQuery({
+    queryKey: ['upcoming', 0],
+    queryFn: () => ({ status: 'rejected' }),
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(writeSpy).toHaveBeenCalledWith(expect.any(String), expect.stringContaining('rejected'));
+});
+
 test('a changed record in a large cache is written without delay', async () => {
   const { queryClient, writeSpy } = await createLargeCache();
 

@@ -34,13 +34,12 @@ function hasSameContent(first: unknown, second: unknown): boolean {
   return shallow({ ...first, serverTime: null }, { ...second, serverTime: null });
 }
 
-/** The first data of a query that no screen shows. If it is lost, the next launch fetches it. */
+/** A response for a query that no screen shows. */
 function isPrefetchEvent(event: QueryCacheNotifyEvent): boolean {
   return (
     event.type === 'updated' &&
     event.action.type === 'success' &&
     !event.action.manual &&
-    event.query.state.dataUpdateCount === 1 &&
     event.query.getObserversCount() === 0
   );
 }
@@ -80,6 +79,9 @@ export async function persistQueries(
   }
 
   const queryCache = queryClient.getQueryCache();
+  const restoredDataByQuery = new WeakMap<object, unknown>(
+    queryCache.getAll().map((query) => [query, query.state.data]),
+  );
   const unsubscribe = queryCache.subscribe((event) => {
     const isDataEvent =
       event.type === 'removed' ||
@@ -89,9 +91,17 @@ export async function persistQueries(
     const data: unknown = event.type === 'removed' ? undefined : query.state.data;
     if (hasSameContent(savedDataByQuery.get(query), data)) return;
 
+    // A write can be delayed only if the file holds nothing that `data` contradicts.
+    const isFileConsistent =
+      query.state.dataUpdateCount === 1 ||
+      (!savedDataByQuery.has(query) && hasSameContent(restoredDataByQuery.get(query), data));
     savedDataByQuery.set(query, data);
     unsavedQueries.add(query);
-    if (isPrefetchEvent(event) && queryCache.getAll().length > MAX_UNBATCHED_QUERY_COUNT) {
+    if (
+      isFileConsistent &&
+      isPrefetchEvent(event) &&
+      queryCache.getAll().length > MAX_UNBATCHED_QUERY_COUNT
+    ) {
       batchTimeoutId ??= setTimeout(saveQueries, BATCH_DELAY_MS);
     } else {
       // The changes of one synchronous operation, such as a sign-out, share a write.

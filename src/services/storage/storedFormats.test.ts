@@ -50,12 +50,22 @@ const RECORDED_FLIGHTS_V1 = [
   },
 ];
 
+const MAP_SETTINGS_V1 = {
+  mapStyle: 'satellite',
+  visibleLayers: { prohibited: true, approvalRequired: true, notice: false },
+  isPlanLayerVisible: false,
+};
+
 test.each([
   ['outbox-v1', OUTBOX_V1],
   ['recorded-flights-v1', RECORDED_FLIGHTS_V1],
   ['landing-orders-v1', { acknowledgedIds: ['order'] }],
   ['session-v1', { token: 'token', userId: 'user', email: 'pilot@example.org' }],
   ['pending-sign-outs-v1', ['token']],
+  ['map-settings-v1', MAP_SETTINGS_V1],
+  ['plan-defaults-v1', { droneId: 'drone', pilotId: null }],
+  ['preferences-v1', { language: 'de', prefersPilotMode: true }],
+  ['server-clock-v1', { offsetMs: -1500 }],
 ])('%s is read without loss', (name, value) => {
   const format = Object.values(STORED_FORMATS).find((candidate) => candidate.name === name);
 

@@ -76,6 +76,10 @@ function setAttributionOffset(attributionOffsetPx: number) {
   jest.runOnlyPendingTimers();
 }
 
+function getMapPadding() {
+  return screen.getByLabelText('Map').props.mapPadding;
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
@@ -103,6 +107,52 @@ test.each([
   renderMap({ mapStyle });
 
   expect(screen.getByLabelText('Map')).toHaveProp('mapType', expected);
+});
+
+describe('mapPadding', () => {
+  test.each([
+    { platform: 'android', attributionOffsetPx: 200, isInteractive: true, expectedPx: 200 },
+    { platform: 'ios', attributionOffsetPx: 200, isInteractive: true, expectedPx: 170 },
+    { platform: 'ios', attributionOffsetPx: 10, isInteractive: true, expectedPx: 0 },
+    { platform: 'ios', attributionOffsetPx: 10, isInteractive: false, expectedPx: 10 },
+  ] as const)(
+    'is $expectedPx on $platform with attributionOffsetPx=$attributionOffsetPx and isInteractive=$isInteractive',
+    async ({ platform, expectedPx, ...overrides }) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      renderMap(overrides);
+
+      await finishLoading();
+
+      expect(getMapPadding()).toEqual({ top: 0, right: 0, bottom: expectedPx, left: 0 });
+    },
+  );
+
+  test.each([
+    { eventName: 'mapReady', nativeEvent: undefined },
+    { eventName: 'layout', nativeEvent: { layout: { width: MAP_WIDTH_PX } } },
+  ])('is not set on Android after only $eventName', async ({ eventName, nativeEvent }) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    renderMap();
+
+    await fireMapEvent(eventName, nativeEvent);
+
+    expect(getMapPadding()).toBeUndefined();
+  });
+
+  test('is set on iOS from the first render', () => {
+    renderMap();
+
+    expect(getMapPadding().bottom).toBe(170);
+  });
+
+  test('follows attributionOffsetPx', async () => {
+    renderMap();
+    await finishLoading();
+
+    setAttributionOffset(280);
+
+    expect(getMapPadding().bottom).toBe(250);
+  });
 });
 
 describe('onViewportChange', () => {
@@ -149,6 +199,15 @@ describe('fitBounds', () => {
       ],
       { edgePadding: { top: expectedTopPx, right: 20, bottom: 100, left: 20 }, animated: true },
     );
+  });
+
+  test('passes no negative edgePadding when mapPadding exceeds the requested padding', async () => {
+    renderMap({ attributionOffsetPx: 400 });
+    await finishLoading();
+
+    fitBounds();
+
+    expect(nativeMap.fitToCoordinates.mock.lastCall[1].edgePadding.bottom).toBe(0);
   });
 
   test('clamps bounds to the range of the native map', async () => {

@@ -95,7 +95,8 @@ export function DeviceMapView({
         style={StyleSheet.absoluteFill}
         accessibilityLabel={accessibilityLabel}
         initialRegion={convertToRegion(initialBounds)}
-        mapPadding={mapPaddingPx}
+        // Android defers an earlier value, and drops it if the map is created before its layout.
+        mapPadding={isReady || Platform.OS === 'ios' ? mapPaddingPx : undefined}
         mapType={getMapType(mapStyle)}
         // Android reads this only at creation, so it is the same for both map styles.
         userInterfaceStyle="dark"

@@ -24,8 +24,8 @@ export function FormTextField<Values extends FieldValues>(
 
   return (
     <TextField
-      {...(movesToNextField && NEXT_FIELD_PROPS)}
       {...inputProps}
+      {...(movesToNextField && NEXT_FIELD_PROPS)}
       {...fieldProps}
       ref={ref}
       value={value}

@@ -37,6 +37,7 @@ export function ZoneHeightFields({ control, lowerText }: ZoneHeightFieldsProps):
             hint={t('temporaryZones.heightUnit')}
             findError={(text) => findHeightError(name, text)}
             inputMode="numeric"
+            enterKeyHint={name === 'upperM' ? 'done' : undefined}
             autoComplete="off"
             selectTextOnFocus
             isData

@@ -40,6 +40,17 @@ test('by default, a zone prohibits flights at the centre of the map from now', a
   ]);
 });
 
+test.each([
+  ['Lower limit', 'next'],
+  ['Upper limit', 'done'],
+])('the return key of %s is %s', async (label, expectedHint) => {
+  await launchApprover();
+
+  await pressButton('New temporary zone');
+
+  expect(screen.getByLabelText(label)).toHaveProp('enterKeyHint', expectedHint);
+});
+
 test('publishes the edited area', async () => {
   const { api, map } = await launchApprover();
   await fillZoneForm();

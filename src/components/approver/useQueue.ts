@@ -77,13 +77,14 @@ export function useQueue(
   };
 
   const all = concatenateQueries(clearances, concatenateQueries(plans, operators));
+  const isLoaded = [clearances, plans, operators].every(({ data }) => data !== undefined);
 
   return {
     all: {
       query:
         search === undefined ? { ...all, data: all.data && ensureClearancesItem(all.data) } : all,
       countText: formatCount(
-        clearanceCount + planCount + operatorCount + holdCount,
+        isLoaded ? clearanceCount + planCount + operatorCount + holdCount : 0,
         operators.hasNextPage,
       ),
     },

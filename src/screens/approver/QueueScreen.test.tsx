@@ -17,6 +17,15 @@ async function openQueue(planReviews: PlanReview[]) {
   return context;
 }
 
+test('All has no count while one of its sections is not loaded', async () => {
+  const { api } = await launchApprover({ operators: [buildOperatorDetail()] });
+  api.failNextRequest('GET', '/queue/plans', 'network');
+
+  await openTab('Queue');
+
+  expect(screen.getByRole('button', { name: 'All' })).toBeOnTheScreen();
+});
+
 describe('clearance requests', () => {
   function buildRequest(overrides: Partial<Clearance> = {}) {
     const clearance = buildClearance(overrides);

@@ -10,4 +10,5 @@ class PilotStatus(StrEnum):
 class PilotAction(StrEnum):
     EDIT = "edit"
     ASSIGN_DRONES = "assignDrones"
+    RESEND_INVITATION = "resendInvitation"
     REMOVE = "remove"

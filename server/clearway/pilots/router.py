@@ -13,7 +13,13 @@ from clearway.pilots.dependencies import (
     OrgAdminDependency,
 )
 from clearway.pilots.models import PilotRow
-from clearway.pilots.schemas import InvitationRequest, Pilot, PilotPage, PilotRequest
+from clearway.pilots.schemas import (
+    InvitationRequest,
+    Pilot,
+    PilotPage,
+    PilotRequest,
+    ResendInvitationRequest,
+)
 from clearway.pilots.serialization import serialize_pilot, serialize_pilots
 
 router = APIRouter(tags=["pilots"])
@@ -52,6 +58,22 @@ async def invite_pilot(
     pilot = await invitations.invite_pilot(
         session, context.gateways.mail_sender, admin, request, now
     )
+    return await serialize_pilot(session, pilot, admin, today)
+
+
+@router.post("/pilots/{id}/resend-invitation")
+async def resend_invitation(
+    id: UUID,
+    request: ResendInvitationRequest,
+    admin: OrgAdminDependency,
+    context: ContextDependency,
+    session: SessionDependency,
+    now: NowDependency,
+    today: TodayDependency,
+) -> Pilot:
+    pilot = await service.get_pilot(session, admin, id)
+    mail_sender = context.gateways.mail_sender
+    await invitations.resend_invitation(session, mail_sender, admin, pilot, request.id, now)
     return await serialize_pilot(session, pilot, admin, today)
 
 

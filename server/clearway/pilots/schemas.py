@@ -33,6 +33,10 @@ class InvitationRequest(ApiModel):
     name: OptionalName = None
 
 
+class ResendInvitationRequest(ApiModel):
+    id: UUID = Field(description="A retry with the same `id` sends no second email.")
+
+
 class PilotRequest(ApiModel):
     """Replaces all four fields."""
 

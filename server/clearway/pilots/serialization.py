@@ -64,6 +64,9 @@ def _list_actions(pilot: PilotRow, viewer: Member) -> list[PilotAction]:
         return []
     if not viewer.is_org_admin:
         return [PilotAction.EDIT]
-    if pilot.id == viewer.pilot.id:
-        return [PilotAction.EDIT, PilotAction.ASSIGN_DRONES]
-    return [PilotAction.EDIT, PilotAction.ASSIGN_DRONES, PilotAction.REMOVE]
+    actions = [PilotAction.EDIT, PilotAction.ASSIGN_DRONES]
+    if pilot.status == PilotStatus.INVITED:
+        actions.append(PilotAction.RESEND_INVITATION)
+    if pilot.id != viewer.pilot.id:
+        actions.append(PilotAction.REMOVE)
+    return actions

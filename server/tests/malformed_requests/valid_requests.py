@@ -17,6 +17,7 @@ from tests.support.plan_requests import create_active_owner, create_plan_body, s
 from tests.support.route_cases import ALL_ROUTE_CASES, EMAIL
 
 INVITEE_ROUTES = ["POST /pilots/{id}/accept", "POST /pilots/{id}/decline"]
+INVITATION_ROUTES = [*INVITEE_ROUTES, "POST /pilots/{id}/resend-invitation"]
 
 
 async def create_valid_requests(users, mail_sender):
@@ -24,6 +25,7 @@ async def create_valid_requests(users, mail_sender):
     approver = await users.create_user(is_approver=True)
     admin = await create_active_owner(users, approver)
     invitee = await users.create_user()
+    invitation = read_body(await admin.invite_pilot(invitee.email))
     # The admin's active flights would block an account deletion.
     callers = dict.fromkeys([*INVITEE_ROUTES, "PUT /operator", "DELETE /account"], invitee)
     callers["POST /operator/submit"] = await users.create_owner()
@@ -34,7 +36,7 @@ async def create_valid_requests(users, mail_sender):
         "documents": await admin.create_document(),
         "drones": await admin.create_drone(),
         "pilots": (await users.create_org_pilot(admin)).pilot_id,
-        **dict.fromkeys(INVITEE_ROUTES, read_body(await admin.invite_pilot(invitee.email))["id"]),
+        **dict.fromkeys(INVITATION_ROUTES, invitation["id"]),
         **await _create_reviewed_operators(users, approver),
         **await _create_flight_records(admin, approver),
     }

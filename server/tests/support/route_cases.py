@@ -106,6 +106,10 @@ ROUTE_CASES = {
     "PUT /pilots/{id}": RouteCase(MEMBER, {"json": PILOT}),
     "DELETE /pilots/{id}": RouteCase(ORG_ADMIN),
     "PUT /pilots/{id}/drones": RouteCase(ORG_ADMIN, {"json": {"droneIds": []}}),
+    # The admin is authorized, but the pilot has accepted.
+    "POST /pilots/{id}/resend-invitation": RouteCase(
+        ORG_ADMIN._replace(org_admin=409), {"json": {"id": create_id()}}
+    ),
     "POST /pilots/{id}/accept": RouteCase(INVITEE),
     "POST /pilots/{id}/decline": RouteCase(INVITEE._replace(org_pilot=409)),
     "GET /plans": RouteCase(SIGNED_IN, {"params": {"tab": "pending"}}),

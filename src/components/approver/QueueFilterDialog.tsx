@@ -26,7 +26,21 @@ export function QueueFilterDialog({
   const { t } = useTranslation();
 
   return (
-    <Dialog title={t('approver.queue.filters.title')} onClose={onClose}>
+    <Dialog
+      title={t('approver.queue.filters.title')}
+      footer={
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            variant="secondary"
+            label={t('approver.queue.filters.reset')}
+            onPress={() => onChange({})}
+            className="grow"
+          />
+          <Button label={t('common.done')} onPress={onClose} className="grow" />
+        </View>
+      }
+      onClose={onClose}
+    >
       <ListGroup>
         {REQUIREMENTS.map((requirement) => (
           <OptionRow
@@ -54,15 +68,6 @@ export function QueueFilterDialog({
           ))}
         </ListGroup>
       </Section>
-      <View className="flex-row flex-wrap gap-2.5">
-        <Button
-          variant="secondary"
-          label={t('approver.queue.filters.reset')}
-          onPress={() => onChange({})}
-          className="grow"
-        />
-        <Button label={t('common.done')} onPress={onClose} className="grow" />
-      </View>
     </Dialog>
   );
 }

@@ -29,7 +29,7 @@ export function ReasonSuggestions({
   onChange,
 }: ReasonSuggestionsProps): ReactElement {
   return (
-    <View className="-my-1.5 flex-row flex-wrap gap-x-2">
+    <View className="-mt-1.5 flex-row flex-wrap gap-x-2">
       {suggestions.map(({ label, sentence }) => (
         <Chip
           key={label}

@@ -27,8 +27,32 @@ export function ImportDialog({ step, areaImport }: ImportDialogProps): ReactElem
     return t(step.kind === 'selection' ? 'areaImport.chooseShape' : 'areaImport.enlargement.title');
   }
 
+  const footer = step.kind !== 'selection' && (
+    <>
+      {step.kind === 'confirmation' ? (
+        <Button
+          label={t('areaImport.enlargement.confirm')}
+          onPress={() => areaImport.importVertices(step.vertices)}
+        />
+      ) : (
+        <Button
+          label={t('areaImport.chooseAnotherFile')}
+          isLoading={areaImport.isLoading}
+          onPress={() => void areaImport.pickFile()}
+        />
+      )}
+      {shapes.length > 1 && (
+        <Button
+          variant="secondary"
+          label={t('areaImport.chooseAnotherShape')}
+          onPress={areaImport.showShapeList}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Dialog title={getTitle()} onClose={areaImport.closeDialog}>
+    <Dialog title={getTitle()} footer={footer} onClose={areaImport.closeDialog}>
       {fileName !== null && (
         <View className="flex-row items-center gap-1.5">
           <Icon name="document-outline" color="textTertiary" sizePx={14} />
@@ -38,33 +62,11 @@ export function ImportDialog({ step, areaImport }: ImportDialogProps): ReactElem
         </View>
       )}
       {step.kind === 'selection' && <ShapeList shapes={shapes} onSelect={areaImport.selectShape} />}
-      {step.kind === 'confirmation' && (
-        <>
-          <EnlargementPreview {...step} />
-          <Button
-            label={t('areaImport.enlargement.confirm')}
-            onPress={() => areaImport.importVertices(step.vertices)}
-          />
-        </>
-      )}
+      {step.kind === 'confirmation' && <EnlargementPreview {...step} />}
       {step.kind === 'error' && (
-        <>
-          <Text role="alert" color="textSecondary">
-            {formatErrorMessage(step.code)}
-          </Text>
-          <Button
-            label={t('areaImport.chooseAnotherFile')}
-            isLoading={areaImport.isLoading}
-            onPress={() => void areaImport.pickFile()}
-          />
-        </>
-      )}
-      {step.kind !== 'selection' && shapes.length > 1 && (
-        <Button
-          variant="secondary"
-          label={t('areaImport.chooseAnotherShape')}
-          onPress={areaImport.showShapeList}
-        />
+        <Text role="alert" color="textSecondary">
+          {formatErrorMessage(step.code)}
+        </Text>
       )}
     </Dialog>
   );

@@ -19,9 +19,12 @@ export function TimeWindowDialog({ onClose }: { onClose: () => void }): ReactEle
   }));
 
   return (
-    <Dialog title={t('check.time.title')} onClose={onClose}>
+    <Dialog
+      title={t('check.time.title')}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
       <TimeWindowFields value={timeWindow} presets={presets} onChange={setTimeSelection} />
-      <Button label={t('common.done')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -45,10 +45,13 @@ export function MapFilterChips(): ReactElement {
       />
       {openDialog === 'time' && <TimeWindowDialog onClose={closeDialog} />}
       {openDialog === 'height' && (
-        <Dialog title={t('map.filters.heightTitle')} onClose={closeDialog}>
+        <Dialog
+          title={t('map.filters.heightTitle')}
+          footer={<Button label={t('common.done')} onPress={closeDialog} />}
+          onClose={closeDialog}
+        >
           <Text color="textSecondary">{t('map.filters.heightHint')}</Text>
           <HeightSlider heightM={maxHeightM} onChange={setMaxHeight} />
-          <Button label={t('common.done')} onPress={closeDialog} />
         </Dialog>
       )}
     </>

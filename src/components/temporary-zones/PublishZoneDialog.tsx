@@ -30,32 +30,37 @@ export function PublishZoneDialog({
   const planOutcome = request.restriction === 'prohibited' ? 'rejection' : 'review';
 
   return (
-    <Dialog title={t('temporaryZones.publish.title')} onClose={onClose}>
+    <Dialog
+      title={t('temporaryZones.publish.title')}
+      footer={
+        impactQuery.data && (
+          <SubmitBar
+            label={t('temporaryZones.publish.confirmLabel')}
+            icon="megaphone"
+            mutation={mutation}
+            onSubmit={onConfirm}
+          />
+        )
+      }
+      onClose={onClose}
+    >
       <ZoneSummary zone={request} />
       <QueryContent query={impactQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {({ flightCount, planCount }) => (
-          <>
-            <ListGroup>
-              <ListRow
-                icon="radio"
-                iconTone={flightCount > 0 ? 'prohibited' : 'textSecondary'}
-                title={t('temporaryZones.impact.flights', { count: flightCount })}
-                subtitle={t(`temporaryZones.impact.${flightCount > 0 ? 'landing' : 'none'}`)}
-              />
-              <ListRow
-                icon="paper-plane"
-                iconTone={planCount > 0 ? 'approvalRequired' : 'textSecondary'}
-                title={t('temporaryZones.impact.plans', { count: planCount })}
-                subtitle={t(`temporaryZones.impact.${planCount > 0 ? planOutcome : 'none'}`)}
-              />
-            </ListGroup>
-            <SubmitBar
-              label={t('temporaryZones.publish.confirmLabel')}
-              icon="megaphone"
-              mutation={mutation}
-              onSubmit={onConfirm}
+          <ListGroup>
+            <ListRow
+              icon="radio"
+              iconTone={flightCount > 0 ? 'prohibited' : 'textSecondary'}
+              title={t('temporaryZones.impact.flights', { count: flightCount })}
+              subtitle={t(`temporaryZones.impact.${flightCount > 0 ? 'landing' : 'none'}`)}
             />
-          </>
+            <ListRow
+              icon="paper-plane"
+              iconTone={planCount > 0 ? 'approvalRequired' : 'textSecondary'}
+              title={t('temporaryZones.impact.plans', { count: planCount })}
+              subtitle={t(`temporaryZones.impact.${planCount > 0 ? planOutcome : 'none'}`)}
+            />
+          </ListGroup>
         )}
       </QueryContent>
     </Dialog>

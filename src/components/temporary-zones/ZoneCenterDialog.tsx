@@ -31,7 +31,17 @@ export function ZoneCenterDialog({
   });
 
   return (
-    <Dialog title={t('temporaryZones.center.title')} onClose={onClose}>
+    <Dialog
+      title={t('temporaryZones.center.title')}
+      footer={
+        <Button
+          icon="locate"
+          label={t('temporaryZones.center.confirmLabel')}
+          onPress={() => void submitCoordinates()}
+        />
+      }
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="coordinates"
@@ -44,11 +54,6 @@ export function ZoneCenterDialog({
         enterKeyHint="done"
         isData
         onSubmitEditing={() => void submitCoordinates()}
-      />
-      <Button
-        icon="locate"
-        label={t('temporaryZones.center.confirmLabel')}
-        onPress={() => void submitCoordinates()}
       />
     </Dialog>
   );

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -35,11 +36,11 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  // The keyboard leaves too little height for Cancel, which the close button duplicates.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  return (
-    <Dialog title={title} onClose={onCancel}>
-      <Text color="textSecondary">{message}</Text>
-      {children}
+  const footer = (
+    <>
       {errorMessage ? <FieldError message={errorMessage} /> : null}
       <View className="gap-1">
         <Button
@@ -48,8 +49,17 @@ export function ConfirmDialog({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-        <TextButton label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+        {!isKeyboardVisible && (
+          <TextButton label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+        )}
       </View>
+    </>
+  );
+
+  return (
+    <Dialog title={title} footer={footer} onClose={onCancel}>
+      <Text color="textSecondary">{message}</Text>
+      {children}
     </Dialog>
   );
 }

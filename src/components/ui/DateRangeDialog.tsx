@@ -33,7 +33,26 @@ export function DateRangeDialog({ value, onChange, onClose }: DateRangeDialogPro
   }
 
   return (
-    <Dialog title={t('calendar.title')} onClose={onClose}>
+    <Dialog
+      title={t('calendar.title')}
+      footer={
+        <View className="flex-row flex-wrap gap-2.5">
+          <Button
+            variant="secondary"
+            label={t('calendar.allDates')}
+            onPress={() => applyRange(null)}
+            className="grow"
+          />
+          <Button
+            label={t('calendar.apply')}
+            isDisabled={range === null}
+            onPress={() => applyRange(range)}
+            className="grow"
+          />
+        </View>
+      }
+      onClose={onClose}
+    >
       <Text color="textSecondary">{t('calendar.hint')}</Text>
       {/* The height of six weeks keeps the month buttons in the same position for every month. */}
       <View className="-mx-1 min-h-[340px] narrow:-mx-5">
@@ -41,20 +60,6 @@ export function DateRangeDialog({ value, onChange, onClose }: DateRangeDialogPro
           initialDate={value?.firstDate}
           range={range}
           onDatePress={(date) => setRange((current) => selectDate(current, date))}
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-2.5">
-        <Button
-          variant="secondary"
-          label={t('calendar.allDates')}
-          onPress={() => applyRange(null)}
-          className="grow"
-        />
-        <Button
-          label={t('calendar.apply')}
-          isDisabled={range === null}
-          onPress={() => applyRange(range)}
-          className="grow"
         />
       </View>
     </Dialog>

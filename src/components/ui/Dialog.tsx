@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IsOnSurfaceContext } from './Card';
 import { DialogScrollView } from './DialogScrollView';
@@ -8,6 +9,9 @@ import { IconButton } from './IconButton';
 import { ScreenModal } from './ScreenModal';
 import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 import { useScreenInsets } from './useScreenInsets';
+
+const MIN_BOTTOM_PADDING_PX = 20;
+const KEYBOARD_PADDING_PX = 12;
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -20,6 +24,10 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, footer, onClose, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { topPx, bottomPx } = useScreenInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const paddingBottom = isKeyboardVisible
+    ? KEYBOARD_PADDING_PX
+    : Math.max(bottomPx, MIN_BOTTOM_PADDING_PX);
 
   return (
     <ScreenModal onClose={onClose}>
@@ -43,12 +51,12 @@ export function Dialog({ title, footer, onClose, children }: DialogProps): React
             <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
           </View>
           <DialogScrollView>
-            <View className="gap-4 px-5" style={{ paddingBottom: footer ? 0 : bottomPx }}>
+            <View className="gap-4 px-5" style={{ paddingBottom: footer ? 0 : paddingBottom }}>
               <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
             </View>
           </DialogScrollView>
           {footer ? (
-            <View className="gap-2.5 px-5 pt-4" style={{ paddingBottom: bottomPx }}>
+            <View className="gap-2.5 px-5 pt-4" style={{ paddingBottom }}>
               {footer}
             </View>
           ) : null}

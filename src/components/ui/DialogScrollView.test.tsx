@@ -18,3 +18,21 @@ test.each([
 
   expect(jest.mocked(ScrollView.prototype.scrollTo).mock.calls).toEqual(expectedCalls);
 });
+
+test.each([
+  { contentHeightPx: 300.5, expectedCount: 0 },
+  { contentHeightPx: 400, expectedCount: 1 },
+])(
+  'has $expectedCount separators with $contentHeightPx px of content in 300 px',
+  ({ contentHeightPx, expectedCount }) => {
+    render(<DialogScrollView />);
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
+
+    fireEvent(scrollView, 'contentSizeChange', 320, contentHeightPx);
+
+    expect(screen.UNSAFE_root.findAllByProps({ role: 'separator' }, { deep: false })).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -27,6 +27,8 @@ interface MapSheetState {
   /** The last sheet is visible; going back reveals the one before it. */
   sheets: MapSheet[];
   isExpanded: boolean;
+  /** The measured height of the zone list's content. */
+  zoneListHeightPx?: number;
 }
 
 export const useMapSheetStore = create<MapSheetState>(() => ({ sheets: [], isExpanded: true }));
@@ -82,6 +84,11 @@ export function setSheetExpanded(isExpanded: boolean): void {
   if (isExpanded === useMapSheetStore.getState().isExpanded) return;
   useMapSheetStore.setState({ isExpanded });
   if (isExpanded) showSheetSubject();
+}
+
+export function setZoneListHeight(zoneListHeightPx: number): void {
+  useMapSheetStore.setState({ zoneListHeightPx });
+  showSheetSubject();
 }
 
 /** A polygon starts with the sheet collapsed, which leaves room to draw. */

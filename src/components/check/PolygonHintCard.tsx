@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_POLYGON_EXTENT_M, MAX_POLYGON_VERTEX_COUNT } from '../../constants/limits';
 import type { PolygonError } from '../../domain/geometry/polygonValidation';
 import { useFormatters } from '../../i18n/useFormatters';
+import { FIRST_CARD_CLASSES } from '../ui/Sheet';
 import { StatusCard } from '../ui/StatusCard';
 
 /** Stands in for the verdict until the outline is a valid area. */
@@ -13,6 +14,7 @@ export function PolygonHintCard({ error }: { error: PolygonError }): ReactElemen
 
   return (
     <StatusCard
+      className={FIRST_CARD_CLASSES}
       tone="accent"
       icon={error === 'tooFewVertices' ? 'pencil' : 'alert'}
       title={t(`check.polygonErrors.${error}.title`)}

@@ -6,6 +6,7 @@ import type { CheckResult, Flight } from '../../domain/airspace/check';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../ui/Badge';
+import { FIRST_CARD_CLASSES } from '../ui/Sheet';
 import { StatusCard } from '../ui/StatusCard';
 import { RequirementBadges } from '../zones/RequirementBadges';
 import { OutdatedWarning } from './OutdatedWarning';
@@ -27,6 +28,7 @@ export function VerdictCard({ flight, result }: VerdictCardProps): ReactElement 
     return (
       <StatusCard
         {...VERDICT_STYLES.unavailable}
+        className={FIRST_CARD_CLASSES}
         title={t('check.verdicts.unavailable')}
         message={t(`check.unavailableReasons.${unavailableReason ?? 'noZoneData'}`)}
       />
@@ -35,6 +37,7 @@ export function VerdictCard({ flight, result }: VerdictCardProps): ReactElement 
   return (
     <StatusCard
       {...VERDICT_STYLES[verdict]}
+      className={FIRST_CARD_CLASSES}
       title={t(`check.verdicts.${verdict}`)}
       message={t(`check.advice.${verdict}`, {
         height: formatHeight(maxHeightM),

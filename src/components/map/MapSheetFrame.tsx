@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,17 +10,19 @@ import {
   useMapSheetStore,
 } from '../../store/mapSheetStore';
 import { IconButton } from '../ui/IconButton';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, type SheetProps } from '../ui/Sheet';
 import { useScreenInsets } from '../ui/useScreenInsets';
 import { SampleDataBadge } from './SampleDataBadge';
 
-interface MapSheetFrameProps extends PropsWithChildren {
+interface MapSheetFrameProps extends Omit<
+  SheetProps,
+  'isExpanded' | 'onExpandedChange' | 'onClose'
+> {
   /** Floats over the map, opposite the close button. */
   tools?: ReactNode;
-  footer: ReactNode;
 }
 
-export function MapSheetFrame({ tools, footer, children }: MapSheetFrameProps): ReactElement {
+export function MapSheetFrame({ tools, ...sheetProps }: MapSheetFrameProps): ReactElement {
   const { t } = useTranslation();
   const { topPx } = useScreenInsets();
   const { sheets, isExpanded } = useMapSheetStore();
@@ -41,13 +43,11 @@ export function MapSheetFrame({ tools, footer, children }: MapSheetFrameProps): 
         <SampleDataBadge />
       </View>
       <Sheet
-        footer={footer}
+        {...sheetProps}
         isExpanded={isExpanded}
         onExpandedChange={setSheetExpanded}
         onClose={closeSheets}
-      >
-        {children}
-      </Sheet>
+      />
     </>
   );
 }

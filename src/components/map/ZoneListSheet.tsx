@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { findZonesAtPosition } from '../../domain/map/hitTest';
 import { useZoneScene } from '../../hooks/useZoneScene';
 import { useFormatters } from '../../i18n/useFormatters';
-import { openQuickCheck, pushZoneDetail } from '../../store/mapSheetStore';
+import {
+  openQuickCheck,
+  pushZoneDetail,
+  setZoneListHeight,
+  useMapSheetStore,
+} from '../../store/mapSheetStore';
 import type { Position } from '../../types/geometry';
 import { OutdatedWarning } from '../check/OutdatedWarning';
 import { Button } from '../ui/Button';
@@ -23,9 +28,12 @@ export function ZoneListSheet({ position, toleranceM }: ZoneListSheetProps): Rea
   const { formatPosition } = useFormatters();
   const scene = useZoneScene();
   const matches = findZonesAtPosition(scene, position, toleranceM);
+  const contentHeightPx = useMapSheetStore((state) => state.zoneListHeightPx);
 
   return (
     <MapSheetFrame
+      contentHeightPx={contentHeightPx}
+      onContentHeightChange={setZoneListHeight}
       footer={
         <Button
           icon="locate"

@@ -15,8 +15,9 @@ const SIDE_MARGIN_PX = 32;
 
 /** The height at the bottom of the map that a sheet, or the tab bar and position card, cover. */
 export function useCoveredMapHeightPx(): number {
-  const { sheets, isExpanded } = useMapSheetStore();
-  const { collapsedPx, expandedPx } = useSheetHeights();
+  const { sheets, isExpanded, zoneListHeightPx } = useMapSheetStore();
+  const contentHeightPx = sheets.at(-1)?.type === 'zoneList' ? zoneListHeightPx : undefined;
+  const { collapsedPx, expandedPx } = useSheetHeights(contentHeightPx);
   const { aboveTabBarPx } = useScreenInsets();
 
   if (sheets.length === 0) return aboveTabBarPx + POSITION_CARD_HEIGHT_PX;

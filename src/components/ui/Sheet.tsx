@@ -16,7 +16,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLORS, RADII_PX } from '../../constants/theme';
 import { IsOnSurfaceContext } from './Card';
-import { SheetHandle } from './SheetHandle';
+import { SHEET_HANDLE_HEIGHT_PX, SheetHandle } from './SheetHandle';
 import { useScreenInsets } from './useScreenInsets';
 
 const COLLAPSED_INDEX = 0;
@@ -24,6 +24,9 @@ const EXPANDED_INDEX = 1;
 const COLLAPSED_CONTENT_HEIGHT_PX = 145;
 const EXPANDED_WINDOW_SHARE = 0.7;
 const FOOTER_HEIGHT_PX = 64;
+
+/** Makes a first card fill the collapsed sheet, so that no part of the next row shows. */
+export const FIRST_CARD_CLASSES = 'min-h-[108px]';
 
 /** Horizontal drags are left to the sliders inside the sheet. */
 const DRAG_THRESHOLD_PX: [number, number] = [-8, 8];
@@ -38,13 +41,24 @@ const styles = StyleSheet.create({
   },
 });
 
-export function useSheetHeights(): { collapsedPx: number; expandedPx: number } {
+/** With `contentHeightPx`, the expanded sheet is no taller than its content. */
+export function useSheetHeights(contentHeightPx = Infinity): {
+  collapsedPx: number;
+  expandedPx: number;
+} {
   const { height, fontScale } = useWindowDimensions();
   const { bottomPx } = useScreenInsets();
+  const footerHeightPx = FOOTER_HEIGHT_PX + bottomPx;
+  const collapsedPx = COLLAPSED_CONTENT_HEIGHT_PX * Math.min(fontScale, 2) + footerHeightPx;
+  // The library identifies a snap point by its position, so the two must differ.
+  const fittedPx = Math.max(
+    SHEET_HANDLE_HEIGHT_PX + contentHeightPx + footerHeightPx,
+    collapsedPx + 1,
+  );
 
   return {
-    collapsedPx: COLLAPSED_CONTENT_HEIGHT_PX * Math.min(fontScale, 2) + FOOTER_HEIGHT_PX + bottomPx,
-    expandedPx: Math.round(height * EXPANDED_WINDOW_SHARE),
+    collapsedPx,
+    expandedPx: Math.round(Math.min(fittedPx, height * EXPANDED_WINDOW_SHARE)),
   };
 }
 
@@ -85,7 +99,10 @@ function SheetFooter(footerProps: BottomSheetFooterProps): ReactElement {
   );
 }
 
-interface SheetProps extends SheetControls, PropsWithChildren {
+export interface SheetProps extends SheetControls, PropsWithChildren {
+  /** Fits the expanded sheet to its content. The parent holds it, because its map needs it too. */
+  contentHeightPx?: number;
+  onContentHeightChange?: (heightPx: number) => void;
   onClose: () => void;
 }
 
@@ -93,11 +110,13 @@ interface SheetProps extends SheetControls, PropsWithChildren {
 export function Sheet({
   footer,
   isExpanded,
+  contentHeightPx,
+  onContentHeightChange,
   onExpandedChange,
   onClose,
   children,
 }: SheetProps): ReactElement {
-  const { collapsedPx, expandedPx } = useSheetHeights();
+  const { collapsedPx, expandedPx } = useSheetHeights(contentHeightPx);
   const snapPoints = useMemo(() => [collapsedPx, expandedPx], [collapsedPx, expandedPx]);
 
   function handleSnap(index: number): void {
@@ -124,7 +143,10 @@ export function Sheet({
         onClose={onClose}
       >
         <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
-          <View className="gap-3 px-5 pb-3">
+          <View
+            className="gap-3 px-5 pb-3"
+            onLayout={({ nativeEvent }) => onContentHeightChange?.(nativeEvent.layout.height)}
+          >
             <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
           </View>
         </BottomSheetScrollView>

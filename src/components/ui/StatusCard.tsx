@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { TintedCard } from './TintedCard';
 interface StatusCardProps extends StatusIconProps, PropsWithChildren {
   title: string;
   message: string;
+  className?: string;
 }
 
 export function StatusCard({
@@ -15,10 +17,15 @@ export function StatusCard({
   tone,
   title,
   message,
+  className,
   children,
 }: StatusCardProps): ReactElement {
   return (
-    <TintedCard tone={tone} aria-live="polite" className="gap-2.5 p-3.5">
+    <TintedCard
+      tone={tone}
+      aria-live="polite"
+      className={clsx('justify-center gap-2.5 p-3.5', className)}
+    >
       <View className="flex-row items-center gap-3">
         <StatusIcon icon={icon} tone={tone} />
         <View className="flex-1">

@@ -41,6 +41,47 @@ test('a tap on overlapping zones lists the strictest first', async () => {
   expect(secondRow).toHaveTextContent('Crane');
 });
 
+describe('the list of overlapping zones', () => {
+  async function openZoneList() {
+    return tapZones([buildZone({ name: 'Crane' }), buildZone({ name: 'Prison' })]);
+  }
+
+  function setListHeight(height: number) {
+    fireEvent(screen.getByRole('heading', { name: '2 zones here' }), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+  }
+
+  test.each([
+    { limit: 'the collapsed height', listHeightPx: 50, expectedPx: 393 },
+    { limit: 'its content', listHeightPx: 400, expectedPx: 527 },
+    { limit: '70% of the window', listHeightPx: 2000, expectedPx: 934 },
+  ])('covers the map up to $limit', async ({ listHeightPx, expectedPx }) => {
+    const { map } = await openZoneList();
+
+    setListHeight(listHeightPx);
+
+    expect(map.getProps().attributionOffsetPx).toBe(expectedPx);
+  });
+
+  test('frames the tapped position above its fitted height', async () => {
+    const { map } = await openZoneList();
+
+    setListHeight(400);
+
+    expect(map.fitBoundsCalls.at(-1)?.paddingPx.bottom).toBe(539);
+  });
+
+  test('does not pass its height on to the detail of a zone', async () => {
+    const { map } = await openZoneList();
+    setListHeight(400);
+
+    fireEvent.press(screen.getByText('Prison'));
+
+    expect(map.getProps().attributionOffsetPx).toBe(934);
+  });
+});
+
 test('a sea-level floor is shown as published and marked as an estimate', async () => {
   const publishedLower = { value: 2000, unit: 'ft', reference: 'seaLevel' } as const;
 

@@ -43,7 +43,7 @@ export function MapOverlay({ country, onOpenSearch }: MapOverlayProps): ReactEle
           className="absolute inset-0"
         />
       )}
-      <View pointerEvents="box-none" className="flex-row gap-2">
+      <View pointerEvents="box-none" className="mb-2 flex-row gap-2">
         <Pressable
           role="button"
           onPress={onOpenSearch}
@@ -64,8 +64,8 @@ export function MapOverlay({ country, onOpenSearch }: MapOverlayProps): ReactEle
         </Pressable>
         <NotificationBell />
       </View>
-      <View pointerEvents="box-none" className="mb-3 mt-2 flex-1">
-        <FreshnessBanner />
+      <FreshnessBanner />
+      <View pointerEvents="box-none" className={clsx('flex-1', !isLayersPanelOpen && 'mb-3')}>
         <View pointerEvents="box-none" className="flex-row flex-wrap items-center gap-x-1.5">
           <MapFilterChips />
           <FreshnessIndicator />
@@ -73,7 +73,7 @@ export function MapOverlay({ country, onOpenSearch }: MapOverlayProps): ReactEle
         <SampleDataBadge />
         <View
           pointerEvents="box-none"
-          className="absolute inset-0 flex-row items-end justify-end gap-2"
+          className="absolute inset-0 flex-row items-end justify-end gap-2 pt-1.5"
         >
           {isLayersPanelOpen && <LayersPanel onClose={closeLayersPanel} />}
           <MapControlCapsule
@@ -82,7 +82,8 @@ export function MapOverlay({ country, onOpenSearch }: MapOverlayProps): ReactEle
           />
         </View>
       </View>
-      <PositionCard />
+      {/* On a small screen, the panel needs the card's space to stay below the banner. */}
+      {!isLayersPanelOpen && <PositionCard />}
     </View>
   );
 }

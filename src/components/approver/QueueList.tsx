@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useHeldZoneCount } from '../../hooks/feedQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -40,24 +39,19 @@ export function QueueList({ query, section, isFiltered, onShowAll }: QueueListPr
   return (
     <PagedList
       query={query}
+      isBelowChips
       keepsVisibleRows={!isFiltered}
       header={
         <>
-          {hasHeldRemovals && (
-            <View className="mt-2">
-              <HeldRemovalsLink />
-            </View>
-          )}
+          {hasHeldRemovals && <HeldRemovalsLink />}
           {section === 'operators' && (
-            <View className="mt-2">
-              <ListGroup>
-                <ListRow
-                  icon="business"
-                  title={t('approver.queue.showOperators')}
-                  onPress={() => navigation.navigate('OperatorList')}
-                />
-              </ListGroup>
-            </View>
+            <ListGroup>
+              <ListRow
+                icon="business"
+                title={t('approver.queue.showOperators')}
+                onPress={() => navigation.navigate('OperatorList')}
+              />
+            </ListGroup>
           )}
         </>
       }

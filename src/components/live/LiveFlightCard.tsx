@@ -58,7 +58,7 @@ export function LiveFlightCard({ flight, mapButton, onAction }: LiveFlightCardPr
         </View>
         {mapButton}
       </View>
-      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 border-t border-border px-3.5 py-0.5">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2 border-t border-border px-3.5 py-0.5">
         <Text variant="control" className="shrink py-2">
           {pilot?.name}
         </Text>

@@ -42,7 +42,7 @@ export function LiveList({ query, items, emptyState, renderCard }: LiveListProps
               role="heading"
               variant="label"
               color={item.group === 'unacknowledged' ? 'prohibitedLight' : 'textTertiary'}
-              className="mt-2"
+              className={index > 0 ? 'mt-2' : undefined}
             >
               {t(`live.groups.${item.group}`)}
             </Text>
@@ -53,10 +53,12 @@ export function LiveList({ query, items, emptyState, renderCard }: LiveListProps
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       ListHeaderComponent={
-        <View className="gap-3.5 px-5">
+        <View className="gap-3.5 px-5 pt-2">
           <QueryContent query={query} skeleton={skeleton}>
             {() => items.length === 0 && emptyState}
           </QueryContent>
+          {/* Adds one gap below a header that has content. */}
+          <View />
         </View>
       }
       ListFooterComponent={<View style={{ height: aboveTabBarPx }} />}

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -30,6 +31,8 @@ interface PagedListProps<Item> {
   renderGroupHeader?: (firstItem: Item) => ReactElement;
   /** Keeps the visible rows still when rows are added or removed above them. */
   keepsVisibleRows?: boolean;
+  /** Adds a top margin, because a ChipRow has almost no bottom margin. */
+  isBelowChips?: boolean;
   onRefresh?: RefreshHandler;
 }
 
@@ -43,6 +46,7 @@ export function PagedList<Item extends { id: string }>({
   getGroupKey = () => '',
   renderGroupHeader,
   keepsVisibleRows = false,
+  isBelowChips = false,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { aboveTabBarPx } = useScreenInsets();
@@ -85,12 +89,14 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
       ListHeaderComponent={
-        <View className="gap-3.5 px-5 pb-3.5">
+        <View className={clsx('min-h-3.5 gap-3.5 px-5', isBelowChips && 'pt-2')}>
           {hasData && <StaleDataBanner query={query} offlineMessage={offlineMessage} />}
           {header}
           <QueryContent query={query} hasBanner={false}>
             {() => items.length === 0 && emptyState}
           </QueryContent>
+          {/* Adds one gap below a header that has content. */}
+          <View />
         </View>
       }
       ListFooterComponent={

@@ -40,6 +40,7 @@ export function OperatorListScreen(): ReactElement {
       <OperatorStatusFilter value={status} onChange={setStatus} />
       <PagedList
         query={operatorsQuery}
+        isBelowChips
         renderRow={(operator) => (
           <OperatorRow
             operator={operator}

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { checkAirspace } from '../../domain/airspace/check';
 import { DEFAULT_TIME_SELECTION, resolveTimeWindow } from '../../domain/flight/timeWindow';
@@ -14,6 +14,7 @@ import type { Site } from '../../types/api';
 import { VERDICT_STYLES } from '../check/verdictStyles';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { StatusIcon } from '../ui/StatusIcon';
 import { Text } from '../ui/Text';
@@ -34,6 +35,10 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
     return checkAirspace(airspace, { area, maxHeightM, ...timeWindow });
   }, [airspace, area, maxHeightM, nowMs]);
   const height = formatHeight(maxHeightM);
+  const summary =
+    area.type === 'Circle'
+      ? t('sites.circle', { radius: formatDistance(area.radiusM), height })
+      : t('sites.polygon', { height });
 
   function checkOnMap(): void {
     setMaxHeight(maxHeightM);
@@ -48,24 +53,26 @@ export function SiteCard({ site }: { site: Site }): ReactElement {
 
   return (
     <Card className="gap-3 p-3.5">
-      <View className="flex-row items-center gap-3">
-        <StatusIcon {...VERDICT_STYLES[result.verdict ?? 'unavailable']} />
+      <Pressable
+        role="button"
+        aria-label={t('sites.checkOnMap', { name })}
+        accessibilityHint={summary}
+        onPress={checkOnMap}
+        className="min-h-11 flex-row items-center gap-1 active:opacity-70"
+      >
+        <View className="mr-2 narrow:hidden">
+          <StatusIcon {...VERDICT_STYLES[result.verdict ?? 'unavailable']} />
+        </View>
         <View className="flex-1">
           <Text role="heading" variant="navigationTitle">
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {area.type === 'Circle'
-              ? t('sites.circle', { radius: formatDistance(area.radiusM), height })
-              : t('sites.polygon', { height })}
+            {summary}
           </Text>
         </View>
-        <IconButton
-          icon="map-outline"
-          accessibilityLabel={t('sites.checkOnMap', { name })}
-          onPress={checkOnMap}
-        />
-      </View>
+        <Icon name="chevron-forward" color="textTertiary" sizePx={18} />
+      </Pressable>
       <SiteVerdict result={result} />
       <View className="flex-row items-center gap-2">
         <Button

@@ -21,9 +21,9 @@ export function SiteVerdict({ result }: { result: CheckResult }): ReactElement {
     : strictestMatch && formatZoneName(strictestMatch.zone);
 
   return (
-    <View className="flex-1 gap-1.5">
+    <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-1.5">
-        <Badge label={t(`check.verdicts.${verdict}`)} tone={VERDICT_STYLES[verdict].tone} />
+        <Badge {...VERDICT_STYLES[verdict]} label={t(`check.verdicts.${verdict}`)} />
         <RequirementBadges
           isCompact
           atsCoordination={atsCoordination}

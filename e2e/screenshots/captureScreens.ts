@@ -1,6 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+import { SMALL_VIEWPORT } from '../support/layout';
 
 /** Sheets and the map camera report no end of their movement to the page. */
 const SETTLE_DURATION_MS = 700;

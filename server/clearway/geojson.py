@@ -32,7 +32,7 @@ class MultiPolygon(ApiModel):
 
 
 def create_polygon(rings: Sequence[Ring]) -> shapely.Polygon:
-    exterior, *holes = map(_create_ring, rings)
+    exterior, *holes = (shapely.linearrings(convert_ring_to_array(ring)) for ring in rings)
     return shapely.Polygon(exterior, holes)
 
 
@@ -43,6 +43,6 @@ def list_ring_coordinates(polygon: shapely.Polygon) -> list[NDArray[np.float64]]
     return [shapely.get_coordinates(ring) for ring in rings]
 
 
-def _create_ring(ring: Ring) -> shapely.LinearRing:
+def convert_ring_to_array(ring: Ring) -> NDArray[np.float64]:
     # Shapely and NumPy take several times as long to convert nested sequences.
-    return shapely.linearrings(np.fromiter(chain.from_iterable(ring), float).reshape(-1, 2))
+    return np.fromiter(chain.from_iterable(ring), float).reshape(-1, 2)

@@ -40,14 +40,13 @@ class TerrainGrid:
         Missing data widens it: to the whole grid's range at or beyond the coverage's border, and
         without limit inside the coverage.
         """
-        area = create_polygon(polygon.coordinates)
-        elevations_m = self._raster.list_elevations(area)
+        elevations_m = self._raster.list_polygon_elevations(polygon)
         is_missing = np.isnan(elevations_m)
         if not is_missing.any():
             return _compute_range(elevations_m)
         if is_missing.all():
             return UNKNOWN_ELEVATION_RANGE
-        interior_area = area.intersection(self._interior)
+        interior_area = create_polygon(polygon.coordinates).intersection(self._interior)
         has_interior_gap = (
             not interior_area.is_empty
             and np.isnan(self._raster.list_elevations(interior_area)).any()

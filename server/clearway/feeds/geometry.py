@@ -1,6 +1,8 @@
 """Builds valid polygons from published circles and rings."""
 
 import math
+from collections.abc import Sequence
+from itertools import chain
 
 import shapely
 from pyproj import Geod
@@ -33,13 +35,25 @@ WGS84 = Geod(ellps="WGS84")
 
 def build_polygons(projection: Circle | list[list[Ring]]) -> list[Polygon]:
     """Return one or more valid polygons with rounded coordinates."""
-    ring_lists = (
-        [[_build_circle_ring(projection)]] if isinstance(projection, Circle) else projection
+    return list(chain.from_iterable(build_polygon_lists(convert_to_ring_lists(projection))))
+
+
+def convert_to_ring_lists(projection: Circle | list[list[Ring]]) -> list[list[Ring]]:
+    return [[_build_circle_ring(projection)]] if isinstance(projection, Circle) else projection
+
+
+def build_polygon_lists(ring_lists: Sequence[list[Ring]]) -> list[list[Polygon]]:
+    """Return the valid polygons of each of `ring_lists`. A repair can give more than one."""
+    # Rounding can make a valid ring touch itself, so it comes before the validity test.
+    polygons = shapely.transform(
+        [create_polygon(rings) for rings in ring_lists],
+        lambda positions: positions.round(COORDINATE_DECIMALS),
     )
+    valid_mask = shapely.is_valid(polygons)
+    valid_polygons = iter(_convert_to_geojson(shapely.remove_repeated_points(polygons[valid_mask])))
     return [
-        _convert_to_geojson(polygon)
-        for rings in ring_lists
-        for polygon in _build_valid_polygons(rings)
+        [next(valid_polygons)] if is_valid else _convert_to_geojson(_list_repaired_parts(polygon))
+        for polygon, is_valid in zip(polygons, valid_mask, strict=True)
     ]
 
 
@@ -76,13 +90,7 @@ def _build_circle_ring(circle: Circle) -> Ring:
     return list(zip(longitudes, latitudes, strict=True))
 
 
-def _build_valid_polygons(rings: list[Ring]) -> list[shapely.Polygon]:
-    # Rounding can make a valid ring touch itself, so it comes before the validity test.
-    polygon = shapely.transform(
-        create_polygon(rings), lambda positions: positions.round(COORDINATE_DECIMALS)
-    )
-    if polygon.is_valid:
-        return [shapely.remove_repeated_points(polygon)]
+def _list_repaired_parts(polygon: shapely.Polygon) -> list[shapely.Polygon]:
     return list(_repair_polygon(polygon).geoms)
 
 
@@ -122,8 +130,10 @@ def _extract_polygons(geometry: shapely.Geometry) -> shapely.MultiPolygon:
     return shapely.MultiPolygon([part for part in parts if isinstance(part, shapely.Polygon)])
 
 
-def _convert_to_geojson(polygon: shapely.Polygon) -> Polygon:
+def _convert_to_geojson(polygons: Sequence[shapely.Polygon]) -> list[Polygon]:
     # The canonical form keeps the content hash independent of winding and of the first vertex.
-    canonical_polygon = shapely.orient_polygons(shapely.normalize(polygon))
-    rings = list_ring_coordinates(canonical_polygon)
-    return Polygon(type="Polygon", coordinates=[ring.tolist() for ring in rings])
+    canonical_polygons = shapely.orient_polygons(shapely.normalize(polygons))
+    return [
+        Polygon(type="Polygon", coordinates=[ring.tolist() for ring in rings])
+        for rings in map(list_ring_coordinates, canonical_polygons)
+    ]

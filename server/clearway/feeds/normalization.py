@@ -8,16 +8,13 @@ from pydantic import TypeAdapter
 
 from clearway.feeds.config import MappingRule
 from clearway.feeds.daily_periods import Location
-from clearway.feeds.geometry import build_polygons, compute_center
-from clearway.feeds.heights import GROUND_LEVEL, derive_height_band
+from clearway.feeds.geometry import compute_center
 from clearway.feeds.mapping_rules import apply_overrides
-from clearway.feeds.records import SourceRecord, SourceVolume, TimePeriod
+from clearway.feeds.records import SourceRecord, TimePeriod
 from clearway.feeds.results import ParsedZone
 from clearway.feeds.schedule_text import add_schedule_translations, format_schedule
 from clearway.feeds.schedules import expand_inactive_intervals, get_validity, normalize_periods
-from clearway.feeds.terrain.grid import Terrain
 from clearway.feeds.text import join_distinct_paragraphs
-from clearway.geojson import Polygon
 from clearway.translations import Language
 from clearway.zones.enums import Restriction
 from clearway.zones.schemas import Volume, ZoneContent
@@ -27,20 +24,15 @@ PERIODS_ADAPTER = TypeAdapter(list[TimePeriod])
 
 def normalize_record(
     record: SourceRecord,
+    volumes: list[Volume],
     *,
     key: str,
     matching_rules: list[MappingRule],
-    terrain: Terrain,
     time_zone: ZoneInfo,
     now: datetime,
 ) -> ParsedZone:
     periods = normalize_periods(record.periods, time_zone)
     validity = get_validity(periods)
-    volumes = [
-        _build_volume(source, polygon, terrain)
-        for source in record.volumes
-        for polygon in build_polygons(source.projection)
-    ]
     location = Location(compute_center([volume.geometry for volume in volumes]), time_zone)
     published_content = ZoneContent(
         source_id=record.source_id,
@@ -65,18 +57,6 @@ def normalize_record(
     if record.schedule_text is None:
         content.translations = add_schedule_translations(content.translations, periods)
     return ParsedZone(key=key, content=content, content_hash=content_hash)
-
-
-def _build_volume(source: SourceVolume, polygon: Polygon, terrain: Terrain) -> Volume:
-    published_lower = source.lower or GROUND_LEVEL
-    lower_m, upper_m = derive_height_band(published_lower, source.upper, polygon, terrain)
-    return Volume(
-        geometry=polygon,
-        lower_m=lower_m,
-        upper_m=upper_m,
-        published_lower=published_lower,
-        published_upper=source.upper,
-    )
 
 
 def _limit_approximate_restriction(content: ZoneContent) -> ZoneContent:

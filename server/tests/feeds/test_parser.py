@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from clearway.feeds import volumes
 from clearway.feeds.errors import FeedError
 from tests.feeds.builders import (
     SQUARE,
@@ -29,6 +30,30 @@ def test_invalid_record_is_rejected_and_the_others_load():
 
     assert [zone.content.source_id for zone in result.zones] == ["A", "C"]
     assert [(item.record_index, item.source_id) for item in result.rejected_records] == [(1, "B")]
+
+
+def test_unusable_circle_rejects_only_its_record():
+    circle = create_volume({"type": "Circle", "center": [180, 0], "radius": 500})
+
+    result = parse_records(
+        create_record("A", geometry=[create_volume(), circle]), create_record("B")
+    )
+
+    assert [(zone.key, len(zone.content.volumes)) for zone in result.zones] == [("B", 1)]
+    assert [record.key for record in result.rejected_records] == ["A"]
+
+
+def test_record_gives_the_same_zone_in_a_batch_as_alone(monkeypatch):
+    monkeypatch.setattr(volumes, "BATCH_RECORD_COUNT", 2)
+    crossing_polygon = {"type": "Polygon", "coordinates": [[[6, 49], [7, 50], [7, 49], [6, 50]]]}
+    records = [
+        create_record("A", geometry=[create_volume(crossing_polygon)]),
+        create_record("B"),
+        create_record("C", geometry=[create_volume(), create_volume(crossing_polygon)]),
+    ]
+    expected_zones = [parse_records(record).zones[0] for record in records]
+
+    assert parse_records(*records).zones == expected_zones
 
 
 def test_feed_with_only_rejected_records_is_unusable():

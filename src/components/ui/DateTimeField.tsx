@@ -54,7 +54,7 @@ export function DateTimeField({
         aria-label={`${label} · ${date}, ${formatTime(valueMs)}`}
         onPress={openPicker}
         className={clsx(
-          'min-h-12 flex-row flex-wrap content-center items-center justify-between rounded-input px-3 active:opacity-70',
+          'min-h-12 flex-row flex-wrap content-center items-center justify-between rounded-input px-3 active:opacity-70 narrow:px-2',
           cardClasses,
         )}
       >

@@ -8,6 +8,7 @@ from uuid import UUID
 from clearway.live.schemas import CloseCode, ServerEvent
 
 MAX_QUEUED_EVENT_COUNT = 256
+MAX_SESSION_SOCKET_COUNT = 4
 
 
 class Subscription:
@@ -35,7 +36,7 @@ class Subscription:
         return self._close_code
 
 
-SubscriptionIndex = dict[UUID, set[Subscription]]
+SubscriptionIndex = dict[UUID, list[Subscription]]
 
 
 class LiveHub:
@@ -45,8 +46,17 @@ class LiveHub:
         self._subscriptions_by_session_id: SubscriptionIndex = {}
         self._subscriptions_by_user_id: SubscriptionIndex = {}
 
-    def open_subscription(self, session_id: UUID) -> AbstractContextManager[Subscription]:
-        return _register_subscription(self._subscriptions_by_session_id, session_id, Subscription())
+    @contextmanager
+    def open_subscription(self, session_id: UUID) -> Iterator[Subscription]:
+        """Past MAX_SESSION_SOCKET_COUNT, close the session's oldest sockets.
+
+        A phone that changes networks leaves half-open sockets, and reads only its newest.
+        """
+        index = self._subscriptions_by_session_id
+        with _register_subscription(index, session_id, Subscription()) as subscription:
+            for old_subscription in index[session_id][:-MAX_SESSION_SOCKET_COUNT]:
+                old_subscription.request_close(CloseCode.REPLACED)
+            yield subscription
 
     def subscribe_to_user(
         self, user_id: UUID, subscription: Subscription
@@ -78,7 +88,7 @@ class LiveHub:
 def _register_subscription(
     index: SubscriptionIndex, key: UUID, subscription: Subscription
 ) -> Iterator[Subscription]:
-    index.setdefault(key, set()).add(subscription)
+    index.setdefault(key, []).append(subscription)
     try:
         yield subscription
     finally:

@@ -15,6 +15,7 @@ class CloseCode(IntEnum):
     UNAUTHENTICATED = 4401
     # Distinct from UNAUTHENTICATED, so that a slow network does not sign the user out.
     AUTHENTICATION_TIMEOUT = 4408
+    REPLACED = 4409
 
 
 class AuthenticationMessage(ApiModel):

@@ -24,3 +24,13 @@ def test_ended_session_receives_no_further_event():
         hub.send_to_user(user_id, PingEvent())
 
     assert ended.events.empty()
+
+
+def test_socket_limit_applies_per_session(monkeypatch):
+    monkeypatch.setattr("clearway.live.hub.MAX_SESSION_SOCKET_COUNT", 1)
+    hub = LiveHub()
+
+    with hub.open_subscription(uuid4()) as oldest, hub.open_subscription(uuid4()):
+        hub.send_to_everyone(PingEvent())
+
+    assert oldest.events.get_nowait() == PingEvent()

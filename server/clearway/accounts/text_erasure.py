@@ -37,15 +37,11 @@ async def delete_reminders(
     session: AsyncSession, pilots: Sequence[PilotRow], documents: Sequence[DocumentRow]
 ) -> None:
     """An operator's owner has reminders that quote a pilot's name, email or file name."""
-    subjects = [
-        *((str(pilot.operator_id), pilot.name) for pilot in pilots if pilot.name),
-        *((str(pilot.operator_id), pilot.invite_email) for pilot in pilots),
-        *((str(document.operator_id), document.file_name) for document in documents),
-    ]
+    subject_ids = [pilot.id for pilot in pilots] + [document.id for document in documents]
     await _delete_notifications(
         session,
         col(NotificationRow.kind) == NotificationKind.REMINDER,
-        tuple_(TARGET_ID, PARAMETERS["name"].astext).in_(subjects),
+        TARGET_ID.in_([str(subject_id) for subject_id in subject_ids]),
     )
 
 

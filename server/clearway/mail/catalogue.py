@@ -21,3 +21,8 @@ def render_mail(
     """Insert `values` into the plain-text body only, so that users' text reaches no header."""
     texts = CATALOGUE[language][template]
     return Mail(recipient=recipient, subject=texts["subject"], body=texts["body"].format(**values))
+
+
+def render_notification_mail(recipient: str, language: Language, *, title: str, body: str) -> Mail:
+    footer = CATALOGUE[language]["notification"]["footer"]
+    return Mail(recipient=recipient, subject=title, body=f"{body}\n\n{footer}")

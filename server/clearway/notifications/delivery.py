@@ -6,10 +6,11 @@ from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
 
 from clearway.context import AppContext
-from clearway.gateways.mail import Mail, MailError
+from clearway.gateways.mail import MailError
 from clearway.gateways.push import InvalidPushTokenError, Push, PushError
 from clearway.logs import logger
-from clearway.notifications.enums import DeliveryChannel, NotificationKind
+from clearway.mail.catalogue import render_notification_mail
+from clearway.notifications.enums import DeliveryChannel, NotificationCategory, NotificationKind
 from clearway.notifications.outbox import (
     Delivery,
     claim_deliveries,
@@ -29,6 +30,7 @@ DELIVERY_LIFETIMES = {
 BATCH_SIZES = {DeliveryChannel.PUSH: 50, DeliveryChannel.EMAIL: 2}
 # iOS shows these at once, also during a Focus. A landing order is of the kind `clearance`.
 TIME_SENSITIVE_KINDS = {NotificationKind.CLEARANCE, NotificationKind.ZONE_CRITICAL}
+PUSH_DATA_FIELDS = {"kind", "category", "target_type", "target_id"}
 
 
 @asynccontextmanager
@@ -106,16 +108,17 @@ async def _send_push(context: AppContext, delivery: Delivery) -> None:
     if push_sender is None or push_token is None:
         return
     notification = render_notification(delivery.notification, delivery.user.language)
+    is_landing_order = notification.category == NotificationCategory.LANDING_ORDER
     push = Push(
         token=push_token.token,
         platform=push_token.platform,
         title=notification.title,
         # APNs and FCM refuse a payload above 4 kB.
         body=create_excerpt(notification.body),
-        android_channel_id=notification.kind,
+        android_channel_id=notification.category if is_landing_order else notification.kind,
         data={
             "notificationId": str(notification.id),
-            **notification.model_dump(mode="json", include={"kind", "target_type", "target_id"}),
+            **notification.model_dump(mode="json", include=PUSH_DATA_FIELDS),
         },
         is_time_sensitive=notification.kind in TIME_SENSITIVE_KINDS,
     )
@@ -131,5 +134,7 @@ async def _send_push(context: AppContext, delivery: Delivery) -> None:
 async def _send_email(context: AppContext, delivery: Delivery) -> None:
     user = delivery.user
     notification = render_notification(delivery.notification, user.language)
-    mail = Mail(recipient=user.email, subject=notification.title, body=notification.body)
+    mail = render_notification_mail(
+        user.email, user.language, title=notification.title, body=notification.body
+    )
     await context.gateways.mail_sender.send_mail(mail)

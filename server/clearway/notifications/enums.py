@@ -9,6 +9,19 @@ class NotificationKind(StrEnum):
     REMINDER = "reminder"
 
 
+class NotificationCategory(StrEnum):
+    """The outcome that a notification reports, or its subject if it reports none."""
+
+    APPROVAL = "approval"
+    ATTENTION = "attention"
+    REJECTION = "rejection"
+    LANDING_ORDER = "landingOrder"
+    PLAN = "plan"
+    ZONE = "zone"
+    MESSAGE = "message"
+    ACCOUNT = "account"
+
+
 class NotificationTargetType(StrEnum):
     PLAN = "plan"
     PLAN_REVIEW = "planReview"
@@ -17,6 +30,9 @@ class NotificationTargetType(StrEnum):
     PROFILE = "profile"
     FEEDS = "feeds"
     SITE = "site"
+    PLAN_LIST = "planList"
+    DOCUMENT = "document"
+    PILOT = "pilot"
 
 
 class DeliveryChannel(StrEnum):

@@ -3,11 +3,14 @@
 from datetime import date
 from importlib.resources import files
 
+from clearway.notifications.categories import CATEGORIES_BY_TEMPLATE
 from clearway.notifications.models import NotificationRow
 from clearway.notifications.schemas import Notification
 from clearway.translations import Language, load_catalogue
 
 MAX_EXCERPT_LENGTH = 240
+# A longer purpose would displace the reason that follows it on a lock screen.
+MAX_PURPOSE_LENGTH = 40
 CATALOGUE = load_catalogue(files("clearway.notifications") / "texts")
 
 
@@ -15,8 +18,11 @@ def render_notification(notification: NotificationRow, language: Language) -> No
     """Insert the parameters into the body only, because the title is also an email header."""
     texts = CATALOGUE[language][notification.template]
     parameters = _localize_parameters(notification.parameters, language)
+    if "purpose" in parameters:
+        parameters["purpose"] = create_excerpt(parameters["purpose"], MAX_PURPOSE_LENGTH)
     return Notification(
         **notification.model_dump(),
+        category=CATEGORIES_BY_TEMPLATE[notification.template],
         title=texts["title"],
         body=texts["body"].format_map(_parse_parameters(parameters)),
     )
@@ -35,6 +41,6 @@ def _parse_parameters(parameters: dict[str, str]) -> dict[str, str | date]:
     }
 
 
-def create_excerpt(text: str) -> str:
+def create_excerpt(text: str, max_length: int = MAX_EXCERPT_LENGTH) -> str:
     line = " ".join(text.split())
-    return line if len(line) <= MAX_EXCERPT_LENGTH else f"{line[: MAX_EXCERPT_LENGTH - 1]}…"
+    return line if len(line) <= max_length else f"{line[: max_length - 1]}…"

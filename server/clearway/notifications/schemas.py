@@ -5,7 +5,11 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from clearway.gateways.push import PushPlatform
-from clearway.notifications.enums import NotificationKind, NotificationTargetType
+from clearway.notifications.enums import (
+    NotificationCategory,
+    NotificationKind,
+    NotificationTargetType,
+)
 from clearway.pagination import Page
 from clearway.schemas import ApiModel
 
@@ -14,6 +18,7 @@ class Notification(ApiModel):
     id: UUID
     user_id: UUID
     kind: NotificationKind
+    category: NotificationCategory
     target_type: NotificationTargetType
     target_id: str
     title: str

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.documents.enums import DocumentType
 from clearway.documents.models import DocumentRow
+from clearway.notifications.enums import NotificationTargetType
 from clearway.operators.models import OperatorRow
 from clearway.pilots.enums import PilotStatus
 from clearway.pilots.models import PilotRow
@@ -28,9 +29,9 @@ MULTIPLE_INSTANCE_TYPES = (DocumentType.AUTHORISATION, DocumentType.OTHER)
 
 @dataclass(frozen=True)
 class Expiry:
+    subject_type: NotificationTargetType
     subject_id: UUID
     expiry_date: date
-    operator_id: UUID
     user_ids: set[UUID]
     template: str
     # The document's file name or the pilot's name.
@@ -56,9 +57,9 @@ async def list_document_expiries(
     )
     return [
         Expiry(
+            subject_type=NotificationTargetType.DOCUMENT,
             subject_id=document.id,
             expiry_date=document.expires_at,
-            operator_id=operator.id,
             user_ids=_get_recipient_ids(operator, pilot),
             template=TEMPLATE_BY_DOCUMENT_TYPE[document.type],
             name=document.file_name,
@@ -81,9 +82,9 @@ async def list_certificate_expiries(
     )
     return [
         Expiry(
+            subject_type=NotificationTargetType.PILOT,
             subject_id=pilot.id,
             expiry_date=pilot.cert_expires,
-            operator_id=operator.id,
             user_ids=_get_recipient_ids(operator, pilot),
             template="certificate_expiring",
             name=pilot.name or pilot.invite_email,

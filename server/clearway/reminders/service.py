@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.context import AppContext
 from clearway.expiry import EXPIRING_SOON_DAYS
-from clearway.notifications.enums import NotificationKind, NotificationTargetType
+from clearway.notifications.enums import NotificationKind
 from clearway.notifications.service import Notice, notify_users
 from clearway.reminders.expiries import Expiry, list_certificate_expiries, list_document_expiries
 from clearway.reminders.models import SentReminderRow
@@ -63,7 +63,7 @@ def _create_notice(expiry: Expiry) -> Notice:
         kind=NotificationKind.REMINDER,
         template=expiry.template,
         parameters={"name": expiry.name, "expiry_date": expiry.expiry_date.isoformat()},
-        target_type=NotificationTargetType.PROFILE,
-        target_id=expiry.operator_id,
+        target_type=expiry.subject_type,
+        target_id=expiry.subject_id,
         sends_email=True,
     )

@@ -128,12 +128,14 @@ async def _publish_decision(
         .where(PilotRow.operator_id == operator.id, PilotRow.status == PilotStatus.ACTIVE)
     )
     member_ids = set(await session.exec(member_statement))
+    is_active = operator.status == OperatorStatus.ACTIVE
+    target_type = NotificationTargetType.PLAN_LIST if is_active else NotificationTargetType.PROFILE
     notice = Notice(
         user_ids=member_ids & {operator.owner_user_id},
         kind=NotificationKind.MESSAGE,
         template=template,
         parameters={"operator_name": operator.legal_name, "reason": operator.status_reason or ""},
-        target_type=NotificationTargetType.PROFILE,
+        target_type=target_type,
         target_id=operator.id,
         sends_email=True,
     )

@@ -67,7 +67,7 @@ async def test_rejected_records_are_capped(ingest_records, approver):
     ("records", "expected_title"),
     [
         ([], "Zone removals need confirmation"),
-        ([create_record("A", valid_to=NOW)], "Most zones of a feed have expired"),
+        ([create_record("A", valid_to=NOW)], "Zone feed expired"),
         ([create_record("A"), create_invalid_record("B")], "Zones are missing from the map"),
     ],
 )

@@ -23,8 +23,8 @@ from tests.support.threads import create_thread
 PUSH, EMAIL = DeliveryChannel.PUSH, DeliveryChannel.EMAIL
 
 
-async def register_token(user, token):
-    response = await user.put("/account/push-token", json={"token": token, "platform": "ios"})
+async def register_token(user, token, platform="ios"):
+    response = await user.put("/account/push-token", json={"token": token, "platform": platform})
     response.raise_for_status()
 
 
@@ -54,6 +54,7 @@ async def test_running_loop_pushes_notification_target(context, database, user, 
     assert push_relay.notifications[0]["data"]["body"] == {
         "notificationId": notification_id,
         "kind": "message",
+        "category": "message",
         "targetType": "messages",
         "targetId": TARGET_ID,
     }
@@ -75,6 +76,36 @@ async def test_kind_sets_interruption_level(
     await deliver_batch(context, PUSH)
 
     assert push_relay.notifications[0]["interruption_level"] == expected_level
+
+
+@pytest.mark.parametrize(
+    ("template", "expected_channel_id"),
+    [("landing_authority", "landingOrder"), ("clearance_refused", "clearance")],
+)
+async def test_landing_order_has_own_android_channel(
+    context, database, user, push_relay, template, expected_channel_id
+):
+    await register_token(user, "phone", "android")
+    notice = replace(
+        create_notice([await get_user_id(user)]),
+        kind=NotificationKind.CLEARANCE,
+        template=template,
+        parameters={"purpose": "Survey", "reason": "Helicopter inbound"},
+    )
+    await commit_notices(database, [notice])
+
+    await deliver_batch(context, PUSH)
+
+    [push] = push_relay.notifications
+    assert push["android"]["notification"]["channel_id"] == expected_channel_id
+
+
+async def test_email_refers_to_app(context, database, user, mail_sender):
+    await notify_user(database, user, sends_email=True)
+
+    await deliver_batch(context, EMAIL)
+
+    assert mail_sender.mails[-1].body.endswith("\n\nOpen the Clearway app for details.")
 
 
 async def test_approval_pushes_conditions_to_owner(context, users, ingest_records, push_relay):

@@ -163,4 +163,4 @@ async def test_retried_removal_notifies_pilot_once(admin, pilot):
 
     await admin.delete(f"/pilots/{pilot.pilot_id}")
 
-    assert await pilot.list_values("/notifications", "title") == ["You were removed from your team"]
+    assert await pilot.list_values("/notifications", "title") == ["Removed from your team"]

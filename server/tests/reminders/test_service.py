@@ -15,7 +15,7 @@ from tests.support.plan_requests import list_notification_titles
 
 IN_30_DAYS = "2026-07-15"
 NEXT_YEAR = "2027-07-15"
-CERTIFICATE_TITLE = "A pilot certificate expires soon"
+CERTIFICATE_TITLE = "Pilot certificate expires soon"
 
 
 @pytest.fixture
@@ -128,12 +128,20 @@ async def test_other_operators_insurance_is_no_renewal(context, users, owner):
 @pytest.mark.parametrize(
     "document_type", ["operatorRegistration", "pilotCompetency", "authorisation", "other"]
 )
-async def test_document_reminder_targets_profile(context, owner, document_type):
-    await owner.create_document(type=document_type, expiresAt=IN_30_DAYS)
+async def test_document_reminder_targets_document(context, owner, document_type):
+    document_id = await owner.create_document(type=document_type, expiresAt=IN_30_DAYS)
 
     await send_expiry_reminders(context)
 
-    assert await owner.list_values("/notifications", "targetType") == ["profile"]
+    assert await owner.list_values("/notifications", "targetType") == ["document"]
+    assert await owner.list_values("/notifications", "targetId") == [document_id]
+
+
+async def test_certificate_reminder_targets_pilot(context, owner, pilot):
+    await send_expiry_reminders(context)
+
+    assert await owner.list_values("/notifications", "targetType") == ["pilot"]
+    assert await owner.list_values("/notifications", "targetId") == [pilot.pilot_id]
 
 
 async def test_insurance_email_goes_only_to_owner(context, users, owner, mail_sender):
@@ -143,7 +151,7 @@ async def test_insurance_email_goes_only_to_owner(context, users, owner, mail_se
     await send_expiry_reminders(context)
     await deliver_batch(context, DeliveryChannel.EMAIL)
 
-    mails = [mail for mail in mail_sender.mails if "valid until 15 Jul 2026" in mail.body]
+    mails = [mail for mail in mail_sender.mails if "Valid until 15 Jul 2026" in mail.body]
     assert [mail.recipient for mail in mails] == [owner.email]
 
 

@@ -50,7 +50,16 @@ async def test_decision_mail_uses_owner_language(app, approver, owner, mail_send
     await approver.decide_operator(owner, "activate")
     await deliver_batch(get_app_context(app), DeliveryChannel.EMAIL)
 
-    assert mail_sender.mails[0].subject == "Votre enregistrement d’exploitant est actif"
+    assert mail_sender.mails[0].subject == "Enregistrement validé"
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_target"), [("activate", "planList"), ("return", "profile")]
+)
+async def test_decision_notification_targets_next_step(approver, owner, action, expected_target):
+    await approver.decide_operator(owner, action)
+
+    assert await owner.list_values("/notifications", "targetType") == [expected_target]
 
 
 @pytest.mark.parametrize("action", ["activate", "return"])

@@ -109,10 +109,24 @@ test('the toast of a scripted push opens its target', async ({ page, request }) 
   const { owner, plan } = await createThread(request);
   await launchAs(page, owner);
 
-  await sendScriptedPush(page, 'clearance', 'receive');
-  await page.getByRole('button', { name: 'Take-off clearance decided' }).click();
+  await sendScriptedPush(page, 'planStatus', 'receive');
+  await page.getByRole('button', { name: 'Plan status changed' }).click();
 
   await expect(page.getByText(plan.reference, { exact: true })).toBeVisible();
+});
+
+test('Back works while a toast shows', async ({ page, request }) => {
+  const { owner } = await createThread(request);
+  await launchAs(page, owner);
+  await sendScriptedPush(page, 'planStatus', 'open');
+  await page.evaluate(() => window.clearwayPreview.sendScriptedPush('message', 'receive'));
+  const toast = page.getByRole('button', { name: 'New message' });
+  await toast.hover();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Search zones' })).toBeVisible();
+  await expect(toast).toBeVisible();
 });
 
 test('a scripted push opens its zone from a cold start', async ({ page, request }) => {
@@ -133,4 +147,14 @@ test('the banner disappears once the push permission is granted', async ({ page,
   await setDeviceState(page, { pushPermission: 'granted' });
 
   await expect(banner).toBeHidden();
+});
+
+test('the list follows a change of language', async ({ page, request }) => {
+  await launchAs(page, await createUser(request, 'operator'));
+  await openNotifications(page);
+  await expect(page.getByText('Registration approved')).toBeVisible();
+
+  await page.evaluate(() => window.clearwayPreview.setLanguagePreference('de'));
+
+  await expect(page.getByText('Registrierung bestätigt')).toBeVisible();
 });

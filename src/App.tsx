@@ -8,11 +8,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import type { ToastConfig } from 'react-native-toast-message';
 
 import { LandingOrderAlert } from './components/clearance/LandingOrderAlert';
 import { LogbookPrefetcher } from './components/flight-log/LogbookPrefetcher';
 import { NotificationToast } from './components/notifications/NotificationToast';
-import { ToastHost } from './components/ui/ToastHost';
+import { ToastConfigContext, ToastHost } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
 import { useMembershipCacheReset } from './hooks/accountQueries';
 import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
@@ -35,6 +36,8 @@ import { AdaptersContext, useAdapters } from './platform/AdaptersContext';
 import { CrashScreen } from './screens/crash/CrashScreen';
 import { createServices } from './services/services';
 
+const TOAST_CONFIG: ToastConfig = { notification: (params) => <NotificationToast {...params} /> };
+
 /** Everything that reads cached data, apart from the landing order. */
 function Screens(): ReactElement {
   const { system } = useAdapters();
@@ -49,11 +52,11 @@ function Screens(): ReactElement {
   useSitesQuery();
 
   return (
-    <>
+    <ToastConfigContext value={TOAST_CONFIG}>
       <RootNavigator onReady={() => system.hideSplashScreen()} />
-      <ToastHost extraConfig={{ notification: (params) => <NotificationToast {...params} /> }} />
+      <ToastHost />
       <LogbookPrefetcher />
-    </>
+    </ToastConfigContext>
   );
 }
 

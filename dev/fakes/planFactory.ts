@@ -156,6 +156,7 @@ export function buildNotification(overrides: Partial<Notification> = {}): Notifi
     id: createRecordId(),
     userId: buildUser().id,
     kind: 'planStatus',
+    category: 'approval',
     targetType: 'plan',
     targetId: createRecordId(),
     title: 'Plan approved',

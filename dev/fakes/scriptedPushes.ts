@@ -4,32 +4,37 @@ import { type ApiClient, createApiClient, sendRequest } from '../../src/services
 import { useAirspaceStore } from '../../src/store/airspaceStore';
 import type { NotificationKind } from '../../src/types/api';
 
-type PushScript = Pick<PushNotification, 'targetType' | 'title' | 'body'>;
+type PushScript = Pick<PushNotification, 'category' | 'targetType' | 'title' | 'body'>;
 
 const SCRIPTS: Record<NotificationKind, PushScript> = {
   planStatus: {
+    category: 'plan',
     targetType: 'plan',
     title: 'Plan status changed',
     body: 'This scripted push opens one of your plans.',
   },
   clearance: {
+    category: 'approval',
     targetType: 'plan',
     title: 'Take-off clearance decided',
     body: 'This scripted push opens one of your plans.',
   },
   zoneCritical: {
+    category: 'zone',
     targetType: 'zone',
     title: 'Airspace changed',
     body: 'This scripted push opens a critical zone.',
   },
   message: {
+    category: 'message',
     targetType: 'messages',
     title: 'New message',
     body: 'This scripted push opens the messages of one of your plans.',
   },
   reminder: {
+    category: 'attention',
     targetType: 'profile',
-    title: 'A document expires soon',
+    title: 'Document expires soon',
     body: 'This scripted push opens your profile.',
   },
 };

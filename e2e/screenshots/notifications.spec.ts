@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { DeviceState } from '../../dev/fakes/simulatedDevice';
-import { createUser, launchAs } from '../support/accounts';
+import { createUser, launchAs, sendRequestAs } from '../support/accounts';
+import { createActiveFlight, decideClearance } from '../support/clearance';
 import { launchApp, setDeviceState } from '../support/device';
 import {
   openNotifications,
@@ -10,6 +11,7 @@ import {
   sendScriptedPush,
 } from '../support/notifications';
 import { createPlan, publishZone, reserveOpenPosition } from '../support/plans';
+import { pressButton } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
 async function launchWithNotifications(page: Page, deviceState?: Partial<DeviceState>) {
@@ -65,6 +67,19 @@ async function openConversation(page: Page) {
   await page.getByRole('img', { name: 'Sent' }).nth(1).waitFor();
 }
 
+async function openOperatorDecisions(page: Page, actions: string[]) {
+  const owner = await createUser(page.request, 'submittedOperator');
+  const approver = await createUser(page.request, 'approver');
+  const { id, version } = owner.account.operator!;
+  for (const [index, action] of actions.entries()) {
+    await sendRequestAs(page.request, approver, 'POST', `/operators/${id}/${action}`, {
+      data: { expectedVersion: version + index, reason: 'The insurance was cancelled.' },
+    });
+  }
+  await launchAs(page, owner);
+  await openNotifications(page);
+}
+
 captureScreens({
   'notifications-list': async (page) => {
     await launchWithNotifications(page);
@@ -73,6 +88,17 @@ captureScreens({
     await page.getByRole('textbox', { name: 'Your message' }).waitFor();
     await page.getByRole('button', { name: 'Back' }).click();
   },
+  'notifications-landing-order': async (page) => {
+    const pilot = await createUser(page.request, 'operator');
+    await decideClearance(page.request, await createActiveFlight(page.request, pilot), 'revoke');
+    await launchAs(page, pilot);
+    await pressButton(page, 'I am landing');
+    await page.goto('/');
+    await openNotifications(page);
+  },
+  'notifications-registration': (page) =>
+    openOperatorDecisions(page, ['activate', 'suspend', 'reinstate']),
+  'notifications-returned': (page) => openOperatorDecisions(page, ['return']),
   'notifications-denied-offline': async (page) => {
     await launchWithNotifications(page, { pushPermission: 'denied' });
     await openNotifications(page);
@@ -97,6 +123,19 @@ captureScreens({
     await page.getByRole('button', { name: /^Messages/ }).scrollIntoViewIfNeeded();
     await postMessage(page.request, approver, plan.id, 'Can you stay below 80 m?');
     await page.getByText('1 new').waitFor();
+  },
+  'notifications-toast-dialog': async (page) => {
+    const { plan, approver } = await launchWithPlan(page);
+    await sendScriptedPush(page, 'planStatus', 'open');
+    await pressButton(page, 'Cancel plan');
+    await postMessage(page.request, approver, plan.id, 'Can you stay below 80 m?');
+    await page.getByRole('dialog').getByText('New message').waitFor();
+  },
+  'notifications-error-toast': async (page) => {
+    await launchWithNotifications(page);
+    await openNotifications(page);
+    await page.route('**/notifications/read', (route) => route.abort());
+    await pressButton(page, 'Mark all as read');
   },
   'messages-thread': openConversation,
   'messages-offline': async (page) => {

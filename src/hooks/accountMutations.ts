@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { sendRequest } from '../services/api/client';
 import { sendSignOut } from '../services/pendingSignOuts';
+import { NOTIFICATIONS_KEY } from '../services/queryKeys';
 import { endSession } from '../services/session';
 import { useSessionStore } from '../store/sessionStore';
 import type { Language } from '../types/api';
@@ -18,7 +19,11 @@ export function useUpdateLanguageMutation(): UseMutationResult<unknown, Error, L
     scope: { id: 'accountLanguage' },
     mutationFn: (language) =>
       sendRequest((signal) => api.PATCH('/account', { body: { language }, signal })),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY }),
+    onSuccess: () => {
+      void queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY });
+      // The server renders notifications in the account's language.
+      void queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
+    },
   });
 }
 

@@ -1,6 +1,7 @@
 import type { PushNotification } from '../platform/push';
 import { applyPlanNotification } from '../services/planDetailCache';
 import { useSessionStore } from '../store/sessionStore';
+import { useIsApproverMode } from './accountQueries';
 import { useMarkNotificationReadMutation } from './notificationQueries';
 import { useOpenZone } from './useOpenZone';
 import { useRootNavigation } from './useRootNavigation';
@@ -10,6 +11,7 @@ import { useServices } from './useServices';
 export function useOpenNotification(): (notification: PushNotification) => void {
   const navigation = useRootNavigation();
   const { queryClient } = useServices();
+  const isApproverMode = useIsApproverMode();
   const openZone = useOpenZone();
   const { mutate: markRead } = useMarkNotificationReadMutation();
 
@@ -23,7 +25,16 @@ export function useOpenNotification(): (notification: PushNotification) => void 
 
     switch (targetType) {
       case 'plan':
-        return navigation.navigate('Plan', { planId: targetId });
+        return navigation.navigate(kind === 'clearance' ? 'Clearance' : 'Plan', {
+          planId: targetId,
+        });
+      case 'planList':
+        // Approver mode has no Plans tab, and Profile has the mode switch.
+        return navigation.navigate(
+          'Tabs',
+          { screen: isApproverMode ? 'Profile' : 'Plans' },
+          { pop: true },
+        );
       case 'planReview':
         return navigation.navigate(kind === 'clearance' ? 'ClearanceReview' : 'PlanReview', {
           planId: targetId,
@@ -32,6 +43,10 @@ export function useOpenNotification(): (notification: PushNotification) => void 
         return navigation.navigate('Messages', { planId: targetId });
       case 'profile':
         return navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
+      case 'document':
+        return navigation.navigate('Document', { documentId: targetId });
+      case 'pilot':
+        return navigation.navigate('Pilot', { pilotId: targetId });
       case 'feeds':
         return navigation.navigate('FeedList');
       case 'site':

@@ -23,6 +23,31 @@ test('a toast opens the target of its notification', async () => {
   expect(screen.getByText(plan.reference)).toBeOnTheScreen();
 });
 
+test('Dismiss hides a toast', async () => {
+  const { push } = await launchSignedIn(createStubApi());
+  act(() => push.emitReceive(buildNotification()));
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Plan approved')).toBeNull();
+});
+
+test.each([
+  { state: 'visible', elapsedMs: 1000 },
+  { state: 'waiting', elapsedMs: 4000 },
+])('opening a thread removes its $state toast', async ({ elapsedMs }) => {
+  const plan = buildPlan();
+  const message = { title: 'New message', targetType: 'messages', targetId: plan.id } as const;
+  const { push } = await launchSignedIn(createStubApi({ plans: [plan] }));
+  act(() => push.emitReceive(buildNotification(message)));
+  act(() => push.emitReceive(buildNotification(message)));
+
+  act(() => push.emitOpen(buildNotification(message)));
+  await advanceClock(elapsedMs);
+
+  expect(screen.queryByText('New message')).toBeNull();
+});
+
 test('a plan that enters the queue shows no toast', async () => {
   const { push } = await launchSignedIn(createStubApi());
 

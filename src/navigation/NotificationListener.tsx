@@ -7,8 +7,13 @@ import { useOpenNotification } from '../hooks/useOpenNotification';
 import { useSessionToken } from '../hooks/useSessionToken';
 import { useAdapters } from '../platform/AdaptersContext';
 import type { PushNotification } from '../platform/push';
-import { NOTIFICATION_VISIBILITY_MS, showNotificationToast } from '../services/toasts';
+import {
+  hideNotificationToast,
+  NOTIFICATION_VISIBILITY_MS,
+  showNotificationToast,
+} from '../services/toasts';
 import type { RootStackParamList } from '../types/navigation';
+import { isToastRedundant } from './redundantToasts';
 
 /** A toast replaces the previous one. */
 const MIN_TOAST_INTERVAL_MS = 3000;
@@ -28,31 +33,24 @@ export function NotificationListener({ container }: NotificationListenerProps): 
   const receivedIdsRef = useRef(new Set<string>());
   const statusToastEndMsRef = useRef(0);
   const sessionToken = useSessionToken();
+
+  function isRedundant(notification: PushNotification): boolean {
+    const route = container.getCurrentRoute();
+    return route !== undefined && isToastRedundant(notification, route);
+  }
+
   const showToast = useThrottledCallback((notification: PushNotification) => {
-    if (sessionToken === null) return;
+    // The session and the route can change while a toast waits.
+    if (sessionToken === null || isRedundant(notification)) return;
     showNotificationToast(notification, () => openNotification(notification));
   }, MIN_TOAST_INTERVAL_MS);
   const showDeferredToast = useDebouncedCallback(showToast, MAX_TOAST_LIFETIME_MS);
 
-  function isScreenOpen(name: 'Clearance' | 'FlightPass' | 'Messages', planId: string): boolean {
-    const route = container.getCurrentRoute();
-    if (route?.name !== name) return false;
-    return (route.params as RootStackParamList[typeof name]).planId === planId;
-  }
-
   useLiveUpdates((notification) => {
-    const { id, kind, targetId, targetType } = notification;
+    const { id, kind } = notification;
     if (receivedIdsRef.current.has(id)) return;
     receivedIdsRef.current.add(id);
-    if (targetType === 'messages' && isScreenOpen('Messages', targetId)) return;
-    // These screens show a status change at the top, where a toast would cover it.
-    const isStatusShown =
-      isScreenOpen('Clearance', targetId) || isScreenOpen('FlightPass', targetId);
-    const isStatusChange = kind === 'clearance' || kind === 'planStatus';
-    if (isStatusChange && isStatusShown) return;
-    // On a busy shift, a toast for every arrival in the queue would keep the header covered.
-    const isQueueRoute = QUEUE_ROUTE_NAMES.includes(container.getCurrentRoute()?.name ?? '');
-    if (targetType === 'planReview' && (kind === 'planStatus' || isQueueRoute)) return;
+    if (isRedundant(notification)) return;
 
     if (kind === 'planStatus') statusToastEndMsRef.current = Date.now() + MAX_TOAST_LIFETIME_MS;
     // A zone that rejects a plan also sends a zone alert, which must not replace the rejection.
@@ -62,6 +60,9 @@ export function NotificationListener({ container }: NotificationListenerProps): 
       showToast(notification);
     }
   });
+
+  const handleRouteChange = useEffectEvent(() => hideNotificationToast(isRedundant));
+  useEffect(() => container.addListener('state', () => handleRouteChange()), [container]);
 
   const handleOpen = useEffectEvent(openNotification);
   useEffect(() => push.onOpen((notification) => handleOpen(notification)), [push]);

@@ -93,14 +93,22 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           <Stack.Screen name="Rules" component={RulesScreen} />
           <Stack.Screen name="Registration" component={RegistrationScreen} />
           <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
-          <Stack.Screen name="Document" component={DocumentScreen} />
+          <Stack.Screen
+            name="Document"
+            component={DocumentScreen}
+            getId={({ params }) => params.documentId}
+          />
           <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
           <Stack.Screen name="DroneList" component={DroneListScreen} />
           <Stack.Screen name="DroneForm" component={DroneFormScreen} />
           <Stack.Screen name="SavedSiteList" component={SavedSiteListScreen} />
           <Stack.Screen name="PilotList" component={PilotListScreen} />
           <Stack.Screen name="PilotInvite" component={PilotInviteScreen} />
-          <Stack.Screen name="Pilot" component={PilotScreen} />
+          <Stack.Screen
+            name="Pilot"
+            component={PilotScreen}
+            getId={({ params }) => params.pilotId}
+          />
           <Stack.Screen name="PilotForm" component={PilotFormScreen} />
           <Stack.Screen name="PlanForm" component={PlanFormScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} getId={getPlanRouteId} />

@@ -1,7 +1,10 @@
 import type { Notification } from '../types/api';
 
 /** The data that the server attaches to a push. */
-export interface PushData extends Pick<Notification, 'kind' | 'targetType' | 'targetId'> {
+export interface PushData extends Pick<
+  Notification,
+  'kind' | 'category' | 'targetType' | 'targetId'
+> {
   notificationId: string;
 }
 

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import { i18n } from '../i18n';
 import type { PushNotification } from '../platform/push';
@@ -7,8 +7,15 @@ const SUCCESS_VISIBILITY_MS = 2500;
 const INCOMPLETE_LOAD_VISIBILITY_MS = 15_000;
 export const NOTIFICATION_VISIBILITY_MS = 6000;
 
+let latestToast: ToastShowParams | undefined;
+
+function showToast(toast: ToastShowParams): void {
+  latestToast = toast;
+  Toast.show(toast);
+}
+
 export function showErrorToast(title: string, message?: string): void {
-  Toast.show({ type: 'error', text1: title, text2: message });
+  showToast({ type: 'error', text1: title, text2: message });
 }
 
 export function showStorageErrorToast(): void {
@@ -17,7 +24,7 @@ export function showStorageErrorToast(): void {
 
 /** `onHide` is not called if another toast replaces this one. */
 export function showIncompleteLoadToast(onHide: () => void): void {
-  Toast.show({
+  showToast({
     type: 'error',
     text1: i18n.t('outbox.incompleteLoad.title'),
     text2: i18n.t('outbox.incompleteLoad.message'),
@@ -27,7 +34,7 @@ export function showIncompleteLoadToast(onHide: () => void): void {
 }
 
 export function showSuccessToast(title: string): void {
-  Toast.show({
+  showToast({
     type: 'success',
     position: 'bottom',
     text1: title,
@@ -36,7 +43,7 @@ export function showSuccessToast(title: string): void {
 }
 
 export function showNotificationToast(notification: PushNotification, onPress: () => void): void {
-  Toast.show({
+  showToast({
     type: 'notification',
     props: notification,
     visibilityTime: NOTIFICATION_VISIBILITY_MS,
@@ -45,4 +52,11 @@ export function showNotificationToast(notification: PushNotification, onPress: (
       onPress();
     },
   });
+}
+
+/** Hides the current toast if it shows a notification that matches `predicate`. */
+export function hideNotificationToast(
+  predicate: (notification: PushNotification) => boolean,
+): void {
+  if (latestToast?.type === 'notification' && predicate(latestToast.props)) Toast.hide();
 }

@@ -2,20 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { PushNotification } from '../../platform/push';
-import type { NotificationKind } from '../../types/api';
-import type { IconName } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import type { Tone } from '../ui/tones';
-
-const ICONS: Record<NotificationKind | 'profile', { icon: IconName; tone: Tone }> = {
-  planStatus: { icon: 'paper-plane', tone: 'plan' },
-  clearance: { icon: 'radio', tone: 'approvalRequired' },
-  zoneCritical: { icon: 'warning', tone: 'prohibited' },
-  message: { icon: 'chatbubbles', tone: 'accent' },
-  reminder: { icon: 'alarm', tone: 'approvalRequired' },
-  profile: { icon: 'person', tone: 'notice' },
-};
+import { NotificationIcon } from './NotificationIcon';
 
 interface NotificationSummaryProps {
   notification: PushNotification;
@@ -30,11 +18,9 @@ export function NotificationSummary({
   maxBodyLineCount,
   titleAccessory,
 }: NotificationSummaryProps): ReactElement {
-  const { kind, targetType } = notification;
-
   return (
     <View className="flex-row gap-3 px-3.5 py-3">
-      <IconTile {...ICONS[targetType === 'profile' && kind !== 'reminder' ? 'profile' : kind]} />
+      <NotificationIcon category={notification.category} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2">
           <Text variant="bodyStrong" color={isRead ? 'textSecondary' : 'text'} className="flex-1">

@@ -26,7 +26,9 @@ export function UnreadSummary(): ReactElement | null {
   if (unreadCount === 0) return null;
   return (
     <View className="-my-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
-      <Badge tone="accent" label={t('notifications.unreadCount', { count: unreadCount })} />
+      <View className="min-h-11 justify-center">
+        <Badge tone="accent" label={t('notifications.unreadCount', { count: unreadCount })} />
+      </View>
       {markAllMutation.isPending ? (
         <ActivityIndicator
           aria-label={t('common.loading')}

@@ -5,6 +5,7 @@ import { Modal, Platform, Text } from 'react-native';
 import { ScreenModal } from './ScreenModal';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.mock('./ToastHost', () => ({ ToastHost: () => null }));
 
 function NestedModals({ onClose = () => {} }) {
   return (

@@ -13,6 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsModalVisible } from './modalVisibility';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from './Text';
+import { ToastHost } from './ToastHost';
 
 const ParentModalContext = createContext<((hasNestedModal: boolean) => void) | null>(null);
 
@@ -51,6 +52,7 @@ export function ScreenModal({ onClose, children }: ScreenModalProps): ReactEleme
           <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
         </ParentModalContext>
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

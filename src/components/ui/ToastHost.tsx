@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createContext, type ReactElement, use, useEffect, useRef } from 'react';
+import { Pressable, View } from 'react-native';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
+import { applyOpacity } from '../../constants/theme';
 import { Banner } from './Banner';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,6 +10,13 @@ import { useScreenInsets } from './useScreenInsets';
 
 /** A screen's footer is taller than the tab bar. */
 const FOOTER_MARGIN_PX = 16;
+/** Clears the buttons in the header of a screen or a full-height dialog. */
+const HEADER_HEIGHT_PX = 60;
+
+export const TOAST_SHADOW = { boxShadow: `0 8px 24px ${applyOpacity('backgroundDeep', 0.8)}` };
+
+/** Adds the toast types that belong to a feature. */
+export const ToastConfigContext = createContext<ToastConfig>({});
 
 /** The library keeps a hidden toast mounted, where a screen reader would still find it. */
 const TOAST_CONFIG: ToastConfig = {
@@ -26,23 +34,45 @@ const TOAST_CONFIG: ToastConfig = {
         </Text>
       </View>
     ),
-  error: ({ isVisible, text1 = '', text2 }) =>
+  error: ({ isVisible, text1 = '', text2, hide }) =>
     isVisible && (
-      <View className="w-full px-4">
-        <Banner severity="error" icon="alert-circle" title={text1} message={text2} />
+      <View className="w-full px-3">
+        <Pressable
+          accessible={false}
+          onPress={() => hide()}
+          className="rounded-button"
+          style={TOAST_SHADOW}
+        >
+          <Banner severity="error" icon="alert-circle" title={text1} message={text2} />
+        </Pressable>
       </View>
     ),
 };
 
-/** `extraConfig` adds the toast types that belong to a feature. */
-export function ToastHost({ extraConfig }: { extraConfig: ToastConfig }): ReactElement {
+/** The app and each modal mount one. The library shows a toast in the host that mounted last. */
+export function ToastHost(): ReactElement {
   const { topPx, aboveTabBarPx } = useScreenInsets();
+  const extraConfig = use(ToastConfigContext);
+  const visibleToastRef = useRef<ToastShowParams>(null);
+
+  function setVisibleToast(toast: ToastShowParams | null): void {
+    visibleToastRef.current = toast;
+  }
+
+  // A dialog closes as it reports its success, so its toast moves to the next host.
+  useEffect(() => {
+    return () => {
+      if (visibleToastRef.current) Toast.show(visibleToastRef.current);
+    };
+  }, []);
 
   return (
     <Toast
       config={{ ...TOAST_CONFIG, ...extraConfig }}
-      topOffset={topPx}
+      topOffset={topPx + HEADER_HEIGHT_PX}
       bottomOffset={aboveTabBarPx + FOOTER_MARGIN_PX}
+      onShow={setVisibleToast}
+      onHide={() => setVisibleToast(null)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createPushGateway } from './push';
 
 jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { ALARM: 4 },
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -18,7 +19,7 @@ jest.mock('expo-notifications', () => ({
 
 const mocked = jest.mocked(Notifications);
 
-const TARGET = { kind: 'message', targetType: 'messages', targetId: 'plan-1' };
+const TARGET = { kind: 'message', category: 'message', targetType: 'messages', targetId: 'plan-1' };
 const TEXTS = { title: 'New message', body: 'Is 80 m enough?' };
 const EXPECTED_PUSH = { id: 'notification-1', ...TARGET, ...TEXTS };
 
@@ -68,10 +69,11 @@ test('register prompts once per launch', async () => {
   expect(mocked.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
-test('register creates one Android channel per notification kind', async () => {
+test('register creates an Android channel for landing orders and for each kind', async () => {
   await createPushGateway().register();
 
   expect(mocked.setNotificationChannelAsync.mock.calls).toMatchObject([
+    ['landingOrder', { name: 'Landing orders' }],
     ['planStatus', { name: 'Flight plan status' }],
     ['clearance', { name: 'Take-off clearance' }],
     ['zoneCritical', { name: 'Critical airspace changes' }],
@@ -81,6 +83,7 @@ test('register creates one Android channel per notification kind', async () => {
 });
 
 test.each([
+  ['landingOrder', { importance: 6, audioAttributes: { usage: 4 } }],
   ['clearance', { importance: 6, enableVibrate: true, vibrationPattern: expect.any(Array) }],
   ['reminder', { importance: 5 }],
 ])('the %s channel has the urgency of its kind', async (channelId, expectedOptions) => {

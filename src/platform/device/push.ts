@@ -6,9 +6,10 @@ import type { NotificationKind } from '../../types/api';
 import type { PushGateway } from '../adapters';
 import type { PushData, PushNotification } from '../push';
 
+type ChannelId = NotificationKind | 'landingOrder';
 type ChannelOptions = Pick<
   Notifications.NotificationChannelInput,
-  'importance' | 'vibrationPattern'
+  'audioAttributes' | 'importance' | 'vibrationPattern'
 >;
 
 /** Three long pulses, which a pilot can tell from a message without looking. */
@@ -16,17 +17,23 @@ const URGENT_VIBRATION_PATTERN_MS = [0, 600, 200, 600, 200, 600];
 const { DEFAULT, HIGH } = Notifications.AndroidImportance;
 
 /**
- * The server addresses an Android channel by the notification's kind. Once a channel exists,
- * Android applies changes to its name and description, but not to these options.
+ * The server addresses an Android channel by the notification's kind, except for a landing order.
+ * Once a channel exists, Android applies changes to its name and description, but not to these.
  */
-const CHANNEL_OPTIONS: Record<NotificationKind, ChannelOptions> = {
+const CHANNEL_OPTIONS: Record<ChannelId, ChannelOptions> = {
+  landingOrder: {
+    importance: HIGH,
+    vibrationPattern: URGENT_VIBRATION_PATTERN_MS,
+    // Do Not Disturb can exempt alarms. Android ignores `bypassDnd` without a special permission.
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+  },
   planStatus: { importance: HIGH },
   clearance: { importance: HIGH, vibrationPattern: URGENT_VIBRATION_PATTERN_MS },
   zoneCritical: { importance: HIGH, vibrationPattern: URGENT_VIBRATION_PATTERN_MS },
   message: { importance: HIGH },
   reminder: { importance: DEFAULT },
 };
-const CHANNEL_IDS = Object.keys(CHANNEL_OPTIONS) as NotificationKind[];
+const CHANNEL_IDS = Object.keys(CHANNEL_OPTIONS) as ChannelId[];
 
 /** In the foreground the app shows its own toast. */
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
@@ -36,12 +43,12 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-function createChannel(kind: NotificationKind): Promise<unknown> {
-  return Notifications.setNotificationChannelAsync(kind, {
-    name: i18n.t(`notifications.kinds.${kind}`),
-    description: i18n.t(`notifications.channelDescriptions.${kind}`),
+function createChannel(channelId: ChannelId): Promise<unknown> {
+  return Notifications.setNotificationChannelAsync(channelId, {
+    name: i18n.t(`notifications.channelNames.${channelId}`),
+    description: i18n.t(`notifications.channelDescriptions.${channelId}`),
     enableVibrate: true,
-    ...CHANNEL_OPTIONS[kind],
+    ...CHANNEL_OPTIONS[channelId],
   });
 }
 
@@ -53,8 +60,8 @@ function forwardNotification(
   const { data, title, body } = request.content;
   if (data?.notificationId === undefined) return;
 
-  const { notificationId: id, kind, targetType, targetId } = data as unknown as PushData;
-  handler({ id, kind, targetType, targetId, title: title ?? '', body: body ?? '' });
+  const { notificationId: id, kind, category, targetType, targetId } = data as unknown as PushData;
+  handler({ id, kind, category, targetType, targetId, title: title ?? '', body: body ?? '' });
 }
 
 async function hasPermission(): Promise<boolean> {

@@ -47,7 +47,8 @@ export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'
       );
     }
     return (
-      <View className="-mx-5 flex-1">
+      // The bubbles scroll up to the subject bar, behind any banner.
+      <View className="-z-10 -mx-5 -mt-2 flex-1">
         <MessageList ref={listRef} query={messagesQuery} />
       </View>
     );

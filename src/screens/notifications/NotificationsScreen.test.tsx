@@ -124,16 +124,18 @@ test('the permission banner opens the system settings', async () => {
   expect(device.getEvents()).toContainEqual({ type: 'openAppSettings' });
 });
 
-test('an expiry reminder leads to the documents in Profile', async () => {
-  const reminder = buildNotification({
-    kind: 'reminder',
-    targetType: 'profile',
-    title: 'Your insurance expires soon',
-  });
-  await launchSignedIn(createStubApi({ notifications: [reminder] }));
+test.each([
+  ['clearance', 'plan', 'Take-off clearance'],
+  ['message', 'planList', 'My plans'],
+  ['message', 'profile', 'Profile'],
+  ['reminder', 'document', 'Document'],
+  ['reminder', 'pilot', 'Pilot'],
+] as const)('kind=%s with targetType=%s opens %s', async (kind, targetType, expectedTitle) => {
+  const notification = buildNotification({ kind, targetType, title: 'Sample title' });
+  await launchSignedIn(createStubApi({ notifications: [notification] }));
   await pressButton(/^Notifications/);
 
-  await pressButton(/Your insurance expires soon/);
+  await pressButton(/Sample title/);
 
-  expect(screen.getByRole('heading', { name: 'Documents' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });

@@ -1,0 +1,57 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { showErrorToast, showSuccessToast } from '../../services/toasts';
+import { ScreenModal } from './ScreenModal';
+import { ToastHost } from './ToastHost';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('./Icon', () => ({ Icon: () => null }));
+
+function Root({ hasModal = false }) {
+  return (
+    <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+      {hasModal && <ScreenModal onClose={() => {}} />}
+      <ToastHost />
+    </SafeAreaInsetsContext>
+  );
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  render(<Root />);
+  screen.rerender(<Root hasModal />);
+});
+
+test('a toast shows inside the open modal', () => {
+  act(() => showErrorToast('Not saved'));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not saved')).toBeOnTheScreen();
+});
+
+test('a toast outlives the modal that closes with it', () => {
+  act(() => {
+    showSuccessToast('Saved');
+    screen.rerender(<Root />);
+  });
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('an expired toast stays hidden when its modal closes', () => {
+  act(() => showSuccessToast('Saved'));
+  act(() => jest.advanceTimersByTime(3000));
+
+  screen.rerender(<Root />);
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a tap dismisses an error toast', () => {
+  act(() => showErrorToast('Not saved'));
+
+  fireEvent.press(screen.getByText('Not saved'));
+
+  expect(screen.queryByText('Not saved')).toBeNull();
+});

@@ -3,6 +3,9 @@
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
+# The validation context of a value that was validated before it was stored.
+STORED_VALUE_CONTEXT = object()
+
 
 class ApiModel(BaseModel):
     """A schema with snake_case attributes and camelCase JSON."""

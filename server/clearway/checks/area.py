@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 
 import shapely
-from pydantic import Field, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
 from clearway.checks.geometry import CircleShape, PolygonShape, get_metres_per_degree
@@ -16,7 +16,7 @@ from clearway.checks.limits import (
     MIN_RADIUS_M,
 )
 from clearway.geojson import Position, Ring, create_polygon
-from clearway.schemas import ApiModel
+from clearway.schemas import STORED_VALUE_CONTEXT, ApiModel
 
 
 class CircleArea(ApiModel):
@@ -36,7 +36,10 @@ class PolygonArea(ApiModel):
 
     @field_validator("coordinates")
     @classmethod
-    def validate_coordinates(cls, rings: list[Ring]) -> list[Ring]:
+    def validate_coordinates(cls, rings: list[Ring], info: ValidationInfo) -> list[Ring]:
+        # Repeating these tests would take a tenth of a plan re-check.
+        if info.context is STORED_VALUE_CONTEXT:
+            return rings
         for ring in rings:
             _validate_ring(ring)
         _validate_vertex_count(rings)

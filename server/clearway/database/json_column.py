@@ -4,6 +4,8 @@ from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Dialect, Text, TypeDecorator, cast, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 
+from clearway.schemas import STORED_VALUE_CONTEXT
+
 
 class PydanticJson(TypeDecorator[object]):
     """A JSONB column of Pydantic values. Assign a new value: mutations are not tracked."""
@@ -23,4 +25,6 @@ class PydanticJson(TypeDecorator[object]):
         return type_coerce(cast(column, Text), self)
 
     def process_result_value(self, value: str | None, dialect: Dialect) -> object:
-        return None if value is None else self.adapter.validate_json(value)
+        if value is None:
+            return None
+        return self.adapter.validate_json(value, context=STORED_VALUE_CONTEXT)

@@ -8,3 +8,7 @@ export const useRecordedFlightStore = create<UserListState<RecordedFlight>>(() =
   items: [],
   isIncomplete: false,
 }));
+
+export function useRecordedFlight(planId: string): RecordedFlight | undefined {
+  return useRecordedFlightStore(({ items }) => items.find(({ plan }) => plan.id === planId));
+}

@@ -8,13 +8,14 @@ import {
   isAirborne,
   setLanding,
 } from '../../domain/flight-log/recordedFlight';
-import type { CachedPlan } from '../../domain/plans/cachedPlan';
+import { useIsPlanOutdated } from '../../hooks/planQueries';
 import { useSaveRecordedFlightMutation } from '../../hooks/useRecordedFlights';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerNowMs } from '../../hooks/useServerClock';
 import { useAdapters } from '../../platform/AdaptersContext';
 import { useOutboxItems } from '../../store/outboxStore';
-import { useRecordedFlightStore } from '../../store/recordedFlightStore';
+import { useRecordedFlight } from '../../store/recordedFlightStore';
+import type { Plan } from '../../types/api';
 import { useClearanceState } from '../clearance/useClearanceState';
 import { Button } from '../ui/Button';
 import { DashedBanner } from '../ui/DashedBanner';
@@ -22,16 +23,15 @@ import { LandedDialog } from './LandedDialog';
 import { LegStatus } from './LegStatus';
 
 /** Records the landings and take-offs of an active plan, and opens the log form with them. */
-export function LandedButton({ plan }: { plan: CachedPlan }): ReactElement {
+export function LandedButton({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const navigation = useRootNavigation();
   const nowMs = useServerNowMs();
   const { phase } = useClearanceState(plan, nowMs);
-  const mayTakeOff = !plan.isOutdated && (phase === 'granted' || phase === 'notRequired');
-  const flight = useRecordedFlightStore(({ items }) =>
-    items.find((item) => item.plan.id === plan.id),
-  );
+  const isOutdated = useIsPlanOutdated(plan);
+  const mayTakeOff = !isOutdated && (phase === 'granted' || phase === 'notRequired');
+  const flight = useRecordedFlight(plan.id);
   const unsentLogs = useOutboxItems('flightLog').filter(({ body }) => body.planId === plan.id);
   const saveMutation = useSaveRecordedFlightMutation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -62,7 +62,7 @@ export function LandedButton({ plan }: { plan: CachedPlan }): ReactElement {
   }
   return (
     <View className="gap-2.5">
-      {flight && <LegStatus flight={flight} />}
+      {flight && <LegStatus flight={flight} nowMs={nowMs} />}
       {flight && !isAirborne(flight) && !isDialogOpen ? (
         <View className="flex-row flex-wrap gap-2.5">
           <Button

@@ -1,22 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RecordedFlight } from '../../domain/flight-log/recordedFlight';
+import {
+  isAirborne,
+  type RecordedFlight,
+  resolveLegs,
+} from '../../domain/flight-log/recordedFlight';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Text } from '../ui/Text';
 
-export function LegStatus({ flight: { legs } }: { flight: RecordedFlight }): ReactElement | null {
+interface LegStatusProps {
+  flight: RecordedFlight;
+  nowMs: number;
+}
+
+export function LegStatus({ flight, nowMs }: LegStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const leg = legs.at(-1);
+  const leg = resolveLegs(flight, nowMs).at(-1);
+  const number = flight.legs.length;
 
   if (!leg) return null;
   return (
     <Text role="status" variant="caption" color="textSecondary" className="text-center">
-      {t(leg.endMs === null ? 'flightLog.landed.airborne' : 'flightLog.landed.onGround', {
-        number: legs.length,
-        time: formatTime(leg.endMs ?? leg.startMs),
-      })}
+      {isAirborne(flight)
+        ? t('flightLog.landed.airborne', { number, time: formatTime(leg.startMs) })
+        : t('flightLog.landed.onGround', { number, time: formatTime(leg.endMs) })}
     </Text>
   );
 }

@@ -1,10 +1,10 @@
-import { startOfMinute } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findLegTimeError, MIN_LEG_TIME_MS, moveTakeOff } from '../../domain/flight-log/legTimes';
+import { truncateToMinute } from '../../domain/truncateTime';
 import { useServerNowMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
 import { DateTimeField } from '../ui/DateTimeField';
@@ -21,7 +21,7 @@ export function LegTimeFields({ form, index }: LegFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const nowMs = useServerNowMs();
-  const maximumMs = startOfMinute(nowMs).getTime();
+  const maximumMs = truncateToMinute(nowMs);
 
   function validateTimes({ legs }: LogFormValues): string | undefined {
     const leg = legs[index];

@@ -15,7 +15,8 @@ test.each([
   ['09T09:20', '09T09:40', null],
   ['09T09:19', '09T09:40', 'overlap'],
   ['09T10:00', '09T10:00', 'endNotAfterStart'],
-  ['09T11:50', '09T12:01', 'endInFuture'],
+  ['09T11:50', '09T12:05', null],
+  ['09T11:50', '09T12:06', 'endInFuture'],
   ['07T10:00', '08T10:01', 'durationTooLong'],
 ])('a leg from %s to %s has the error %s', (start, end, expected) => {
   const otherLegs = [buildLeg('09T09:00', '09T09:20')];

@@ -31,3 +31,25 @@ test('a landing after the end of the plan is kept', () => {
 
   expect(resolveLegs(flight, parseTime('18:00'))).toMatchObject([{ endMs: parseTime('12:05') }]);
 });
+
+test.each([
+  ['10:30:50', '10:40:10', '10:30', '10:40'],
+  ['10:30:10', '10:40:50', '10:30', '10:40'],
+  ['10:30:10', '10:30:50', '10:30', '10:31'],
+])('a leg from %s to %s resolves to %s–%s', (start, end, expectedStart, expectedEnd) => {
+  const legs = [{ id: 'first', startMs: parseTime(start), endMs: parseTime(end) }];
+
+  expect(resolveLegs({ plan: PLAN, legs }, parseTime('11:00'))).toMatchObject([
+    { startMs: parseTime(expectedStart), endMs: parseTime(expectedEnd) },
+  ]);
+});
+
+test('a leg that was extended to 1 min does not overlap the next one', () => {
+  const landedFlight = setLanding(createRecordedFlight(PLAN, 'first'), parseTime('10:00:20'));
+  const flight = addTakeOff(landedFlight, 'second', parseTime('10:00:40'));
+
+  expect(resolveLegs(flight, parseTime('10:10'))).toMatchObject([
+    { endMs: parseTime('10:01') },
+    { startMs: parseTime('10:01') },
+  ]);
+});

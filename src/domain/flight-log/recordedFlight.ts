@@ -1,4 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Plan } from '../../types/api';
+import { truncateToMinute } from '../truncateTime';
 
 /** One take-off and its landing. */
 export interface Leg {
@@ -41,14 +44,30 @@ export function isAirborne({ legs }: RecordedFlight): boolean {
   return legs.some(({ endMs }) => endMs === null);
 }
 
+/**
+ * Truncates the times to whole minutes, so that the displayed times and durations agree. A leg
+ * lasts at least 1 min, and the next one starts no earlier than its end.
+ */
+function alignToMinutes(legs: Leg[]): Leg[] {
+  const alignedLegs: Leg[] = [];
+  for (const leg of legs) {
+    const startMs = Math.max(truncateToMinute(leg.startMs), alignedLegs.at(-1)?.endMs ?? 0);
+    const endMs = Math.max(truncateToMinute(leg.endMs), startMs + millisecondsInMinute);
+    alignedLegs.push({ id: leg.id, startMs, endMs });
+  }
+  return alignedLegs;
+}
+
 /** A leg without a landing ends at `nowMs`, or at the plan's end if that came during the leg. */
 export function resolveLegs({ plan, legs }: RecordedFlight, nowMs: number): Leg[] {
   const planEndMs = Date.parse(plan.end);
 
-  return legs.map((leg) => ({
-    ...leg,
-    endMs: leg.endMs ?? (leg.startMs < planEndMs ? Math.min(planEndMs, nowMs) : nowMs),
-  }));
+  return alignToMinutes(
+    legs.map((leg) => ({
+      ...leg,
+      endMs: leg.endMs ?? (leg.startMs < planEndMs ? Math.min(planEndMs, nowMs) : nowMs),
+    })),
+  );
 }
 
 export function sumFlightTimeMs(legs: Leg[]): number {

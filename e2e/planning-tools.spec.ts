@@ -171,3 +171,19 @@ test('a flight pass that was never opened works offline after a restart', async 
   await expect(page.getByText(plan.operatorRegistrationNo)).toBeVisible();
   expect(await downloadPassHtml(page)).toContain('Last confirmed');
 });
+
+test('short and long values of a flight pass are aligned on a small phone', async ({
+  page,
+  request,
+}) => {
+  const user = await createUser(request, 'operator');
+  await createActiveFlight(request, user);
+  await launchAs(page, user);
+  await openFlightPass(page);
+
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  const shortValueBox = await page.getByText('Active', { exact: true }).last().boundingBox();
+  const longValueBox = await page.getByText(/° N, /).last().boundingBox();
+  expect(shortValueBox!.x).toBe(longValueBox!.x);
+});

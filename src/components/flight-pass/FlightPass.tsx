@@ -5,8 +5,7 @@ import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { AreaMap } from '../plans/AreaMap';
 import { PlanNoticeCard } from '../plans/PlanNoticeCard';
 import { Card } from '../ui/Card';
-import { LabelledValue } from '../ui/LabelledValue';
-import { Section } from '../ui/Section';
+import { PassSectionCard } from './PassSectionCard';
 import { PassStatusCard } from './PassStatusCard';
 import { usePassContent } from './usePassContent';
 
@@ -24,14 +23,8 @@ export function FlightPass({ plan }: { plan: CachedPlan }): ReactElement {
         title={t('plans.notices.conditions')}
         text={pass.conditions}
       />
-      {pass.sections.map(({ title, rows }) => (
-        <Section key={title} title={title}>
-          <Card className="gap-2.5 p-3.5">
-            {rows.map((row) => (
-              <LabelledValue key={row.label} {...row} />
-            ))}
-          </Card>
-        </Section>
+      {pass.sections.map((section) => (
+        <PassSectionCard key={section.title} {...section} />
       ))}
       <Card>
         <AreaMap

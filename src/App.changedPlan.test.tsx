@@ -107,7 +107,7 @@ test('an outdated pass shows the new status after the next response', async () =
 
 test('a clearance that the list reports as revoked is not shown as granted', async () => {
   const { changePlan } = await openPlan(buildActiveFlight());
-  await pressButton('Show take-off clearance');
+  await pressButton(/Take-off clearance/);
 
   await changePlan({ clearance: buildClearance({ status: 'revoked' }) });
 
@@ -174,14 +174,14 @@ describe('a notification whose plan cannot be refetched', () => {
     expect(screen.getByText(OUTDATED_TITLE)).toBeOnTheScreen();
   });
 
-  test('replaces the status in the cached list', async () => {
+  test.each(['Changed', 'Do not take off'])('shows "%s" in the cached list', async (text) => {
     const { relaunchOffline } = await openPlan(plan);
     await relaunchOffline(convertToPush(notification));
 
     await pressButton('Back');
     await openTab('Plans');
 
-    expect(screen.getByText('Changed')).toBeOnTheScreen();
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 });
 

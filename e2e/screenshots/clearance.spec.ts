@@ -127,6 +127,11 @@ captureScreens({
     await shiftPlan(page.request, await openGrantedClearance(page), -12 * 60);
     await expect(page.getByRole('timer')).toHaveText(/^1:00:/);
   },
+  'clearance-on-ground': async (page) => {
+    await openGrantedClearance(page);
+    await pressButton(page, 'I have landed');
+    await pressButton(page, 'Fly again');
+  },
   'clearance-no-contact': async (page) => {
     await openGrantedClearance(page);
     await setDeviceState(page, { isOnline: false, clockOffsetMs: 120_000 });
@@ -161,6 +166,10 @@ captureScreens({
     await page.getByRole('list', { name: 'Timeline' }).scrollIntoViewIfNeeded();
   },
   'clearance-outdated': openOutdatedClearance,
+  'plans-outdated': async (page) => {
+    await openOutdatedClearance(page);
+    await pressButton(page, 'Back');
+  },
   'plan-outdated': openOutdatedPlan,
   'flight-pass-outdated': async (page) => {
     await openOutdatedPlan(page);

@@ -2,8 +2,10 @@ import type { Page } from '@playwright/test';
 import { addDays, startOfHour } from 'date-fns';
 
 import { createUser, launchAs } from '../support/accounts';
+import { createClearancePlan } from '../support/clearance';
 import { setDeviceState } from '../support/device';
 import { createPlan } from '../support/plans';
+import { openTab, pressButton } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
 type PlanOptions = Parameters<typeof createPlan>[2];
@@ -50,8 +52,22 @@ async function openPlan(page: Page, status: PlanOptions['status'], tab: string):
   await page.getByText('Facade survey').click();
 }
 
+async function openPlansDuringFlight(page: Page): Promise<void> {
+  const pilot = await createUser(page.request, 'operator');
+  await createClearancePlan(page.request, pilot, { site: 'open', startsInMinutes: -18 });
+  await launchAs(page, pilot);
+  await openTab(page, 'Plans');
+  await page.getByText('Active', { exact: true }).waitFor();
+}
+
 captureScreens({
   'plans-upcoming': (page) => openPlans(page),
+  'plans-active': openPlansDuringFlight,
+  'plans-on-ground': async (page) => {
+    await openPlansDuringFlight(page);
+    await pressButton(page, 'I have landed');
+    await pressButton(page, 'Fly again');
+  },
   'plans-pending': (page) => openPlans(page, SAMPLE_PLANS, 'Pending'),
   'plans-past': (page) => openPlans(page, [{ ...FACADE_SURVEY, status: 'rejected' }], 'Past'),
   'plans-empty': (page) => openPlans(page, []),

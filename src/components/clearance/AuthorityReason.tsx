@@ -8,7 +8,7 @@ export function AuthorityReason({ reason }: { reason: string }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <View className="gap-1 rounded-input bg-backgroundDeep/40 px-3.5 py-2.5">
+    <View className="gap-1 rounded-input border border-prohibited/50 bg-backgroundDeep/40 px-3.5 py-2.5">
       <Text variant="label" color="prohibitedLight">
         {t('clearance.reason')}
       </Text>

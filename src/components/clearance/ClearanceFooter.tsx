@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getLogAction } from '../../domain/clearance/planActions';
-import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useServerNowMs } from '../../hooks/useServerClock';
+import type { Plan } from '../../types/api';
 import { PlanLogButton } from '../plans/PlanLogButton';
 import { MessagesButton } from './MessagesButton';
 import { RequestActions } from './RequestActions';
 import { useClearanceState } from './useClearanceState';
 
-export function ClearanceFooter({ plan }: { plan: CachedPlan }): ReactElement {
+export function ClearanceFooter({ plan }: { plan: Plan }): ReactElement {
   const nowMs = useServerNowMs();
   const state = useClearanceState(plan, nowMs);
 

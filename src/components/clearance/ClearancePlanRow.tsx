@@ -7,6 +7,7 @@ import type { Plan } from '../../types/api';
 import { getPlanTitle } from '../plans/planTitle';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 
 export function ClearancePlanRow({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement {
   const { t } = useTranslation();
@@ -20,9 +21,13 @@ export function ClearancePlanRow({ plan, nowMs }: { plan: Plan; nowMs: number })
         icon="paper-plane"
         iconTone="plan"
         title={getPlanTitle(plan, t)}
-        subtitle={`${plan.reference} · ${timeRange}`}
+        subtitle={timeRange}
         onPress={() => navigation.navigate('Plan', { planId: plan.id }, { pop: true })}
-      />
+      >
+        <Text variant="data" color="textTertiary">
+          {plan.reference}
+        </Text>
+      </ListRow>
     </ListGroup>
   );
 }

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClosedState, RequestState } from '../../domain/clearance/clearanceState';
+import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import type { Plan } from '../../types/api';
 import { StatusCard } from '../ui/StatusCard';
 import type { StatusIconProps } from '../ui/StatusIcon';
-import { useZoneNameFormatter, type ZoneNameFormatter } from '../zones/useZoneNameFormatter';
+import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
 import { AuthorityReason } from './AuthorityReason';
 import { getLandingOrderSummary } from './landingOrderSummary';
 
@@ -22,20 +23,19 @@ const ICONS: Record<Phase, StatusIconProps> = {
   notRequired: { icon: 'information', tone: 'textSecondary' },
 };
 
-function findReason(
-  { clearance, landingOrder }: Plan,
-  phase: Phase,
-  formatZoneName: ZoneNameFormatter,
-): string | null | undefined {
-  if (phase === 'landingOrdered')
+function useReason(plan: Plan, phase: Phase): string | null | undefined {
+  const formatZoneName = useZoneNameFormatter();
+  const landingOrder = useLandingOrder(plan);
+
+  if (phase === 'landingOrdered') {
     return landingOrder && getLandingOrderSummary(landingOrder, formatZoneName);
-  return phase === 'refused' || phase === 'revoked' ? clearance?.reason : null;
+  }
+  return phase === 'refused' || phase === 'revoked' ? plan.clearance?.reason : null;
 }
 
 export function ClearanceStatusCard({ plan, phase }: { plan: Plan; phase: Phase }): ReactElement {
   const { t } = useTranslation();
-  const formatZoneName = useZoneNameFormatter();
-  const reason = findReason(plan, phase, formatZoneName);
+  const reason = useReason(plan, phase);
 
   return (
     <StatusCard

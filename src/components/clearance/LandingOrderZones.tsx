@@ -17,7 +17,7 @@ export function LandingOrderZones({ order }: { order: LandingOrder }): ReactElem
     // The order can arrive before the sync that brings its zone.
     const zone = zonesById.get(id);
     return (
-      <View key={id} className="rounded-card border border-prohibited/50 bg-backgroundDeep/40">
+      <View key={id} className="rounded-input border border-prohibited/50 bg-backgroundDeep/40">
         {zone ? (
           <ZoneRow match={{ zone, volumes: zone.volumes }} atMs={nowMs} nowMs={nowMs} />
         ) : (

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { findClearanceOpeningMs } from '../../domain/clearance/planActions';
+import { truncateToMinute } from '../../domain/truncateTime';
 import { useLandingOrder } from '../../hooks/landingOrderQueries';
+import { useIsPlanOutdated } from '../../hooks/planQueries';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServerMinuteMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -16,8 +17,7 @@ import { Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import { RequirementBadges } from '../zones/RequirementBadges';
 import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
-import { ClearanceOpeningNote } from './ClearanceOpeningNote';
-import { OpenClearanceButton } from './OpenClearanceButton';
+import { NextFlightAction } from './NextFlightAction';
 import { PlanStatusBadge } from './PlanStatusBadge';
 import { getPlanTitle } from './planTitle';
 import { UnreadMessagesBadge } from './UnreadMessagesBadge';
@@ -32,24 +32,23 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
   const flightCells = useFlightCells(plan);
   const pilotName = useOtherPilotName(plan);
   const landingOrder = useLandingOrder(plan);
-  const opensAtMs = findClearanceOpeningMs(plan, nowMs);
+  const isTakeOffForbidden = useIsPlanOutdated(plan) || landingOrder !== null;
   const { atsCoordination, conditions, needsClearance, unreadMessageCount } = plan;
   const hasBadges =
     atsCoordination || needsClearance || conditions !== null || unreadMessageCount > 0;
 
   function getHeading(): string {
-    if (landingOrder) return t('plans.next.noTakeOff');
-    const startMs = Date.parse(plan.start);
-    if (startMs <= nowMs) {
-      return t('plans.next.now', { duration: formatDuration(Date.parse(plan.end) - nowMs) });
-    }
+    if (isTakeOffForbidden) return t('plans.next.noTakeOff');
+    const startMs = truncateToMinute(Date.parse(plan.start));
+    const endMs = truncateToMinute(Date.parse(plan.end));
+    if (startMs <= nowMs) return t('plans.next.now', { duration: formatDuration(endMs - nowMs) });
     return startMs - nowMs < millisecondsInDay
       ? t('plans.next.countdown', { duration: formatDuration(startMs - nowMs) })
       : t('plans.next.date', { date: formatWeekdayDate(startMs) });
   }
 
   return (
-    <TintedCard tone={landingOrder ? 'prohibited' : 'accent'}>
+    <TintedCard tone={isTakeOffForbidden ? 'prohibited' : 'accent'}>
       <Pressable
         role="button"
         onPress={() => navigation.navigate('Plan', { planId: plan.id })}
@@ -57,7 +56,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
       >
         <View className="gap-1 px-4 py-3.5">
           <View className="mb-0.5 flex-row flex-wrap items-center justify-between gap-2">
-            <Text variant="label" color={landingOrder ? 'prohibitedLight' : 'accent'}>
+            <Text variant="label" color={isTakeOffForbidden ? 'prohibitedLight' : 'accent'}>
               {getHeading()}
             </Text>
             {landingOrder ? (
@@ -99,17 +98,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
           ]}
         />
       </Pressable>
-      {opensAtMs === null ? (
-        <OpenClearanceButton
-          plan={plan}
-          variant={landingOrder ? 'secondary' : 'primary'}
-          className="m-3"
-        />
-      ) : (
-        <View className="border-t border-border px-4 py-3">
-          <ClearanceOpeningNote opensAtMs={opensAtMs} nowMs={nowMs} />
-        </View>
-      )}
+      <NextFlightAction plan={plan} nowMs={nowMs} />
     </TintedCard>
   );
 }

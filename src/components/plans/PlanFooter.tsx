@@ -6,7 +6,6 @@ import {
   getClearanceAction,
   getLogAction,
 } from '../../domain/clearance/planActions';
-import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Plan } from '../../types/api';
 import { Button } from '../ui/Button';
@@ -27,12 +26,12 @@ export function hasFooterAction(plan: Plan, nowMs: number): boolean {
   );
 }
 
-export function PlanFooter({ plan, nowMs }: { plan: CachedPlan; nowMs: number }): ReactElement {
+export function PlanFooter({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const opensAtMs = findClearanceOpeningMs(plan, nowMs);
-  const isClearanceNext = opensAtMs === null && getLogAction(plan, nowMs) === null;
 
+  if (getLogAction(plan, nowMs) !== null) return <PlanLogButton plan={plan} nowMs={nowMs} />;
   return (
     <>
       {plan.availableActions.includes('edit') && (
@@ -50,8 +49,7 @@ export function PlanFooter({ plan, nowMs }: { plan: CachedPlan; nowMs: number })
         />
       )}
       {opensAtMs !== null && <ClearanceOpeningNote opensAtMs={opensAtMs} nowMs={nowMs} />}
-      <OpenClearanceButton plan={plan} variant={isClearanceNext ? 'primary' : 'secondary'} />
-      <PlanLogButton plan={plan} nowMs={nowMs} />
+      <OpenClearanceButton plan={plan} variant={opensAtMs === null ? 'primary' : 'secondary'} />
     </>
   );
 }

@@ -69,7 +69,7 @@ export function PlanList({ tab, query, dateRange, onClearDateRange }: PlanListPr
       header={
         <>
           {dateRange && <DateRangeChip range={dateRange} onClear={onClearDateRange} />}
-          {nextPlan && <NextFlightCard plan={nextPlan} />}
+          {nextPlan && <NextFlightCard key={nextPlan.id} plan={nextPlan} />}
           {tab !== 'past' && <UnsentDrafts />}
         </>
       }

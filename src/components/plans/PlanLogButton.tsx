@@ -2,18 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLogAction } from '../../domain/clearance/planActions';
-import type { CachedPlan } from '../../domain/plans/cachedPlan';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { Plan } from '../../types/api';
 import { LandedButton } from '../flight-log/LandedButton';
 import { Button } from '../ui/Button';
 
-export function PlanLogButton({
-  plan,
-  nowMs,
-}: {
-  plan: CachedPlan;
-  nowMs: number;
-}): ReactElement | null {
+export function PlanLogButton({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const action = getLogAction(plan, nowMs);

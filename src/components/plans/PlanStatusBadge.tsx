@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isAirborne } from '../../domain/flight-log/recordedFlight';
 import { useIsPlanOutdated } from '../../hooks/planQueries';
+import { useRecordedFlight } from '../../store/recordedFlightStore';
 import type { Plan, PlanStatus } from '../../types/api';
 import { Badge } from '../ui/Badge';
 import type { StatusIconProps } from '../ui/StatusIcon';
@@ -16,18 +18,25 @@ const STATUS_STYLES: Record<PlanStatus, StatusIconProps> = {
   completed: { icon: 'checkmark-done', tone: 'plan' },
 };
 
-const OUTDATED_STYLE: StatusIconProps = { icon: 'warning', tone: 'approvalRequired' };
-
 interface PlanStatusBadgeProps {
   plan: Pick<Plan, 'id' | 'status'>;
   hasIcon?: boolean;
 }
 
-export function PlanStatusBadge({ plan, hasIcon = true }: PlanStatusBadgeProps): ReactElement {
+function useBadgeContent(plan: PlanStatusBadgeProps['plan']): StatusIconProps & { label: string } {
   const { t } = useTranslation();
   const isOutdated = useIsPlanOutdated(plan);
-  const { icon, tone } = isOutdated ? OUTDATED_STYLE : STATUS_STYLES[plan.status];
-  const label = isOutdated ? t('plans.changed') : t(`plans.statuses.${plan.status}`);
+  const flight = useRecordedFlight(plan.id);
+
+  if (isOutdated) return { label: t('plans.changed'), icon: 'warning', tone: 'prohibited' };
+  if (plan.status === 'active' && flight && !isAirborne(flight)) {
+    return { label: t('plans.onGround'), icon: 'pause', tone: 'plan' };
+  }
+  return { label: t(`plans.statuses.${plan.status}`), ...STATUS_STYLES[plan.status] };
+}
+
+export function PlanStatusBadge({ plan, hasIcon = true }: PlanStatusBadgeProps): ReactElement {
+  const { icon, label, tone } = useBadgeContent(plan);
 
   return <Badge label={label} tone={tone} icon={hasIcon ? icon : undefined} />;
 }

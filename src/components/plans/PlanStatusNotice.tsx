@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import type { Plan } from '../../types/api';
-import { getLandingOrderSummary } from '../clearance/landingOrderSummary';
-import { useZoneNameFormatter } from '../zones/useZoneNameFormatter';
+import { ClearanceStatusCard } from '../clearance/ClearanceStatusCard';
 import { type PlanNotice, PlanNoticeCard } from './PlanNoticeCard';
 
 function getNotice(
@@ -30,20 +29,11 @@ function getNotice(
   return { tone: 'approvalRequired', title: t('plans.notices.conditions'), text: conditions };
 }
 
-function getLandingNotice(summary: string, t: TFunction): PlanNotice {
-  const { title, message } = t('clearance.phases.landingOrdered', { returnObjects: true });
-  const text = [message, summary].filter(Boolean).join('\n');
-  return { tone: 'prohibited', title, text };
-}
-
 /** A landing order, the approver's conditions, or why the plan has its status, if there is any. */
 export function PlanStatusNotice({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
-  const formatZoneName = useZoneNameFormatter();
   const landingOrder = useLandingOrder(plan);
-  const notice = landingOrder
-    ? getLandingNotice(getLandingOrderSummary(landingOrder, formatZoneName), t)
-    : getNotice(plan, t);
 
-  return <PlanNoticeCard {...notice} />;
+  if (landingOrder) return <ClearanceStatusCard plan={plan} phase="landingOrdered" />;
+  return <PlanNoticeCard {...getNotice(plan, t)} />;
 }

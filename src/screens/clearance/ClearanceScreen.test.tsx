@@ -23,7 +23,7 @@ async function openClearance(plan: PlanDetail, deviceState: Partial<DeviceState>
   const launchPush = buildNotification({ targetId: plan.id });
   const fakes = await launchSignedIn(api, { launchPush, deviceState });
   await advanceClock();
-  await pressButton(/^(Request|Show) take-off clearance$/);
+  await pressButton(/take-off clearance/i);
   return { api, ...fakes };
 }
 

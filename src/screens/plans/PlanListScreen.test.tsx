@@ -126,3 +126,37 @@ describe('a next flight whose request window has not opened', () => {
     expect(screen.getByRole('button', { name: 'Request take-off clearance' })).toBeOnTheScreen();
   });
 });
+
+describe('the card of an active flight that needs no clearance', () => {
+  beforeEach(async () => {
+    await openPlans([buildActiveFlight({ needsClearance: false, clearance: null })]);
+    await pressButton('I have landed');
+  });
+
+  test('leads from the landing to the log form', async () => {
+    await pressButton('Finish');
+
+    expect(screen.getByText('Flight time: 17 min')).toBeOnTheScreen();
+  });
+
+  test('offers the next take-off', async () => {
+    await pressButton('Fly again');
+
+    expect(screen.getByRole('button', { name: 'Taking off now' })).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['has not started', buildPlan()],
+  ['links to its clearance', buildActiveFlight()],
+])('the card of a flight that %s has no landing action', async (_name, plan) => {
+  await openPlans([plan]);
+
+  expect(screen.queryByText('I have landed')).toBeNull();
+});
+
+test('the time left counts down to the displayed end', async () => {
+  await openPlans([buildActiveFlight({ end: '2027-01-09T13:45:50Z' })]);
+
+  expect(screen.getByText('Now · 13 min left')).toBeOnTheScreen();
+});

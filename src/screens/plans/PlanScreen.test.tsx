@@ -261,3 +261,21 @@ test('a landing order precedes the summary', async () => {
   const [firstText] = screen.getAllByText(new RegExp(`Landing ordered|${plan.reference}`));
   expect(firstText).toHaveTextContent('Landing ordered');
 });
+
+describe('an active plan after a recorded landing', () => {
+  beforeEach(async () => {
+    await openPlan(buildActiveFlight());
+    await pressButton('I have landed');
+    await pressButton('Fly again');
+  });
+
+  test('has the badge "On the ground"', () => {
+    expect(screen.getByText('On the ground')).toBeOnTheScreen();
+  });
+
+  test('loses that badge at the next take-off', async () => {
+    await pressButton('Taking off now');
+
+    expect(screen.queryByText('On the ground')).toBeNull();
+  });
+});

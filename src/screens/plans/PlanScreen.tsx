@@ -35,7 +35,7 @@ export function PlanScreen({ route }: RootScreenProps<'Plan'>): ReactElement {
         {(plan) => (
           <>
             <PlanOverview plan={plan} />
-            <PlanLinks plan={plan} />
+            <PlanLinks plan={plan} nowMs={nowMs} />
             <PlanZones plan={plan} />
             <FlightSection plan={plan} />
             <CancelPlanButton plan={plan} />

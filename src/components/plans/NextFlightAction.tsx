@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  findClearanceOpeningMs,
+  getClearanceAction,
+  getLogAction,
+} from '../../domain/clearance/planActions';
+import { useLandingOrder } from '../../hooks/landingOrderQueries';
+import type { Plan } from '../../types/api';
+import { LandedButton } from '../flight-log/LandedButton';
+import { ClearanceOpeningNote } from './ClearanceOpeningNote';
+import { OpenClearanceButton } from './OpenClearanceButton';
+
+/** A flight with a clearance records its landings on the clearance screen. */
+export function NextFlightAction({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement {
+  const hasLandingOrder = useLandingOrder(plan) !== null;
+  const opensAtMs = findClearanceOpeningMs(plan, nowMs);
+
+  if (opensAtMs !== null) {
+    return (
+      <View className="border-t border-border px-4 py-3">
+        <ClearanceOpeningNote opensAtMs={opensAtMs} nowMs={nowMs} />
+      </View>
+    );
+  }
+  if (getClearanceAction(plan) === null && getLogAction(plan, nowMs) === 'land') {
+    return (
+      <View className="m-3">
+        <LandedButton plan={plan} />
+      </View>
+    );
+  }
+  return (
+    <OpenClearanceButton
+      plan={plan}
+      variant={hasLandingOrder ? 'secondary' : 'primary'}
+      className="m-3"
+    />
+  );
+}

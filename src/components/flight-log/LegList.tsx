@@ -8,11 +8,11 @@ import { sumFlightTimeMs } from '../../domain/flight-log/recordedFlight';
 import { useServerNowMs } from '../../hooks/useServerClock';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useAdapters } from '../../platform/AdaptersContext';
-import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { LabelledValue } from '../ui/LabelledValue';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { TintedCard } from '../ui/TintedCard';
 import { LegFields } from './LegFields';
 import { buildLegValues, type LogFormValues } from './logFormValues';
 
@@ -45,12 +45,12 @@ export function LegList({ form, canAddLeg }: LegListProps): ReactElement {
   return (
     <>
       {hasSeveralLegs && (
-        <Card className="p-3.5">
+        <TintedCard tone="accent" className="p-3.5">
           <LabelledValue
             label={t('flightLog.flightCount', { count: fields.length })}
             value={formatDuration(sumFlightTimeMs(legs))}
           />
-        </Card>
+        </TintedCard>
       )}
       {fields.map((field, index) => (
         <View key={field.id} className="gap-4">

@@ -82,6 +82,8 @@ export function LogList({
       onRefresh={refreshLogs}
       header={
         <>
+          <UnsentLogs logs={unsentLogs} />
+          <RecordedFlights />
           {(isFiltered || logsQuery.isPending || Boolean(logsQuery.data?.length)) && (
             <>
               {dateRange ? (
@@ -92,8 +94,6 @@ export function LogList({
               <LogFilterChips filters={filters} onChange={onFiltersChange} />
             </>
           )}
-          <UnsentLogs logs={unsentLogs} />
-          <RecordedFlights />
         </>
       }
       emptyState={renderEmptyState()}

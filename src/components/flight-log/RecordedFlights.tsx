@@ -6,9 +6,9 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRecordedFlightStore } from '../../store/recordedFlightStore';
 import { UnsentRow } from '../outbox/UnsentRow';
-import { ListGroup } from '../ui/ListGroup';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
 
 /** The plans with recorded times and no log. Renders nothing without any. */
 export function RecordedFlights(): ReactElement | null {
@@ -18,13 +18,16 @@ export function RecordedFlights(): ReactElement | null {
   const flights = useRecordedFlightStore((state) => state.items);
   const removeMutation = useRemoveRecordedFlightMutation();
 
+  function openLogForm(planId: string): void {
+    navigation.navigate('FlightLogForm', { planId });
+  }
+
   if (flights.length === 0) return null;
   return (
     <Section title={t('flightLog.recorded.title')}>
-      <ListGroup>
-        {flights.map(({ plan, legs }) => (
+      {flights.map(({ plan, legs }) => (
+        <Card key={plan.id}>
           <UnsentRow
-            key={plan.id}
             title={plan.purpose}
             details={[
               formatWeekdayDate(Math.min(...legs.map(({ startMs }) => startMs))),
@@ -32,14 +35,17 @@ export function RecordedFlights(): ReactElement | null {
             ].join(' · ')}
             removalTitle={t('flightLog.recorded.removalTitle')}
             isRemoving={removeMutation.isPending}
-            onOpen={() => navigation.navigate('FlightLogForm', { planId: plan.id })}
+            onOpen={() => openLogForm(plan.id)}
             onRemove={() => removeMutation.mutate(plan.id)}
           />
-        ))}
-      </ListGroup>
-      <Text variant="caption" color="textSecondary">
-        {t('flightLog.recorded.hint')}
-      </Text>
+          <Button
+            icon="book-outline"
+            label={t('plans.logFlight')}
+            onPress={() => openLogForm(plan.id)}
+            className="m-3 mt-1"
+          />
+        </Card>
+      ))}
     </Section>
   );
 }

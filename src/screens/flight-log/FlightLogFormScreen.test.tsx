@@ -21,7 +21,7 @@ async function openNewLogForm(height: string) {
 }
 
 async function pressButtonAt(time: string, name: string) {
-  jest.setSystemTime(new Date(`2027-01-09T${time}:10Z`));
+  jest.setSystemTime(new Date(`2027-01-09T${time}Z`));
   await advanceClock(1000);
   await pressButton(name);
 }
@@ -47,10 +47,10 @@ async function recordTwoLegs() {
   const { adapters } = await launchSignedIn(api);
   await openTab('Plans');
   await pressButton(/Mast inspection/);
-  await pressButtonAt('13:40', 'I have landed');
+  await pressButtonAt('13:40:45', 'I have landed');
   await pressButton('Fly again');
-  await pressButtonAt('13:50', 'Taking off now');
-  await pressButtonAt('14:05', 'I have landed');
+  await pressButtonAt('13:50:05', 'Taking off now');
+  await pressButtonAt('14:05:50', 'I have landed');
   return { api, fileStore: adapters.fileStore };
 }
 
@@ -103,21 +103,29 @@ test('each recorded leg becomes a log after a restart and the end of the plan', 
   api.records.plans = [];
   await launchSignedIn(api, { fileStore });
   await openTab('Logbook');
-  await pressButton(/Mast inspection/);
+  await pressButton('Log this flight');
 
-  await pressButtonAt('16:00', 'Save 2 flights');
+  await pressButtonAt('16:00:00', 'Save 2 flights');
 
   expect(api.records.flightLogs).toMatchObject([
     {
-      actualStart: expect.stringContaining('T13:20'),
-      actualEnd: expect.stringContaining('T13:40'),
+      actualStart: '2027-01-09T13:20:00.000Z',
+      actualEnd: '2027-01-09T13:40:00.000Z',
     },
     {
-      actualStart: expect.stringContaining('T13:50'),
-      actualEnd: expect.stringContaining('T14:05'),
+      actualStart: '2027-01-09T13:50:00.000Z',
+      actualEnd: '2027-01-09T14:05:00.000Z',
     },
   ]);
   expect(screen.queryByText('Still to log')).toBeNull();
+});
+
+test('the flight time is the sum of the displayed legs', async () => {
+  await recordTwoLegs();
+
+  expect(screen.getByText('14:20–14:40')).toBeOnTheScreen();
+  expect(screen.getByText('14:50–15:05')).toBeOnTheScreen();
+  expect(screen.getByText('35 min')).toBeOnTheScreen();
 });
 
 test('a removed leg is not logged', async () => {

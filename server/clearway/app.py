@@ -27,6 +27,7 @@ from clearway.feed_reports.router import router as feeds_router
 from clearway.flight_logs.router import router as flight_logs_router
 from clearway.gateways import Gateways, create_gateways
 from clearway.gateways.clock import SystemClock
+from clearway.live.hub import LiveHub, get_live_hub
 from clearway.live.listener import run_listener
 from clearway.live.router import router as live_router
 from clearway.live.schemas import LiveEvent
@@ -62,6 +63,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.add_middleware(MonitoringMiddleware)
     context = create_context(settings, gateways)
     app.state.context = context
+    app.state.live_hub = LiveHub()
     app.state.probes = Probes(context.database, context.airspace_cache, gateways.clock)
     return app
 
@@ -130,7 +132,7 @@ def _create_api() -> FastAPI:
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context = get_app_context(app)
     async with (
-        limit_shutdown_time("listener", run_listener(context)),
+        limit_shutdown_time("listener", run_listener(context, get_live_hub(app))),
         limit_shutdown_time("probes", get_probes(app).run_tasks()),
         limit_shutdown_time("airspace", run_airspace_refresh(context)),
         limit_shutdown_time("deliveries", run_delivery_loops(context)),

@@ -1,4 +1,4 @@
-"""The objects that live as long as a worker."""
+"""The objects that every feature uses, which live as long as a worker."""
 
 from dataclasses import dataclass
 from typing import Annotated
@@ -10,7 +10,6 @@ from clearway.checks.cache import AirspaceCache
 from clearway.country.config import CountryConfig, load_country_config
 from clearway.database import Database
 from clearway.gateways import Gateways
-from clearway.live.hub import LiveHub
 from clearway.settings import Settings
 from clearway.zones.cache import DeltaResponseCache, ResetResponseCache, ZoneCache
 
@@ -24,7 +23,6 @@ class AppContext:
     airspace_cache: AirspaceCache
     reset_response_cache: ResetResponseCache
     delta_response_cache: DeltaResponseCache
-    live_hub: LiveHub
 
 
 def create_context(settings: Settings, gateways: Gateways) -> AppContext:
@@ -39,7 +37,6 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
         airspace_cache=AirspaceCache(zone_cache, country_config.country.coverage),
         reset_response_cache=ResetResponseCache(zone_cache),
         delta_response_cache=DeltaResponseCache(database),
-        live_hub=LiveHub(),
     )
 
 

@@ -9,8 +9,6 @@ import clearway
 
 PACKAGE_DIRECTORY = Path(clearway.__file__).parent
 ENTRY_MODULE = re.compile(r"__main__|app|(cli|background)\..*|.*[._](route|routers?)")
-# These take the `AppContext`, which in turn imports other modules of their packages.
-CONTEXT_CONSUMER = re.compile(r".*\.dependencies|live\.listener|notifications\.delivery")
 DATA_MODULE = re.compile(r".*\.(enums|models|schemas)")
 
 
@@ -40,9 +38,7 @@ IMPORTS = {
     if not ENTRY_MODULE.fullmatch(importer)
 }
 PACKAGE_IMPORTS = {
-    (get_package_name(importer), get_package_name(imported))
-    for importer, imported in IMPORTS
-    if not CONTEXT_CONSUMER.fullmatch(importer)
+    (get_package_name(importer), get_package_name(imported)) for importer, imported in IMPORTS
 }
 
 

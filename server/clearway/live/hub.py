@@ -5,6 +5,8 @@ from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager
 from uuid import UUID
 
+from fastapi import FastAPI
+
 from clearway.live.schemas import CloseCode, ServerEvent
 
 MAX_QUEUED_EVENT_COUNT = 256
@@ -82,6 +84,11 @@ class LiveHub:
     def close_all_sockets(self, code: CloseCode) -> None:
         for session_id in self._subscriptions_by_session_id:
             self.close_session_sockets(session_id, code)
+
+
+def get_live_hub(app: FastAPI) -> LiveHub:
+    hub: LiveHub = app.state.live_hub
+    return hub
 
 
 @contextmanager

@@ -10,7 +10,7 @@ from clearway.auth.models import UserSessionRow
 from clearway.auth.sessions import UnauthenticatedError, decode_session_id, get_user_session
 from clearway.context import AppContext, ContextDependency
 from clearway.gateways.clock import Clock
-from clearway.live.hub import Subscription
+from clearway.live.hub import LiveHub, Subscription, get_live_hub
 from clearway.live.schemas import (
     AuthenticationMessage,
     CloseCode,
@@ -63,13 +63,14 @@ async def _serve_socket(websocket: WebSocket, context: AppContext) -> CloseCode:
 
 async def _serve_session(websocket: WebSocket, context: AppContext, session_id: UUID) -> CloseCode:
     clock = context.gateways.clock
+    hub = get_live_hub(websocket.app)
     # The subscription precedes the session query, so a sign-out between the two is not missed.
-    with context.live_hub.open_subscription(session_id) as subscription:
+    with hub.open_subscription(session_id) as subscription:
         async with asyncio.timeout(LISTENER_TIMEOUT_S):
-            await context.live_hub.listening.wait()
-        user_session = await _admit_session(context, session_id)
+            await hub.listening.wait()
+        user_session = await _admit_session(context, hub, session_id)
         expires_at = user_session.expires_at
-        with context.live_hub.subscribe_to_user(user_session.user_id, subscription):
+        with hub.subscribe_to_user(user_session.user_id, subscription):
             async with asyncio.TaskGroup() as tasks:
                 sender = tasks.create_task(_send_events(websocket, subscription, expires_at, clock))
                 receiver = tasks.create_task(_discard_messages(websocket, subscription))
@@ -79,13 +80,13 @@ async def _serve_session(websocket: WebSocket, context: AppContext, session_id: 
         return close_code
 
 
-async def _admit_session(context: AppContext, session_id: UUID) -> UserSessionRow:
+async def _admit_session(context: AppContext, hub: LiveHub, session_id: UUID) -> UserSessionRow:
     """Look up one session at a time.
 
     An app refetches its data once its socket is ready. After a restart, the lock keeps those
     requests from filling the connection pool.
     """
-    async with asyncio.timeout(ADMISSION_TIMEOUT_S) as timeout, context.live_hub.admission_lock:
+    async with asyncio.timeout(ADMISSION_TIMEOUT_S) as timeout, hub.admission_lock:
         # Cancelling a query would discard its connection.
         timeout.reschedule(None)
         async with context.database.create_reserved_session() as session:

@@ -1,11 +1,11 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from clearway.accounts import deletion, invitations, registration, service
 from clearway.accounts.schemas import Account, AccountRequest
-from clearway.auth.dependencies import UserDependency
+from clearway.auth.dependencies import UserDependency, renew_current_session
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency, TodayDependency
 from clearway.documents.file_cleanup import delete_obsolete_files
@@ -17,7 +17,8 @@ from clearway.pilots.dependencies import OwnerDependency
 router = APIRouter(tags=["account"])
 
 
-@router.get("/account")
+# The app calls this at each launch and resume, so a session cannot expire during a flight.
+@router.get("/account", dependencies=[Depends(renew_current_session)])
 async def get_account(
     user: UserDependency,
     context: ContextDependency,

@@ -5,7 +5,12 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from clearway.auth.models import UserRow
-from clearway.auth.sessions import UnauthenticatedError, decode_session_id, get_session_user
+from clearway.auth.sessions import (
+    UnauthenticatedError,
+    decode_session_id,
+    get_session_user,
+    renew_session,
+)
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency
 from clearway.errors import DomainError, ErrorCode
@@ -27,6 +32,13 @@ async def get_session_id(
 
 
 SessionIdDependency = Annotated[UUID, Depends(get_session_id)]
+
+
+async def renew_current_session(
+    session: SessionDependency, session_id: SessionIdDependency, now: NowDependency
+) -> None:
+    await renew_session(session, session_id, now)
+    await session.commit()
 
 
 async def _get_user(

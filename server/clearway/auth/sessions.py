@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import bindparam, col, delete, select
+from sqlmodel import bindparam, col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow, UserSessionRow
@@ -12,6 +12,7 @@ from clearway.database import add_row_lock
 from clearway.errors import DomainError, ErrorCode
 
 SESSION_LIFETIME = timedelta(days=90)
+RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
 # Built once, because nearly every request runs it.
 USER_STATEMENT = (
@@ -61,6 +62,20 @@ async def get_user_session(session: AsyncSession, session_id: UUID) -> UserSessi
 async def lock_session(session: AsyncSession, session_id: UUID) -> None:
     """Delay a concurrent sign-out until the transaction ends."""
     _require_session(await session.get(UserSessionRow, session_id, with_for_update=True))
+
+
+async def renew_session(session: AsyncSession, session_id: UUID, now: datetime) -> None:
+    """Restart the lifetime of an unexpired session, at most once per RENEWAL_INTERVAL."""
+    expires_at = now + SESSION_LIFETIME
+    await session.exec(
+        update(UserSessionRow)
+        .where(
+            col(UserSessionRow.id) == session_id,
+            col(UserSessionRow.expires_at) > now,
+            col(UserSessionRow.expires_at) <= expires_at - RENEWAL_INTERVAL,
+        )
+        .values(expires_at=expires_at)
+    )
 
 
 async def delete_session(session: AsyncSession, session_id: UUID) -> None:

@@ -185,11 +185,32 @@ async def test_sign_out_ends_only_its_session(users):
     assert (await second_device.get("/account")).status_code == 200
 
 
-async def test_session_expires_after_90_days(users, clock):
+async def test_unused_session_expires_after_90_days(users, clock):
     user = await users.create_user()
     clock.advance_time(timedelta(days=90))
 
     assert (await user.get("/account")).status_code == 401
+
+
+async def test_reading_the_account_renews_the_session(users, clock):
+    user = await users.create_user()
+    clock.advance_time(timedelta(days=89))
+
+    await user.get_account()
+
+    clock.advance_time(timedelta(days=89))
+    assert (await user.get("/sites")).status_code == 200
+
+
+async def test_renewal_omits_the_other_sessions_of_the_user(users, clock):
+    first_device = await users.create_user(EMAIL)
+    second_device = await users.create_user(EMAIL)
+    clock.advance_time(timedelta(days=89))
+
+    await first_device.get_account()
+
+    clock.advance_time(timedelta(days=1))
+    assert (await second_device.get("/sites")).status_code == 401
 
 
 async def test_token_with_other_signature_is_rejected(users):

@@ -1,9 +1,9 @@
-import { startOfHour } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Outlook } from '../../domain/airspace/outlook';
+import { truncateToHour } from '../../domain/truncateTime';
 import { useCurrentMinuteMs } from '../../hooks/useCurrentMinuteMs';
 import { useTimeWindow } from '../../hooks/useTimeWindow';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -33,7 +33,7 @@ export function VerdictStrip({
     tone: VERDICT_STYLES[verdict].tone,
   }));
   const hourIndex = cells.findLastIndex(({ startMs }) => startMs <= timeWindow.startMs);
-  const periodStartMs = startOfHour(cells[0]?.startMs ?? nowMs).getTime();
+  const periodStartMs = truncateToHour(cells[0]?.startMs ?? nowMs);
   const period = {
     startMs: periodStartMs,
     endMs: periodStartMs + cells.length * millisecondsInHour,

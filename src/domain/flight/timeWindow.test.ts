@@ -31,3 +31,12 @@ test('the first hour window starts at the given time and the next on the hour', 
     { startMs: Date.parse('2027-01-09T13:00Z'), endMs: Date.parse('2027-01-09T14:00Z') },
   ]);
 });
+
+test('the first hour window is not empty in the hour that daylight saving time repeats', () => {
+  const fromMs = Date.parse('2027-10-31T02:30+01:00');
+
+  expect(listHourWindows(fromMs)[0]).toEqual({
+    startMs: fromMs,
+    endMs: Date.parse('2027-10-31T03:00+01:00'),
+  });
+});

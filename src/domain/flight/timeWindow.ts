@@ -1,8 +1,8 @@
-import { addHours, startOfHour } from 'date-fns';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { MAX_FLIGHT_DURATION_MS, MAX_START_LEAD_TIME_MS } from '../../constants/limits';
 import type { TimeWindow } from '../airspace/activity';
+import { truncateToHour } from '../truncateTime';
 
 /** The user's choice. A null `startMs` means now, and moves with the clock. */
 export interface TimeSelection {
@@ -36,11 +36,11 @@ export function findTimeWindowError(
 
 /** The rest of the clock hour that contains `fromMs`, then the 23 full hours after it. */
 export function listHourWindows(fromMs: number): TimeWindow[] {
-  const firstHour = startOfHour(fromMs);
+  const firstHourMs = truncateToHour(fromMs);
 
   return Array.from({ length: 24 }, (_, index) => ({
-    startMs: Math.max(addHours(firstHour, index).getTime(), fromMs),
-    endMs: addHours(firstHour, index + 1).getTime(),
+    startMs: Math.max(firstHourMs + index * millisecondsInHour, fromMs),
+    endMs: firstHourMs + (index + 1) * millisecondsInHour,
   }));
 }
 
@@ -49,7 +49,7 @@ export function listHourWindows(fromMs: number): TimeWindow[] {
  * current hour, so selecting one of the returned starts gives the same list.
  */
 export function listHourlyStartsMs(selectedMs: number, nowMs: number): number[] {
-  const currentHourMs = startOfHour(nowMs).getTime();
+  const currentHourMs = truncateToHour(nowMs);
   const periodIndex = Math.floor((selectedMs - currentHourMs) / millisecondsInDay);
 
   return listHourWindows(Math.max(currentHourMs + periodIndex * millisecondsInDay, nowMs))

@@ -10,9 +10,15 @@ interface CameraState {
   target: { bounds: Bounds } | null;
   /** Null until the map is ready. */
   viewport: Viewport | null;
+  /** The measured height of the card at the bottom of the map. */
+  positionCardHeightPx: number;
 }
 
-export const useCameraStore = create<CameraState>(() => ({ target: null, viewport: null }));
+export const useCameraStore = create<CameraState>(() => ({
+  target: null,
+  viewport: null,
+  positionCardHeightPx: 0,
+}));
 
 export function getSurroundingBounds(center: Position): Bounds {
   return getAreaBounds({ type: 'Circle', center, radiusM: SURROUNDINGS_RADIUS_M });
@@ -20,6 +26,10 @@ export function getSurroundingBounds(center: Position): Bounds {
 
 export function showBounds(bounds: Bounds): void {
   useCameraStore.setState({ target: { bounds } });
+}
+
+export function setPositionCardHeight(positionCardHeightPx: number): void {
+  useCameraStore.setState({ positionCardHeightPx });
 }
 
 export function setViewport(viewport: Viewport): void {

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { setPositionCardHeight } from '../../store/cameraStore';
 import { Icon, type IconName } from '../ui/Icon';
 import { StatusIcon, type StatusIconProps } from '../ui/StatusIcon';
 import { Text } from '../ui/Text';
@@ -27,6 +28,7 @@ export function PositionCardFrame({
       aria-live="polite"
       disabled={!action}
       onPress={action?.onPress}
+      onLayout={({ nativeEvent }) => setPositionCardHeight(nativeEvent.layout.height)}
       className={clsx(
         'min-h-[72px] flex-row items-center gap-3 rounded-card px-3.5 py-3 narrow:gap-2 narrow:px-2.5 active:bg-surfaceRaised',
         FLOATING_CLASSES,

@@ -9,7 +9,8 @@ import { useSheetHeights } from '../ui/Sheet';
 import { useScreenInsets } from '../ui/useScreenInsets';
 
 const TOP_CONTROLS_HEIGHT_PX = 44;
-const POSITION_CARD_HEIGHT_PX = 92;
+/** Fits a card of three lines, so that a new verdict does not move the map. */
+const MIN_POSITION_CARD_HEIGHT_PX = 92;
 const MARGIN_PX = 12;
 const SIDE_MARGIN_PX = 32;
 
@@ -19,8 +20,11 @@ export function useCoveredMapHeightPx(): number {
   const contentHeightPx = sheets.at(-1)?.type === 'zoneList' ? zoneListHeightPx : undefined;
   const { collapsedPx, expandedPx } = useSheetHeights(contentHeightPx);
   const { aboveTabBarPx } = useScreenInsets();
+  const cardHeightPx = useCameraStore((state) =>
+    Math.max(state.positionCardHeightPx, MIN_POSITION_CARD_HEIGHT_PX),
+  );
 
-  if (sheets.length === 0) return aboveTabBarPx + POSITION_CARD_HEIGHT_PX;
+  if (sheets.length === 0) return aboveTabBarPx + cardHeightPx;
   return isExpanded ? expandedPx : collapsedPx;
 }
 

@@ -39,6 +39,26 @@ test('stays on the capital when the user is abroad', async () => {
   expect(map.fitBoundsCalls).toEqual([]);
 });
 
+test.each([
+  { cardHeightPx: 80, expectedShiftPx: 0 },
+  { cardHeightPx: 130, expectedShiftPx: 38 },
+])(
+  'a position card of $cardHeightPx px raises the attribution by $expectedShiftPx px',
+  async ({ cardHeightPx, expectedShiftPx }) => {
+    const { map } = await launchApp({
+      ...createZoneServer(),
+      deviceState: { locationPermission: 'denied' },
+    });
+    const initialOffsetPx = map.getProps().attributionOffsetPx;
+
+    fireEvent(screen.getByText('Location is off'), 'layout', {
+      nativeEvent: { layout: { height: cardHeightPx } },
+    });
+
+    expect(map.getProps().attributionOffsetPx).toBe(initialOffsetPx + expectedShiftPx);
+  },
+);
+
 test('a denied permission links to Settings', async () => {
   const { device } = await launchApp({
     ...createZoneServer(),

@@ -66,11 +66,16 @@ export function MapOverlay({ country, onOpenSearch }: MapOverlayProps): ReactEle
       </View>
       <FreshnessBanner />
       <View pointerEvents="box-none" className={clsx('flex-1', !isLayersPanelOpen && 'mb-3')}>
-        <View pointerEvents="box-none" className="flex-row flex-wrap items-center gap-x-1.5">
-          <MapFilterChips />
-          <FreshnessIndicator />
+        <View
+          pointerEvents="box-none"
+          className={clsx('flex', isLayersPanelOpen && 'narrow:hidden')}
+        >
+          <View pointerEvents="box-none" className="flex-row flex-wrap items-center gap-x-1.5">
+            <MapFilterChips />
+            <FreshnessIndicator />
+          </View>
+          <SampleDataBadge />
         </View>
-        <SampleDataBadge />
         <View
           pointerEvents="box-none"
           className="absolute inset-0 flex-row items-end justify-end gap-2 pt-1.5"

@@ -42,10 +42,12 @@ function LivePin({ item: { group, tone, type } }: { item: LiveItem }): ReactElem
   );
 }
 
-function createItemPolygon({ id, area, group, tone }: LiveItem): MapPolygon {
+/** Stacked fills would hide a selected area, so the others become outlines. */
+function createItemPolygon({ id, area, group, tone }: LiveItem, selectedId?: string): MapPolygon {
   const polygon = createTintedPolygon(`live:${id}`, area, tone);
   const isUpcoming = group === 'cleared' || group === 'zoneUpcoming';
-  return isUpcoming ? { ...polygon, fillColor: null } : polygon;
+  const isOtherSelected = selectedId !== undefined && selectedId !== id;
+  return isUpcoming || isOtherSelected ? { ...polygon, fillColor: null } : polygon;
 }
 
 interface LiveMapProps {
@@ -85,7 +87,7 @@ export const LiveMap = memo(function LiveMap({
         accessibilityLabel={t('live.map')}
         initialBounds={bounds}
         mapStyle={mapStyle}
-        polygons={items.map(createItemPolygon)}
+        polygons={items.map((item) => createItemPolygon(item, selectedItem?.id))}
         polylines={[]}
         markers={items.map((item, index) => ({
           key: `${item.id}:${item.group}`,

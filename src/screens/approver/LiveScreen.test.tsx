@@ -80,6 +80,19 @@ test('a marker narrows the list to its flight', async () => {
   expect(screen.getByText(/ survey$/)).toHaveTextContent('Mast survey');
 });
 
+test('the map fills only the area of a selected flight', async () => {
+  const { map } = await openLive([
+    buildActiveFlight(),
+    buildActiveFlight({ id: 'selected', reference: 'BBB-222' }),
+  ]);
+
+  await pressButton('BBB-222');
+
+  expect(map.getProps().polygons.filter(({ fillColor }) => fillColor !== null)).toMatchObject([
+    { key: 'live:selected' },
+  ]);
+});
+
 test('the map moves to a selected flight', async () => {
   const { map } = await openLive([
     buildActiveFlight(),

@@ -38,7 +38,7 @@ export function ReviewPlanRow({ plan, trailing, children }: ReviewPlanRowProps):
         variant="caption"
         color="textSecondary"
       >{`${timeRange} · ${formatHeight(plan.maxHeightM)}`}</Text>
-      <Text variant="caption" color="textTertiary" numberOfLines={1}>
+      <Text variant="caption" color="textTertiary" numberOfLines={2}>
         {plan.operatorName}
       </Text>
       {children}

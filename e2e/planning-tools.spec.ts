@@ -184,6 +184,9 @@ test('short and long values of a flight pass are aligned on a small phone', asyn
   await page.setViewportSize({ width: 320, height: 568 });
 
   const shortValueBox = await page.getByText('Active', { exact: true }).last().boundingBox();
-  const longValueBox = await page.getByText(/° N, /).last().boundingBox();
+  const longValueBox = await page
+    .getByText(/°\sN, /)
+    .last()
+    .boundingBox();
   expect(shortValueBox!.x).toBe(longValueBox!.x);
 });

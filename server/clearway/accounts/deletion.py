@@ -21,6 +21,7 @@ from clearway.operators.models import OperatorRow
 from clearway.operators.service import anonymize_operator, invalidate_open_review
 from clearway.pilots.membership import Member, find_member, lock_related_operators
 from clearway.pilots.models import PilotRow
+from clearway.pilots.notices import notify_operator_closure
 from clearway.pilots.service import anonymize_pilot
 from clearway.sites.models import SiteRow
 
@@ -39,8 +40,9 @@ async def delete_account(session: AsyncSession, user: UserRow, now: datetime) ->
     await delete_sent_messages(session, user.id)
     if erasure.owned_operator_id is not None:
         await erase_operator_texts(session, erasure.owned_operator_id)
-    is_complete = await erase_first_batches(session, erasure, now)
+    # Precedes the cancellations, so a closed operator's pilots get one notice, not one per plan.
     await _erase_memberships(session, user, member, now)
+    is_complete = await erase_first_batches(session, erasure, now)
     if is_complete:
         await session.delete(user)
     else:
@@ -56,6 +58,7 @@ async def _erase_memberships(
         select(PilotRow.id).where(is_erased_pilot)
     )
     if member is not None and member.is_owner:
+        await notify_operator_closure(session, member, now)
         await anonymize_operator(session, member.operator, now)
         is_erased_pilot |= col(PilotRow.operator_id) == member.operator.id
         is_erased_document |= col(DocumentRow.operator_id) == member.operator.id
@@ -78,6 +81,7 @@ async def _anonymize_user(session: AsyncSession, user: UserRow) -> None:
     user.is_approver = False
     await session.exec(delete(UserSessionRow).filter_by(user_id=user.id))
     await session.exec(delete(SiteRow).filter_by(user_id=user.id))
+    await session.exec(update(PilotRow).filter_by(user_id=user.id).values(user_id=None))
     await session.exec(
         update(OperatorRow).filter_by(owner_user_id=user.id).values(owner_user_id=None)
     )

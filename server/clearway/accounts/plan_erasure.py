@@ -34,23 +34,17 @@ async def require_no_active_plan(session: AsyncSession, erasure: ErasureRow, now
 
 
 def select_cancellable_plan_ids(erasure: ErasureRow) -> SelectOfScalar[UUID]:
-    """Each pilot's earliest plans come first: only the first batch notifies a closed operator."""
-    pilot_rank = func.row_number().over(
-        partition_by=col(PlanRow.pilot_id),
-        order_by=(col(PlanRow.status) == PlanStatus.DRAFT, col(PlanRow.start)),
-    )
+    """The earliest of the plans that approvers see come first."""
     return (
         select(PlanRow.id)
         .where(_build_erased_filter(erasure), col(PlanRow.status).in_(CANCELLABLE_STATUSES))
-        .order_by(pilot_rank, col(PlanRow.start))
+        .order_by(col(PlanRow.status) == PlanStatus.DRAFT, col(PlanRow.start))
     )
 
 
 async def cancel_plans(
     session: AsyncSession, erasure: ErasureRow, plan_ids: Sequence[UUID], now: datetime
 ) -> None:
-    # Precedes the cancellation, whose notifications quote each plan's purpose.
-    await anonymize_plans(session, erasure, plan_ids)
     is_cancelled = build_id_filter(plan_ids) & _build_erased_filter(erasure)
     await cancel_matching_plans(session, is_cancelled, PlanStatusReason.ACCOUNT_DELETED, now)
 

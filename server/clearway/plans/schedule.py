@@ -19,8 +19,10 @@ from clearway.clearances.repository import build_overdue_filter, get_latest_clea
 from clearway.database import Database, add_row_lock
 from clearway.errors import NotFoundError
 from clearway.gateways.clock import Clock
+from clearway.pilots.enums import PilotStatus
 from clearway.pilots.membership import Member
-from clearway.plans.access import build_ownership_filter
+from clearway.pilots.models import PilotRow
+from clearway.plans.access import build_id_filter, build_ownership_filter
 from clearway.plans.clearance_notices import publish_clearance_status
 from clearway.plans.enums import PlanStatus, PlanStatusReason
 from clearway.plans.models import PlanRow
@@ -62,6 +64,7 @@ async def lock_plans(
     """Lock the plans and apply their due transitions, which can falsify a status `condition`."""
     statement = select(PlanRow).where(condition).order_by(col(PlanRow.id))
     plans = (await session.exec(add_row_lock(statement, PlanRow))).all()
+    await _cancel_started_plans_of_deleted_accounts(session, plans, now)
     await _expire_clearances(session, plans, now)
     transitions = [transition for plan in plans for transition in list_due_transitions(plan, now)]
     await transition_plans(session, transitions, now)
@@ -89,6 +92,30 @@ def list_due_transitions(plan: PlanRow, now: datetime) -> list[Transition]:
 
 def get_clearance_opening_time(plan: PlanRow) -> datetime | None:
     return plan.start - REQUEST_LEAD_TIME if plan.needs_clearance else None
+
+
+async def _cancel_started_plans_of_deleted_accounts(
+    session: AsyncSession, plans: Sequence[PlanRow], now: datetime
+) -> None:
+    """Prevent the activation of a plan that a batched account erasure has yet to cancel.
+
+    No other approved plan has a removed pilot.
+    """
+    plans_by_id = {
+        plan.id: plan for plan in plans if plan.status == PlanStatus.APPROVED and plan.start <= now
+    }
+    if not plans_by_id:
+        return
+    plan_ids = await session.exec(
+        select(PlanRow.id)
+        .join(PilotRow, col(PilotRow.id) == PlanRow.pilot_id)
+        .where(build_id_filter(list(plans_by_id)), PilotRow.status == PilotStatus.REMOVED)
+    )
+    reason = PlanStatusReason.ACCOUNT_DELETED
+    transitions = [
+        Transition(plans_by_id[plan_id], PlanStatus.CANCELLED, now, reason) for plan_id in plan_ids
+    ]
+    await transition_plans(session, transitions, now)
 
 
 async def _expire_clearances(

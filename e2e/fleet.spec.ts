@@ -1,7 +1,7 @@
 import { type APIRequestContext, expect, test } from '@playwright/test';
 
 import { E2E_API_URL } from '../dev/scripts/e2eEnvironment';
-import { createUser, readSignInCode, type TestUser } from './support/accounts';
+import { createUser, listMails, readSignInCode, type TestUser } from './support/accounts';
 import { fillNewDrone, openDrones, openPilots } from './support/fleet';
 import { fillField, pressButton } from './support/signIn';
 
@@ -70,4 +70,15 @@ test('a removed pilot who is invited again is listed once', async ({ page, reque
   await pressButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: /^Sample Inspector/ })).toHaveText([/Invited/]);
+});
+
+test('an invitation can be sent again', async ({ page, request }) => {
+  const admin = await createUser(request, 'orgAdmin');
+  await openPilots(page, admin);
+  await pressButton(page, /^invitee/);
+
+  await pressButton(page, 'Send again');
+
+  await expect(page.getByText('Invitation sent again')).toBeVisible();
+  expect(await listMails(request, admin.email.replace(/^admin/, 'invitee'))).toHaveLength(1);
 });

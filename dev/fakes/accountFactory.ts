@@ -4,6 +4,7 @@ import type {
   ChecklistStep,
   Document,
   Drone,
+  FormerOperator,
   Operator,
   OperatorDetail,
   Pilot,
@@ -117,6 +118,7 @@ export function buildInvitedPilot(overrides: Partial<Pilot> = {}): Pilot {
     certStatus: null,
     certDaysUntilExpiry: null,
     status: 'invited',
+    availableActions: ['edit', 'assignDrones', 'resendInvitation', 'remove'],
     ...overrides,
   });
 }
@@ -159,6 +161,16 @@ export function buildDocument(overrides: Partial<Document> = {}): Document {
   };
 }
 
+export function buildFormerOperator(overrides: Partial<FormerOperator> = {}): FormerOperator {
+  return {
+    id: createRecordId(),
+    legalName: 'Sample Films',
+    flightCount: 12,
+    lastFlightAt: '2026-11-20T12:00:00Z',
+    ...overrides,
+  };
+}
+
 type AccountOverrides = Partial<Omit<Account, 'user'>> & { user?: Partial<User> };
 
 /** The admin of an active organization, with a complete checklist. */
@@ -175,6 +187,7 @@ export function buildAccount(overrides: AccountOverrides = {}): Account {
       availableActions: ['edit', 'assignDrones'],
     }),
     invitations: [],
+    formerOperators: [],
     checklist: CHECKLIST_STEPS.map((step) => ({ step, isDone: true })),
     counts: { activeDrones: 1, activePilots: 1, invitedPilots: 0 },
     availableActions: ['uploadDocument', 'addDrone', 'managePilots'],

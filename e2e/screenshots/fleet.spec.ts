@@ -96,6 +96,12 @@ captureScreens({
     await openAdminPilots(page);
     await pressButton(page, /^invitee/);
   },
+  'pilot-invitation-resent': async (page) => {
+    await openAdminPilots(page);
+    await pressButton(page, /^invitee/);
+    await pressButton(page, 'Send again');
+    await page.getByText('Invitation sent again').waitFor();
+  },
   'pilot-form': async (page) => {
     await openInspector(page);
     await pressButton(page, 'Edit pilot details');

@@ -1,4 +1,4 @@
-import { type APIRequestContext, expect, type Page } from '@playwright/test';
+import { type APIRequestContext, type APIResponse, expect, type Page } from '@playwright/test';
 
 import type { DeviceState } from '../../dev/fakes/simulatedDevice';
 import { type CaughtMail, getInboxUrl } from '../../dev/mail-catcher/inboxClient';
@@ -36,20 +36,25 @@ export async function createUser(
   return { ...signIn, email: signIn.account.user.email };
 }
 
-export async function sendRequestAs<Body>(
+export function fetchAs(
   request: APIRequestContext,
   user: TestUser,
   method: string,
   path: string,
   options?: Parameters<APIRequestContext['fetch']>[1],
-): Promise<Body> {
-  const response = await request.fetch(E2E_API_URL + path, {
+): Promise<APIResponse> {
+  return request.fetch(E2E_API_URL + path, {
     ...options,
     method,
     headers: { Authorization: `Bearer ${user.token}` },
     failOnStatusCode: true,
   });
-  return response.json();
+}
+
+export async function sendRequestAs<Body>(
+  ...parameters: Parameters<typeof fetchAs>
+): Promise<Body> {
+  return (await fetchAs(...parameters)).json();
 }
 
 /** Stores the session once, so a sign-out or a later `launchAs` survives `page.reload()`. */
@@ -73,15 +78,19 @@ export async function launchAs(
   await launchApp(page, deviceState);
 }
 
-async function findSignInCode(
-  request: APIRequestContext,
-  email: string,
-): Promise<string | undefined> {
+export async function listMails(request: APIRequestContext, email: string): Promise<CaughtMail[]> {
   const response = await request.get(getInboxUrl(E2E_API_URL), {
     params: { recipient: email },
     failOnStatusCode: true,
   });
-  const mails: CaughtMail[] = await response.json();
+  return response.json();
+}
+
+async function findSignInCode(
+  request: APIRequestContext,
+  email: string,
+): Promise<string | undefined> {
+  const mails = await listMails(request, email);
   return mails.flatMap(({ text }) => SIGN_IN_CODE_PATTERN.exec(text) ?? [])[0];
 }
 

@@ -1,5 +1,12 @@
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
 
+import { useAdapters } from '../platform/AdaptersContext';
 import { sendRequest } from '../services/api/client';
 import type { InvitationRequest, Pilot, PilotRequest } from '../types/api';
 import { fetchAllPages } from './pagination';
@@ -32,6 +39,29 @@ export function useInvitePilotMutation(): UseMutationResult<Pilot, Error, Invita
   return useRecordMutation(PILOTS_KEY, (body) =>
     sendRequest((signal) => api.POST('/pilots', { body, signal })),
   );
+}
+
+/** The request keeps its id until it succeeds, so a retry cannot send a second email. */
+export function useResendInvitationMutation(
+  pilotId: string,
+): UseMutationResult<Pilot, Error, void> {
+  const { api, queryClient } = useServices();
+  const { system } = useAdapters();
+  const [requestId, setRequestId] = useState(() => system.createUuid());
+
+  return useMutation({
+    mutationFn: () =>
+      sendRequest((signal) =>
+        api.POST('/pilots/{id}/resend-invitation', {
+          params: { path: { id: pilotId } },
+          body: { id: requestId },
+          signal,
+        }),
+      ),
+    onSuccess: () => setRequestId(system.createUuid()),
+    // The invitee can have answered since the list was loaded.
+    onError: () => void queryClient.invalidateQueries({ queryKey: PILOTS_KEY }),
+  });
 }
 
 export function useSavePilotMutation(

@@ -17,6 +17,7 @@ function savePilot(records: StubRecords, pilot: Pilot): Pilot {
 export const pilotHandlers: Handlers<'/pilots'> = {
   'GET /pilots': ({ records, query }) => getPage(records.pilots, query),
   'POST /pilots': ({ records, body }) => savePilot(records, buildInvitedPilot(body)),
+  'POST /pilots/{id}/resend-invitation': ({ records, params }) => getPilot(records, params.id),
   'GET /pilots/{id}': ({ records, params }) => getPilot(records, params.id),
   'PUT /pilots/{id}': ({ records, params, body }) =>
     savePilot(records, { ...getPilot(records, params.id), ...body }),

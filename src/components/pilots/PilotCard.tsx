@@ -30,7 +30,7 @@ export function PilotCard({ pilot, isCurrentUser, onPress }: PilotCardProps): Re
           title={getPilotName(pilot)}
           subtitle={isCurrentUser ? t('pilots.you') : emailSubtitle}
           badge={pilot.status !== 'active' && <PilotStatusBadge status={pilot.status} />}
-          hasChevron={pilot.status === 'active'}
+          hasChevron
         />
         {pilot.status === 'active' && (
           <View className="flex-row border-t border-border bg-background/60 px-3.5 py-2.5">

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildDocument, buildDrone, buildPilot } from '../../../dev/fakes/accountFactory';
+import {
+  buildDocument,
+  buildDrone,
+  buildInvitedPilot,
+  buildPilot,
+} from '../../../dev/fakes/accountFactory';
 import type { StubRecords } from '../../../dev/stub-api/records';
 import { createStubApi } from '../../../dev/stub-api/stubApi';
 import { launchSignedIn, TEST_NOW } from '../../../dev/testing/launchApp';
@@ -88,4 +93,49 @@ test('inviting a removed pilot again shows the new invitation', async () => {
   await pressButton('Invite again');
 
   expect(screen.getByText('Invited')).toBeOnTheScreen();
+});
+
+describe('Send again', () => {
+  const pilot = buildInvitedPilot({ name: 'Sample Pilot' });
+
+  function listRequestBodies({ requests }: ReturnType<typeof createStubApi>) {
+    return requests
+      .filter(({ path }) => path.endsWith('/resend-invitation'))
+      .map(({ body }) => body);
+  }
+
+  test('a retry repeats the request id', async () => {
+    const stubApi = await openPilot({ pilots: [pilot] });
+    stubApi.failNextRequest('POST', '/pilots/{id}/resend-invitation', 'network');
+    await pressButton('Send again');
+
+    await pressButton('Retry');
+
+    const [firstBody] = listRequestBodies(stubApi);
+    expect(listRequestBodies(stubApi)).toEqual([firstBody, firstBody]);
+  });
+
+  test('a request after a success has a new id', async () => {
+    const stubApi = await openPilot({ pilots: [pilot] });
+    await pressButton('Send again');
+
+    await pressButton('Send again');
+
+    const bodies = listRequestBodies(stubApi);
+    expect(bodies).toHaveLength(2);
+    expect(bodies[1]).not.toEqual(bodies[0]);
+  });
+
+  test('a refusal reloads a pilot who has accepted', async () => {
+    const stubApi = await openPilot({ pilots: [pilot] });
+    stubApi.records.pilots = [buildPilot({ id: pilot.id })];
+    stubApi.failNextRequest('POST', '/pilots/{id}/resend-invitation', {
+      status: 409,
+      code: 'invalidStatus',
+    });
+
+    await pressButton('Send again');
+
+    expect(screen.queryByRole('button', { name: 'Send again' })).not.toBeOnTheScreen();
+  });
 });

@@ -6,6 +6,7 @@ import { CertificateSection } from '../../components/pilots/CertificateSection';
 import { InviteAgainBar } from '../../components/pilots/InviteAgainBar';
 import { PilotSummaryCard } from '../../components/pilots/PilotSummaryCard';
 import { RemovePilotButton } from '../../components/pilots/RemovePilotButton';
+import { ResendInvitationBar } from '../../components/pilots/ResendInvitationBar';
 import { QueryContent } from '../../components/query/QueryContent';
 import { IconButton } from '../../components/ui/IconButton';
 import { StackScreen } from '../../components/ui/StackScreen';
@@ -20,6 +21,17 @@ export function PilotScreen({ navigation, route }: RootScreenProps<'Pilot'>): Re
   const canManagePilots = useAccountQuery().data?.availableActions.includes('managePilots');
   const actions = pilotQuery.data?.availableActions ?? [];
 
+  function renderFooter(): ReactElement | null {
+    if (actions.includes('resendInvitation')) return <ResendInvitationBar pilotId={pilotId} />;
+    if (!canManagePilots || pilotQuery.data?.status !== 'removed') return null;
+    return (
+      <InviteAgainBar
+        pilot={pilotQuery.data}
+        onInvited={({ id }) => navigation.setParams({ pilotId: id })}
+      />
+    );
+  }
+
   return (
     <StackScreen
       title={t('pilots.detailTitle')}
@@ -33,15 +45,7 @@ export function PilotScreen({ navigation, route }: RootScreenProps<'Pilot'>): Re
           />
         )
       }
-      footer={
-        canManagePilots &&
-        pilotQuery.data?.status === 'removed' && (
-          <InviteAgainBar
-            pilot={pilotQuery.data}
-            onInvited={({ id }) => navigation.setParams({ pilotId: id })}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       <QueryContent query={pilotQuery}>
         {(pilot) => (

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { E2E_API_URL } from '../../dev/scripts/e2eEnvironment';
 import { createUser, launchAs, type TestUser, type UserKind } from '../support/accounts';
 import { launchApp, setDeviceState } from '../support/device';
+import { createFormerOperator } from '../support/formerOperators';
 import { fillField, openSignIn, openTab, pressButton, requestSignInCode } from '../support/signIn';
 import { captureScreens } from './captureScreens';
 
@@ -31,6 +32,13 @@ async function openDecidedProfile(page: Page, kind: UserKind, action: string, re
   const approver = await createUser(page.request, 'approver');
   const { id, version } = user.account.operator!;
   await postAs(page, approver, `/operators/${id}/${action}`, { expectedVersion: version, reason });
+  await openProfileAs(page, user);
+}
+
+async function openFormerPilotProfile(page: Page) {
+  const user = await createUser(page.request, 'new');
+  await createFormerOperator(page.request, user, 'pilotRemoved');
+  await createFormerOperator(page.request, user, 'operatorClosed');
   await openProfileAs(page, user);
 }
 
@@ -92,6 +100,19 @@ captureScreens({
   'profile-individual': (page) => openProfile(page, 'operator'),
   'profile-admin': (page) => openProfile(page, 'orgAdmin'),
   'profile-org-pilot': (page) => openProfile(page, 'orgPilot'),
+  'profile-former-operators': async (page) => {
+    await openFormerPilotProfile(page);
+    await page.getByText('Earlier flights').evaluate((heading) => heading.scrollIntoView());
+  },
+  'profile-former-export': async (page) => {
+    await openFormerPilotProfile(page);
+    await pressButton(page, /^Sample Surveys/);
+  },
+  'profile-former-notifications': async (page) => {
+    await openFormerPilotProfile(page);
+    await pressButton(page, /^Notifications/);
+    await page.getByText('Organization closed').waitFor();
+  },
   'profile-approver': (page) => openProfile(page, 'approver'),
   'profile-loading': async (page) => {
     await page.route('**/account', () => {});

@@ -15,6 +15,8 @@ export interface ExportRequest {
   filters: LogFilters;
   /** Null exports every date. */
   dateRange: DateRange | null;
+  /** Exports the user's own flights for this operator instead of the current one's. */
+  formerOperatorId?: string;
 }
 
 function getBaseName(dateRange: DateRange | null): string {
@@ -25,11 +27,12 @@ function getBaseName(dateRange: DateRange | null): string {
 async function createExportFile(
   api: ApiClient,
   sharing: SharingGateway,
-  { format, filters, dateRange }: ExportRequest,
+  { format, filters, dateRange, formerOperatorId }: ExportRequest,
 ): Promise<ExportFile> {
   const query = {
     ...filters,
     ...(dateRange && convertToTimeFilter(dateRange)),
+    formerOperatorId,
     format: format === 'pdf' ? 'html' : 'csv',
     language: getCurrentLanguage(),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -8,6 +8,7 @@ from clearway.accounts.enums import AccountAction, ChecklistStep, Role
 from clearway.auth.codes import CODE_LENGTH
 from clearway.documents.enums import DocumentType
 from clearway.fields import SINGLE_LINE, Email
+from clearway.flight_logs.schemas import FormerOperator
 from clearway.operators.schemas import Operator
 from clearway.pilots.schemas import Pilot
 from clearway.schemas import ApiModel
@@ -73,6 +74,7 @@ class Account(ApiModel):
     operator: Operator | None
     pilot: Pilot | None = Field(description="The user's own pilot record.")
     invitations: list[Invitation]
+    former_operators: list[FormerOperator] = Field(description="The latest flight comes first.")
     checklist: list[ChecklistItem] = Field(description="What a flight plan requires, in order.")
     counts: AccountCounts
     available_actions: list[AccountAction]

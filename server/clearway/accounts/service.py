@@ -14,6 +14,7 @@ from clearway.documents.service import has_valid_insurance, list_writable_types
 from clearway.drones.models import DroneRow
 from clearway.drones.service import select_visible_drones
 from clearway.expiry import ExpiryStatus
+from clearway.flight_logs.former_operators import list_former_operators
 from clearway.operators.enums import OperatorStatus
 from clearway.operators.service import serialize_operator
 from clearway.pilots.enums import PilotStatus
@@ -41,6 +42,7 @@ async def get_account(
         operator=serialize_operator(member.operator) if member else None,
         pilot=await serialize_pilot(session, member.pilot, member, today) if member else None,
         invitations=invitations,
+        former_operators=await list_former_operators(session, user),
         checklist=await _build_checklist(session, member, counts, today),
         counts=counts,
         available_actions=actions,

@@ -9,7 +9,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from clearway.errors import NotFoundError
 from clearway.flight_logs.models import FlightLogRow
 from clearway.flight_logs.schemas import FlightLogFilters
-from clearway.pilots.membership import Member
+from clearway.pilots.enums import PilotStatus
+from clearway.pilots.membership import Member, build_former_pilot_filter
+from clearway.pilots.models import PilotRow
 
 
 def build_log_filter(member: Member | None, filters: FlightLogFilters) -> ColumnElement[bool]:
@@ -41,6 +43,10 @@ def _build_visibility_filter(member: Member | None) -> ColumnElement[bool]:
     if member is None:
         return false()
     is_in_operator = col(FlightLogRow.operator_id) == member.operator.id
+    if member.pilot.status == PilotStatus.REMOVED:
+        # A former member has one pilot record for each time that they joined.
+        pilot_ids = select(PilotRow.id).where(build_former_pilot_filter(member.user))
+        return is_in_operator & col(FlightLogRow.pilot_id).in_(pilot_ids)
     if member.is_owner:
         return is_in_operator
     return is_in_operator & (col(FlightLogRow.pilot_id) == member.pilot.id)

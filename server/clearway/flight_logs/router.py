@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Response
 from fastapi.responses import StreamingResponse
 from sqlmodel import col, select
 
+from clearway.auth.dependencies import UserDependency
 from clearway.context import ContextDependency
 from clearway.dependencies import NowDependency, SessionDependency
 from clearway.flight_logs.access import build_log_filter, get_log
@@ -12,6 +13,7 @@ from clearway.flight_logs.enums import ExportFormat
 from clearway.flight_logs.export.csv_file import stream_csv_file
 from clearway.flight_logs.export.report import create_report
 from clearway.flight_logs.export.spooling import spool_chunks
+from clearway.flight_logs.former_operators import get_former_member
 from clearway.flight_logs.models import FlightLogRow
 from clearway.flight_logs.schemas import (
     ExportQuery,
@@ -26,6 +28,7 @@ from clearway.flight_logs.service import save_log, serialize_log
 from clearway.flight_logs.summary import summarize_logs
 from clearway.pagination import fetch_page
 from clearway.pilots.dependencies import MemberDependency, OptionalMemberDependency
+from clearway.pilots.membership import find_member, require_member
 
 router = APIRouter(prefix="/flight-logs", tags=["flight logs"])
 
@@ -64,11 +67,15 @@ async def get_flight_log_summary(
 @router.get("/export", response_class=Response, responses={200: {"content": EXPORT_CONTENT}})
 async def export_flight_logs(
     query: Annotated[ExportQuery, Query()],
-    member: MemberDependency,
+    user: UserDependency,
     session: SessionDependency,
     context: ContextDependency,
     now: NowDependency,
 ) -> Response:
+    if query.former_operator_id is None:
+        member = require_member(await find_member(session, user))
+    else:
+        member = await get_former_member(session, user, query.former_operator_id)
     # Returns the connection to the pool, so that a request never holds two.
     await session.close()
     media_type = MEDIA_TYPES[query.format]

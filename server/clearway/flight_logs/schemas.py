@@ -92,6 +92,18 @@ class SummaryQuery(FlightLogFilters):
 class ExportQuery(SummaryQuery):
     format: ExportFormat
     language: Language = Language.EN
+    former_operator_id: UUID | None = Field(
+        default=None, description="Selects the user's own flights for one of `formerOperators`."
+    )
+
+
+class FormerOperator(ApiModel):
+    """An operator with logs of the user's removed pilot records."""
+
+    id: UUID
+    legal_name: str | None = Field(description="Null once the operator is closed.")
+    flight_count: int
+    last_flight_at: datetime
 
 
 class FlightTotals(ApiModel):

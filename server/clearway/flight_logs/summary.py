@@ -9,6 +9,7 @@ from sqlalchemy import ARRAY, ColumnElement, DateTime, Select, select
 from sqlmodel import col, func, literal
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.auth.models import UserRow
 from clearway.drones.models import DroneRow
 from clearway.fields import MIN_TIME
 from clearway.flight_logs.models import FlightLogRow
@@ -82,11 +83,14 @@ def _select_totals(condition: ColumnElement[bool], month_starts: list[datetime])
         .group_by(func.grouping_sets(*keys))
         .subquery()
     )
-    name = func.coalesce(DroneRow.name, PilotRow.name, func.nullif(PilotRow.invite_email, ""))
+    # A closed operator's pilot records keep only their user.
+    pilot_names = (PilotRow.name, func.nullif(PilotRow.invite_email, ""), UserRow.email)
+    name = func.coalesce(DroneRow.name, *pilot_names)
     return (
         select(totals, name.label("name"))
         .select_from(totals)
         .outerjoin(DroneRow, totals.c.drone_id == DroneRow.id)
         .outerjoin(PilotRow, totals.c.pilot_id == PilotRow.id)
+        .outerjoin(UserRow, col(PilotRow.user_id) == UserRow.id)
         .order_by(totals.c.duration_s.desc(), totals.c.drone_id, totals.c.pilot_id)
     )

@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass
 
-from sqlmodel import bindparam, select
+from sqlalchemy import ColumnElement
+from sqlmodel import bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.auth.models import UserRow
@@ -43,6 +44,10 @@ async def find_member(
         await lock_operators(session, *await session.exec(statement, params=parameters))
     row = (await session.exec(MEMBER_STATEMENT, params=parameters)).first()
     return None if row is None else Member(user, *row)
+
+
+def build_former_pilot_filter(user: UserRow) -> ColumnElement[bool]:
+    return (col(PilotRow.user_id) == user.id) & (col(PilotRow.status) == PilotStatus.REMOVED)
 
 
 async def is_own_operator(session: AsyncSession, user: UserRow, operator: OperatorRow) -> bool:

@@ -71,7 +71,7 @@ async def delete_assignments(session: AsyncSession, pilot: PilotRow) -> None:
 
 
 async def anonymize_pilot(session: AsyncSession, pilot: PilotRow) -> None:
-    pilot.user_id = None
+    """Keeps `user_id`, by which a closed operator's pilot exports their own flights."""
     pilot.invite_email = ""
     pilot.name = None
     pilot.phone = None

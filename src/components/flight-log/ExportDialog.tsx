@@ -30,29 +30,53 @@ function getExportErrorMessage(error: Error): string {
   return hasTooManyFlights ? i18n.t('logExport.errors.tooManyFlights') : getErrorMessage(error);
 }
 
-interface ExportDialogProps extends Pick<ExportRequest, 'filters' | 'dateRange'> {
+interface ExportDialogProps extends Omit<ExportRequest, 'format'> {
   onClose: () => void;
 }
 
 /** `filters` and `dateRange` are the list's. */
-export function ExportDialog({ filters, dateRange, onClose }: ExportDialogProps): ReactElement {
+export function ExportDialog({
+  filters,
+  dateRange,
+  formerOperatorId,
+  onClose,
+}: ExportDialogProps): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatters();
   const isConnected = useIsConnected();
   const { mutate: exportLogs, isPending, error } = useFlightLogExportMutation();
   const [format, setFormat] = useState<ExportRequest['format']>('pdf');
+  const defaultPeriod = formerOperatorId ? 'all' : 'thisMonth';
   const [period, setPeriod] = useState<ExportPeriod | 'dateFilter'>(
-    dateRange ? 'dateFilter' : 'thisMonth',
+    dateRange ? 'dateFilter' : defaultPeriod,
   );
   const isFiltered = Object.values(filters).some((value) => value !== undefined);
 
   function startExport(): void {
     const range = period === 'dateFilter' ? dateRange : getPeriodRange(period, Date.now());
-    exportLogs({ format, filters, dateRange: range });
+    exportLogs({ format, filters, dateRange: range, formerOperatorId });
   }
 
+  const footer = (
+    <>
+      {!isConnected && <Banner severity="info" icon="cloud-offline" title={t('errors.offline')} />}
+      {isConnected && error && <FieldError message={getExportErrorMessage(error)} />}
+      <Button
+        icon="share-outline"
+        label={
+          isPending
+            ? t('logExport.preparing')
+            : t('logExport.share', { fileType: format.toUpperCase() })
+        }
+        isDisabled={!isConnected}
+        isLoading={isPending}
+        onPress={startExport}
+      />
+    </>
+  );
+
   return (
-    <Dialog title={t('logExport.title')} onClose={onClose}>
+    <Dialog title={t('logExport.title')} footer={footer} onClose={onClose}>
       <Field label={t('logExport.period')} hint={isFiltered ? t('logExport.filtered') : undefined}>
         <View role="radiogroup" aria-label={t('logExport.period')}>
           <ListGroup>
@@ -85,19 +109,6 @@ export function ExportDialog({ filters, dateRange, onClose }: ExportDialogProps)
           onChange={setFormat}
         />
       </Field>
-      {!isConnected && <Banner severity="info" icon="cloud-offline" title={t('errors.offline')} />}
-      {isConnected && error && <FieldError message={getExportErrorMessage(error)} />}
-      <Button
-        icon="share-outline"
-        label={
-          isPending
-            ? t('logExport.preparing')
-            : t('logExport.share', { fileType: format.toUpperCase() })
-        }
-        isDisabled={!isConnected}
-        isLoading={isPending}
-        onPress={startExport}
-      />
     </Dialog>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Account } from '../../types/api';
 import { ExpiryBadge } from '../documents/ExpiryBadge';
-import { SavedSitesRow } from '../sites/SavedSitesRow';
 import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -36,7 +35,6 @@ export function OperationsSection({ account }: { account: Account }): ReactEleme
             onPress={() => navigation.navigate('PilotList')}
           />
         )}
-        <SavedSitesRow />
         {pilot && (
           <ListRow
             icon="ribbon"

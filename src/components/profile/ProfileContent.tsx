@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useIsApproverMode } from '../../hooks/accountQueries';
 import type { Account } from '../../types/api';
 import { DocumentSection } from '../documents/DocumentSection';
-import { SavedSitesRow } from '../sites/SavedSitesRow';
-import { ListGroup } from '../ui/ListGroup';
 import { AccountDataStrip } from './AccountDataStrip';
 import { ApproverCard } from './ApproverCard';
 import { ChecklistSection } from './ChecklistSection';
+import { FormerOperatorsSection } from './FormerOperatorsSection';
 import { InvitationCards } from './InvitationCards';
 import { OperationsSection } from './OperationsSection';
 import { OperatorCard } from './OperatorCard';
@@ -16,9 +15,12 @@ import { ReviewSection } from './ReviewSection';
 import { WelcomeCard } from './WelcomeCard';
 
 function PilotSections({ account }: { account: Account }): ReactElement {
-  const { availableActions, invitations, operator, pilot, user } = account;
+  const { availableActions, formerOperators, invitations, operator, pilot, user } = account;
   // No checklist step lifts a suspension, and an invitee need not register.
   const hasChecklist = operator ? operator.status !== 'suspended' : invitations.length === 0;
+  const formerOperatorsSection = formerOperators.length > 0 && (
+    <FormerOperatorsSection operators={formerOperators} />
+  );
 
   return (
     <>
@@ -32,11 +34,13 @@ function PilotSections({ account }: { account: Account }): ReactElement {
         </>
       )}
       <InvitationCards account={account} />
+      {!operator && formerOperatorsSection}
       {hasChecklist && <ChecklistSection account={account} />}
       {operator && (
         <>
           <DocumentSection canAdd={availableActions.includes('uploadDocument')} />
           <OperationsSection account={account} />
+          {formerOperatorsSection}
         </>
       )}
     </>
@@ -50,11 +54,6 @@ export function ProfileContent({ account }: { account: Account }): ReactElement 
     <>
       {account.user.role === 'approver' && <ApproverCard email={account.user.email} />}
       {isApproverMode ? <ReviewSection /> : <PilotSections account={account} />}
-      {(isApproverMode || !account.operator) && (
-        <ListGroup>
-          <SavedSitesRow />
-        </ListGroup>
-      )}
     </>
   );
 }

@@ -16,14 +16,16 @@ const CONSEQUENCE_ICONS = {
   team: 'people',
   membership: 'business',
   approver: 'shield-checkmark',
+  formerOperators: 'book',
   retention: 'archive',
 } as const;
 
 type Consequence = keyof typeof CONSEQUENCE_ICONS;
 
-function listConsequences({ user, operator, pilot }: Account): Consequence[] {
+function listConsequences({ user, operator, pilot, formerOperators }: Account): Consequence[] {
   const consequences: Consequence[] = ['account'];
   if (user.role === 'approver') consequences.push('approver');
+  if (formerOperators.length > 0) consequences.push('formerOperators');
   if (operator === null) return consequences;
 
   consequences.push(pilot?.isOwner ? 'operator' : 'membership');

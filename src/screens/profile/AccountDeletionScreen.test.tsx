@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   buildAccount,
+  buildFormerOperator,
   buildOrgPilotAccount,
   buildUnregisteredAccount,
 } from '../../../dev/fakes/accountFactory';
@@ -32,6 +33,11 @@ test.each([
     'an approver',
     'You stop being an approver',
     buildUnregisteredAccount({ user: { role: 'approver' } }),
+  ],
+  [
+    'a former pilot',
+    'You lose your earlier flights',
+    buildUnregisteredAccount({ formerOperators: [buildFormerOperator()] }),
   ],
 ])('%s is told "%s"', async (_, expectedText, account) => {
   await openAccountDeletion(createStubApi({ account }));

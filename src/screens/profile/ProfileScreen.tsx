@@ -8,6 +8,8 @@ import { ProfileSkeleton } from '../../components/profile/ProfileSkeleton';
 import { SettingsButton } from '../../components/profile/SettingsButton';
 import { QueryContent } from '../../components/query/QueryContent';
 import { RulesLink } from '../../components/rules/RulesLink';
+import { SavedSitesRow } from '../../components/sites/SavedSitesRow';
+import { ListGroup } from '../../components/ui/ListGroup';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useAccountQuery } from '../../hooks/accountQueries';
 import { DOCUMENTS_KEY } from '../../hooks/documentQueries';
@@ -43,7 +45,10 @@ function SignedInProfile(): ReactElement {
       <QueryContent query={accountQuery} skeleton={<ProfileSkeleton />}>
         {(account) => <ProfileContent account={account} />}
       </QueryContent>
-      <RulesLink />
+      <ListGroup>
+        <SavedSitesRow />
+        <RulesLink />
+      </ListGroup>
     </TabScreen>
   );
 }
@@ -54,7 +59,9 @@ export function ProfileScreen(): ReactElement {
   if (userId === undefined) {
     return (
       <GuestTab name="profile" headerActions={<SettingsButton />}>
-        <RulesLink />
+        <ListGroup>
+          <RulesLink />
+        </ListGroup>
       </GuestTab>
     );
   }

@@ -6,8 +6,10 @@ from sqlalchemy import ColumnElement, select
 from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from clearway.auth.models import UserRow
 from clearway.flight_logs.enums import Deviation
 from clearway.flight_logs.models import FlightLogRow
+from clearway.pilots.models import PilotRow
 
 BATCH_ROW_COUNT = 200
 
@@ -33,6 +35,13 @@ class ExportedLog(NamedTuple):
     pilot_cert_no: str | None
 
 
+# Names the pilot of a closed operator's log, whose snapshot is erased.
+PILOT_USER_EMAIL = (
+    select(col(UserRow.email))
+    .join(PilotRow)
+    .where(col(PilotRow.id) == FlightLogRow.pilot_id)
+    .scalar_subquery()
+)
 # In the order of the fields of `ExportedLog`.
 EXPORT_STATEMENT = select(
     col(FlightLogRow.actual_start),
@@ -52,7 +61,7 @@ EXPORT_STATEMENT = select(
         func.jsonb_extract_path_text(FlightLogRow.drone, "model"),
     ),
     func.jsonb_extract_path_text(FlightLogRow.drone, "serial"),
-    func.jsonb_extract_path_text(FlightLogRow.pilot, "name"),
+    func.coalesce(func.jsonb_extract_path_text(FlightLogRow.pilot, "name"), PILOT_USER_EMAIL),
     func.jsonb_extract_path_text(FlightLogRow.pilot, "certNo"),
 ).order_by(col(FlightLogRow.actual_start), col(FlightLogRow.id))
 
@@ -62,5 +71,7 @@ async def stream_log_batches(
 ) -> AsyncIterator[list[ExportedLog]]:
     """Yield the oldest take-off first. The event loop serves other requests between batches."""
     statement = EXPORT_STATEMENT.where(condition).execution_options(yield_per=BATCH_ROW_COUNT)
-    async for rows in (await session.stream(statement)).partitions():
+    # `session.stream` would build each row twice.
+    connection = await session.connection()
+    async for rows in (await connection.stream(statement)).partitions():
         yield [ExportedLog(*row) for row in rows]

@@ -6,7 +6,7 @@ import { formatFlightTime } from '../../domain/flight-log/flightTime';
 import { useFlightSummaryQuery } from '../../hooks/flightLogQueries';
 import type { Pilot } from '../../types/api';
 import { DataStrip } from '../ui/DataStrip';
-import { Text } from '../ui/Text';
+import { COMPACT_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 import { getPilotName } from './pilotName';
 import { PilotStatusBadge } from './PilotStatusBadge';
@@ -26,12 +26,22 @@ export function PilotSummaryCard({ pilot }: { pilot: Pilot }): ReactElement {
           {getPilotName(pilot)}
         </Text>
         {pilot.name ? (
-          <Text selectable variant="data" color="textSecondary">
+          <Text
+            selectable
+            variant="data"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {pilot.inviteEmail}
           </Text>
         ) : null}
         {pilot.phone ? (
-          <Text selectable variant="data" color="textSecondary">
+          <Text
+            selectable
+            variant="data"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {pilot.phone}
           </Text>
         ) : null}

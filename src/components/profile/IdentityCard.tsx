@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../ui/Text';
+import { COMPACT_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { TintedCard } from '../ui/TintedCard';
 
 interface IdentityCardProps extends PropsWithChildren {
@@ -31,7 +31,12 @@ export function IdentityCard({
         <Text role="heading" variant="cardTitle">
           {title}
         </Text>
-        <Text variant="data" color="textSecondary" selectable>
+        <Text
+          variant="data"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          selectable
+        >
           {identifier}
         </Text>
       </View>

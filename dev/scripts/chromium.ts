@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import { ScriptError } from './script';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it starts no browser interface for each test.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromiumPath(): string {
   const configuredPath = process.env.CLEARWAY_CHROMIUM_PATH;

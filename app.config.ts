@@ -14,7 +14,7 @@ const APPLICATION_ID = 'aero.clearway.app';
 
 const LOCATION_PERMISSION_TEXTS = {
   en: 'Clearway uses your location to centre the map and tell you whether you can fly where you are. It is sent to the aviation authority when you request a take-off clearance.',
-  fr: 'Clearway utilise votre position pour centrer la carte et vous dire si vous pouvez voler là où vous êtes. Elle est transmise à l’autorité de l’aviation lorsque vous demandez une autorisation de décollage.',
+  fr: 'Clearway utilise votre position pour centrer la carte et vous dire si vous pouvez voler là où vous êtes. Elle est transmise à l’autorité de l’aviation lorsque vous demandez une clairance de décollage.',
   de: 'Clearway nutzt Ihren Standort, um die Karte zu zentrieren und Ihnen zu sagen, ob Sie dort fliegen dürfen. Er wird an die Luftfahrtbehörde gesendet, wenn Sie eine Startfreigabe anfordern.',
 } satisfies Record<Language, string>;
 

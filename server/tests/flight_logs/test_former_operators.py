@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.accounts import read_body
+from tests.support.accounts import DRONE, read_body
 from tests.support.database_dump import dump_database
 from tests.support.flight_log_requests import create_log, export_logs, fetch_summary
 from tests.support.notifications import get_user_id
@@ -68,6 +68,15 @@ async def test_removed_pilot_exports_only_own_flights(owner, pilot, export_forma
     await remove_pilot(owner, pilot)
 
     assert list_purposes(await export_former_logs(pilot, owner, export_format)) == ["Bridge"]
+
+
+async def test_report_omits_later_drone_name(owner, pilot):
+    await remove_pilot(owner, pilot)
+    read_body(await owner.put(f"/drones/{owner.drone_id}", json=DRONE | {"name": "Renamed"}))
+
+    response = await export_former_logs(pilot, owner, "html")
+
+    assert "Renamed" not in response.raise_for_status().text
 
 
 async def test_pilot_filter_cannot_select_other_removed_pilot(users, owner, pilot):

@@ -4,15 +4,19 @@ import asyncio
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
+from sqlalchemy import ColumnElement
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from clearway.errors import create_field_error
 from clearway.flight_logs.access import build_log_filter
 from clearway.flight_logs.export.catalogue import CATALOGUE, ExportTexts
 from clearway.flight_logs.export.rows import stream_log_batches
+from clearway.flight_logs.models import FlightLogRow
 from clearway.flight_logs.schemas import ExportQuery
 from clearway.flight_logs.summary import summarize_logs
 from clearway.pilots.membership import Member
@@ -65,6 +69,10 @@ async def create_report(
         detail = f"flight_count={flight_count} exceeds max_flight_count={MAX_REPORT_FLIGHT_COUNT}"
         raise create_field_error("format", "tooManyFlights", detail)
 
+    drone_names = await _get_logged_drone_names(session, condition)
+    for drone_totals in summary.by_drone:
+        drone_totals.name = drone_names[drone_totals.drone_id]
+
     texts = CATALOGUE[query.language]
     time_zone = ZoneInfo(query.time_zone)
     logs = [log async for batch in stream_log_batches(session, condition) for log in batch]
@@ -85,3 +93,15 @@ async def create_report(
         formatter=ReportFormatter(texts, time_zone),
     )
     return html.encode()
+
+
+async def _get_logged_drone_names(
+    session: AsyncSession, condition: ColumnElement[bool]
+) -> dict[UUID, str]:
+    """Return the name in each drone's latest log. A former member may not see its current one."""
+    rows = await session.exec(
+        select(FlightLogRow.drone_id, func.jsonb_extract_path_text(FlightLogRow.drone, "name"))
+        .where(condition)
+        .order_by(col(FlightLogRow.actual_start))
+    )
+    return dict(rows.all())

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getLogAction } from '../../domain/clearance/planActions';
 import { useServerNowMs } from '../../hooks/useServerClock';
@@ -16,11 +15,6 @@ export function ClearanceFooter({ plan }: { plan: Plan }): ReactElement {
   if (state.kind === 'request') return <RequestActions plan={plan} state={state} />;
   if (getLogAction(plan, nowMs) === null) return <MessagesButton plan={plan} />;
   return (
-    <View className="flex-row items-end gap-2.5">
-      <MessagesButton plan={plan} isCompact />
-      <View className="flex-1">
-        <PlanLogButton plan={plan} nowMs={nowMs} />
-      </View>
-    </View>
+    <PlanLogButton plan={plan} nowMs={nowMs} leading={<MessagesButton plan={plan} isCompact />} />
   );
 }

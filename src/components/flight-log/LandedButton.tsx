@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,8 +22,14 @@ import { DashedBanner } from '../ui/DashedBanner';
 import { LandedDialog } from './LandedDialog';
 import { LegStatus } from './LegStatus';
 
+interface LandedButtonProps {
+  plan: Plan;
+  /** A control that precedes the buttons in their row. */
+  leading?: ReactNode;
+}
+
 /** Records the landings and take-offs of an active plan, and opens the log form with them. */
-export function LandedButton({ plan }: { plan: Plan }): ReactElement {
+export function LandedButton({ plan, leading }: LandedButtonProps): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const navigation = useRootNavigation();
@@ -54,41 +60,50 @@ export function LandedButton({ plan }: { plan: Plan }): ReactElement {
 
   if (!flight && unsentLogs.length > 0) {
     return (
-      <DashedBanner
-        title={t('flightLog.unsent.title', { count: unsentLogs.length })}
-        message={t('flightLog.landed.awaitingDelivery')}
-      />
+      <View className="flex-row items-center gap-2.5">
+        {leading}
+        <View className="flex-1">
+          <DashedBanner
+            title={t('flightLog.unsent.title', { count: unsentLogs.length })}
+            message={t('flightLog.landed.awaitingDelivery')}
+          />
+        </View>
+      </View>
     );
   }
   return (
     <View className="gap-2.5">
       {flight && <LegStatus flight={flight} nowMs={nowMs} />}
-      {flight && !isAirborne(flight) && !isDialogOpen ? (
-        <View className="flex-row flex-wrap gap-2.5">
-          <Button
-            variant={mayTakeOff ? 'secondary' : 'primary'}
-            label={t('flightLog.landed.finish')}
-            onPress={openLogForm}
-            className="grow narrow:px-2"
-          />
-          {mayTakeOff && (
+      <View className="flex-row flex-wrap gap-2.5">
+        {leading}
+        {flight && !isAirborne(flight) && !isDialogOpen ? (
+          <>
             <Button
-              icon="arrow-up"
-              label={t('flightLog.landed.takeOff')}
-              isLoading={saveMutation.isPending}
-              onPress={() => saveMutation.mutate(addTakeOff(flight, system.createUuid(), nowMs))}
+              variant={mayTakeOff ? 'secondary' : 'primary'}
+              label={t('flightLog.landed.finish')}
+              onPress={openLogForm}
               className="grow narrow:px-2"
             />
-          )}
-        </View>
-      ) : (
-        <Button
-          icon="flag"
-          label={t('flightLog.landed.action')}
-          isLoading={saveMutation.isPending}
-          onPress={recordLanding}
-        />
-      )}
+            {mayTakeOff && (
+              <Button
+                icon="arrow-up"
+                label={t('flightLog.landed.takeOff')}
+                isLoading={saveMutation.isPending}
+                onPress={() => saveMutation.mutate(addTakeOff(flight, system.createUuid(), nowMs))}
+                className="grow narrow:px-2"
+              />
+            )}
+          </>
+        ) : (
+          <Button
+            icon="flag"
+            label={t('flightLog.landed.action')}
+            isLoading={saveMutation.isPending}
+            onPress={recordLanding}
+            className="flex-1"
+          />
+        )}
+      </View>
       {flight && isDialogOpen && (
         <LandedDialog
           flight={flight}

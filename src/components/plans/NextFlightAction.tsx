@@ -6,15 +6,23 @@ import {
   getClearanceAction,
   getLogAction,
 } from '../../domain/clearance/planActions';
-import { useLandingOrder } from '../../hooks/landingOrderQueries';
 import type { Plan } from '../../types/api';
 import { LandedButton } from '../flight-log/LandedButton';
 import { ClearanceOpeningNote } from './ClearanceOpeningNote';
 import { OpenClearanceButton } from './OpenClearanceButton';
 
+interface NextFlightActionProps {
+  plan: Plan;
+  nowMs: number;
+  isTakeOffForbidden: boolean;
+}
+
 /** A flight with a clearance records its landings on the clearance screen. */
-export function NextFlightAction({ plan, nowMs }: { plan: Plan; nowMs: number }): ReactElement {
-  const hasLandingOrder = useLandingOrder(plan) !== null;
+export function NextFlightAction({
+  plan,
+  nowMs,
+  isTakeOffForbidden,
+}: NextFlightActionProps): ReactElement {
   const opensAtMs = findClearanceOpeningMs(plan, nowMs);
 
   if (opensAtMs !== null) {
@@ -34,7 +42,7 @@ export function NextFlightAction({ plan, nowMs }: { plan: Plan; nowMs: number })
   return (
     <OpenClearanceButton
       plan={plan}
-      variant={hasLandingOrder ? 'secondary' : 'primary'}
+      variant={isTakeOffForbidden ? 'secondary' : 'primary'}
       className="m-3"
     />
   );

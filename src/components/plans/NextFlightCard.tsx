@@ -98,7 +98,7 @@ export function NextFlightCard({ plan }: { plan: Plan }): ReactElement {
           ]}
         />
       </Pressable>
-      <NextFlightAction plan={plan} nowMs={nowMs} />
+      <NextFlightAction plan={plan} nowMs={nowMs} isTakeOffForbidden={isTakeOffForbidden} />
     </TintedCard>
   );
 }

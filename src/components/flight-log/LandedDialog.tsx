@@ -35,8 +35,31 @@ export function LandedDialog({
   const { formatDuration, formatTime } = useFormatters();
   const legs = resolveLegs(flight, useCurrentMinuteMs());
 
+  const footer = (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap gap-2.5">
+        {mayTakeOff && (
+          <Button
+            variant="secondary"
+            icon="battery-charging"
+            label={t('flightLog.landed.flyAgain')}
+            onPress={onClose}
+            className="grow"
+          />
+        )}
+        <Button
+          icon="checkmark"
+          label={t('flightLog.landed.finish')}
+          onPress={onFinish}
+          className="grow"
+        />
+      </View>
+      <TextButton label={t('flightLog.landed.undo')} onPress={onUndo} />
+    </View>
+  );
+
   return (
-    <Dialog title={t('flightLog.landed.title')} onClose={onClose}>
+    <Dialog title={t('flightLog.landed.title')} footer={footer} onClose={onClose}>
       <Card className="gap-2.5 p-3.5">
         {legs.map(({ id, startMs, endMs }, index) => (
           <LabelledValue
@@ -54,26 +77,6 @@ export function LandedDialog({
       <Text color="textSecondary">
         {t(mayTakeOff ? 'flightLog.landed.message' : 'flightLog.landed.noTakeOff')}
       </Text>
-      <View className="gap-1">
-        <View className="flex-row flex-wrap gap-2.5">
-          {mayTakeOff && (
-            <Button
-              variant="secondary"
-              icon="battery-charging"
-              label={t('flightLog.landed.flyAgain')}
-              onPress={onClose}
-              className="grow"
-            />
-          )}
-          <Button
-            icon="checkmark"
-            label={t('flightLog.landed.finish')}
-            onPress={onFinish}
-            className="grow"
-          />
-        </View>
-        <TextButton label={t('flightLog.landed.undo')} onPress={onUndo} />
-      </View>
     </Dialog>
   );
 }

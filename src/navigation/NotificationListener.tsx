@@ -19,8 +19,6 @@ import { isToastRedundant } from './redundantToasts';
 const MIN_TOAST_INTERVAL_MS = 3000;
 /** From the arrival of a notification to the end of its toast. */
 const MAX_TOAST_LIFETIME_MS = MIN_TOAST_INTERVAL_MS + NOTIFICATION_VISIBILITY_MS;
-/** These screens show the count of clearance requests, or return to one that does. */
-const QUEUE_ROUTE_NAMES = ['Queue', 'Live', 'ClearanceReview'];
 
 interface NotificationListenerProps {
   container: NavigationContainerRef<RootStackParamList>;

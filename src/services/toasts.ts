@@ -7,11 +7,23 @@ const SUCCESS_VISIBILITY_MS = 2500;
 const INCOMPLETE_LOAD_VISIBILITY_MS = 15_000;
 export const NOTIFICATION_VISIBILITY_MS = 6000;
 
-let latestToast: ToastShowParams | undefined;
+let visibleToast: ToastShowParams | null = null;
 
-function showToast(toast: ToastShowParams): void {
-  latestToast = toast;
+function showToast(params: ToastShowParams): void {
+  const toast: ToastShowParams = {
+    ...params,
+    onHide: () => {
+      if (visibleToast === toast) visibleToast = null;
+      params.onHide?.();
+    },
+  };
+  visibleToast = toast;
   Toast.show(toast);
+}
+
+/** Shows `toast` in the current host, unless it has been hidden or replaced. */
+export function restoreToast(toast: ToastShowParams): void {
+  if (toast === visibleToast) Toast.show(toast);
 }
 
 export function showErrorToast(title: string, message?: string): void {
@@ -58,5 +70,5 @@ export function showNotificationToast(notification: PushNotification, onPress: (
 export function hideNotificationToast(
   predicate: (notification: PushNotification) => boolean,
 ): void {
-  if (latestToast?.type === 'notification' && predicate(latestToast.props)) Toast.hide();
+  if (visibleToast?.type === 'notification' && predicate(visibleToast.props)) Toast.hide();
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { showErrorToast, showSuccessToast } from '../../services/toasts';
+import { showErrorToast, showIncompleteLoadToast, showSuccessToast } from '../../services/toasts';
 import { ScreenModal } from './ScreenModal';
 import { ToastHost } from './ToastHost';
 
@@ -30,6 +30,14 @@ test('a toast shows inside the open modal', () => {
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not saved')).toBeOnTheScreen();
 });
 
+test('a toast shows inside the open modal after the app has rendered again', () => {
+  screen.rerender(<Root hasModal />);
+
+  act(() => showErrorToast('Not saved'));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not saved')).toBeOnTheScreen();
+});
+
 test('a toast outlives the modal that closes with it', () => {
   act(() => {
     showSuccessToast('Saved');
@@ -46,6 +54,17 @@ test('an expired toast stays hidden when its modal closes', () => {
   screen.rerender(<Root />);
 
   expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a toast that expired in a modal calls onHide once', () => {
+  const onHide = jest.fn();
+  act(() => showIncompleteLoadToast(onHide));
+  act(() => jest.advanceTimersByTime(16_000));
+
+  screen.rerender(<Root />);
+  act(() => jest.advanceTimersByTime(16_000));
+
+  expect(onHide).toHaveBeenCalledTimes(1);
 });
 
 test('a tap dismisses an error toast', () => {

@@ -1,8 +1,9 @@
-import { createContext, type ReactElement, use, useEffect, useRef } from 'react';
+import { createContext, memo, type ReactElement, use, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
 import { applyOpacity } from '../../constants/theme';
+import { restoreToast } from '../../services/toasts';
 import { Banner } from './Banner';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -49,20 +50,23 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
-/** The app and each modal mount one. The library shows a toast in the host that mounted last. */
-export function ToastHost(): ReactElement {
+/**
+ * The app and each modal mount one. The library shows a toast in the host that rendered last, so
+ * a host below a modal must not render with its parent.
+ */
+export const ToastHost = memo(function ToastHost(): ReactElement {
   const { topPx, aboveTabBarPx } = useScreenInsets();
   const extraConfig = use(ToastConfigContext);
-  const visibleToastRef = useRef<ToastShowParams>(null);
+  const latestToastRef = useRef<ToastShowParams>(null);
 
-  function setVisibleToast(toast: ToastShowParams | null): void {
-    visibleToastRef.current = toast;
+  function setLatestToast(toast: ToastShowParams): void {
+    latestToastRef.current = toast;
   }
 
   // A dialog closes as it reports its success, so its toast moves to the next host.
   useEffect(() => {
     return () => {
-      if (visibleToastRef.current) Toast.show(visibleToastRef.current);
+      if (latestToastRef.current) restoreToast(latestToastRef.current);
     };
   }, []);
 
@@ -71,8 +75,7 @@ export function ToastHost(): ReactElement {
       config={{ ...TOAST_CONFIG, ...extraConfig }}
       topOffset={topPx + HEADER_HEIGHT_PX}
       bottomOffset={aboveTabBarPx + FOOTER_MARGIN_PX}
-      onShow={setVisibleToast}
-      onHide={() => setVisibleToast(null)}
+      onShow={setLatestToast}
     />
   );
-}
+});

@@ -12,7 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import type { CachedPlan } from '../domain/plans/cachedPlan';
+import { type CachedPlan, isPlanOutdated } from '../domain/plans/cachedPlan';
 import { convertToTimeFilter } from '../domain/timeFilter';
 import { type ApiClient, sendRequest } from '../services/api/client';
 import { refreshPlans } from '../services/live/refreshPlans';
@@ -80,15 +80,15 @@ export function usePlanQuery(
   });
 }
 
-/** True if `status` is that of a cached detail that has since changed on the server. */
-export function useIsPlanOutdated({ id, status }: Pick<Plan, 'id' | 'status'>): boolean {
+/** True if the cached detail of `plan` shows that it has since changed on the server. */
+export function useIsPlanOutdated(plan: Plan): boolean {
   const { queryClient } = useServices();
 
   return useSyncExternalStore(
     (onChange) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
     () => {
-      const detail = queryClient.getQueryData<CachedPlan>(getPlanDetailKey(id));
-      return detail?.isOutdated === true && detail.status === status;
+      const detail = queryClient.getQueryData<CachedPlan>(getPlanDetailKey(plan.id));
+      return detail !== undefined && isPlanOutdated(plan, detail);
     },
   );
 }

@@ -19,11 +19,11 @@ const STATUS_STYLES: Record<PlanStatus, StatusIconProps> = {
 };
 
 interface PlanStatusBadgeProps {
-  plan: Pick<Plan, 'id' | 'status'>;
+  plan: Plan;
   hasIcon?: boolean;
 }
 
-function useBadgeContent(plan: PlanStatusBadgeProps['plan']): StatusIconProps & { label: string } {
+function useBadgeContent(plan: Plan): StatusIconProps & { label: string } {
   const { t } = useTranslation();
   const isOutdated = useIsPlanOutdated(plan);
   const flight = useRecordedFlight(plan.id);

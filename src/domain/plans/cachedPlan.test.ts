@@ -1,5 +1,9 @@
-import { buildActiveFlight, buildClearance } from '../../../dev/fakes/clearanceFactory';
-import { applyChangeNotice, reconcilePlanDetail } from './cachedPlan';
+import {
+  buildActiveFlight,
+  buildClearance,
+  buildLandingOrder,
+} from '../../../dev/fakes/clearanceFactory';
+import { applyChangeNotice, isPlanOutdated, reconcilePlanDetail } from './cachedPlan';
 
 const DETAIL = buildActiveFlight({ version: 3 });
 
@@ -23,6 +27,20 @@ test.each([
 
 test('an equal listed plan changes nothing', () => {
   expect(reconcilePlanDetail(DETAIL, { ...DETAIL })).toBe(DETAIL);
+});
+
+test.each([
+  ['is equal', false, {}],
+  ['has become active', false, { status: 'active', version: 4 }],
+  ['predates the approval', false, { status: 'submitted', version: 2 }],
+  ['is outdated', true, { isOutdated: true }],
+  ['is active and outdated', true, { status: 'active', version: 4, isOutdated: true }],
+  ['has been rejected', true, { status: 'rejected', version: 4 }],
+  ['has a landing order', true, { landingOrder: buildLandingOrder() }],
+] as const)('an approved plan whose detail %s is outdated: %s', (_state, expected, changes) => {
+  const plan = { ...DETAIL, status: 'approved' as const };
+
+  expect(isPlanOutdated(plan, { ...plan, ...changes })).toBe(expected);
 });
 
 describe('a plan fetched at 13:32:00', () => {

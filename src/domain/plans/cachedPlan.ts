@@ -27,6 +27,15 @@ export function reconcilePlanDetail(detail: CachedPlan, listedPlan: Plan | undef
   return hasChanged ? { ...detail, isOutdated: true } : detail;
 }
 
+/** True if the cached `detail` shows that `plan`, which may be from an older list, has changed. */
+export function isPlanOutdated(plan: Plan, detail: CachedPlan): boolean {
+  if (detail.isOutdated && detail.status === plan.status) return true;
+  if (!hasFlightPass(plan) || detail.version < plan.version) return false;
+
+  const hasNewLandingOrder = detail.landingOrder !== null && plan.landingOrder === null;
+  return detail.isOutdated === true || !hasFlightPass(detail) || hasNewLandingOrder;
+}
+
 /**
  * Applies a notification that the plan changed at `sentAt`, which is undefined if unknown. Returns
  * `detail` itself if it was fetched since then, or if it permits no flight anyway.

@@ -146,6 +146,25 @@ describe('the card of an active flight that needs no clearance', () => {
   });
 });
 
+test('the card offers no take-off once only the detail has a landing order', async () => {
+  const plan = buildActiveFlight({
+    needsClearance: false,
+    clearance: null,
+    purpose: 'Mast survey',
+  });
+  const api = await openPlans([plan]);
+  await pressButton('I have landed');
+  await pressButton('Fly again');
+  api.records.plans = [{ ...plan, landingOrder: buildLandingOrder({ planId: plan.id }) }];
+
+  await pressButton(/Mast survey/);
+  api.failNextRequest('GET', '/plans', 'network');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+  expect(screen.queryByText('Taking off now')).toBeNull();
+});
+
 test.each([
   ['has not started', buildPlan()],
   ['links to its clearance', buildActiveFlight()],

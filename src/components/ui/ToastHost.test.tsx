@@ -9,9 +9,11 @@ import { ToastHost } from './ToastHost';
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('./Icon', () => ({ Icon: () => null }));
 
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
 function Root({ hasModal = false }) {
   return (
-    <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+    <SafeAreaInsetsContext value={INSETS}>
       {hasModal && <ScreenModal onClose={() => {}} />}
       <ToastHost />
     </SafeAreaInsetsContext>

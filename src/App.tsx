@@ -13,7 +13,7 @@ import type { ToastConfig } from 'react-native-toast-message';
 import { LandingOrderAlert } from './components/clearance/LandingOrderAlert';
 import { LogbookPrefetcher } from './components/flight-log/LogbookPrefetcher';
 import { NotificationToast } from './components/notifications/NotificationToast';
-import { ToastConfigContext, ToastHost } from './components/ui/ToastHost';
+import { RootToastHost, ToastConfigContext } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
 import { useMembershipCacheReset } from './hooks/accountQueries';
 import { useAirspaceSyncQuery } from './hooks/airspaceQueries';
@@ -54,7 +54,7 @@ function Screens(): ReactElement {
   return (
     <ToastConfigContext value={TOAST_CONFIG}>
       <RootNavigator onReady={() => system.hideSplashScreen()} />
-      <ToastHost />
+      <RootToastHost />
       <LogbookPrefetcher />
     </ToastConfigContext>
   );

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { showErrorToast, showIncompleteLoadToast, showSuccessToast } from '../../services/toasts';
 import { ScreenModal } from './ScreenModal';
-import { ToastHost } from './ToastHost';
+import { RootToastHost } from './ToastHost';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('./Icon', () => ({ Icon: () => null }));
@@ -15,7 +15,7 @@ function Root({ hasModal = false }) {
   return (
     <SafeAreaInsetsContext value={INSETS}>
       {hasModal && <ScreenModal onClose={() => {}} />}
-      <ToastHost />
+      <RootToastHost />
     </SafeAreaInsetsContext>
   );
 }

@@ -50,11 +50,8 @@ const TOAST_CONFIG: ToastConfig = {
     ),
 };
 
-/**
- * The app and each modal mount one. The library shows a toast in the host that rendered last, so
- * a host below a modal must not render with its parent.
- */
-export const ToastHost = memo(function ToastHost(): ReactElement {
+/** The app and each modal mount one. The library shows a toast in the host that rendered last. */
+export function ToastHost(): ReactElement {
   const { topPx, aboveTabBarPx } = useScreenInsets();
   const extraConfig = use(ToastConfigContext);
   const latestToastRef = useRef<ToastShowParams>(null);
@@ -78,4 +75,7 @@ export const ToastHost = memo(function ToastHost(): ReactElement {
       onShow={setLatestToast}
     />
   );
-});
+}
+
+/** Does not render with its parent, which would move the next toast behind an open modal. */
+export const RootToastHost = memo(ToastHost);

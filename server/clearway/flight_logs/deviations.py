@@ -27,7 +27,8 @@ async def list_deviations(
     start, end = flight.actual_start, flight.actual_end
     flags_by_deviation = {
         Deviation.ABOVE_HEIGHT_LIMIT: flight.max_height_m > MAX_HEIGHT_M,
-        Deviation.OPERATOR_SUSPENDED: await _was_suspended(session, operator_id, start),
+        Deviation.OPERATOR_SUSPENDED: await _was_suspended(session, operator_id, start)
+        and await _was_suspended(session, operator_id, start + TIME_TOLERANCE),
     }
     if plan is not None:
         flags_by_deviation |= {

@@ -98,3 +98,16 @@ async def test_suspension_counts_only_before_take_off(clock, owner, approver, st
     log = await create_log(owner, actualStart=start, actualEnd="2026-06-15T10:30:00Z")
 
     assert log["deviations"] == expected
+
+
+async def test_take_off_in_the_minute_of_a_reinstatement_is_no_deviation(clock, owner, approver):
+    read_body(await approver.decide_operator(owner, "suspend"))
+    clock.advance_time(timedelta(minutes=10, seconds=20))
+    read_body(await approver.decide_operator(owner, "reinstate"))
+    clock.advance_time(timedelta(hours=1))
+
+    log = await create_log(
+        owner, actualStart="2026-06-15T10:10:00Z", actualEnd="2026-06-15T10:30:00Z"
+    )
+
+    assert log["deviations"] == []

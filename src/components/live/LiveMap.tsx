@@ -78,7 +78,7 @@ export const LiveMap = memo(function LiveMap({
   const [west, south, east, north] = bounds;
   useEffect(() => {
     mapRef.current?.fitBounds([west, south, east, north], NO_PADDING);
-  }, [west, south, east, north]);
+  }, [west, south, east, north, height]);
 
   return (
     <Card className="mx-5 mb-1.5" style={{ height: Math.round(height * WINDOW_HEIGHT_RATIO) }}>
@@ -94,7 +94,7 @@ export const LiveMap = memo(function LiveMap({
           position: getBoundsCenter(getAreaBounds(item.area)),
           content: <LivePin item={item} />,
           accessibilityLabel: item.name,
-          zIndex: Z_INDEXES.planMarker + items.length - index,
+          zIndex: Z_INDEXES.planMarker + items.length - (item.id === selectedItem?.id ? -1 : index),
           onPress: () => onSelect(item.id),
         }))}
         attributionOffsetPx={0}

@@ -1,9 +1,10 @@
 import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { usePositionCheck } from '../../hooks/usePositionCheck';
 import type { MapHandle } from '../../platform/map';
 import { getSurroundingBounds, showBounds, useCameraStore } from '../../store/cameraStore';
-import { useMapSheetStore } from '../../store/mapSheetStore';
+import { showSheetSubject, useMapSheetStore } from '../../store/mapSheetStore';
 import type { Bounds } from '../../types/geometry';
 import { useSheetHeights } from '../ui/Sheet';
 import { useScreenInsets } from '../ui/useScreenInsets';
@@ -54,6 +55,10 @@ export function useCameraTarget(
 
 export function useMapCamera(): RefObject<MapHandle | null> {
   const target = useCameraStore((state) => state.target);
+  const { height: windowHeightPx } = useWindowDimensions();
+
+  // Unfolding a phone or splitting its screen changes the part of the map that a sheet covers.
+  useEffect(() => showSheetSubject(), [windowHeightPx]);
 
   return useCameraTarget(target, useCoveredMapHeightPx());
 }

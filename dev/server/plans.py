@@ -8,6 +8,7 @@ from sqlmodel import col, update
 
 from clearway.clearances.models import ClearanceRow
 from clearway.dependencies import NowDependency, SessionDependency
+from clearway.plans.models import PlanEventRow
 from clearway.plans.schedule import lock_plan
 from clearway.plans.transitions import publish_plan_change
 from dev.server.clock import TimeOffset
@@ -19,13 +20,19 @@ router = APIRouter(prefix="/dev")
 async def shift_plan(
     id: UUID, request: TimeOffset, session: SessionDependency, now: NowDependency
 ) -> None:
-    """Add `offsetS` to the times of the plan and its clearances, then apply what is due."""
+    """Add `offsetS` to the times of the plan, its events and clearances, then apply what is due."""
     offset = timedelta(seconds=request.offset_s)
     plan = await lock_plan(session, id, now)
     plan.start += offset
     plan.end += offset
     if plan.cleared_from is not None:
         plan.cleared_from += offset
+    await session.exec(
+        update(PlanEventRow)
+        .where(col(PlanEventRow.plan_id) == id)
+        .values(occurred_at=col(PlanEventRow.occurred_at) + offset)
+        .execution_options(synchronize_session=False)
+    )
     await session.exec(
         update(ClearanceRow)
         .where(col(ClearanceRow.plan_id) == id)

@@ -52,8 +52,11 @@ export default defineConfig({
     baseURL: E2E_PREVIEW_URL,
     actionTimeout: 60_000,
     browserName: 'chromium',
-    // Software rendering is faster than an emulated GPU.
-    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
+    // Software rendering is faster than an emulated GPU. Font hinting would change text widths.
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,

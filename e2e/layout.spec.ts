@@ -33,6 +33,20 @@ test('a tap 43 px below the top of a sheet collapses it', async ({ page }) => {
   await expect(getButton(page, 'Show the details')).toBeVisible();
 });
 
+test('a checked area stays below the controls when the window shrinks', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openMap(page);
+  await pressButton(page, 'Quick check');
+  await expect(getButton(page, 'Plan this flight')).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+
+  const centerHandle = page.getByLabel('Centre of the circle');
+  await expect
+    .poll(() => getVerticalGapPx(page.getByText('Circle', { exact: true }), centerHandle))
+    .toBeGreaterThan(0);
+});
+
 test('the footer of a collapsed polygon check covers the corner count', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await openMap(page);
@@ -111,6 +125,6 @@ test("the live view's offline banner has a margin below the chips", async ({ pag
 
   await setDeviceState(page, { isOnline: false });
 
-  const bannerText = page.getByRole('alert').filter({ hasText: 'last saved copy' });
+  const bannerText = page.getByRole('alert').filter({ hasText: 'Changes need a connection' });
   expect(await getVerticalGapPx(chip, bannerText)).toBeGreaterThan(12);
 });

@@ -21,10 +21,7 @@ function DownloadProgress(): ReactElement {
 
   return (
     <View className="grow justify-between">
-      <View className="gap-3.5">
-        <Skeleton className="h-11 rounded-full" />
-        <Skeleton className="h-8 w-40 rounded-full" />
-      </View>
+      <Skeleton className="h-11 rounded-full" />
       <EmptyState icon="map-outline" {...t('map.firstDownload.loading', { returnObjects: true })}>
         <ActivityIndicator color={COLORS.accent} />
         <Text variant="data" color="textTertiary" className="text-center">

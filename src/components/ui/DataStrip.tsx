@@ -8,7 +8,7 @@ interface DataStripProps {
   cells: { label: string; value: string }[];
 }
 
-/** Two to four short values across the full width of a card. */
+/** Two to four short values across a card. The minimum width aligns the columns of stacked cards. */
 export function DataStrip({ cells }: DataStripProps): ReactElement {
   return (
     <View className="flex-row border-t border-border bg-background/60">
@@ -25,7 +25,7 @@ export function DataStrip({ cells }: DataStripProps): ReactElement {
             variant="label"
             color="textTertiary"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            className="text-center"
+            className="min-w-[62px] text-center narrow:min-w-0"
           >
             {label}
           </Text>

@@ -189,7 +189,7 @@ test('an offline start shows the persisted profile', async () => {
   await openTab('Profile');
 
   expect(screen.getByText('Sample Surveys')).toBeOnTheScreen();
-  expect(screen.getByText(/last saved copy/)).toBeOnTheScreen();
+  expect(screen.getByText(/Saved copy/)).toBeOnTheScreen();
 });
 
 test('Retry loads a profile that failed to load', async () => {

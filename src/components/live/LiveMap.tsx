@@ -78,7 +78,7 @@ export const LiveMap = memo(function LiveMap({
   const [west, south, east, north] = bounds;
   useEffect(() => {
     mapRef.current?.fitBounds([west, south, east, north], NO_PADDING);
-  }, [west, south, east, north, height]);
+  }, [west, south, east, north]);
 
   return (
     <Card className="mx-5 mb-1.5" style={{ height: Math.round(height * WINDOW_HEIGHT_RATIO) }}>

@@ -1,30 +1,12 @@
-import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
 
 import { i18n } from '../i18n';
 import type { PushNotification } from '../platform/push';
+import { getVisibleToast, showToast } from '../platform/visibleToast';
 
 const SUCCESS_VISIBILITY_MS = 2500;
 const INCOMPLETE_LOAD_VISIBILITY_MS = 15_000;
 export const NOTIFICATION_VISIBILITY_MS = 6000;
-
-let visibleToast: ToastShowParams | null = null;
-
-function showToast(params: ToastShowParams): void {
-  const toast: ToastShowParams = {
-    ...params,
-    onHide: () => {
-      if (visibleToast === toast) visibleToast = null;
-      params.onHide?.();
-    },
-  };
-  visibleToast = toast;
-  Toast.show(toast);
-}
-
-/** Shows `toast` in the current host, unless it has been hidden or replaced. */
-export function restoreToast(toast: ToastShowParams): void {
-  if (toast === visibleToast) Toast.show(toast);
-}
 
 export function showErrorToast(title: string, message?: string): void {
   showToast({ type: 'error', text1: title, text2: message });
@@ -70,5 +52,6 @@ export function showNotificationToast(notification: PushNotification, onPress: (
 export function hideNotificationToast(
   predicate: (notification: PushNotification) => boolean,
 ): void {
+  const visibleToast = getVisibleToast();
   if (visibleToast?.type === 'notification' && predicate(visibleToast.props)) Toast.hide();
 }

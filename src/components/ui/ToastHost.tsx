@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
 import { applyOpacity } from '../../constants/theme';
-import { restoreToast } from '../../services/toasts';
+import { restoreToast } from '../../platform/visibleToast';
 import { Banner } from './Banner';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -2,6 +2,7 @@
 import {
   type InfiniteData,
   notifyManager,
+  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -80,12 +81,23 @@ export function usePlanQuery(
   });
 }
 
+/** Every row of a list subscribes, so an event of another query must cost almost nothing. */
+function subscribeToDetail(
+  queryClient: QueryClient,
+  planId: string,
+  onChange: () => void,
+): () => void {
+  return queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.queryKey.at(-1) === planId) notifyManager.schedule(onChange);
+  });
+}
+
 /** True if the cached detail of `plan` shows that it has since changed on the server. */
 export function useIsPlanOutdated(plan: Plan): boolean {
   const { queryClient } = useServices();
 
   return useSyncExternalStore(
-    (onChange) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    (onChange) => subscribeToDetail(queryClient, plan.id, onChange),
     () => {
       const detail = queryClient.getQueryData<CachedPlan>(getPlanDetailKey(plan.id));
       return detail !== undefined && isPlanOutdated(plan, detail);
